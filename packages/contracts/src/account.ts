@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { endpoint, okSchema, timestampSchema, typedText, type Access } from './endpoint';
+import { currencySchema, percentSchema } from './money';
+
+export const TIERS = ['free', 'collector', 'pro'] as const;
+export const tierSchema = z.enum(TIERS);
+export type Tier = z.infer<typeof tierSchema>;
+
+export const ROLES = ['user', 'agent'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  displayName: z.string(),
+  tier: tierSchema,
+  role: z.enum(ROLES),
+  freeGradesUsed: z.number(),
+  currency: z.string(),
+  defaultBuyPct: z.number(),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+export function hasAccess(user: Pick<User, 'tier' | 'role'>, access: Access): boolean {
+  if (access === 'public' || access === 'user') return true;
+  if (access === 'agent') return user.role === 'agent';
+  return TIERS.indexOf(user.tier) >= TIERS.indexOf(access);
+}
+
+export const emailSchema = z
+  .string({ error: 'Enter your e-mail address.' })
+  .trim()
+  .toLowerCase()
+  .max(254, 'That address is too long.')
+  .pipe(z.email('Enter a valid e-mail address.'));
+
+export const sessionSchema = z.object({ token: z.string(), user: userSchema });
+export type Session = z.infer<typeof sessionSchema>;
+
+export const requestCode = endpoint({
+  method: 'POST',
+  path: '/auth/code',
+  summary: 'E-mail a one-time sign-in code',
+  access: 'public',
+  body: z.object({ email: emailSchema }),
+  reply: okSchema,
+});
+
+export const verifyCode = endpoint({
+  method: 'POST',
+  path: '/auth/verify',
+  summary: 'Exchange a sign-in code for a session token',
+  access: 'public',
+  body: z.object({
+    email: emailSchema,
+    code: z
+      .string()
+      .trim()
+      .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.'),
+  }),
+  reply: sessionSchema,
+});
+
+export const signOut = endpoint({
+  method: 'POST',
+  path: '/auth/sign-out',
+  summary: 'End this session',
+  access: 'user',
+  reply: okSchema,
+});
+
+export const getMe = endpoint({
+  method: 'GET',
+  path: '/me',
+  summary: 'The signed-in account',
+  access: 'user',
+  reply: userSchema,
+});
+
+export const settingsSchema = z.object({
+  displayName: typedText('Display name', 40),
+  currency: currencySchema,
+  defaultBuyPct: percentSchema,
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const updateMe = endpoint({
+  method: 'PATCH',
+  path: '/me',
+  summary: 'Change display name, currency or default buy percentage',
+  access: 'user',
+  body: settingsSchema.partial(),
+  reply: userSchema,
+});

@@ -1,0 +1,77 @@
+import { z } from 'zod';
+import { dateSchema } from './endpoint';
+import { gameSchema } from './games';
+
+export const CONDITIONS = ['NM', 'LP', 'MP', 'HP', 'DMG'] as const;
+export const conditionSchema = z.enum(CONDITIONS);
+export type Condition = z.infer<typeof conditionSchema>;
+
+export const CONDITION_NAMES: Record<Condition, string> = {
+  NM: 'Near Mint',
+  LP: 'Lightly Played',
+  MP: 'Moderately Played',
+  HP: 'Heavily Played',
+  DMG: 'Damaged',
+};
+
+export const GRADING_COMPANIES = ['PSA', 'BGS', 'CGC', 'SGC', 'TAG'] as const;
+export const companySchema = z.enum(GRADING_COMPANIES);
+export type GradingCompany = z.infer<typeof companySchema>;
+
+/** The grades that a company gives, lowest first. PSA and TAG have no 9.5. */
+export function gradesGivenBy(company: GradingCompany): number[] {
+  const halfSteps = Array.from({ length: 19 }, (_, step) => 1 + step / 2);
+  return company === 'PSA' || company === 'TAG' ? halfSteps.filter((g) => g !== 9.5) : halfSteps;
+}
+
+/** A printing (one picture, one marketplace product) in one variant, with prices of its own. */
+export const cardSchema = z.object({
+  id: z.string(),
+  printingId: z.string(),
+  game: gameSchema,
+  setCode: z.string(),
+  setName: z.string(),
+  number: z.string(),
+  name: z.string(),
+  variant: z.string(),
+  /** Free text about the picture, such as "Alternate Art" or a rarity. It selects no price. */
+  artNote: z.string(),
+  language: z.string(),
+  /** A path on our own server. */
+  imageUrl: z.string().nullable(),
+  releaseDate: dateSchema.nullable(),
+  sample: z.boolean(),
+});
+export type Card = z.infer<typeof cardSchema>;
+
+/** US dollars. A missing price is null, never 0. */
+export const pricePointSchema = z.object({
+  cardId: z.string(),
+  condition: conditionSchema,
+  market: z.number().nullable(),
+  low: z.number().nullable(),
+  /** Null when the source gave no date; `importedOn` then says when the price arrived. */
+  date: dateSchema.nullable(),
+  importedOn: dateSchema.optional(),
+  /** The market price's change over 30 days, in percent, where history reaches back that far. */
+  trendPct: z.number().optional(),
+});
+export type PricePoint = z.infer<typeof pricePointSchema>;
+
+export const pricedCardSchema = z.object({ card: cardSchema, prices: z.array(pricePointSchema) });
+export type PricedCard = z.infer<typeof pricedCardSchema>;
+
+export interface Valuation {
+  market: number | null;
+  /** The condition has no price, so the Near Mint price stands in. */
+  estimated: boolean;
+}
+
+/** What a raw card counts for in a lot or a total. */
+export function valueAt(prices: PricePoint[], condition: Condition): Valuation {
+  const marketAt = (wanted: Condition): number | null =>
+    prices.find((price) => price.condition === wanted)?.market ?? null;
+  const exact = marketAt(condition);
+  const market = exact ?? marketAt('NM');
+  return { market, estimated: exact === null && market !== null };
+}

@@ -1,0 +1,119 @@
+import { API_PREFIX, type Endpoint, type ReplyOf, type RequestOf } from './endpoint';
+import { errorReplySchema, type ErrorCode } from './errors';
+
+export const REQUEST_TIMEOUT_MS = 20_000;
+
+export type FailureCode = ErrorCode | 'unreachable' | 'timeout';
+const TRANSIENT: FailureCode[] = [
+  'unreachable',
+  'timeout',
+  'unavailable',
+  'rate_limited',
+  'internal',
+];
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: FailureCode,
+    message: string,
+    readonly fields: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  /** The same request may succeed later, so queued work should be kept. */
+  get transient(): boolean {
+    return TRANSIENT.includes(this.code);
+  }
+}
+
+export interface ClientOptions {
+  baseUrl: string;
+  token: () => string | null;
+  /** Sees each refusal before its caller does, with the token that the request carried. */
+  onRefusal?: (error: ApiError, token: string | null) => void;
+  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+}
+
+export type CallOptions<E extends Endpoint> = RequestOf<E> & {
+  /** Send the same key again on a retry, and the write has its effect once. */
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+};
+
+export type Client = <E extends Endpoint>(
+  endpoint: E,
+  ...options: object extends CallOptions<E> ? [CallOptions<E>?] : [CallOptions<E>]
+) => Promise<ReplyOf<E>>;
+
+interface LooseOptions {
+  params?: Record<string, string>;
+  query?: object;
+  body?: object;
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+}
+
+const given = (values: object = {}): [string, unknown][] =>
+  Object.entries(values).filter(([, value]) => value != null);
+
+function urlOf({ path }: Endpoint, { params = {}, query }: LooseOptions): string {
+  const filled = path.replace(/:(\w+)/g, (_, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  const search = new URLSearchParams(given(query).map(([k, v]) => [k, String(v)])).toString();
+  return API_PREFIX + filled + (search && `?${search}`);
+}
+
+function formOf(body: object): FormData {
+  const form = new FormData();
+  for (const [name, value] of given(body)) form.append(name, value as Blob | string);
+  return form;
+}
+
+async function refusalOf(response: Response): Promise<ApiError> {
+  const reply = errorReplySchema.safeParse(await response.json().catch(() => null));
+  if (reply.success) return new ApiError(reply.data.code, reply.data.message, reply.data.fields);
+  return response.status === 413
+    ? new ApiError('too_large', 'That is too large to send.')
+    : new ApiError('unavailable', 'The server is not answering properly. Try again.');
+}
+
+export function createClient({ baseUrl, token, onRefusal, ...client }: ClientOptions): Client {
+  async function call(endpoint: Endpoint, options: LooseOptions = {}): Promise<unknown> {
+    const { body, idempotencyKey, signal } = options;
+    const bearer = token();
+    const headers: Record<string, string> = {};
+    if (bearer) headers.authorization = `Bearer ${bearer}`;
+    if (idempotencyKey) headers['idempotency-key'] = idempotencyKey;
+    if (body && !endpoint.multipart) headers['content-type'] = 'application/json';
+
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    signal?.addEventListener('abort', abort);
+    let reply: unknown;
+    try {
+      const response = await (client.fetch ?? fetch)(baseUrl + urlOf(endpoint, options), {
+        method: endpoint.method,
+        headers,
+        body: body && (endpoint.multipart ? formOf(body) : JSON.stringify(body)),
+        credentials: 'omit',
+        signal: controller.signal,
+      });
+      if (!response.ok) throw await refusalOf(response);
+      reply = endpoint.reply ? await response.json() : response;
+    } catch (error) {
+      if (error instanceof ApiError) onRefusal?.(error, bearer);
+      if (error instanceof ApiError || signal?.aborted) throw error;
+      throw controller.signal.aborted
+        ? new ApiError('timeout', 'The server took too long to answer. Try again.')
+        : new ApiError('unreachable', "Can't reach the server. Check your connection and retry.");
+    } finally {
+      clearTimeout(timer);
+      signal?.removeEventListener('abort', abort);
+    }
+    return endpoint.reply ? endpoint.reply.parse(reply) : reply;
+  }
+  return call as Client;
+}
