@@ -1,0 +1,123 @@
+import type { RgbImage } from '../types';
+import { type Pose, sizeOf } from './pose';
+
+export interface Plane {
+  data: Float32Array;
+  width: number;
+  height: number;
+  /** This plane's pixels per pixel of the picture that it came from. */
+  scale: number;
+}
+
+/** A plane at successively halved sizes, largest first. */
+export type Pyramid = Plane[];
+
+/**
+ * A picture split into brightness and two colour planes. Colours are logarithms of channel
+ * ratios, so that shade leaves them alone and a colour cast only shifts them.
+ */
+export interface Layers {
+  width: number;
+  height: number;
+  luma: Pyramid;
+  red: Pyramid;
+  blue: Pyramid;
+}
+
+/** Colour planes start at a quarter of the picture's size. */
+export const COLOUR_STEP = 4;
+const SMALLEST_SIDE = 12;
+const LOG_LEVEL = Float32Array.from({ length: 256 }, (_, level) => 48 * Math.log(level + 24));
+
+export function blankPlane(width: number, height: number, scale: number): Plane {
+  return { data: new Float32Array(width * height), width, height, scale };
+}
+
+function halve({ data, width, height, scale }: Plane): Plane {
+  const half = blankPlane(width >> 1, height >> 1, scale / 2);
+  const out = half.data;
+  for (let y = 0, to = 0; y < half.height; y++) {
+    for (let from = 2 * y * width, end = to + half.width; to < end; from += 2, to++) {
+      out[to] = (data[from] + data[from + 1] + data[from + width] + data[from + width + 1]) * 0.25;
+    }
+  }
+  return half;
+}
+
+export function pyramidOf(base: Plane): Pyramid {
+  const levels = [base];
+  for (let top = base; Math.min(top.width, top.height) >= 2 * SMALLEST_SIDE; ) {
+    top = halve(top);
+    levels.push(top);
+  }
+  return levels;
+}
+
+export function layersOf({ data, width, height }: RgbImage): Layers {
+  const luma = blankPlane(width, height, 1);
+  const grey = luma.data;
+  for (let to = 0, from = 0; to < grey.length; to++, from += 3) {
+    grey[to] = (77 * data[from] + 150 * data[from + 1] + 29 * data[from + 2]) >> 8;
+  }
+  const red = blankPlane(width >> 2, height >> 2, 1 / COLOUR_STEP);
+  const blue = blankPlane(red.width, red.height, red.scale);
+  for (let y = 0, to = 0; y < red.height; y++) {
+    for (let x = 0; x < red.width; x++, to++) {
+      let r = 0;
+      let g = 0;
+      let b = 0;
+      for (let row = 0; row < COLOUR_STEP; row++) {
+        const at = 3 * ((y * COLOUR_STEP + row) * width + x * COLOUR_STEP);
+        r += data[at] + data[at + 3] + data[at + 6] + data[at + 9];
+        g += data[at + 1] + data[at + 4] + data[at + 7] + data[at + 10];
+        b += data[at + 2] + data[at + 5] + data[at + 8] + data[at + 11];
+      }
+      red.data[to] = LOG_LEVEL[r >> 4] - LOG_LEVEL[g >> 4];
+      blue.data[to] = LOG_LEVEL[b >> 4] - (LOG_LEVEL[r >> 4] + LOG_LEVEL[g >> 4]) / 2;
+    }
+  }
+  return { width, height, luma: pyramidOf(luma), red: pyramidOf(red), blue: pyramidOf(blue) };
+}
+
+/** The smallest level that still has about one pixel for each of `samples` on the card. */
+function levelFor(pyramid: Pyramid, pose: Pose, samples: number): Plane {
+  const [width, height] = sizeOf(pose);
+  const step = Math.sqrt((width * height) / samples);
+  let level = 0;
+  while (level + 1 < pyramid.length && step * pyramid[level + 1].scale >= 0.85) level++;
+  return pyramid[level];
+}
+
+/** Fills `out` with the card at `pose`, seen straight on. The picture's edge repeats beyond it. */
+export function sampleCard(pyramid: Pyramid, pose: Pose, out: Plane): void {
+  const { data, width, height, scale } = levelFor(pyramid, pose, out.data.length);
+  const target = out.data;
+  const columns = out.width;
+  const stepX = (scale * pose[0]) / columns;
+  const stepY = (scale * pose[3]) / columns;
+  const stepDepth = pose[6] / columns;
+  const lastX = width - 1.001;
+  const lastY = height - 1.001;
+  for (let row = 0, to = 0; row < out.height; row++) {
+    const v = (row + 0.5) / out.height;
+    let rawX = scale * (pose[1] * v + pose[2]) + stepX / 2;
+    let rawY = scale * (pose[4] * v + pose[5]) + stepY / 2;
+    let depth = pose[7] * v + pose[8] + stepDepth / 2;
+    for (const end = to + columns; to < end; to++) {
+      const inverse = 1 / depth;
+      let x = rawX * inverse - 0.5;
+      let y = rawY * inverse - 0.5;
+      x = x > 0 ? (x < lastX ? x : lastX) : 0;
+      y = y > 0 ? (y < lastY ? y : lastY) : 0;
+      const left = x | 0;
+      const top = y | 0;
+      const at = top * width + left;
+      const upper = data[at] + (x - left) * (data[at + 1] - data[at]);
+      const lower = data[at + width] + (x - left) * (data[at + width + 1] - data[at + width]);
+      target[to] = upper + (y - top) * (lower - upper);
+      rawX += stepX;
+      rawY += stepY;
+      depth += stepDepth;
+    }
+  }
+}

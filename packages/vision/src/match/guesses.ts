@@ -1,0 +1,84 @@
+import type { Layers } from '../image/layers';
+import {
+  boxPose,
+  CARD_ASPECT,
+  compose,
+  mirrored,
+  type Pose,
+  quarterTurned,
+  scaled,
+  sizeOf,
+  upsideDown,
+} from '../image/pose';
+import { colourEdges } from '../outline/edges';
+import { findOutlines, type Outline } from '../outline/quads';
+
+/** An outline may be the card's edge, the inside of its border, or a sleeve. */
+const SIZES = [1, 1.09, 0.92];
+const MISSHAPEN = 0.07;
+
+function bothWaysUp(poses: Pose[]): Pose[] {
+  return poses.flatMap((pose) => [pose, upsideDown(pose)]);
+}
+
+function resized(pose: Pose): Pose[] {
+  return SIZES.map((size) => scaled(pose, size));
+}
+
+/**
+ * Cards that share the outline's top and sides, for when the fourth side is something else: the
+ * end of the artwork, a stand, a thumb, the photo's edge or a slab's label.
+ */
+function completed(outline: Pose): Pose[] {
+  return bothWaysUp([outline, quarterTurned(outline)]).flatMap((pose) => {
+    const [width, height] = sizeOf(pose);
+    const stretch = width / CARD_ASPECT / height;
+    if (Math.abs(Math.log(stretch)) < MISSHAPEN || stretch > 2.3) return [];
+    const card = compose(pose, boxPose(0, 0, 1, stretch));
+    if (stretch < 1.6) return bothWaysUp([card]);
+    // About half a card high: its artwork box, or else its upper part.
+    return [scaled(card, 1.04), compose(card, boxPose(-0.11, -0.14, 1.22, 1.22))];
+  });
+}
+
+/** An upright card in the photo, `size` being 1 for one that just fits. */
+function framed({ width, height }: Layers, size: number, sideways: boolean, x = 0, y = 0): Pose {
+  const [roomAcross, roomDown] = sideways ? [height, width] : [width, height];
+  const long = size * Math.min(roomDown, roomAcross / CARD_ASPECT);
+  const [across, down] = sideways ? [long, long * CARD_ASPECT] : [long * CARD_ASPECT, long];
+  const pose = boxPose((width - across) / 2 + x * across, (height - down) / 2 + y * down, across, down);
+  return sideways ? quarterTurned(pose) : pose;
+}
+
+/** Cards around the middle of the photo, as the viewfinder's guide asks for. */
+function sweep(photo: Layers): Pose[] {
+  const poses: Pose[] = [];
+  for (const size of [1.25, 1.1, 0.97, 0.86, 0.76, 0.67, 0.59]) {
+    for (const x of [-0.09, 0, 0.09]) {
+      for (const y of [-0.14, -0.07, 0, 0.07, 0.14]) poses.push(framed(photo, size, false, x, y));
+    }
+    poses.push(upsideDown(framed(photo, size, false)), ...bothWaysUp([framed(photo, size, true)]));
+  }
+  return poses;
+}
+
+/** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
+export function* guessPoses(photo: Layers, outlines: Outline[]): Generator<Pose[]> {
+  const poses = outlines.map(({ pose }) => pose);
+  const whole = [0, 1].map((sideways) => framed(photo, 1, Boolean(sideways)));
+  yield bothWaysUp(poses.slice(0, 2));
+  yield bothWaysUp([
+    ...poses.slice(0, 2).flatMap((pose) => resized(pose).slice(1)),
+    ...poses.slice(2, 6),
+    ...whole,
+  ]);
+  const coloured = findOutlines(colourEdges(photo), 4).map(({ pose }) => pose);
+  yield [
+    ...bothWaysUp([...poses.slice(2, 6).map((pose) => scaled(pose, SIZES[1])), ...poses.slice(6), ...coloured]),
+    ...bothWaysUp(poses.slice(0, 2).map(quarterTurned)),
+    ...bothWaysUp([...poses.slice(0, 3), ...whole]).map(mirrored),
+    ...poses.slice(0, 4).flatMap(completed),
+  ];
+  yield [...poses.slice(4), ...coloured].flatMap(completed);
+  yield sweep(photo);
+}
