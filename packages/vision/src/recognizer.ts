@@ -1,14 +1,12 @@
 import { decodePhoto } from './decode';
-import { layersOf } from './image/layers';
+import { workingLayersOf } from './image/layers';
 import { cornersOf } from './image/pose';
 import { IndexReader } from './index/reader';
+import { asPrinted } from './index/thumbnail';
+import { diagnose } from './match/diagnose';
 import { Search } from './match/search';
-import { brightnessEdges } from './outline/edges';
-import { findOutlines } from './outline/quads';
+import { findCardOutlines } from './outline/quads';
 import type { PictureLoader, Recognition, SearchScope } from './types';
-
-const WORKING_SIDE = 640;
-const MOST_OUTLINES = 14;
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
 export class Recognizer {
@@ -29,18 +27,22 @@ export class Recognizer {
   }
 
   async recognize(bytes: Uint8Array, scope: SearchScope): Promise<Recognition> {
-    const photo = layersOf(await decodePhoto(bytes, WORKING_SIDE));
-    const outlines = findOutlines(brightnessEdges(photo), MOST_OUTLINES);
+    const photo = workingLayersOf(await decodePhoto(bytes));
+    const outlines = findCardOutlines(photo);
     const finding = this.index.projection && new Search(this.index, scope, photo).run(outlines);
-    (globalThis as any).FINDING = finding;
     if (!finding || finding.chance < 0.5) {
-      return { matches: [], twinCount: 0, corners: null, failure: 'unknown-card' };
+      return { matches: [], twinCount: 0, corners: null, failure: diagnose(photo, outlines[0]) };
     }
     const group = [finding.picture, ...finding.family.twins];
     const matches = group.slice(0, 5).map(({ reference }, place) => ({
       id: reference.id,
       confidence: group.length === 1 ? finding.chance * 0.98 : place ? 0.6 / group.length : 0.4,
     }));
-    return { matches, twinCount: group.length, corners: cornersOf(finding.pose), failure: null };
+    return {
+      matches,
+      twinCount: group.length,
+      corners: cornersOf(asPrinted(finding.pose, finding.picture.thumbnail)),
+      failure: null,
+    };
   }
 }

@@ -26,6 +26,7 @@ export interface Layers {
 
 /** Colour planes start at a quarter of the picture's size. */
 export const COLOUR_STEP = 4;
+const LONGEST_WORKING_SIDE = 800;
 const SMALLEST_SIDE = 12;
 const LOG_LEVEL = Float32Array.from({ length: 256 }, (_, level) => 48 * Math.log(level + 24));
 
@@ -46,37 +47,80 @@ function halve({ data, width, height, scale }: Plane): Plane {
 
 export function pyramidOf(base: Plane): Pyramid {
   const levels = [base];
-  for (let top = base; Math.min(top.width, top.height) >= 2 * SMALLEST_SIDE; ) {
+  for (let top = base; Math.min(top.width, top.height) >= 2 * SMALLEST_SIDE;) {
     top = halve(top);
     levels.push(top);
   }
   return levels;
 }
 
-export function layersOf({ data, width, height }: RgbImage): Layers {
+export function lumaOf({ data, width, height }: RgbImage): Plane {
   const luma = blankPlane(width, height, 1);
   const grey = luma.data;
   for (let to = 0, from = 0; to < grey.length; to++, from += 3) {
     grey[to] = (77 * data[from] + 150 * data[from + 1] + 29 * data[from + 2]) >> 8;
   }
-  const red = blankPlane(width >> 2, height >> 2, 1 / COLOUR_STEP);
+  return luma;
+}
+
+/** Each channel is read from one diagonal of the four pixels, which halves the work. */
+function halfLumaOf({ data, width, height }: RgbImage): Plane {
+  const luma = blankPlane(width >> 1, height >> 1, 0.5);
+  const grey = luma.data;
+  for (let y = 0, to = 0; y < luma.height; y++) {
+    for (let upper = 6 * y * width, end = to + luma.width; to < end; upper += 6, to++) {
+      const lower = upper + 3 * width;
+      const red = data[upper] + data[lower + 3];
+      const green = data[upper + 4] + data[lower + 1];
+      const blue = data[upper + 2] + data[lower + 5];
+      grey[to] = (77 * red + 150 * green + 29 * blue) >> 9;
+    }
+  }
+  return luma;
+}
+
+/** Every colour pixel is the mean of four by four pixels, `stride` apart. */
+function coloursOf({ data, width, height }: RgbImage, stride: number): [red: Plane, blue: Plane] {
+  const step = COLOUR_STEP * stride;
+  const red = blankPlane(Math.floor(width / step), Math.floor(height / step), 1 / step);
   const blue = blankPlane(red.width, red.height, red.scale);
+  const next = 3 * stride;
   for (let y = 0, to = 0; y < red.height; y++) {
     for (let x = 0; x < red.width; x++, to++) {
       let r = 0;
       let g = 0;
       let b = 0;
-      for (let row = 0; row < COLOUR_STEP; row++) {
-        const at = 3 * ((y * COLOUR_STEP + row) * width + x * COLOUR_STEP);
-        r += data[at] + data[at + 3] + data[at + 6] + data[at + 9];
-        g += data[at + 1] + data[at + 4] + data[at + 7] + data[at + 10];
-        b += data[at + 2] + data[at + 5] + data[at + 8] + data[at + 11];
+      for (let row = 0; row < step; row += stride) {
+        const first = 3 * ((y * step + row) * width + x * step);
+        const second = first + next;
+        const third = second + next;
+        const fourth = third + next;
+        r += data[first] + data[second] + data[third] + data[fourth];
+        g += data[first + 1] + data[second + 1] + data[third + 1] + data[fourth + 1];
+        b += data[first + 2] + data[second + 2] + data[third + 2] + data[fourth + 2];
       }
       red.data[to] = LOG_LEVEL[r >> 4] - LOG_LEVEL[g >> 4];
       blue.data[to] = LOG_LEVEL[b >> 4] - (LOG_LEVEL[r >> 4] + LOG_LEVEL[g >> 4]) / 2;
     }
   }
-  return { width, height, luma: pyramidOf(luma), red: pyramidOf(red), blue: pyramidOf(blue) };
+  return [red, blue];
+}
+
+/** `halved` leaves out the largest planes; poses are in the image's own pixels either way. */
+export function layersOf(image: RgbImage, halved: boolean = false): Layers {
+  const [red, blue] = coloursOf(image, halved ? 2 : 1);
+  return {
+    width: image.width,
+    height: image.height,
+    luma: pyramidOf(halved ? halfLumaOf(image) : lumaOf(image)),
+    red: pyramidOf(red),
+    blue: pyramidOf(blue),
+  };
+}
+
+/** Enough of a photo to find and name its card. */
+export function workingLayersOf(image: RgbImage): Layers {
+  return layersOf(image, Math.max(image.width, image.height) > LONGEST_WORKING_SIDE);
 }
 
 /** The smallest level that still has about one pixel for each of `samples` on the card. */

@@ -1,6 +1,6 @@
 import { blankPlane, COLOUR_STEP, type Layers, layersOf, pyramidOf } from '../image/layers';
 import { clamp } from '../image/linear';
-import { boxPose } from '../image/pose';
+import { boxPose, type Pose, quarterTurned } from '../image/pose';
 import type { RgbImage } from '../types';
 
 export const THUMBNAIL_WIDTH = 64;
@@ -39,4 +39,9 @@ export function unpackThumbnail(bytes: Uint8Array): Thumbnail {
   });
   const turned = bytes[THUMBNAIL_BYTES - 1] === 1;
   return { width: luma.width, height: luma.height, luma: pyramidOf(luma), red, blue, turned };
+}
+
+/** The pose of the catalog's picture itself, given the pose of its thumbnail. */
+export function asPrinted(pose: Pose, { turned }: Thumbnail): Pose {
+  return turned ? quarterTurned(pose) : pose;
 }

@@ -38,11 +38,18 @@ export function weighEvidence(
     });
   });
   const [artwork, rest, frame] = sums.map((sum, part) => sum / weights[part]);
-  return { artwork, rest, frame, colour: likeness.colourAgreement(photo, pose), blocks: weights[0] };
+  return {
+    artwork,
+    rest,
+    frame,
+    colour: likeness.colourAgreement(photo, pose),
+    blocks: weights[0],
+  };
 }
 
 /** The chance that the photo shows the reference's artwork. */
 export function artworkChance({ artwork, rest, colour, blocks }: Evidence): number {
-  const strength = artwork + 0.25 * Math.min(rest, artwork) - 0.4 * ramp(colour, 0.5, 0) - 0.3 / Math.sqrt(blocks);
+  const strength =
+    artwork + 0.25 * Math.min(rest, artwork) - 0.4 * ramp(colour, 0.5, 0) - 0.3 / Math.sqrt(blocks);
   return 1 / (1 + Math.exp(-(strength - 0.45) / 0.05));
 }

@@ -57,7 +57,8 @@ export function findFamily(
   const twins: Picture[] = [];
   const distinction = new Float32Array(FINE.starts.length).fill(1);
   const seen = new Set([reference.id]);
-  const unseen = (id: number): Picture | null => (seen.has(id) ? null : (seen.add(id), index.picture(id)));
+  const unseen = (id: number): Picture | null =>
+    seen.has(id) ? null : (seen.add(id), index.picture(id));
 
   for (const { id } of index.table.namesakes(name, signature, scope, MOST_NAMESAKES)) {
     const other = id === reference.id ? null : index.picture(id);
@@ -71,14 +72,19 @@ export function findFamily(
     const other = unseen(id);
     if (!other) continue;
     const { pose } = align(likeness.template(MEDIUM), other.thumbnail, WHOLE_THUMBNAIL, 3);
-    const coloured = nameKey(other.reference.name) === name || likeness.colourAgreement(other.thumbnail, pose) >= SAME_COLOURS;
+    const coloured =
+      nameKey(other.reference.name) === name ||
+      likeness.colourAgreement(other.thumbnail, pose) >= SAME_COLOURS;
     if (coloured && artworkFit(likeness, other, pose, 1) >= SAME_ARTWORK) {
       twins.push(other);
       continue;
     }
-    likeness.template(FINE).compare(other.thumbnail.luma, pose).forEach((agreement, block) => {
-      distinction[block] = Math.min(distinction[block], ramp(agreement, 0.9, 0.4));
-    });
+    likeness
+      .template(FINE)
+      .compare(other.thumbnail.luma, pose)
+      .forEach((agreement, block) => {
+        distinction[block] = Math.min(distinction[block], ramp(agreement, 0.9, 0.4));
+      });
     if (++strangers === STRANGERS) break;
   }
   return { twins, distinction };

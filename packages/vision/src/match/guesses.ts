@@ -46,7 +46,12 @@ function framed({ width, height }: Layers, size: number, sideways: boolean, x = 
   const [roomAcross, roomDown] = sideways ? [height, width] : [width, height];
   const long = size * Math.min(roomDown, roomAcross / CARD_ASPECT);
   const [across, down] = sideways ? [long, long * CARD_ASPECT] : [long * CARD_ASPECT, long];
-  const pose = boxPose((width - across) / 2 + x * across, (height - down) / 2 + y * down, across, down);
+  const pose = boxPose(
+    (width - across) / 2 + x * across,
+    (height - down) / 2 + y * down,
+    across,
+    down,
+  );
   return sideways ? quarterTurned(pose) : pose;
 }
 
@@ -74,7 +79,11 @@ export function* guessPoses(photo: Layers, outlines: Outline[]): Generator<Pose[
   ]);
   const coloured = findOutlines(colourEdges(photo), 4).map(({ pose }) => pose);
   yield [
-    ...bothWaysUp([...poses.slice(2, 6).map((pose) => scaled(pose, SIZES[1])), ...poses.slice(6), ...coloured]),
+    ...bothWaysUp([
+      ...poses.slice(2, 6).map((pose) => scaled(pose, SIZES[1])),
+      ...poses.slice(6),
+      ...coloured,
+    ]),
     ...bothWaysUp(poses.slice(0, 2).map(quarterTurned)),
     ...bothWaysUp([...poses.slice(0, 3), ...whole]).map(mirrored),
     ...poses.slice(0, 4).flatMap(completed),

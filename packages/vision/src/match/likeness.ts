@@ -9,9 +9,7 @@ import { COARSE, FINE, type Grid, MEDIUM, Template } from './template';
 function artworkWeights(grid: Grid, turned: boolean): Float32Array {
   return grid.u.map((u, block) => {
     const [across, down] = turned ? [grid.v[block], 1 - u] : [u, grid.v[block]];
-    return (
-      ramp(Math.abs(across - 0.5), 0.42, 0.3) * ramp(down, 0.1, 0.2) * ramp(down, 0.58, 0.46)
-    );
+    return ramp(Math.abs(across - 0.5), 0.42, 0.3) * ramp(down, 0.1, 0.2) * ramp(down, 0.58, 0.46);
   });
 }
 
@@ -80,6 +78,8 @@ export class Likeness {
       inPhoto += aa / count - (a / count) ** 2;
       inReference += bb / count - (b / count) ** 2;
     }
-    return (both + COLOUR_MARGIN) / Math.sqrt((inPhoto + COLOUR_MARGIN) * (inReference + COLOUR_MARGIN));
+    return (
+      (both + COLOUR_MARGIN) / Math.sqrt((inPhoto + COLOUR_MARGIN) * (inReference + COLOUR_MARGIN))
+    );
   }
 }

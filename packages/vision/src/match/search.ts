@@ -47,7 +47,7 @@ export class Search {
     let round = 0;
     for (const poses of guessPoses(this.photo, outlines)) {
       const leads = poses.flatMap((pose) => this.lookUp(pose));
-      for (let left = LEADS_PER_ROUND[round++]; left > 0 && leads.length > 0; ) {
+      for (let left = LEADS_PER_ROUND[round++]; left > 0 && leads.length > 0;) {
         const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
         if (this.wasTried(lead, 0.04)) continue;
         left--;

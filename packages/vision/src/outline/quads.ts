@@ -1,6 +1,7 @@
+import type { Layers } from '../image/layers';
 import { CARD_ASPECT, distance, type Pose, poseOf, quarterTurned, sizeOf } from '../image/pose';
 import type { Corners } from '../types';
-import type { Edges } from './edges';
+import { brightnessEdges, type Edges } from './edges';
 import { findLines, type Line, supportBetween } from './lines';
 
 /** Four straight edges that may bound a card. Which end is the top is not known. */
@@ -25,6 +26,7 @@ const SHORTEST_SIDE = 0.07;
 const LEAST_SIDE_SUPPORT = 0.15;
 const LEAST_SUPPORT = 0.45;
 const DISTINCT = 0.025;
+const MOST_OUTLINES = 14;
 
 /** For each two lines that cross squarely, how far along the first one they meet; else NaN. */
 function crossings(lines: Line[], { width, height }: Edges): Float64Array {
@@ -54,7 +56,12 @@ function parallel(a: Line, b: Line): boolean {
 
 function scoreOf(corners: Corners, support: number, { width, height }: Edges): number {
   const [a, b, c, d] = corners;
-  const [top, right, bottom, left] = [distance(a, b), distance(b, c), distance(c, d), distance(d, a)];
+  const [top, right, bottom, left] = [
+    distance(a, b),
+    distance(b, c),
+    distance(c, d),
+    distance(d, a),
+  ];
   const across = Math.min(top + bottom, left + right) / 2;
   const down = Math.max(top + bottom, left + right) / 2;
   const shape = Math.log(across / down / CARD_ASPECT);
@@ -137,4 +144,8 @@ export function findOutlines(edges: Edges, most: number): Outline[] {
     const [width, height] = sizeOf(pose);
     return { pose: width > height ? quarterTurned(pose) : pose, support, score };
   });
+}
+
+export function findCardOutlines(photo: Layers): Outline[] {
+  return findOutlines(brightnessEdges(photo), MOST_OUTLINES);
 }

@@ -1,0 +1,58 @@
+import { describePicture } from './describe';
+import { blankPlane, pyramidOf, sampleCard, workingLayersOf } from './image/layers';
+import { cornersOf, poseOf } from './image/pose';
+import { asPrinted, unpackThumbnail } from './index/thumbnail';
+import { guessPoses } from './match/guesses';
+import { Likeness } from './match/likeness';
+import { MEDIUM } from './match/template';
+import { align } from './match/align';
+import { findCardOutlines } from './outline/quads';
+import type { Corners, RgbImage } from './types';
+
+const TRIES_PER_ROUND = 4;
+const ALIGNED_FIT = 0.45;
+
+/** The likeliest card outlines, best first: clockwise, short side first, either end up. */
+export function findCard(image: RgbImage): { corners: Corners; support: number }[] {
+  return findCardOutlines(workingLayersOf(image)).map(({ pose, support }) => ({
+    corners: cornersOf(pose),
+    support,
+  }));
+}
+
+/** Where the corners of a known catalog picture lie in the photo; null if it is not there. */
+export async function alignToPicture(
+  image: RgbImage,
+  picture: Uint8Array,
+): Promise<Corners | null> {
+  const photo = workingLayersOf(image);
+  const likeness = new Likeness(unpackThumbnail(await describePicture(picture)));
+  for (const poses of guessPoses(photo, findCardOutlines(photo))) {
+    const [best] = poses
+      .map((pose) => align(likeness.template(MEDIUM), photo, pose, 1))
+      .sort((a, b) => b.fit - a.fit)
+      .slice(0, TRIES_PER_ROUND)
+      .map(({ pose }) => likeness.settle(photo, likeness.approach(photo, pose).pose))
+      .sort((a, b) => b.fit - a.fit);
+    if (best?.fit >= ALIGNED_FIT) return cornersOf(asPrinted(best.pose, likeness.thumbnail));
+  }
+  return null;
+}
+
+/** The card between the corners, seen straight on at the given size. */
+export function rectify(
+  image: RgbImage,
+  corners: Corners,
+  width: number,
+  height: number,
+): RgbImage {
+  const data = new Uint8ClampedArray(3 * width * height);
+  const source = blankPlane(image.width, image.height, 1);
+  const view = blankPlane(width, height, 1);
+  for (let channel = 0; channel < 3; channel++) {
+    for (let i = 0; i < source.data.length; i++) source.data[i] = image.data[3 * i + channel];
+    sampleCard(pyramidOf(source), poseOf(corners), view);
+    for (let i = 0; i < view.data.length; i++) data[3 * i + channel] = view.data[i];
+  }
+  return { data: new Uint8Array(data.buffer), width, height };
+}
