@@ -26,7 +26,7 @@ export default defineConfig(
   },
   {
     // Metro, Babel and Jest load their configuration and mocks as CommonJS.
-    files: ['apps/mobile/*.js', 'apps/mobile/test/**'],
+    files: ['apps/mobile/**/*.js', 'apps/mobile/test/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -1,0 +1,3 @@
+import '@/global.css';
+
+export { CrashScreen as ErrorBoundary, RootLayout as default } from '@/components/shell/RootLayout';

@@ -1,0 +1,68 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { use, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { PagedQuery } from '@/lib/api';
+import { BottomSpaceContext } from './bottom-space';
+import { Spinner } from './Icon';
+import { ErrorState, QueryView } from './states';
+
+interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
+  renderItem: (item: Item, index: number) => ReactElement;
+}
+
+/** A long list that fills a `<Screen scroll={false}>`, with its gutters and room for the tab bar. */
+export function List<Item>({ renderItem, ...list }: ListProps<Item>): ReactElement {
+  const bottomSpace = use(BottomSpaceContext);
+  return (
+    <FlashList
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomSpace + 16 }}
+      renderItem={({ item, index }) => renderItem(item, index)}
+      {...list}
+    />
+  );
+}
+
+interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data'> {
+  query: PagedQuery<Item>;
+  empty: ReactElement;
+  header?: ReactElement;
+}
+
+/** A List that loads the next page near its end and refreshes on a pull. */
+export function PagedList<Item>({
+  query,
+  empty,
+  header,
+  ...list
+}: PagedListProps<Item>): ReactElement {
+  const [pulled, setPulled] = useState(false);
+  return (
+    <List
+      data={query.data}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
+      ListFooterComponent={
+        query.isFetchingNextPage ? (
+          <View className="py-4">
+            <Spinner />
+          </View>
+        ) : query.isFetchNextPageError ? (
+          <ErrorState error={query.error} onRetry={query.fetchNextPage} />
+        ) : null
+      }
+      onEndReachedThreshold={1}
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetchNextPageError)
+          void query.fetchNextPage({ cancelRefetch: false });
+      }}
+      refreshing={pulled}
+      onRefresh={() => {
+        setPulled(true);
+        void query.refetch().finally(() => setPulled(false));
+      }}
+      {...list}
+    />
+  );
+}

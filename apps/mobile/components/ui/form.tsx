@@ -1,0 +1,127 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { ApiError } from '@tcscan/contracts/client';
+import { useState, type ReactElement } from 'react';
+import {
+  get,
+  useController,
+  useForm,
+  useFormState,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
+import { messageOf } from '@/lib/errors';
+import { Text } from './Text';
+import { TextField, type TextFieldProps } from './TextField';
+
+type Form<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+  /** Makes a press handler that validates, saves, and shows a refusal beside its field. */
+  submit: (save: (values: Output) => unknown) => () => Promise<void>;
+};
+
+/** A form whose rules are the contract's own schema. */
+export function useZodForm<Input extends FieldValues, Output extends FieldValues>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: DefaultValues<NoInfer<Input>>,
+): Form<Input, Output> {
+  const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
+
+  function showFailure(error: unknown): void {
+    const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+      ([name]) => get(form.getValues(), name) !== undefined,
+    );
+    for (const [name, message] of fields) form.setError(name as Path<Input>, { message });
+    if (fields.length === 0) form.setError('root', { message: messageOf(error) });
+  }
+
+  return {
+    ...form,
+    submit: (save) => () =>
+      form.handleSubmit(async (values) => {
+        try {
+          await save(values);
+        } catch (error) {
+          showFailure(error);
+        }
+      })(),
+  };
+}
+
+interface Bound<Input extends FieldValues, Output> {
+  control: Control<Input, unknown, Output>;
+}
+
+type FormFieldProps<Input extends FieldValues, Output> = Bound<Input, Output> &
+  TextFieldProps & { name: Path<Input> };
+
+export function FormField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Input, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <TextField
+      ref={field.ref}
+      value={field.value ?? ''}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      {...props}
+      onChangeText={(text) => {
+        field.onChange(text);
+        props.onChangeText?.(text);
+      }}
+    />
+  );
+}
+
+/** Null when empty, NaN when unclear. Keypads offer "," or "."; "1,250" could mean either. */
+export function parseTypedNumber(text: string): number | null {
+  const typed = text.trim();
+  if (typed === '') return null;
+  return /^-?(\d+[.,]?\d{0,2}|[.,]\d{1,2})$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
+}
+
+/** Holds a number with up to two decimals in the form, or null while it is empty. */
+export function FormNumberField<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Input, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const [typed, setTyped] = useState('');
+  const value: number | null = field.value ?? null;
+  const unclear = fieldState.error && Number.isNaN(value);
+  return (
+    <TextField
+      ref={field.ref}
+      inputMode="decimal"
+      inputClassName="font-mono"
+      value={Object.is(parseTypedNumber(typed), value) ? typed : String(value ?? '')}
+      onChangeText={(text) => {
+        setTyped(text);
+        field.onChange(parseTypedNumber(text));
+      }}
+      onBlur={field.onBlur}
+      error={
+        unclear ? 'Use digits and at most two decimals, like 1250.50.' : fieldState.error?.message
+      }
+      {...props}
+    />
+  );
+}
+
+/** A failed save that belongs to no single field. */
+export function FormError<Input extends FieldValues, Output>({
+  control,
+}: Bound<Input, Output>): ReactElement | null {
+  const message = useFormState({ control }).errors.root?.message;
+  return message ? (
+    <Text variant="small" tone="danger" role="alert">
+      {message}
+    </Text>
+  ) : null;
+}

@@ -1,0 +1,17 @@
+export { Button, IconButton } from './Button';
+export { confirm, confirmDiscard } from './confirm';
+export { FormError, FormField, FormNumberField, parseTypedNumber, useZodForm } from './form';
+export { Icon, Spinner, type Glyph } from './Icon';
+export { Badge, Tag, TrendTag } from './marks';
+export { List, PagedList } from './PagedList';
+export { Row, Section } from './Row';
+export { Segmented, type Option } from './Segmented';
+export { Select } from './Select';
+export { Sheet } from './Sheet';
+export { EmptyState, ErrorState, QueryView, Skeleton, SkeletonRows } from './states';
+export { Stepper } from './Stepper';
+export { Switch } from './Switch';
+export { Tappable } from './Tappable';
+export { Text, type Tone } from './Text';
+export { Field, TextField } from './TextField';
+export { showError, showToast } from './toast';

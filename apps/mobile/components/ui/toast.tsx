@@ -1,0 +1,68 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { toast, Toaster } from 'sonner-native';
+import { messageOf } from '@/lib/errors';
+import { TAB_BAR } from '@/lib/layout';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { TopLayer } from './TopLayer';
+
+interface ToastOptions {
+  undo?: () => unknown;
+  failed?: boolean;
+}
+
+export function showToast(message: string, { undo, failed }: ToastOptions = {}): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  const id = toast.custom(
+    <View className="items-center px-4">
+      <View
+        role={failed ? 'alert' : 'status'}
+        className="min-h-13 w-full max-w-100 flex-row items-center gap-3 rounded-card border border-rule bg-overlay py-1 pr-1 pl-3"
+      >
+        <Icon
+          icon={failed ? WarningIcon : CheckIcon}
+          tone={failed ? 'danger' : 'gain'}
+          weight="bold"
+        />
+        <Text variant="small" className="flex-1 py-1 pr-2">
+          {message}
+        </Text>
+        {undo && (
+          <Button
+            compact
+            label="Undo"
+            variant="ghost"
+            onPress={() => {
+              toast.dismiss(id);
+              Promise.resolve(undo()).catch(showError);
+            }}
+          />
+        )}
+      </View>
+    </View>,
+    { duration: undo || failed ? 7000 : 3500 },
+  );
+}
+
+export function showError(error: unknown): void {
+  showToast(messageOf(error), { failed: true });
+}
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <TopLayer>
+      <Toaster
+        position="bottom-center"
+        visibleToasts={3}
+        gap={8}
+        offset={bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
+      />
+    </TopLayer>
+  );
+}

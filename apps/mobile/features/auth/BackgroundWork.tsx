@@ -1,0 +1,19 @@
+import { getMe } from '@tcscan/contracts/account';
+import { useEffect } from 'react';
+import { useApiQuery } from '@/lib/api';
+import { useRatesRefresh } from '@/lib/money';
+import { setUser } from '@/lib/session/session';
+
+function useUserRefresh(): void {
+  const { data } = useApiQuery(getMe);
+  useEffect(() => {
+    if (data) setUser(data);
+  }, [data]);
+}
+
+/** Whatever runs for as long as someone is signed in, on whichever screen. */
+export function BackgroundWork(): null {
+  useUserRefresh();
+  useRatesRefresh();
+  return null;
+}

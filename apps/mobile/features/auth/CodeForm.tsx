@@ -1,0 +1,47 @@
+import { requestCode, verifyCode } from '@tcscan/contracts/account';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, FormError, FormField, showToast, Text, useZodForm } from '@/components/ui';
+import { api, useApiMutation } from '@/lib/api';
+import { useServerInfo } from '@/lib/server-info';
+import { startSession } from '@/lib/session/session';
+
+export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+  const inLog = useServerInfo()?.codeDelivery === 'log';
+  const form = useZodForm(verifyCode.body, { email, code: '' });
+  const verify = form.submit(async (body) => startSession(await api(verifyCode, { body })));
+  const resend = useApiMutation(requestCode, {
+    onSuccess: () => showToast('A new code is on its way.'),
+  });
+  return (
+    <>
+      <Text tone="soft">
+        {inLog
+          ? `This server sends no e-mail. Look in the server's log for the code for ${email}.`
+          : `We sent a code to ${email}.`}
+      </Text>
+      <FormField
+        control={form.control}
+        name="code"
+        label="Code"
+        autoFocus
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        inputClassName="text-center font-mono-strong text-[22px] tracking-[8px]"
+        onSubmitEditing={verify}
+      />
+      <FormError control={form.control} />
+      <Button label="Sign in" loading={form.formState.isSubmitting} onPress={verify} />
+      <View className="flex-row flex-wrap justify-between">
+        <Button compact variant="ghost" label="Change address" onPress={onBack} />
+        <Button
+          compact
+          variant="ghost"
+          label="Send a new code"
+          loading={resend.isPending}
+          onPress={() => resend.mutate({ body: { email } })}
+        />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Card, Condition, PricePoint } from '@tcscan/contracts/cards';
+import { formatDate } from '@/lib/format';
+
+export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+/** "Fossil · #53" */
+export const placeOf = (card: Card): string =>
+  joinFacts(card.setName || card.setCode, card.number && `#${card.number}`);
+
+/** "1st Edition · Alternate Art" */
+export const finishOf = (card: Card): string =>
+  joinFacts(card.variant, card.artNote !== card.variant && card.artNote);
+
+// Hermes has no Intl.DisplayNames.
+const LANGUAGE_NAMES: Record<string, string> = {
+  en: 'English',
+  ja: 'Japanese',
+  de: 'German',
+  fr: 'French',
+  it: 'Italian',
+  es: 'Spanish',
+  pt: 'Portuguese',
+  ko: 'Korean',
+  ru: 'Russian',
+  zh: 'Chinese',
+  zhs: 'Simplified Chinese',
+  zht: 'Traditional Chinese',
+};
+
+export const languageOf = ({ language }: Card): string =>
+  LANGUAGE_NAMES[language] ?? language.toUpperCase();
+
+export const priceAt = (prices: PricePoint[], condition: Condition): PricePoint | undefined =>
+  prices.find((price) => price.condition === condition);
+
+export function priceDateOf({ date, importedOn }: PricePoint): string {
+  if (date) return formatDate(date);
+  return importedOn ? `date unknown, imported ${formatDate(importedOn)}` : 'date unknown';
+}

@@ -1,0 +1,21 @@
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/shell/Screen';
+import { Row, Section } from '@/components/ui';
+import { useUser } from '@/lib/session/session';
+import { signOut } from '@/lib/session/sign-out';
+
+export function MoreScreen(): ReactElement {
+  const user = useUser();
+  return (
+    <Screen title="More" subtitle={user.email}>
+      <Section title="Cards">
+        <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
+      </Section>
+      <Section title="Account">
+        <Row icon={SignOutIcon} title="Sign out" onPress={signOut} />
+      </Section>
+    </Screen>
+  );
+}

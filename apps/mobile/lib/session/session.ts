@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Session, User } from '@tcscan/contracts/account';
+import { create } from 'zustand';
+import { queryClient } from '@/lib/api/query-client';
+import { eraseAccountStores, openAccountStores } from './account-store';
+import { readSecret, removeSecret, writeSecret } from './secure-storage';
+
+const TOKEN_KEY = 'session-token';
+const USER_KEY = 'session-user:1';
+
+interface SessionState {
+  /** `expired`: the server refused the token. `left`: the user signed out. */
+  status: 'loading' | 'signed-in' | 'absent' | 'expired' | 'left';
+  token: string | null;
+  /** Outlasts the session, so that screens on their way out still have someone to show. */
+  user: User | null;
+}
+
+export const useSession = create<SessionState>(() => ({
+  status: 'loading',
+  token: null,
+  user: null,
+}));
+
+/** The signed-in user. For screens behind the sign-in guard. */
+export function useUser(): User {
+  const user = useSession((session) => session.user);
+  if (!user) throw new Error('useUser needs a signed-in screen.');
+  return user;
+}
+
+async function enter({ token, user }: Session): Promise<void> {
+  queryClient.clear();
+  await openAccountStores(user.id);
+  useSession.setState({ status: 'signed-in', token, user });
+}
+
+/** Opens the last session from the device alone, so the app starts offline. */
+export async function restoreSession(): Promise<void> {
+  const [token, user] = await Promise.all([
+    // A keychain restored from another phone's backup cannot be read; signing in replaces it.
+    readSecret(TOKEN_KEY).catch(() => null),
+    AsyncStorage.getItem(USER_KEY),
+  ]);
+  if (token && user) await enter({ token, user: JSON.parse(user) as User });
+  else useSession.setState({ status: 'absent' });
+}
+
+export async function startSession(session: Session): Promise<void> {
+  await writeSecret(TOKEN_KEY, session.token);
+  await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
+  await enter(session);
+}
+
+/** Takes in a newer copy of the signed-in user. */
+export function setUser(user: User): void {
+  const session = useSession.getState();
+  if (!session.token || session.user?.id !== user.id) return;
+  useSession.setState({ user });
+  void AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+}
+
+/** An expired session keeps the account's data on the device for its return; leaving erases it. */
+export async function endSession(status: 'expired' | 'left'): Promise<void> {
+  const { user } = useSession.getState();
+  useSession.setState({ status, token: null });
+  queryClient.clear();
+  await openAccountStores(null);
+  await Promise.all([removeSecret(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
+  if (status === 'left' && user) await eraseAccountStores(user.id);
+}

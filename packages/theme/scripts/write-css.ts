@@ -1,0 +1,3 @@
+import { STYLESHEETS } from '../src/stylesheets';
+
+for (const { file, text } of STYLESHEETS) await Bun.write(file, text);
