@@ -48,7 +48,7 @@ export function SignInScreen(): ReactElement {
               <DemoMark />
             </View>
             <Text variant="title" role="heading" aria-level={1}>
-              {step.codeSent ? 'Enter your code' : 'Scan a card. See what it’s worth.'}
+              {step.codeSent ? 'Enter your code' : 'Know what it’s worth.'}
             </Text>
             {status === 'expired' && !step.codeSent && (
               <Text tone="loss">
