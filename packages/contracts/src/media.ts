@@ -33,6 +33,6 @@ export const downloadCardPicture = endpoint({
   path: '/pictures/:key',
   summary: 'A catalog picture',
   access: 'public',
-  params: z.object({ key: z.string().regex(/^[\w.-]{1,100}$/) }),
+  params: z.object({ key: z.string().regex(/^[\w-]{2,90}\.\w{3,4}$/) }),
   query: z.object({ size: z.enum(['thumb', 'full']).default('full') }),
 });

@@ -1,0 +1,188 @@
+CREATE TABLE "identities" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp (3) with time zone,
+	"refresh_token_expires_at" timestamp (3) with time zone,
+	"scope" text,
+	"password" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"token" text NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" text PRIMARY KEY NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"image" text,
+	"role" text DEFAULT 'user' NOT NULL,
+	"tier" text DEFAULT 'free' NOT NULL,
+	"demo_tier" text,
+	"free_grades_used" integer DEFAULT 0 NOT NULL,
+	"currency" text DEFAULT 'USD' NOT NULL,
+	"default_buy_pct" double precision DEFAULT 60 NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "verifications" (
+	"id" text PRIMARY KEY NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "card_aliases" (
+	"former_id" text PRIMARY KEY NOT NULL,
+	"card_id" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "cards" (
+	"id" text PRIMARY KEY NOT NULL,
+	"printing_id" text NOT NULL,
+	"variant" text NOT NULL,
+	CONSTRAINT "cards_printingId_variant_unique" UNIQUE("printing_id","variant")
+);
+--> statement-breakpoint
+CREATE TABLE "pictures" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "pictures_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"printing_id" text NOT NULL,
+	"face" smallint DEFAULT 0 NOT NULL,
+	"key" text NOT NULL,
+	CONSTRAINT "pictures_printingId_face_unique" UNIQUE("printing_id","face")
+);
+--> statement-breakpoint
+CREATE TABLE "printings" (
+	"id" text PRIMARY KEY NOT NULL,
+	"game" text NOT NULL,
+	"set_key" text NOT NULL,
+	"set_code" text DEFAULT '' NOT NULL,
+	"set_name" text DEFAULT '' NOT NULL,
+	"number" text DEFAULT '' NOT NULL,
+	"number_key" text DEFAULT '' NOT NULL,
+	"name" text NOT NULL,
+	"art_note" text DEFAULT '' NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"release_date" date,
+	"tcgplayer_id" integer,
+	"sample" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "printings_tcgplayerId_unique" UNIQUE("tcgplayer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"key" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"user_id" text NOT NULL,
+	"key" text NOT NULL,
+	"call" text NOT NULL,
+	"reply" text,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	CONSTRAINT "idempotency_keys_user_id_key_pk" PRIMARY KEY("user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_windows" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "shared_values" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "exchange_rates" (
+	"date" date NOT NULL,
+	"currency" text NOT NULL,
+	"per_dollar" double precision NOT NULL,
+	CONSTRAINT "exchange_rates_date_currency_pk" PRIMARY KEY("date","currency")
+);
+--> statement-breakpoint
+CREATE TABLE "graded_sales" (
+	"id" text PRIMARY KEY NOT NULL,
+	"printing_id" text NOT NULL,
+	"variant" text,
+	"company" text NOT NULL,
+	"grade" double precision NOT NULL,
+	"sold_price" bigint NOT NULL,
+	"sold_at" date NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "price_months" (
+	"card_id" text NOT NULL,
+	"condition" text NOT NULL,
+	"month" date NOT NULL,
+	"market" integer[] NOT NULL,
+	"low" integer[] NOT NULL,
+	CONSTRAINT "price_months_card_id_condition_month_pk" PRIMARY KEY("card_id","condition","month")
+);
+--> statement-breakpoint
+CREATE TABLE "prices" (
+	"card_id" text NOT NULL,
+	"condition" text NOT NULL,
+	"market" integer,
+	"low" integer,
+	"date" date,
+	"imported_on" date NOT NULL,
+	"market_month_ago" integer,
+	CONSTRAINT "prices_card_id_condition_pk" PRIMARY KEY("card_id","condition")
+);
+--> statement-breakpoint
+CREATE TABLE "scans" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"card_id" text,
+	"first_card_id" text,
+	"photo_key" text NOT NULL,
+	"confidence" double precision NOT NULL,
+	"candidates" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "card_aliases" ADD CONSTRAINT "card_aliases_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cards" ADD CONSTRAINT "cards_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "pictures" ADD CONSTRAINT "pictures_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "graded_sales" ADD CONSTRAINT "graded_sales_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "price_months" ADD CONSTRAINT "price_months_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "prices" ADD CONSTRAINT "prices_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "scans" ADD CONSTRAINT "scans_first_card_id_cards_id_fk" FOREIGN KEY ("first_card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "identities_provider_id_account_id_index" ON "identities" USING btree ("provider_id","account_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "printings_game_set_key_number_key_index" ON "printings" USING btree ("game","set_key","number_key");--> statement-breakpoint
+CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "graded_sales_printing_id_company_grade_sold_at_index" ON "graded_sales" USING btree ("printing_id","company","grade","sold_at");--> statement-breakpoint
+CREATE INDEX "scans_user_id_id_index" ON "scans" USING btree ("user_id","id");

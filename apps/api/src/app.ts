@@ -1,0 +1,41 @@
+import { cors } from '@elysiajs/cors';
+import { API_PREFIX } from '@tcscan/contracts/endpoint';
+import { Elysia, type AnyElysia } from 'elysia';
+import { PATHS } from './paths';
+import { answerUnknownPath, errorReply } from './plugins/error-reply';
+import { mountRoutes } from './plugins/mount-routes';
+import { describeRoutes } from './plugins/openapi';
+import type { Route } from './plugins/route';
+import { staticSite } from './plugins/static-site';
+import { accountRoutes } from './routes/account';
+import { mediaRoutes } from './routes/media';
+import { scanRoutes } from './routes/scans';
+import { systemRoutes } from './routes/system';
+import type { Services } from './services';
+
+/** Every call of the API. */
+export function routeTable(services: Services): Route[] {
+  return [accountRoutes, mediaRoutes, scanRoutes, systemRoutes].flatMap((routesOf) =>
+    routesOf(services),
+  );
+}
+
+export function createApp(services: Services): AnyElysia {
+  const routes = routeTable(services);
+  return (
+    new Elysia()
+      .onError(({ code, error }) =>
+        code === 'NOT_FOUND'
+          ? answerUnknownPath()
+          : errorReply(error, 'request', services.platform),
+      )
+      .headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' })
+      // Any origin may call: a request is authorised by its bearer token, never by a cookie.
+      .use(cors({ origin: '*', credentials: false, exposeHeaders: 'retry-after', maxAge: 3600 }))
+      .use(mountRoutes(routes, services))
+      .get(`${API_PREFIX}/openapi.json`, () => describeRoutes(routes))
+      .get('/api/*', answerUnknownPath)
+      .use(staticSite('/console', PATHS.console))
+      .use(staticSite('', PATHS.webApp))
+  );
+}

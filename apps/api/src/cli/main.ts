@@ -1,0 +1,56 @@
+import { ROLES, TIERS } from '@tcscan/contracts/account';
+import { GAMES } from '@tcscan/contracts/games';
+import { Option, program } from 'commander';
+import { Refusal } from '../errors';
+import { readSettings } from '../settings';
+import type { CommandRequest } from './commands';
+import { dispatch } from './dispatch';
+import type { ServeOptions } from './serve';
+import { createTerminal } from './terminal';
+
+const terminal = createTerminal();
+let succeeded = false;
+
+async function run(command: CommandRequest): Promise<void> {
+  succeeded = await dispatch(command, readSettings(process.env), terminal);
+}
+
+program
+  .name('tcscan')
+  .description('Scan trading cards and serve their prices. Reads DATA_DIR and DATABASE_URL.');
+
+program
+  .command('serve')
+  .description('serve the API, the web app and the support console on PORT')
+  .option('--demo', 'add the sample catalog and free plan changes', false)
+  .option('--host <host>', 'the address to listen on', '127.0.0.1')
+  .action(async (options: ServeOptions) => {
+    const settings = readSettings(process.env);
+    succeeded = await (await import('./serve')).serve(options, settings, terminal);
+  });
+
+program
+  .command('scan <photos...>')
+  .description('identify photos and price them')
+  .addOption(new Option('--game <game>', 'search one game only').choices(GAMES))
+  .option('--json', 'print one line of JSON a photo')
+  .action((photos: string[], flags: object) =>
+    run({ name: 'scan', options: { photos, ...flags } }),
+  );
+
+program
+  .command('user <email>')
+  .description('create or change an account')
+  .addOption(new Option('--tier <tier>', 'set the tier').choices(TIERS))
+  .addOption(new Option('--role <role>', 'set the role').choices(ROLES))
+  .option('--print-token', 'print a new session token, alone on standard output')
+  .action((email: string, flags: object) => run({ name: 'user', options: { email, ...flags } }));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A refusal or a system error (a folder that cannot be written, say) explains itself.
+  if (!(error instanceof Refusal || (error as NodeJS.ErrnoException).syscall)) throw error;
+  terminal.note(`tcscan: ${(error as Error).message}`);
+}
+process.exit(succeeded ? 0 : 1);

@@ -1,0 +1,69 @@
+import { once } from 'node:events';
+import { Refusal } from '../errors';
+import { openRuntime } from '../runtime';
+import { startServer } from '../server';
+import type { Settings } from '../settings';
+import { readControlAddress } from './control-client';
+import { acceptCommands } from './control-server';
+import { tryLock, workDirOf } from './instance-lock';
+import { stopSignal } from './stop-signal';
+import type { Terminal } from './terminal';
+
+export interface ServeOptions {
+  demo: boolean;
+  host: string;
+}
+
+/** Time for a server that was just told to stop to let go of its folder. */
+const HANDOVER_MS = 3000;
+
+async function claimWorkDir(settings: Settings, terminal: Terminal): Promise<string> {
+  const started = Date.now();
+  let told = false;
+  for (let slot = 0; ;) {
+    const workDir = workDirOf(settings, slot);
+    if (tryLock(workDir)) return workDir;
+    const holder = await readControlAddress(workDir);
+    if (holder?.serving && Date.now() - started > HANDOVER_MS) {
+      if (!settings.DATABASE_URL) {
+        const advice = 'Stop it, use another DATA_DIR, or set DATABASE_URL to run several.';
+        throw new Refusal('conflict', `A server is already using ${settings.DATA_DIR}. ${advice}`);
+      }
+      slot++;
+    } else if (holder && !holder.serving && !told) {
+      terminal.note('Waiting for another tcscan command to finish…');
+      told = true;
+    }
+    await Bun.sleep(100);
+  }
+}
+
+export async function serve(
+  { demo, host }: ServeOptions,
+  settings: Settings,
+  terminal: Terminal,
+): Promise<boolean> {
+  const workDir = await claimWorkDir(settings, terminal);
+  const stopping = stopSignal();
+  const stopped = once(stopping, 'abort');
+  const { services, close } = await openRuntime({ settings, workDir, demo });
+  const server = startServer(services, host);
+  const stopAccepting = await acceptCommands(services, true, stopping);
+
+  const announce = (): void => {
+    const url = `http://${host.includes(':') ? `[${host}]` : host}:${server.port}`;
+    terminal.print(`Open the app at ${url} and the support console at ${url}/console`);
+    if (demo) terminal.print('This is a demo: sample cards are loaded and plan changes are free.');
+    if (!settings.SMTP_URL)
+      terminal.print('No SMTP_URL is set, so sign-in codes are printed here.');
+  };
+  const warmUp = server.warmUp((done, total) =>
+    terminal.progress('Indexing pictures', done, total),
+  );
+  await Promise.race([warmUp.then(announce), stopped]);
+
+  await stopped;
+  await Promise.all([server.stop(), stopAccepting()]);
+  await close();
+  return true;
+}

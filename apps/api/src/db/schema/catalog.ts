@@ -1,0 +1,68 @@
+import type { Game } from '@tcscan/contracts/games';
+import {
+  boolean,
+  date,
+  index,
+  integer,
+  pgTable,
+  smallint,
+  text,
+  unique,
+} from 'drizzle-orm/pg-core';
+import { idColumn } from './columns';
+
+/** One picture and one marketplace product. */
+export const printings = pgTable(
+  'printings',
+  {
+    id: text().primaryKey(),
+    game: text().$type<Game>().notNull(),
+    /** The same for all printings of one set of a game, whichever file they came from. */
+    setKey: text().notNull(),
+    setCode: text().notNull().default(''),
+    setName: text().notNull().default(''),
+    number: text().notNull().default(''),
+    /** The number without padding or set total: `044/167` and `44` are both `44`. */
+    numberKey: text().notNull().default(''),
+    name: text().notNull(),
+    artNote: text().notNull().default(''),
+    language: text().notNull().default('en'),
+    releaseDate: date(),
+    tcgplayerId: integer().unique(),
+    sample: boolean().notNull().default(false),
+  },
+  (table) => [index().on(table.game, table.setKey, table.numberKey)],
+);
+
+export const printingColumn = () =>
+  text()
+    .notNull()
+    .references(() => printings.id, { onUpdate: 'cascade', onDelete: 'cascade' });
+
+/** A row never changes its picture: a new picture is a new row, which the index then picks up. */
+export const pictures = pgTable(
+  'pictures',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    printingId: printingColumn(),
+    face: smallint().notNull().default(0),
+    key: text().notNull(),
+  },
+  (table) => [unique().on(table.printingId, table.face)],
+);
+
+/** A printing in one variant. Every printing has at least one. */
+export const cards = pgTable(
+  'cards',
+  { id: idColumn(), printingId: printingColumn(), variant: text().notNull() },
+  (table) => [unique().on(table.printingId, table.variant)],
+);
+
+/** A reference that follows its card when two records turn out to be one. */
+export const cardColumn = () => text().references(() => cards.id);
+
+/** Ids of cards that were merged into another, which must keep resolving. */
+export const cardAliases = pgTable('card_aliases', {
+  formerId: text().primaryKey(),
+  cardId: cardColumn().notNull(),
+});

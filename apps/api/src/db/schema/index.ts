@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './catalog';
+export * from './media';
+export * from './platform';
+export * from './prices';
+export * from './scans';

@@ -1,0 +1,62 @@
+import type { Condition, GradingCompany } from '@tcscan/contracts/cards';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
+import { cardColumn, printingColumn } from './catalog';
+import { cents, idColumn } from './columns';
+
+/** The newest known price of each card and condition, in US cents. */
+export const prices = pgTable(
+  'prices',
+  {
+    cardId: cardColumn().notNull(),
+    condition: text().$type<Condition>().notNull(),
+    market: integer(),
+    low: integer(),
+    date: date(),
+    importedOn: date().notNull(),
+    /** The market price 30 days before `date`, kept here so that trends need no history scan. */
+    marketMonthAgo: integer(),
+  },
+  (table) => [primaryKey({ columns: [table.cardId, table.condition] })],
+);
+
+/** History, a row a month: element n of each array is day n. A row a day would take ten times the disk. */
+export const priceMonths = pgTable(
+  'price_months',
+  {
+    cardId: cardColumn().notNull(),
+    condition: text().$type<Condition>().notNull(),
+    month: date().notNull(),
+    market: integer().array().$type<(number | null)[]>().notNull(),
+    low: integer().array().$type<(number | null)[]>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.cardId, table.condition, table.month] })],
+);
+
+export const gradedSales = pgTable(
+  'graded_sales',
+  {
+    id: idColumn(),
+    printingId: printingColumn(),
+    /** Null when the source does not say which variant was sold. */
+    variant: text(),
+    company: text().$type<GradingCompany>().notNull(),
+    grade: doublePrecision().notNull(),
+    soldPrice: cents().notNull(),
+    soldAt: date().notNull(),
+  },
+  (table) => [index().on(table.printingId, table.company, table.grade, table.soldAt)],
+);
+
+export const exchangeRates = pgTable(
+  'exchange_rates',
+  { date: date().notNull(), currency: text().notNull(), perDollar: doublePrecision().notNull() },
+  (table) => [primaryKey({ columns: [table.date, table.currency] })],
+);

@@ -1,0 +1,60 @@
+import { subDays } from 'date-fns';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { idempotencyKeys } from '../db/schema';
+import { found, Refusal } from '../errors';
+import type { Jobs } from './jobs';
+
+/** Long enough for a phone that sent an edit, lost the reply and then stayed offline. */
+const KEPT_DAYS = 90;
+
+export interface Attempt {
+  userId: string;
+  key: string;
+  call: string;
+}
+
+export interface Idempotency {
+  earlierReply(attempt: Attempt): Promise<string | undefined>;
+  /** Commits the write and its reply together, unless the key's first use already has. */
+  once(attempt: Attempt, write: () => Promise<string>): Promise<string>;
+}
+
+export function createIdempotency(db: Database, jobs: Jobs): Idempotency {
+  jobs.define({
+    name: 'forget-idempotency-keys',
+    schedule: '17 3 * * *',
+    run: () =>
+      db
+        .delete(idempotencyKeys)
+        .where(lt(idempotencyKeys.createdAt, subDays(new Date(), KEPT_DAYS))),
+  });
+
+  const rowOf = ({ userId, key }: Attempt): SQL | undefined =>
+    and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
+
+  async function earlierReply(attempt: Attempt): Promise<string | undefined> {
+    const [earlier] = await db.select().from(idempotencyKeys).where(rowOf(attempt));
+    if (earlier && earlier.call !== attempt.call) {
+      throw new Refusal('conflict', 'That Idempotency-Key was already used for another call.');
+    }
+    return earlier?.reply ?? undefined;
+  }
+
+  return {
+    earlierReply,
+    once: (attempt, write) =>
+      db.atomically(async () => {
+        // A concurrent twin waits here until the first commits or rolls back.
+        const claimed = await db
+          .insert(idempotencyKeys)
+          .values(attempt)
+          .onConflictDoNothing()
+          .returning({ key: idempotencyKeys.key });
+        if (claimed.length === 0) return found(await earlierReply(attempt), 'reply');
+        const reply = await write();
+        await db.update(idempotencyKeys).set({ reply }).where(rowOf(attempt));
+        return reply;
+      }),
+  };
+}

@@ -1,0 +1,78 @@
+import { API_PREFIX } from '@tcscan/contracts/endpoint';
+import { Elysia, type AnyElysia, type Context } from 'elysia';
+import { Refusal } from '../errors';
+import type { Attempt } from '../platform/idempotency';
+import type { Services } from '../services';
+import { errorReply } from './error-reply';
+import { admit } from './guard';
+import { readRequest } from './read-request';
+import type { Route } from './route';
+
+const MAX_KEY_LENGTH = 200;
+
+function attemptOf({ request, path }: Context, userId: string): Attempt | undefined {
+  const key = request.headers.get('idempotency-key');
+  if (key && key.length > MAX_KEY_LENGTH) {
+    throw new Refusal(
+      'bad_request',
+      `An Idempotency-Key has at most ${MAX_KEY_LENGTH} characters.`,
+    );
+  }
+  return key ? { userId, key, call: `${request.method} ${path}` } : undefined;
+}
+
+function networkAddressOf({ request, server }: Context, trustProxy: boolean): string {
+  // The proxy appends the address that it saw; anything before that is the client's own claim.
+  const forwarded = trustProxy && request.headers.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return forwarded || (server?.requestIP(request)?.address ?? '');
+}
+
+const jsonReply = (json: string): Response =>
+  new Response(json, {
+    headers: { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' },
+  });
+
+async function answer(route: Route, context: Context, services: Services): Promise<Response> {
+  const { db, idempotency, settings } = services.platform;
+  const { endpoint } = route;
+  const { request, params } = context;
+  const networkAddress = networkAddressOf(context, settings.TRUST_PROXY);
+  const session = await admit(request, endpoint.access, services.signIn);
+  const input = await readRequest(endpoint, request, params);
+  const call = { ...input, ...session, request, networkAddress } as never;
+
+  const writer = endpoint.method === 'GET' ? undefined : session?.user;
+  const attempt = writer && attemptOf(context, writer.id);
+  const earlier = attempt && route.prepare && (await idempotency.earlierReply(attempt));
+  if (earlier) return jsonReply(earlier);
+
+  const prepared = (await route.prepare?.(call)) as never;
+  const { reply } = endpoint;
+  if (!reply) return (await route.commit(prepared, call)) as Response;
+  // Parsing drops any field that the contract does not name, so none can leak.
+  const run = async (): Promise<string> =>
+    JSON.stringify(reply.parse(await route.commit(prepared, call)));
+  if (attempt) return jsonReply(await idempotency.once(attempt, run));
+  return jsonReply(await (writer ? db.atomically(run) : run()));
+}
+
+export function mountRoutes(routes: Route[], services: Services): AnyElysia {
+  const { platform } = services;
+  const api = new Elysia({ prefix: API_PREFIX });
+  for (const route of routes) {
+    const { method, path } = route.endpoint;
+    const call = `${method} ${path}`;
+    const handle = async (context: Context): Promise<Response> => {
+      const started = performance.now();
+      const response = await answer(route, context, services).catch((error: unknown) =>
+        errorReply(error, call, platform),
+      );
+      // The pattern, not the URL: paths and queries carry signatures and search text.
+      const ms = Math.round(performance.now() - started);
+      platform.log[method === 'GET' ? 'debug' : 'info']({ call, status: response.status, ms });
+      return response;
+    };
+    api.route(method, path, handle, { parse: 'none' });
+  }
+  return api;
+}

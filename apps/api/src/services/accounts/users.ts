@@ -1,0 +1,56 @@
+import { randomInt } from 'node:crypto';
+import type { Role, Settings, Tier, User } from '@tcscan/contracts/account';
+import { eq } from 'drizzle-orm';
+import { users } from '../../db/schema';
+import { found } from '../../errors';
+import type { Platform } from '../../platform';
+
+export type UserRow = typeof users.$inferSelect;
+
+/** Others see the display name, so it starts as nothing that hints at the e-mail address. */
+export const startingDisplayName = (): string => `Collector ${randomInt(1000, 10_000)}`;
+
+export class Users {
+  constructor(private readonly platform: Platform) {}
+
+  present(row: UserRow): User {
+    return {
+      id: row.id,
+      email: row.email,
+      displayName: row.name,
+      tier: (this.platform.demo && row.demoTier) || row.tier,
+      role: row.role,
+      freeGradesUsed: row.freeGradesUsed,
+      currency: row.currency,
+      defaultBuyPct: row.defaultBuyPct,
+      createdAt: row.createdAt.toISOString(),
+    };
+  }
+
+  async findOrCreate(email: string): Promise<User> {
+    const [row] = await this.platform.db
+      .insert(users)
+      .values({ email, emailVerified: true, name: startingDisplayName() })
+      .onConflictDoUpdate({ target: users.email, set: { email } })
+      .returning();
+    return this.present(found(row, 'account'));
+  }
+
+  updateSettings(userId: string, { displayName, ...rest }: Partial<Settings>): Promise<User> {
+    return this.update(userId, { name: displayName, ...rest });
+  }
+
+  /** The operator's or an agent's word, which also ends a tier bought in a demo. */
+  grant(userId: string, { tier, role }: { tier?: Tier; role?: Role }): Promise<User> {
+    return this.update(userId, { tier, role, demoTier: tier && null });
+  }
+
+  async update(userId: string, changes: Partial<UserRow>): Promise<User> {
+    const [row] = await this.platform.db
+      .update(users)
+      .set({ ...changes, updatedAt: new Date() })
+      .where(eq(users.id, userId))
+      .returning();
+    return this.present(found(row, 'account'));
+  }
+}

@@ -1,0 +1,41 @@
+import type { Platform } from '../platform';
+import { createAuth } from './accounts/auth';
+import { SignIn } from './accounts/sign-in';
+import { Users } from './accounts/users';
+import { CardReader } from './catalog/card-reader';
+import { Media } from './media/media';
+import { PictureIndex } from './recognition/picture-index';
+import { Scanner } from './recognition/scanner';
+import { Candidates } from './scans/candidates';
+import { ScanHistory } from './scans/scan-history';
+import { Scanning } from './scans/scanning';
+
+export type Services = ReturnType<typeof createServices>;
+
+/** Builds each service once, after those that it uses. */
+export function createServices(platform: Platform) {
+  const { db } = platform;
+
+  const users = new Users(platform);
+  const signIn = new SignIn(platform, createAuth(platform), users);
+  const media = new Media(platform);
+
+  const cards = new CardReader(db);
+  const pictureIndex = new PictureIndex(platform);
+
+  const scanner = new Scanner(platform, pictureIndex);
+  const scanHistory = new ScanHistory(db, cards, media);
+  const scanning = new Scanning(scanner, new Candidates(db, cards), media, scanHistory);
+
+  return {
+    cards,
+    media,
+    pictureIndex,
+    platform,
+    scanHistory,
+    scanner,
+    scanning,
+    signIn,
+    users,
+  };
+}

@@ -1,0 +1,32 @@
+import { workerData } from 'node:worker_threads';
+import { Recognizer } from '@tcscan/vision/recognizer';
+import type { Recognition, SearchScope } from '@tcscan/vision/types';
+import workerpool from 'workerpool';
+import { createFileStore } from '../../platform/file-store';
+import { readPicture } from '../catalog/picture-files';
+import type { WorkerSetup } from './worker-pool';
+
+const { settings, indexDir } = workerData as WorkerSetup;
+const files = createFileStore(settings);
+
+let recognizer: Recognizer | undefined;
+let loadedCommit = -1;
+
+async function recognizerAt(commit: number): Promise<Recognizer> {
+  if (!recognizer) recognizer = await Recognizer.open(indexDir, (key) => readPicture(files, key));
+  else if (commit !== loadedCommit) await recognizer.refresh();
+  loadedCommit = commit;
+  return recognizer;
+}
+
+const tasks = {
+  async load(commit: number): Promise<void> {
+    await recognizerAt(commit);
+  },
+  async recognize(commit: number, photo: Uint8Array, scope: SearchScope): Promise<Recognition> {
+    return (await recognizerAt(commit)).recognize(photo, scope);
+  },
+};
+
+export type ScanTasks = typeof tasks;
+workerpool.worker(tasks);

@@ -1,0 +1,54 @@
+import type { Game } from '@tcscan/contracts/games';
+import type { Recognition } from '@tcscan/vision/types';
+import { Refusal } from '../../errors';
+import { PATHS } from '../../paths';
+import type { Platform } from '../../platform';
+import { refuseUnreadable } from '../media/photo-faults';
+import type { IndexProgress, PictureIndex } from './picture-index';
+import type { ScanTasks } from './scan-worker';
+import { WorkerPool } from './worker-pool';
+
+/** About a second of work: past it, a quick refusal serves people better than a long wait. */
+const WAITING_PER_WORKER = 16;
+const TASK_TIMEOUT_MS = 30_000;
+
+const busy = (message: string): Refusal =>
+  new Refusal('unavailable', message, { retryAfterSeconds: 2 });
+
+/** The bounded pool of workers that look at photos. */
+export class Scanner {
+  readonly pool: WorkerPool<ScanTasks>;
+  private ready = false;
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly index: PictureIndex,
+  ) {
+    const size = platform.settings.SCAN_WORKERS;
+    this.pool = new WorkerPool(PATHS.scanWorker, index.setup, size, TASK_TIMEOUT_MS);
+  }
+
+  /** Brings the index up to date and loads it into `workers` workers; others start on demand. */
+  async start(workers: number, onProgress?: IndexProgress): Promise<void> {
+    await this.index.sync(onProgress);
+    await Promise.all(
+      Array.from({ length: workers }, () => this.pool.run('load', this.index.commit)),
+    );
+    this.ready = true;
+  }
+
+  /** A half-built index could name a card's twin with confidence, so scans wait for all of it. */
+  requireReady(): void {
+    if (!this.ready) throw busy('The scanner is starting. Try again in a moment.');
+  }
+
+  /** Throws at once, not through its promise, when there is no room for the photo. */
+  recognize(photo: Uint8Array, game?: Game): Promise<Recognition> {
+    this.requireReady();
+    if (this.pool.waiting >= this.pool.size * WAITING_PER_WORKER) {
+      throw busy('The scanner is busy. Try again in a moment.');
+    }
+    const scope = { game, includeSamples: this.platform.demo };
+    return this.pool.run('recognize', this.index.commit, photo, scope).catch(refuseUnreadable);
+  }
+}

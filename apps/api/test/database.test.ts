@@ -1,0 +1,42 @@
+import { expect, spyOn, test } from 'bun:test';
+import * as fs from 'node:fs';
+import { join } from 'node:path';
+import { sql } from 'drizzle-orm';
+import { connectEmbedded } from '../src/db/embedded';
+import { readSharedValue, writeSharedValue } from '../src/platform/shared-values';
+import { scratchDir } from './support/scratch';
+import { useTestServer } from './support/server';
+
+const server = useTestServer();
+
+test('a failed transaction takes back nested writes and their effects', async () => {
+  const { db } = server;
+  const effects = [];
+  const write = (name: string) =>
+    db.atomically(async () => {
+      await writeSharedValue(db, name, 'written');
+      db.afterCommit(() => effects.push(name));
+    });
+  const failing = db.atomically(() => write('lost').then(() => Promise.reject(new Error('no'))));
+  await Promise.allSettled([failing, write('kept')]);
+  expect([await readSharedValue(db, 'lost'), await readSharedValue(db, 'kept')]).toEqual([
+    undefined,
+    'written',
+  ]);
+  expect(effects).toEqual(['kept']);
+});
+
+test('the embedded database survives a cut-short first start, and flushes every commit', async () => {
+  const folder = join(scratchDir(), 'database');
+  fs.mkdirSync(`${folder}.new`);
+  fs.writeFileSync(`${folder}.new/PG_VERSION`, '');
+  const { drizzle, close } = await connectEmbedded(folder);
+  const fsync = spyOn(fs, 'fsyncSync');
+  for (let commit = 0; commit < 20; commit++) {
+    await drizzle.execute(sql`INSERT INTO shared_values VALUES (${String(commit)}, '')`);
+  }
+  const flushes = fsync.mock.calls.length;
+  fsync.mockRestore();
+  await close();
+  expect(flushes).toBeGreaterThanOrEqual(20);
+});

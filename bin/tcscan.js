@@ -1,0 +1,15 @@
+#!/usr/bin/env node
+// Users have only Node, so this hands the command to the Bun that was installed with the package.
+import { spawn } from 'node:child_process';
+import { createRequire } from 'node:module';
+import { fileURLToPath } from 'node:url';
+
+const bun = createRequire(import.meta.url).resolve('bun/bin/bun.exe');
+const main = fileURLToPath(new URL('../apps/api/src/cli/main.ts', import.meta.url));
+
+const child = spawn(bun, [main, ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  env: { ...process.env, TCSCAN_LAUNCHER_PID: String(process.pid) },
+});
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
+child.on('exit', (code) => process.exit(code ?? 1));
