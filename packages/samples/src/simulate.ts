@@ -1,9 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 import { inset, moved, svgDocument, tag, type Box } from './art/svg';
 import { text } from './art/text';
-import { aimCamera, expose, project, type Raster, type View } from './photo/camera';
+import { aimCamera, expose, PHOTO_ASPECT, project, type Raster, type View } from './photo/camera';
 import { CLEAR, type Effects } from './photo/effects';
-import { drawOverCard, drawTable, drawUnderCard } from './photo/props';
+import { drawOverCard, drawTable, drawUnderCard, holderBox } from './photo/props';
 import { seededRandom, type Random } from './random';
 
 export { CLEAR, HOLDERS, mixedEffects, type Effects } from './photo/effects';
@@ -20,17 +20,12 @@ const NEIGHBOUR_PLACES = [
 ] as const;
 
 async function rasterOf(image: Sharp): Promise<Raster> {
-  const { data, info } = await image.ensureAlpha().raw().toBuffer({ resolveWithObject: true });
+  const { data, info } = await image.raw().toBuffer({ resolveWithObject: true });
   return { data, width: info.width, height: info.height };
 }
 
 function sharpOf({ data, width, height }: Raster): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } });
-}
-
-function cardRaster(picture: Uint8Array, longSide: number): Promise<Raster> {
-  const side = Math.round(longSide);
-  return rasterOf(sharp(picture).resize(side, side, { fit: 'inside' }).toColourspace('srgb'));
+  return sharp(data, { raw: { width, height, channels: 3 } });
 }
 
 async function layProps(photo: Raster, view: View, drawing: string[], area: Box): Promise<void> {
@@ -44,35 +39,46 @@ async function layProps(photo: Raster, view: View, drawing: string[], area: Box)
   project(photo, view, await rasterOf(sharp(svg)), area);
 }
 
-async function layCard(
-  photo: Raster,
+/** The table is drawn small and enlarged, which also puts it slightly out of focus. */
+function enlarge(table: Raster, { width }: Effects): Promise<Raster> {
+  return rasterOf(sharpOf(table).resize({ width, kernel: 'linear' }));
+}
+
+async function layCards(
+  table: Raster,
   picture: Uint8Array,
   effects: Effects,
   random: Random,
-): Promise<void> {
-  const { width: pictureWidth, height: pictureHeight } = await sharp(picture).metadata();
-  const longSide = effects.fill * (pictureWidth > pictureHeight ? photo.width : photo.height);
-  const card = await cardRaster(picture, longSide);
-  const pixelsPerMm = longSide / LONG_SIDE_MM;
-  const [width, height] = [card.width / pixelsPerMm, card.height / pixelsPerMm];
+): Promise<Raster> {
+  const size = await sharp(picture).metadata();
+  const mmPerPixel = LONG_SIDE_MM / Math.max(size.width, size.height);
+  const [width, height] = [size.width * mmPerPixel, size.height * mmPerPixel];
   const place = { x: -width / 2, y: -height / 2, width, height };
-  const view = aimCamera(photo, pixelsPerMm, effects, random);
-  const surroundings = inset(place, -60);
+  const longSide = effects.fill * (width > height ? 1 : PHOTO_ASPECT);
+  const view = aimCamera(longSide / LONG_SIDE_MM, effects, random);
+  const held = inset(holderBox(effects.holder, place), -3);
+  await layProps(table, view, drawUnderCard(effects.holder, place, random), held);
+  const photo = await enlarge(table, effects);
 
-  await layProps(photo, view, drawUnderCard(effects.holder, place, random), surroundings);
+  const pixels = Math.round(longSide * effects.width);
+  const layCard = async (card: Uint8Array, x: number, y: number): Promise<void> => {
+    const fitted = sharp(card).resize(pixels, pixels, { fit: 'inside', withoutEnlargement: true });
+    const layer = await rasterOf(fitted.toColourspace('srgb').ensureAlpha());
+    project(photo, view, layer, { ...place, x: place.x + x, y: place.y + y }, CORNER_RADIUS_MM);
+  };
   const gap = effects.holder === 'binder' ? 7 : random.between(10, 18);
   for (const [index, [column, row]] of NEIGHBOUR_PLACES.entries()) {
     const other = effects.otherCards[index];
-    if (!other) break;
-    const beside = {
-      ...place,
-      x: place.x + column * (width + gap),
-      y: place.y + row * (height + gap),
-    };
-    project(photo, view, await cardRaster(other, longSide), beside, CORNER_RADIUS_MM);
+    if (other) await layCard(other, column * (width + gap), row * (height + gap));
   }
-  project(photo, view, card, place, CORNER_RADIUS_MM);
-  await layProps(photo, view, drawOverCard(effects, place, random), surroundings);
+  await layCard(picture, 0, 0);
+  await layProps(
+    photo,
+    view,
+    drawOverCard(effects, place, random),
+    inset(held, effects.fingers ? -60 : 0),
+  );
+  return photo;
 }
 
 /**
@@ -85,21 +91,18 @@ export async function simulatePhoto(
 ): Promise<Uint8Array> {
   const effects = { ...CLEAR, ...chosen };
   const random = seededRandom(`photo ${seed}`);
-  const table = svgDocument(
+  const svg = svgDocument(
     TABLE_FRAME.width,
     TABLE_FRAME.height,
-    drawTable(effects.table, TABLE_FRAME, random),
+    drawTable(effects, TABLE_FRAME, random),
   );
-  const tableTop = sharpOf(await rasterOf(sharp(table)));
-  let photo = await rasterOf(tableTop.resize({ width: effects.width, kernel: 'linear' }));
-  if (picture) await layCard(photo, picture, effects, random);
+  const table = await rasterOf(sharp(svg).removeAlpha());
+  let photo = await (picture ? layCards(table, picture, effects, random) : enlarge(table, effects));
   // sharp refuses a smaller sigma.
   if (effects.blur >= 0.3)
-    photo = await rasterOf(
-      sharpOf(photo).removeAlpha().blur({ sigma: effects.blur, minAmplitude: 0.05 }),
-    );
+    photo = await rasterOf(sharpOf(photo).blur({ sigma: effects.blur, minAmplitude: 0.1 }));
   expose(photo, effects, random);
-  return sharpOf(photo).removeAlpha().jpeg({ quality: 86, optimiseCoding: false }).toBuffer();
+  return sharpOf(photo).jpeg({ quality: 86, optimiseCoding: false }).toBuffer();
 }
 
 /** The picture as some publishers release it: with SAMPLE across it, which real cards lack. */

@@ -12,6 +12,7 @@ import {
   shape,
   star,
   through,
+  type Drawing,
   type Point,
 } from './svg';
 
@@ -117,7 +118,7 @@ const medusa: Painter = ({ dark, body, light, pale, spark, random }) => {
 };
 
 const koi: Painter = ({ deep, dark, body, light, pale, spark, random }) => {
-  const fish = (skin: string, marks: string): string[] => [
+  const fish = (skin: string, marks: string): Drawing[] => [
     [170, 215].map((angle) =>
       moved(`translate(62 22) rotate(${angle})`, shape(leaf(52, 24), light)),
     ),

@@ -39,7 +39,7 @@ export const CLEAR: Effects = {
   tilt: 4,
   rotation: 1.5,
   offCentre: 0.1,
-  blur: 0.6,
+  blur: 0,
   noise: 0.12,
   glare: 0,
   foil: 0,

@@ -18,7 +18,7 @@ import {
 import { text } from '../art/text';
 import { PALETTES } from '../data/themes';
 import { times, type Random } from '../random';
-import type { Effects, Holder, Table } from './effects';
+import type { Effects, Holder } from './effects';
 
 const CLOTHS = ['#e6e3dc', '#c9c4ba', '#55585e', '#27443a', '#2e3b5c', '#7d7f84', '#5c2a2e'];
 const WOODS = ['#b98a57', '#8a5a34', '#a06c42', '#6b4630'];
@@ -27,8 +27,9 @@ const RAINBOW = ['#ff5a7a', '#ffd84d', '#58f0a0', '#4fc3ff', '#b67aff'];
 const WHITE = '#ffffff';
 
 /** The table top in the photo's own frame. */
-export function drawTable(table: Table, frame: Box, random: Random): string[] {
+export function drawTable({ table, holder }: Effects, frame: Box, random: Random): string[] {
   const { width, height } = frame;
+  if (holder === 'binder') return [panel(frame, 0, '#17181b')];
   if (table === 'plain') return [panel(frame, 0, random.pick(CLOTHS))];
   if (table === 'wood') {
     const wood = random.pick(WOODS);
@@ -77,7 +78,7 @@ const MARGINS: Record<Holder, [side: number, top: number, bottom: number]> = {
   slab: [9, 36, 10],
 };
 
-function holderBox(holder: Holder, card: Box): Box {
+export function holderBox(holder: Holder, card: Box): Box {
   const [side, top, bottom] = MARGINS[holder];
   return {
     x: card.x - side,
@@ -95,7 +96,6 @@ export function drawUnderCard(holder: Holder, card: Box, random: Random): string
       'fill-opacity': holder === 'none' ? 0.13 : 0.05,
     }),
   );
-  if (holder === 'binder') return [panel(inset(card, -200), 0, '#17181b')];
   if (holder === 'sleeve' && random.chance(0.5))
     return [...shadow, panel(box, 0.4, random.pick(PALETTES).sky)];
   return shadow;
