@@ -6,6 +6,7 @@ import { asPrinted } from './index/thumbnail';
 import { diagnose } from './match/diagnose';
 import { Search } from './match/search';
 import { findCardOutlines } from './outline/quads';
+import { rankTwins } from './twins/rank';
 import type { PictureLoader, Recognition, SearchScope } from './types';
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
@@ -27,16 +28,23 @@ export class Recognizer {
   }
 
   async recognize(bytes: Uint8Array, scope: SearchScope): Promise<Recognition> {
-    const photo = workingLayersOf(await decodePhoto(bytes));
+    const image = await decodePhoto(bytes);
+    const photo = workingLayersOf(image);
     const outlines = findCardOutlines(photo);
     const finding = this.index.projection && new Search(this.index, scope, photo).run(outlines);
     if (!finding || finding.chance < 0.5) {
       return { matches: [], twinCount: 0, corners: null, failure: diagnose(photo, outlines[0]) };
     }
-    const group = [finding.picture, ...finding.family.twins];
-    const matches = group.slice(0, 5).map(({ reference }, place) => ({
-      id: reference.id,
-      confidence: group.length === 1 ? finding.chance * 0.98 : place ? 0.6 / group.length : 0.4,
+    const group = [finding.picture, ...finding.family.twins].map(({ reference }) => reference);
+    const { loadPicture } = this;
+    const ranked =
+      group.length === 1
+        ? [{ id: group[0].id, probability: 0.98 }]
+        : await rankTwins({ image, photo, pose: finding.pose, twins: group, loadPicture });
+    const matches = ranked.slice(0, 5).map(({ id, probability }, place) => ({
+      id,
+      // The artwork is known, so the picker opens however many twins share the chance.
+      confidence: Math.max(finding.chance * probability, place === 0 ? 0.3 : 0),
     }));
     return {
       matches,

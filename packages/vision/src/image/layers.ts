@@ -24,6 +24,8 @@ export interface Layers {
   blue: Pyramid;
 }
 
+export type Greys = Pick<Layers, 'width' | 'height' | 'luma'>;
+
 /** Colour planes start at a quarter of the picture's size. */
 export const COLOUR_STEP = 4;
 const LONGEST_WORKING_SIDE = 800;

@@ -1,4 +1,4 @@
-import type { Layers } from '../image/layers';
+import type { Greys } from '../image/layers';
 import { factorise, solveLower, solveUpper } from '../image/linear';
 import { compose, type Pose } from '../image/pose';
 import type { Template } from './template';
@@ -22,7 +22,7 @@ const moveX = new Float64Array(PARAMETERS);
 const moveY = new Float64Array(PARAMETERS);
 
 /** Whether that point of the card lies inside the photo. */
-export function inView({ width, height }: Layers, pose: Pose, u: number, v: number): boolean {
+export function inView({ width, height }: Greys, pose: Pose, u: number, v: number): boolean {
   const depth = pose[6] * u + pose[7] * v + pose[8];
   const x = (pose[0] * u + pose[1] * v + pose[2]) / depth;
   const y = (pose[3] * u + pose[4] * v + pose[5]) / depth;
@@ -64,7 +64,7 @@ function addBlock(template: Template, block: number, weight: number): void {
  */
 export function align(
   template: Template,
-  photo: Layers,
+  photo: Greys,
   start: Pose,
   steps: number,
   focus?: Float32Array,

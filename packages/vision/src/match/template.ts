@@ -1,4 +1,4 @@
-import { blankPlane, type Layers, type Plane, type Pyramid, sampleCard } from '../image/layers';
+import { blankPlane, type Greys, type Plane, type Pyramid, sampleCard } from '../image/layers';
 import { boxPose, type Pose } from '../image/pose';
 
 /** A grid of square blocks over the card at one size. */
@@ -60,7 +60,7 @@ export class Template {
 
   constructor(
     readonly grid: Grid,
-    picture: Layers,
+    picture: Greys,
   ) {
     const count = grid.starts.length;
     this.pixels = new Float32Array(3 * count * grid.block ** 2);

@@ -1,0 +1,57 @@
+/** Part of a card in which to look for marks. Its edges are fractions of the card's size. */
+export interface Place {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+  grain: Grain;
+  mostMarks: number;
+}
+
+/** How closely a place is examined. Sizes are in pixels of a card `cardLength` long. */
+export interface Grain {
+  cardLength: number;
+  markWidth: number;
+  markHeight: number;
+  /** The least distance between neighbouring marks on a line. */
+  spacing: number;
+  /** How far a mark may have moved, as it does between print runs and languages. */
+  reach: number;
+}
+
+const SMALL_PRINT: Grain = {
+  cardLength: 672,
+  markWidth: 28,
+  markHeight: 12,
+  spacing: 7,
+  reach: 10,
+};
+const EMBLEM: Grain = { cardLength: 336, markWidth: 16, markHeight: 14, spacing: 8, reach: 6 };
+
+function place(
+  [left, right]: [number, number],
+  [top, bottom]: [number, number],
+  grain: Grain,
+  mostMarks: number,
+): Place {
+  return { left, right, top, bottom, grain, mostMarks };
+}
+
+/** At the right, under the artwork. */
+export const SYMBOL_PLACE = place([0.84, 0.99], [0.51, 0.625], EMBLEM, 5);
+
+/** The bottom corners. */
+export const NUMBER_PLACES = [
+  place([0.76, 0.975], [0.935, 0.988], SMALL_PRINT, 14),
+  place([0.03, 0.28], [0.925, 0.988], SMALL_PRINT, 14),
+];
+
+/** Where a stamp, a frame or the wording may differ. */
+export const WHOLE_CARD = place([0.02, 0.98], [0.02, 0.98], { ...EMBLEM, spacing: 12 }, 140);
+
+/** Rarer homes of a number or set code: under the artwork, top right, in the copyright line. */
+export const OTHER_PRINT_PLACES = [
+  place([0.68, 0.94], [0.705, 0.755], SMALL_PRINT, 5),
+  place([0.7, 0.97], [0.01, 0.06], SMALL_PRINT, 5),
+  place([0.28, 0.76], [0.935, 0.988], SMALL_PRINT, 10),
+];

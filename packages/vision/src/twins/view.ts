@@ -1,0 +1,71 @@
+import { blankPlane, type Plane, type Pyramid, sampleCard } from '../image/layers';
+import { boxPose, CARD_ASPECT, compose, type Pose, quarterTurned } from '../image/pose';
+import { inkOf } from './ink';
+import { findMarks, type Mark } from './marks';
+import { locate, settle, type Sighting } from './patch';
+import type { Place } from './places';
+
+/** A fit that chance does not give, so that looking further is a waste. */
+const UNMISTAKABLE_FIT = 0.85;
+
+/** The photo or one twin's picture. Views of one scan show the same spot at the same pixel. */
+export class CardView {
+  private readonly pose: Pose;
+  private readonly inks = new Map<Place, Plane>();
+  private readonly marksByPlace = new Map<Place, Mark[]>();
+  private readonly sightings = new Map<Mark, Sighting>();
+  private readonly shifts = new Map<Plane, [across: number, down: number]>();
+
+  constructor(
+    private readonly luma: Pyramid,
+    pose: Pose,
+    private readonly landscape: boolean,
+  ) {
+    this.pose = landscape ? quarterTurned(pose) : pose;
+  }
+
+  ink(place: Place): Plane {
+    return this.inks.getOrInsertComputed(place, () => {
+      const long = place.grain.cardLength;
+      const short = long * CARD_ASPECT;
+      const [cardWidth, cardHeight] = this.landscape ? [long, short] : [short, long];
+      const margin = marginOf(place);
+      const width = Math.round((place.right - place.left) * cardWidth) + 2 * margin;
+      const height = Math.round((place.bottom - place.top) * cardHeight) + 2 * margin;
+      const grey = blankPlane(width, height, 1);
+      const window = boxPose(
+        place.left - margin / cardWidth,
+        place.top - margin / cardHeight,
+        width / cardWidth,
+        height / cardHeight,
+      );
+      sampleCard(this.luma, compose(this.pose, window), grey);
+      return inkOf(grey);
+    });
+  }
+
+  marks(place: Place): Mark[] {
+    return this.marksByPlace.getOrInsertComputed(place, () =>
+      findMarks(this.ink(place), place, marginOf(place)),
+    );
+  }
+
+  /** Where this view looks most like another view's mark. */
+  sight(mark: Mark): Sighting {
+    return this.sightings.getOrInsertComputed(mark, () => {
+      const { patch, place, x, y, source } = mark;
+      const ink = this.ink(place);
+      // Neighbouring marks mostly move together, which spares the search.
+      const [across, down] = this.shifts.get(source) ?? [0, 0];
+      const near = settle(patch, ink, x + across, y + down);
+      if (near.fit >= UNMISTAKABLE_FIT) return near;
+      const far = locate(patch, ink, x, y, place.grain.reach);
+      if (far.fit >= UNMISTAKABLE_FIT) this.shifts.set(source, [far.x - x, far.y - y]);
+      return far.fit > near.fit ? far : near;
+    });
+  }
+}
+
+function marginOf(place: Place): number {
+  return place.grain.reach + 2;
+}
