@@ -1,11 +1,15 @@
 #!/usr/bin/env node
 // Users have only Node, so this hands the command to the Bun that was installed with the package.
 import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 
 const bun = createRequire(import.meta.url).resolve('bun/bin/bun.exe');
-const main = fileURLToPath(new URL('../apps/api/src/cli/main.ts', import.meta.url));
+// A checkout has the source; the installed package has only the bundle.
+const main = ['src/cli/main.ts', 'dist/main.js']
+  .map((path) => fileURLToPath(new URL(`../apps/api/${path}`, import.meta.url)))
+  .find(existsSync);
 
 const child = spawn(bun, [main, ...process.argv.slice(2)], {
   stdio: 'inherit',

@@ -26,3 +26,11 @@ export function found<Row>(row: Row | null | undefined, noun: string): Row {
 export function invalidField(field: string, message: string): Refusal {
   return new Refusal('invalid', message, { fields: { [field]: message } });
 }
+
+/** A `catch` handler that turns one system error code into null. */
+export const nullWhen =
+  (code: string) =>
+  (error: NodeJS.ErrnoException): null => {
+    if (error.code === code) return null;
+    throw error;
+  };

@@ -1,12 +1,17 @@
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
+
+// A checkout runs from apps/api/src; the installed package runs the bundle in apps/api/dist.
+const bundled = basename(import.meta.dir) === 'dist';
 
 const fromRoot = (path: string): string => join(import.meta.dir, '../../..', path);
+const workerScript = (name: string): string =>
+  join(import.meta.dir, bundled ? `${name}.js` : `services/recognition/${name}.ts`);
 
 /** The files that ship beside the code. */
 export const PATHS = {
   migrations: fromRoot('apps/api/drizzle'),
   webApp: fromRoot('apps/mobile/dist'),
   console: fromRoot('apps/console/dist'),
-  scanWorker: fromRoot('apps/api/src/services/recognition/scan-worker.ts'),
-  indexWorker: fromRoot('apps/api/src/services/recognition/index-worker.ts'),
+  scanWorker: workerScript('scan-worker'),
+  indexWorker: workerScript('index-worker'),
 };

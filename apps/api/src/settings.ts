@@ -22,18 +22,36 @@ const settingsSchema = z.object({
   DATABASE_URL: urlOf(/^postgres(ql)?$/, 'postgres://user:password@host/database'),
   SMTP_URL: urlOf(/^smtps?$/, 'smtps://user:password@host:465'),
   MAIL_FROM: z.string().default('Card Scanner <no-reply@localhost>'),
+  S3_ENDPOINT: urlOf(/^https?$/, 'https://s3.example.com'),
+  S3_BUCKET: z.string().optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
   SENTRY_DSN: urlOf(/^https?$/, 'https://key@host/1'),
   TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).default(false),
   SCAN_WORKERS: wholeNumber(1, 256).default(availableParallelism()),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
+const S3_SETTINGS = [
+  'S3_ENDPOINT',
+  'S3_BUCKET',
+  'S3_ACCESS_KEY_ID',
+  'S3_SECRET_ACCESS_KEY',
+] as const;
+
 export type Settings = z.output<typeof settingsSchema>;
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).filter(([, value]) => value);
   const parsed = settingsSchema.safeParse(Object.fromEntries(given));
-  if (parsed.success) return parsed.data;
-  const faults = parsed.error.issues.map(({ path, message }) => `  ${path.join('.')}: ${message}`);
+  const faults = (parsed.error?.issues ?? []).map(
+    ({ path, message }) => `  ${path.join('.')}: ${message}`,
+  );
+  const unsetForS3 = S3_SETTINGS.filter((name) => !environment[name]);
+  if (unsetForS3.length < S3_SETTINGS.length) {
+    faults.push(...unsetForS3.map((name) => `  ${name}: is needed with the other S3 settings`));
+  }
+  if (parsed.success && faults.length === 0) return parsed.data;
   throw new Refusal('invalid', ['Check these settings:', ...faults].join('\n'));
 }

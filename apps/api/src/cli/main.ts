@@ -46,6 +46,20 @@ program
   .option('--print-token', 'print a new session token, alone on standard output')
   .action((email: string, flags: object) => run({ name: 'user', options: { email, ...flags } }));
 
+program
+  .command('backup <file>')
+  .description('save the embedded database and its files in one archive')
+  .action((file: string) => run({ name: 'backup', options: { file } }));
+
+program
+  .command('restore <file>')
+  .description('put a backup into DATA_DIR; the server must be stopped')
+  .option('--replace', 'move the data that is there now aside first', false)
+  .action(async (file: string, { replace }: { replace: boolean }) => {
+    const settings = readSettings(process.env);
+    succeeded = await (await import('./restore')).restore(file, replace, settings, terminal);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -2,6 +2,7 @@ import { Refusal } from '../../errors';
 import { withoutParameters } from '../../platform/log';
 import type { Services } from '../../services';
 import type { Terminal } from '../terminal';
+import { backupCommand } from './backup';
 import { scanCommand } from './scan';
 import { userCommand } from './user';
 
@@ -16,6 +17,7 @@ export interface CommandContext {
 
 /** Each takes options that survive JSON, and resolves to whether all went well. */
 const COMMANDS = {
+  backup: backupCommand,
   scan: scanCommand,
   user: userCommand,
 };

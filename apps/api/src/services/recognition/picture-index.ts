@@ -9,6 +9,7 @@ import { pictures, printings } from '../../db/schema';
 import { PATHS } from '../../paths';
 import type { Platform } from '../../platform';
 import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
+import { IndexLineage } from './index-lineage';
 import type { DescribedReference, IndexTasks } from './index-worker';
 import { WorkerPool, type WorkerSetup } from './worker-pool';
 
@@ -65,6 +66,8 @@ export class PictureIndex {
   }
 
   private async catchUp(onProgress?: IndexProgress): Promise<void> {
+    const lineage = new IndexLineage(this.platform.db, this.setup.indexDir);
+    await lineage.discardForeignIndex();
     const workers = (size: number, timeoutMs: number): WorkerPool<IndexTasks> =>
       new WorkerPool(PATHS.indexWorker, this.setup, size, timeoutMs);
     const writer = workers(1, WRITE_TIMEOUT_MS);
@@ -77,6 +80,7 @@ export class PictureIndex {
       const [indexed, stored] = await Promise.all([writer.run('ids'), this.storedIds()]);
       const missing = [...stored.difference(indexed)];
       const removed = [...indexed.difference(stored)];
+      if (missing.length > 0) await lineage.countUpdate();
       if (removed.length > 0) await write([], removed, missing.length === 0);
       for (let batch = 1, done = 0; done < missing.length && !this.closed; batch++) {
         const references = await this.references(missing.slice(done, done + BATCH));
