@@ -49,6 +49,28 @@ export async function eraseAccountStores(userId: string): Promise<void> {
   await AsyncStorage.multiRemove(await keysOf(userId));
 }
 
+/**
+ * Values of the signed-in account that are kept as one entry each. `load` gets them all, now and
+ * whenever the account changes. Writing null removes one.
+ */
+export function openAccountFolder<Value>(
+  folder: string,
+  load: (values: Value[]) => void,
+): { write: (name: string, value: Value | null) => void } {
+  const reload = (): void =>
+    load(
+      [...(open?.entries ?? [])].flatMap(([key, json]) =>
+        json && key.startsWith(`${open?.prefix}${folder}:`) ? [JSON.parse(json) as Value] : [],
+      ),
+    );
+  reloaders.push(reload);
+  reload();
+  return {
+    write: (name, value) =>
+      write(`${folder}:${name}`, value === null ? null : JSON.stringify(value)),
+  };
+}
+
 type StoreOptions<State> = Pick<
   PersistOptions<State, Partial<State>>,
   'name' | 'migrate' | 'partialize'
