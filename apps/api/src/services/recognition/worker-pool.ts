@@ -21,6 +21,8 @@ export class WorkerPool<T extends Tasks> {
     this.pool = workerpool.pool(script, {
       workerType: 'thread',
       maxWorkers: size,
+      // Under Bun a worker never ends itself, and an idle one has nothing to finish.
+      workerTerminateTimeout: 1,
       workerThreadOpts: { workerData: setup },
     });
   }
