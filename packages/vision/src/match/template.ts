@@ -1,6 +1,8 @@
 import { blankPlane, type Greys, type Plane, type Pyramid, sampleCard } from '../image/layers';
 import { boxPose, type Pose } from '../image/pose';
 
+const LIGHT_REACH = 3;
+
 /** A grid of square blocks over the card at one size. */
 export class Grid {
   /** Where each block starts in the plane. */
@@ -10,6 +12,7 @@ export class Grid {
   readonly v: Float32Array;
   /** Reused for whatever is being compared. */
   readonly view: Plane;
+  private readonly sums: Float64Array;
 
   constructor(
     readonly width: number,
@@ -33,6 +36,33 @@ export class Grid {
       this.v[i] = (top + block / 2) / height;
     }
     this.view = blankPlane(width, height, 1);
+    this.sums = new Float64Array((width + 1) * (height + 1));
+  }
+
+  /** Fills `view` with the card at `pose`, less its local mean: glare and shade change slowly. */
+  look(luma: Pyramid, pose: Pose): void {
+    const { width, height, view, sums } = this;
+    const { data } = view;
+    const pitch = width + 1;
+    sampleCard(luma, pose, view);
+    for (let y = 0, at = 0; y < height; y++) {
+      let row = 0;
+      for (let to = (y + 1) * pitch + 1, end = to + width; to < end; to++) {
+        row += data[at++];
+        sums[to] = sums[to - pitch] + row;
+      }
+    }
+    for (let y = 0, at = 0; y < height; y++) {
+      const top = Math.max(0, y - LIGHT_REACH);
+      const bottom = Math.min(height, y + LIGHT_REACH + 1);
+      for (let x = 0; x < width; x++) {
+        const left = Math.max(0, x - LIGHT_REACH);
+        const right = Math.min(width, x + LIGHT_REACH + 1);
+        const sum =
+          sums[bottom * pitch + right] - sums[bottom * pitch + left] - sums[top * pitch + right] + sums[top * pitch + left];
+        data[at++] -= sum / ((right - left) * (bottom - top));
+      }
+    }
   }
 }
 
@@ -68,7 +98,7 @@ export class Template {
     this.detail = new Float32Array(count);
     this.agreement = new Float32Array(count);
     this.pull = new Float32Array(2 * count);
-    sampleCard(picture.luma, boxPose(0, 0, picture.width, picture.height), grid.view);
+    grid.look(picture.luma, boxPose(0, 0, picture.width, picture.height));
     for (let block = 0; block < count; block++) this.cut(block);
   }
 
@@ -78,7 +108,7 @@ export class Template {
     const { block: side, width, starts } = grid;
     const { data } = grid.view;
     const area = side * side;
-    sampleCard(luma, pose, grid.view);
+    grid.look(luma, pose);
     for (let block = 0, from = 0; block < starts.length; block++) {
       let sum = 0;
       let squares = 0;
