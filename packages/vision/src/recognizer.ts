@@ -35,7 +35,7 @@ export class Recognizer {
     if (!finding || finding.chance < 0.5) {
       return { matches: [], twinCount: 0, corners: null, failure: diagnose(photo, outlines[0]) };
     }
-    const group = [finding.picture, ...finding.family.twins].map(({ reference }) => reference);
+    const group = [finding.picture.reference, ...finding.family.twins];
     const { loadPicture } = this;
     const ranked =
       group.length === 1

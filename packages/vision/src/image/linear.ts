@@ -43,3 +43,13 @@ export function clamp(value: number, low: number, high: number): number {
 export function ramp(value: number, from: number, to: number): number {
   return clamp((value - from) / (to - from), 0, 1);
 }
+
+export function weightedMean(values: Float32Array, weights: Float32Array): number {
+  let sum = 0;
+  let total = 1e-6;
+  for (let i = 0; i < values.length; i++) {
+    sum += weights[i] * values[i];
+    total += weights[i];
+  }
+  return sum / total;
+}

@@ -1,27 +1,30 @@
-import { ramp } from '../image/linear';
+import { ramp, weightedMean } from '../image/linear';
 import { boxPose, compose, type Pose } from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import { nameKey } from '../index/store';
-import { WHOLE_THUMBNAIL } from '../index/thumbnail';
-import type { SearchScope } from '../types';
-import { align } from './align';
+import { type Thumbnail, WHOLE_THUMBNAIL } from '../index/thumbnail';
+import type { Reference, SearchScope } from '../types';
+import { align, type Alignment } from './align';
 import type { Likeness } from './likeness';
-import { COARSE, FINE, MEDIUM } from './template';
+import { COARSE, FINE, type Grid, MEDIUM } from './template';
 
 /** A reference picture among its nearest relatives in the catalog. */
 export interface Family {
-  /** The other references with the same artwork. */
-  twins: Picture[];
+  /** The other references with the same artwork, most alike first. */
+  twins: Reference[];
   /** For each fine block, from 0 where other cards look the same to 1 where none does. */
   distinction: Float32Array;
 }
 
 /** Enough other cards to show which parts of the picture are only its frame. */
-const STRANGERS = 6;
-const MOST_NEIGHBOURS = 96;
-const MOST_NAMESAKES = 40;
-const SAME_ARTWORK = 0.62;
-const SAME_COLOURS = 0.5;
+const STRANGERS = 5;
+const MOST_RELATIVES = 100;
+/** Under another name (a translation, a misspelling), the picture must be all but the same. */
+const RENAMED_ARTWORK = 0.7;
+const RENAMED_COLOUR_GAP = 9;
+/** Under the same name, a new background or a foil may leave only the subject's outline. */
+const NAMESAKE_ARTWORK = 0.2;
+const REFRAMED_ARTWORK = 0.45;
 
 /** Where a reprint in another frame may have the artwork: larger, smaller, higher or lower. */
 const REFRAMINGS = [1, 1.14, 0.88, 1.3, 0.77].flatMap((zoom) =>
@@ -30,20 +33,35 @@ const REFRAMINGS = [1, 1.14, 0.88, 1.3, 0.77].flatMap((zoom) =>
   ),
 );
 
-function artworkFit(likeness: Likeness, other: Picture, start: Pose, steps: number): number {
-  const medium = likeness.template(MEDIUM);
-  const rough = align(medium, other.thumbnail, start, steps, likeness.artwork(MEDIUM));
-  if (rough.fit < SAME_ARTWORK - 0.1) return rough.fit;
-  return align(likeness.template(FINE), other.thumbnail, rough.pose, 2, likeness.artwork(FINE)).fit;
+function colourGap(a: Thumbnail, b: Thumbnail): number {
+  const [redA, redB, blueA, blueB] = [a.red, b.red, a.blue, b.blue].map(([{ data }]) => data);
+  let gap = 0;
+  for (let i = 0; i < redA.length; i++) {
+    gap += Math.abs(redA[i] - redB[i]) + Math.abs(blueA[i] - blueB[i]);
+  }
+  return gap / redA.length / 2;
 }
 
-function sharesReframedArtwork(likeness: Likeness, other: Picture): boolean {
-  const from = (start: Pose, steps: number): ReturnType<typeof align> =>
-    align(likeness.template(COARSE), other.thumbnail, start, steps, likeness.artwork(COARSE));
-  const starts = REFRAMINGS.map((start) => from(start, 0)).sort((a, b) => b.fit - a.fit);
-  return starts
-    .slice(0, 2)
-    .some(({ pose }) => artworkFit(likeness, other, from(pose, 4).pose, 5) >= SAME_ARTWORK);
+function overlay(likeness: Likeness, other: Thumbnail): Pose {
+  return align(likeness.template(MEDIUM), other, WHOLE_THUMBNAIL, 3).pose;
+}
+
+function sharesFrameAndArtwork(likeness: Likeness, other: Thumbnail, own: Float32Array): boolean {
+  const { pose } = align(likeness.template(FINE), other, overlay(likeness, other), 2);
+  const { shades, edges } = likeness.compare(other, pose);
+  const [shade, edge] = [weightedMean(shades, own), weightedMean(edges, own)];
+  return Math.max(edge, (shade + edge) / 2) >= NAMESAKE_ARTWORK;
+}
+
+function sharesReframedArtwork(likeness: Likeness, other: Thumbnail, own: Float32Array): boolean {
+  const from = (grid: Grid, start: Pose, steps: number): Alignment =>
+    align(likeness.template(grid), other, start, steps, likeness.artwork(grid));
+  const starts = REFRAMINGS.map((start) => from(COARSE, start, 0)).sort((a, b) => b.fit - a.fit);
+  return starts.slice(0, 2).some((start) => {
+    const { pose, fit } = from(MEDIUM, from(COARSE, start.pose, 4).pose, 4);
+    if (fit < REFRAMED_ARTWORK) return false;
+    return align(likeness.template(FINE), other, pose, 2, own).fit >= REFRAMED_ARTWORK;
+  });
 }
 
 export function findFamily(
@@ -53,39 +71,47 @@ export function findFamily(
   likeness: Likeness,
 ): Family {
   const signature = index.projection!.sign(thumbnail, WHOLE_THUMBNAIL);
-  const name = nameKey(reference.name);
-  const twins: Picture[] = [];
-  const distinction = new Float32Array(FINE.starts.length).fill(1);
-  const seen = new Set([reference.id]);
-  const unseen = (id: number): Picture | null =>
-    seen.has(id) ? null : (seen.add(id), index.picture(id));
+  const namesakes = index.table.namesakes(
+    nameKey(reference.name),
+    signature,
+    scope,
+    MOST_RELATIVES,
+  );
+  const named = new Set(namesakes.map(({ id }) => id));
+  const fine = likeness.template(FINE);
+  const artwork = likeness.artwork(FINE).map((share, block) => share * fine.detail[block]);
+  const twins: { reference: Reference; similarity: number }[] = [];
 
-  for (const { id } of index.table.namesakes(name, signature, scope, MOST_NAMESAKES)) {
-    const other = id === reference.id ? null : index.picture(id);
-    if (!other || !sharesReframedArtwork(likeness, other)) continue;
-    twins.push(other);
-    seen.add(id);
-  }
-
+  const distinction = new Float32Array(artwork.length).fill(1);
   let strangers = 0;
-  for (const { id } of index.table.search(signature, scope, MOST_NEIGHBOURS)) {
-    const other = unseen(id);
+  for (const { id, similarity } of index.table.search(signature, scope, MOST_RELATIVES)) {
+    const other = named.has(id) ? null : index.picture(id);
     if (!other) continue;
-    const { pose } = align(likeness.template(MEDIUM), other.thumbnail, WHOLE_THUMBNAIL, 3);
-    const coloured =
-      nameKey(other.reference.name) === name ||
-      likeness.colourAgreement(other.thumbnail, pose) >= SAME_COLOURS;
-    if (coloured && artworkFit(likeness, other, pose, 1) >= SAME_ARTWORK) {
-      twins.push(other);
+    const shades = fine.compare(other.thumbnail.luma, overlay(likeness, other.thumbnail));
+    if (
+      weightedMean(shades, artwork) >= RENAMED_ARTWORK &&
+      colourGap(thumbnail, other.thumbnail) <= RENAMED_COLOUR_GAP
+    ) {
+      twins.push({ reference: other.reference, similarity });
       continue;
     }
-    likeness
-      .template(FINE)
-      .compare(other.thumbnail.luma, pose)
-      .forEach((agreement, block) => {
-        distinction[block] = Math.min(distinction[block], ramp(agreement, 0.9, 0.4));
-      });
+    shades.forEach((agreement, block) => {
+      distinction[block] = Math.min(distinction[block], 0.02 + 0.98 * ramp(agreement, 0.85, 0.35));
+    });
     if (++strangers === STRANGERS) break;
   }
-  return { twins, distinction };
+
+  const own = artwork.map((share, block) => share * distinction[block]);
+  for (const { id, similarity } of namesakes) {
+    const other = id === reference.id ? null : index.picture(id);
+    if (!other) continue;
+    if (
+      sharesFrameAndArtwork(likeness, other.thumbnail, own) ||
+      sharesReframedArtwork(likeness, other.thumbnail, own)
+    ) {
+      twins.push({ reference: other.reference, similarity });
+    }
+  }
+  twins.sort((a, b) => b.similarity - a.similarity);
+  return { twins: twins.map((twin) => twin.reference), distinction };
 }

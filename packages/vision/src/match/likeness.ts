@@ -3,6 +3,7 @@ import { ramp } from '../image/linear';
 import type { Pose } from '../image/pose';
 import { type Thumbnail, WHOLE_THUMBNAIL } from '../index/thumbnail';
 import { align, type Alignment, inView } from './align';
+import { compareContours, contoursOf } from './contours';
 import { COARSE, FINE, type Grid, MEDIUM, Template } from './template';
 
 /** How far each block lies in the upper middle of the picture, where every game shows artwork. */
@@ -29,6 +30,7 @@ const expected = blankPlane(COLOUR_COLUMNS, COLOUR_ROWS, 1);
 /** A reference picture, ready to be compared with photos and with other references. */
 export class Likeness {
   private readonly templates = new Map<Grid, Template>();
+  private contours: Float32Array | undefined;
 
   constructor(readonly thumbnail: Thumbnail) {}
 
@@ -50,6 +52,16 @@ export class Likeness {
 
   settle(photo: Layers, start: Pose): Alignment {
     return align(this.template(FINE), photo, start, 4);
+  }
+
+  /** For each fine block, how well shades and edge directions agree with the card at `pose`. */
+  compare(photo: Layers, pose: Pose): { shades: Float32Array; edges: Float32Array } {
+    if (!this.contours) {
+      FINE.look(this.thumbnail.luma, WHOLE_THUMBNAIL);
+      this.contours = contoursOf(FINE.view);
+    }
+    const shades = this.template(FINE).compare(photo.luma, pose).slice();
+    return { shades, edges: compareContours(FINE, this.contours, contoursOf(FINE.view)) };
   }
 
   /** The correlation of the two cards' colours about their means; near 1 when both are plain. */

@@ -59,7 +59,10 @@ export class Grid {
         const left = Math.max(0, x - LIGHT_REACH);
         const right = Math.min(width, x + LIGHT_REACH + 1);
         const sum =
-          sums[bottom * pitch + right] - sums[bottom * pitch + left] - sums[top * pitch + right] + sums[top * pitch + left];
+          sums[bottom * pitch + right] -
+          sums[bottom * pitch + left] -
+          sums[top * pitch + right] +
+          sums[top * pitch + left];
         data[at++] -= sum / ((right - left) * (bottom - top));
       }
     }
