@@ -1,0 +1,69 @@
+import { MAX_SEARCH_LENGTH } from '@tcscan/contracts/catalog';
+import { GAME_NAMES, GAMES } from '@tcscan/contracts/games';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useRef, type ReactElement } from 'react';
+import { View, type TextInput } from 'react-native';
+import { Icon, IconButton, Select, Spinner, TextField } from '@/components/ui';
+import type { CardSearch } from './useCardSearch';
+
+const GAME_OPTIONS = [
+  { value: undefined, label: 'All games' },
+  ...GAMES.map((value) => ({ value, label: GAME_NAMES[value] })),
+];
+
+export function SearchBar({
+  search,
+  autoFocus,
+}: {
+  search: CardSearch;
+  autoFocus?: boolean;
+}): ReactElement {
+  const input = useRef<TextInput>(null);
+  return (
+    <View className="gap-2 px-4 pb-2">
+      <View className="justify-center">
+        <TextField
+          ref={input}
+          label="Search cards"
+          hideLabel
+          placeholder="Name, set or number"
+          value={search.text}
+          onChangeText={search.setText}
+          maxLength={MAX_SEARCH_LENGTH}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          inputClassName="pr-11 pl-10"
+        />
+        <View aria-hidden className="pointer-events-none absolute left-3">
+          {search.results.isFetching ? (
+            <Spinner tone="soft" />
+          ) : (
+            <Icon icon={MagnifyingGlassIcon} tone="soft" />
+          )}
+        </View>
+        {search.text ? (
+          <IconButton
+            icon={XIcon}
+            label="Clear search"
+            className="absolute right-0.5"
+            onPress={() => {
+              search.setText('');
+              input.current?.focus();
+            }}
+          />
+        ) : null}
+      </View>
+      <Select
+        chip
+        label="Game"
+        className="max-w-full self-start"
+        options={GAME_OPTIONS}
+        value={search.game}
+        onChange={search.setGame}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+import { companySchema, pricePointSchema } from './cards';
+import { dateSchema, endpoint, idParams, timestampSchema } from './endpoint';
+
+/** How far back the history of a Free account reaches, counted from the card's newest price. */
+export const RECENT_DAYS = 30;
+
+export const gradedCompSchema = z.object({
+  cardId: z.string(),
+  company: companySchema,
+  grade: z.number(),
+  soldPrice: z.number(),
+  soldAt: dateSchema,
+  /** The source does not say which variant was sold. */
+  variantUnknown: z.boolean(),
+});
+export type GradedComp = z.infer<typeof gradedCompSchema>;
+
+export const gradedValueSchema = z.object({
+  company: companySchema,
+  grade: z.number(),
+  /** The median of the last five sales. Null when no sale is known to be of this variant. */
+  value: z.number().nullable(),
+  /** The dates of those sales, newest first. */
+  soldOn: z.array(dateSchema),
+});
+export type GradedValue = z.infer<typeof gradedValueSchema>;
+
+/** The Near Mint market price expected on `date`, which is `horizonDays` after the newest one. */
+export const predictionSchema = z.object({
+  cardId: z.string(),
+  horizonDays: z.number(),
+  date: dateSchema,
+  predictedMarket: z.number(),
+  /** About four outcomes in five fall between `low` and `high`. */
+  low: z.number(),
+  high: z.number(),
+  generatedAt: timestampSchema,
+});
+export type Prediction = z.infer<typeof predictionSchema>;
+
+export const cardPricesSchema = z.object({
+  prices: z.array(pricePointSchema),
+  /** Oldest first. */
+  history: z.array(pricePointSchema),
+  // The rest is for paid tiers only.
+  comps: z.array(gradedCompSchema).optional(),
+  gradedValues: z.array(gradedValueSchema).optional(),
+  /** Null with too little history. */
+  prediction: predictionSchema.nullable().optional(),
+});
+export type CardPrices = z.infer<typeof cardPricesSchema>;
+
+export const getCardPrices = endpoint({
+  method: 'GET',
+  path: '/cards/:id/prices',
+  summary:
+    'Prices by condition and their history; for paid tiers also graded sales and a prediction',
+  access: 'user',
+  params: idParams,
+  reply: cardPricesSchema,
+});
