@@ -33,8 +33,13 @@ export function sidesOf(photo: CardView, twin: Suspect, rival: Suspect): [Compar
   ];
 }
 
-export function shareImprint({ reference: a }: Suspect, { reference: b }: Suspect): boolean {
-  return a.setCode === b.setCode && a.number === b.number;
+/** Sources write one number as "7", "007" or "7/102". */
+function imprintOf({ reference }: Suspect): string {
+  return `${reference.setCode} ${reference.number.replace(/^0+|\/.*/g, '')}`.toLowerCase();
+}
+
+export function shareImprint(a: Suspect, b: Suspect): boolean {
+  return imprintOf(a) === imprintOf(b);
 }
 
 /** How far the photo favours `twin` over `rival`; negative when it favours the rival. */

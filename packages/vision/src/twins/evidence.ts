@@ -1,7 +1,7 @@
 import { ramp } from '../image/linear';
 import type { Mark } from './marks';
-import { cutPatch, settle } from './patch';
-import type { Place } from './places';
+import { cutPatch, type Patch, settle, type Sighting, sliceFits } from './patch';
+import { NUMBER_PLACES, type Place } from './places';
 import type { CardView } from './view';
 
 /** One twin's case against one rival. */
@@ -22,18 +22,43 @@ const CHANCE_FIT = 0.55;
 const CLEAR_FIT = 0.8;
 /** Two pictures of the same mark differ by this much through print and scan quality. */
 const QUALITY_GAP = 0.12;
+/** Two digits. Slices are noisier than whole marks, so they must differ by more. */
+const SLICE_WIDTH = 10;
+const SLICE_GAP = 0.2;
+
+/**
+ * The lead in the one slice where it is largest, less any slice that speaks for the rival.
+ * Numbers may differ in a single digit, which hardly shows in the mark as a whole.
+ */
+function sliceLead(mark: Mark, seen: Sighting, counterpart: Patch, rivalSeen: Sighting): number {
+  const twinFits = sliceFits(mark.patch, seen.patch, SLICE_WIDTH);
+  const rivalFits = sliceFits(counterpart, rivalSeen.patch, SLICE_WIDTH);
+  const shared = sliceFits(mark.patch, counterpart, SLICE_WIDTH);
+  let best = -Infinity;
+  let worst = 0;
+  twinFits.forEach((fit, at) => {
+    best = Math.max(best, Math.min(fit, seen.fit + 0.05) - Math.max(rivalFits[at], shared[at]));
+    worst = Math.min(worst, fit - rivalFits[at]);
+  });
+  return best + worst - SLICE_GAP;
+}
 
 /** The twin's marks that the photo shows and the rival lacks, strongest first. */
 export function cluesAt(place: Place, { photo, twin, rival }: Comparison): Clue[] {
+  const holdsDigits = NUMBER_PLACES.includes(place);
   const clues: Clue[] = [];
   for (const mark of twin.marks(place)) {
     const seen = photo.sight(mark);
     if (seen.fit <= CHANCE_FIT) continue;
     const counterpart = rival.sight(mark);
-    if (seen.fit - counterpart.fit <= QUALITY_GAP) continue;
-    const rivalFit = settle(counterpart.patch, photo.ink(place), seen.x, seen.y).fit;
-    const lead = seen.fit - Math.max(rivalFit, counterpart.fit) - QUALITY_GAP;
-    if (lead > 0) clues.push({ mark, strength: lead * ramp(seen.fit, CHANCE_FIT, CLEAR_FIT) });
+    if (seen.fit - counterpart.fit <= (holdsDigits ? 0 : QUALITY_GAP)) continue;
+    const rivalSeen = settle(counterpart.patch, photo.ink(place), seen.x, seen.y);
+    const lead = Math.max(
+      seen.fit - Math.max(rivalSeen.fit, counterpart.fit) - QUALITY_GAP,
+      holdsDigits ? sliceLead(mark, seen, counterpart.patch, rivalSeen) : 0,
+    );
+    if (lead <= 0) continue;
+    clues.push({ mark, strength: lead * mark.weight * ramp(seen.fit, CHANCE_FIT, CLEAR_FIT) });
   }
   return clues.sort((a, b) => b.strength - a.strength);
 }
@@ -53,9 +78,12 @@ export function worstFit(place: Place, { photo, twin, rival }: Comparison): numb
 export function absence(place: Place, { photo, twin, rival }: Comparison): number {
   const inkAt = (view: CardView, { x, y, patch }: Mark): number =>
     cutPatch(view.ink(place), x, y, patch.width, patch.height).contrast / patch.contrast;
-  const missed = twin.marks(place).filter((mark) => photo.sight(mark).fit < CLEAR_FIT);
-  const blankness = missed.map((mark) =>
-    ramp(Math.max(inkAt(rival, mark), inkAt(photo, mark)), 0.7, 0.35),
-  );
+  const blankness = twin
+    .marks(place)
+    .map(
+      (mark) =>
+        ramp(photo.sight(mark).fit, 0.75, 0.6) *
+        ramp(Math.max(inkAt(rival, mark), inkAt(photo, mark)), 0.7, 0.35),
+    );
   return Math.max(0, ...blankness);
 }

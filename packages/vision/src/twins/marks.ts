@@ -10,6 +10,8 @@ export interface Mark {
   x: number;
   y: number;
   patch: Patch;
+  /** The place's focus at the mark. */
+  weight: number;
 }
 
 /** Mean ink, in grey levels, under which a window holds only paper grain and compression. */
@@ -40,7 +42,14 @@ export function findMarks(ink: Plane, place: Place, margin: number): Mark[] {
     return (sums[bottom + width] - sums[bottom] - sums[top + width] + sums[top]) / (width * height);
   };
 
-  // One candidate for each cell of half a window keeps the sort small.
+  const focusAt = (x: number, y: number): number => {
+    const across = (x + markWidth / 2 - margin) / (ink.width - 2 * margin);
+    const down = (y + markHeight / 2 - margin) / (ink.height - 2 * margin);
+    const { left, right, top, bottom, focus } = place;
+    return focus?.(left + across * (right - left), top + down * (bottom - top)) ?? 1;
+  };
+
+  // One candidate for each small cell keeps the sort small.
   const candidates: { x: number; y: number; strength: number }[] = [];
   const lastX = ink.width - margin - markWidth;
   const lastY = ink.height - margin - markHeight;
@@ -54,7 +63,8 @@ export function findMarks(ink: Plane, place: Place, margin: number): Mark[] {
         const strength = (meanInk(x, y, 0) + meanInk(x, y, 3)) / 2;
         if (strength > best.strength) Object.assign(best, { y, strength });
       }
-      if (best.strength >= LEAST_INK) candidates.push(best);
+      if (best.strength >= LEAST_INK)
+        candidates.push({ ...best, strength: best.strength * focusAt(x, best.y) ** 2 });
     }
   }
   candidates.sort((a, b) => b.strength - a.strength);
@@ -66,8 +76,9 @@ export function findMarks(ink: Plane, place: Place, margin: number): Mark[] {
     const crowded = marks.some(
       (mark) => Math.abs(mark.x - x) < spacing && Math.abs(mark.y - y) < markHeight * 0.7,
     );
-    if (!crowded)
-      marks.push({ place, source: ink, x, y, patch: cutPatch(ink, x, y, markWidth, markHeight) });
+    if (crowded) continue;
+    const patch = cutPatch(ink, x, y, markWidth, markHeight);
+    marks.push({ place, source: ink, x, y, patch, weight: focusAt(x, y) });
   }
   return marks;
 }

@@ -123,22 +123,27 @@ export function locate(patch: Patch, plane: Plane, x: number, y: number, reach: 
   return settle(patch, plane, bestX, bestY);
 }
 
-/** The lowest correlation of any well-inked upright slice, which shows one wrong digit in a row. */
-export function weakestSlice(mark: Patch, seen: Patch, sliceWidth: number): number {
-  let weakest = 1;
-  for (let left = 0; left + sliceWidth <= mark.width; left += 2) {
+const SLICE_STEP = 2;
+
+/**
+ * The correlation of each upright slice, left to right, which shows one wrong digit in a row of
+ * right ones. A slice that is nearly blank in both patches has nothing to disagree on and gives 1.
+ */
+export function sliceFits(a: Patch, b: Patch, sliceWidth: number): number[] {
+  const fits: number[] = [];
+  for (let left = 0; left + sliceWidth <= a.width; left += SLICE_STEP) {
     let product = 0;
-    let markInk = 0;
-    let seenInk = 0;
-    for (let start = left; start < mark.data.length; start += mark.width) {
+    let inkOfA = 0;
+    let inkOfB = 0;
+    for (let start = left; start < a.data.length; start += a.width) {
       for (let at = start; at < start + sliceWidth; at++) {
-        product += mark.data[at] * seen.data[at];
-        markInk += mark.data[at] ** 2;
-        seenInk += seen.data[at] ** 2;
+        product += a.data[at] * b.data[at];
+        inkOfA += a.data[at] ** 2;
+        inkOfB += b.data[at] ** 2;
       }
     }
-    if (Math.max(markInk, seenInk) < (0.6 * sliceWidth) / mark.width) continue;
-    weakest = Math.min(weakest, product / Math.sqrt(markInk * seenInk + 1e-9));
+    const blank = Math.max(inkOfA, inkOfB) < (0.6 * sliceWidth) / a.width;
+    fits.push(blank ? 1 : product / Math.sqrt(inkOfA * inkOfB + 1e-9));
   }
-  return weakest;
+  return fits;
 }

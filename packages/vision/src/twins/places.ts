@@ -1,3 +1,5 @@
+import { ramp } from '../image/linear';
+
 /** Part of a card in which to look for marks. Its edges are fractions of the card's size. */
 export interface Place {
   left: number;
@@ -6,6 +8,8 @@ export interface Place {
   bottom: number;
   grain: Grain;
   mostMarks: number;
+  /** From 0 to 1: how typical a spot is of what the place is searched for. */
+  focus?: (u: number, v: number) => number;
 }
 
 /** How closely a place is examined. Sizes are in pixels of a card `cardLength` long. */
@@ -40,10 +44,16 @@ function place(
 /** At the right, under the artwork. */
 export const SYMBOL_PLACE = place([0.84, 0.99], [0.51, 0.625], EMBLEM, 5);
 
-/** The bottom corners. */
-export const NUMBER_PLACES = [
-  place([0.76, 0.975], [0.935, 0.988], SMALL_PRINT, 14),
-  place([0.03, 0.28], [0.925, 0.988], SMALL_PRINT, 14),
+/** The bottom corners. Toward their inner edges lie flavour text and the copyright line. */
+export const NUMBER_PLACES: Place[] = [
+  {
+    ...place([0.76, 0.975], [0.935, 0.988], SMALL_PRINT, 14),
+    focus: (u, v) => ramp(u, 0.74, 0.865) * ramp(v, 0.91, 0.955),
+  },
+  {
+    ...place([0.03, 0.28], [0.925, 0.988], SMALL_PRINT, 14),
+    focus: (u, v) => ramp(u, 0.4, 0.2) * ramp(v, 0.9, 0.952),
+  },
 ];
 
 /** Where a stamp, a frame or the wording may differ. */
