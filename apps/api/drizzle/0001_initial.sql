@@ -53,6 +53,16 @@ CREATE TABLE "verifications" (
 	"updated_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "audit_entries" (
+	"id" text PRIMARY KEY NOT NULL,
+	"agent_email" text NOT NULL,
+	"action" text NOT NULL,
+	"target_id" text NOT NULL,
+	"target_label" text NOT NULL,
+	"detail" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "card_aliases" (
 	"former_id" text PRIMARY KEY NOT NULL,
 	"card_id" text NOT NULL
@@ -164,6 +174,55 @@ CREATE TABLE "scans" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "saved_replies" (
+	"id" text PRIMARY KEY NOT NULL,
+	"title" text NOT NULL,
+	"text" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ticket_messages" (
+	"id" text PRIMARY KEY NOT NULL,
+	"ticket_id" text NOT NULL,
+	"revision" integer NOT NULL,
+	"client_id" text,
+	"from" text NOT NULL,
+	"agent_id" text,
+	"internal" boolean DEFAULT false NOT NULL,
+	"text" text NOT NULL,
+	"attachment_keys" text[] NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ticket_messages_ticketId_revision_unique" UNIQUE("ticket_id","revision")
+);
+--> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" text PRIMARY KEY NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "tickets_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1001 CACHE 1),
+	"user_id" text NOT NULL,
+	"client_id" text,
+	"subject" text NOT NULL,
+	"body" text NOT NULL,
+	"screenshot_key" text,
+	"status" text NOT NULL,
+	"closed_by" text,
+	"assignee_id" text,
+	"revision" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"last_from" text NOT NULL,
+	"last_text" text NOT NULL,
+	"last_at" timestamp (3) with time zone NOT NULL,
+	"waiting_since" timestamp (3) with time zone NOT NULL,
+	"first_reply_at" timestamp (3) with time zone,
+	"replies" integer DEFAULT 0 NOT NULL,
+	"replies_read" integer DEFAULT 0 NOT NULL,
+	"inbox_rank" bigint NOT NULL,
+	"report" jsonb,
+	"scan_id" text,
+	"card_id" text,
+	"corrected_card_id" text,
+	"words" "tsvector" NOT NULL,
+	CONSTRAINT "tickets_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_aliases" ADD CONSTRAINT "card_aliases_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -177,12 +236,30 @@ ALTER TABLE "prices" ADD CONSTRAINT "prices_card_id_cards_id_fk" FOREIGN KEY ("c
 ALTER TABLE "scans" ADD CONSTRAINT "scans_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "scans" ADD CONSTRAINT "scans_first_card_id_cards_id_fk" FOREIGN KEY ("first_card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_ticket_id_tickets_id_fk" FOREIGN KEY ("ticket_id") REFERENCES "public"."tickets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ticket_messages" ADD CONSTRAINT "ticket_messages_agent_id_users_id_fk" FOREIGN KEY ("agent_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_scan_id_scans_id_fk" FOREIGN KEY ("scan_id") REFERENCES "public"."scans"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_corrected_card_id_cards_id_fk" FOREIGN KEY ("corrected_card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "identities_user_id_index" ON "identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "identities_provider_id_account_id_index" ON "identities" USING btree ("provider_id","account_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
+CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "printings_game_set_key_number_key_index" ON "printings" USING btree ("game","set_key","number_key");--> statement-breakpoint
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "graded_sales_printing_id_company_grade_sold_at_index" ON "graded_sales" USING btree ("printing_id","company","grade","sold_at");--> statement-breakpoint
-CREATE INDEX "scans_user_id_id_index" ON "scans" USING btree ("user_id","id");
+CREATE INDEX "scans_user_id_id_index" ON "scans" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "ticket_messages_agent_id_index" ON "ticket_messages" USING btree ("agent_id");--> statement-breakpoint
+CREATE INDEX "tickets_user_id_last_at_index" ON "tickets" USING btree ("user_id","last_at");--> statement-breakpoint
+CREATE INDEX "tickets_inbox_rank_number_index" ON "tickets" USING btree ("inbox_rank","number");--> statement-breakpoint
+CREATE INDEX "tickets_status_inbox_rank_number_index" ON "tickets" USING btree ("status","inbox_rank","number");--> statement-breakpoint
+CREATE INDEX "tickets_assignee_id_status_index" ON "tickets" USING btree ("assignee_id","status");--> statement-breakpoint
+CREATE INDEX "tickets_created_at_index" ON "tickets" USING btree ("created_at");--> statement-breakpoint
+CREATE INDEX "tickets_scan_id_index" ON "tickets" USING btree ("scan_id");--> statement-breakpoint
+CREATE INDEX "tickets_card_id_index" ON "tickets" USING btree ("card_id");--> statement-breakpoint
+CREATE INDEX "tickets_corrected_card_id_index" ON "tickets" USING btree ("corrected_card_id");--> statement-breakpoint
+CREATE INDEX "tickets_words_index" ON "tickets" USING gin ("words") WITH (fastupdate=false);

@@ -8,16 +8,23 @@ import { describeRoutes } from './plugins/openapi';
 import type { Route } from './plugins/route';
 import { staticSite } from './plugins/static-site';
 import { accountRoutes } from './routes/account';
+import { consoleRoutes } from './routes/console';
 import { mediaRoutes } from './routes/media';
 import { scanRoutes } from './routes/scans';
 import { systemRoutes } from './routes/system';
+import { ticketRoutes } from './routes/tickets';
 import type { Services } from './services';
 
 /** Every call of the API. */
 export function routeTable(services: Services): Route[] {
-  return [accountRoutes, mediaRoutes, scanRoutes, systemRoutes].flatMap((routesOf) =>
-    routesOf(services),
-  );
+  return [
+    accountRoutes,
+    consoleRoutes,
+    mediaRoutes,
+    scanRoutes,
+    systemRoutes,
+    ticketRoutes,
+  ].flatMap((routesOf) => routesOf(services));
 }
 
 export function createApp(services: Services): AnyElysia {

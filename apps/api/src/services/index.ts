@@ -3,12 +3,15 @@ import { createAuth } from './accounts/auth';
 import { SignIn } from './accounts/sign-in';
 import { Users } from './accounts/users';
 import { CardReader } from './catalog/card-reader';
+import { AuditTrail } from './console/audit-trail';
+import { SavedReplies } from './console/saved-replies';
 import { Media } from './media/media';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
 import { Candidates } from './scans/candidates';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
+import { createSupport } from './tickets';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -27,15 +30,22 @@ export function createServices(platform: Platform) {
   const scanHistory = new ScanHistory(db, cards, media);
   const scanning = new Scanning(scanner, new Candidates(db, cards), media, scanHistory);
 
+  const audit = new AuditTrail(db);
+  const savedReplies = new SavedReplies(db, audit);
+  const support = createSupport(platform, { audit, cards, media, scanHistory, users });
+
   return {
+    audit,
     cards,
     media,
     pictureIndex,
     platform,
+    savedReplies,
     scanHistory,
     scanner,
     scanning,
     signIn,
+    support,
     users,
   };
 }

@@ -7,6 +7,7 @@ export async function startSmtp() {
   const smtp = {
     url: '',
     down: false,
+    turnedAway: 0,
     mailTo: (address: string) => inbox.filter(({ to }) => to === address),
     stop: () => new Promise((stopped) => server.close(stopped)),
   };
@@ -14,7 +15,10 @@ export async function startSmtp() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
-    onConnect: (_, done) => done(smtp.down ? new Error('Down for maintenance') : undefined),
+    onConnect(_, done) {
+      if (smtp.down) smtp.turnedAway++;
+      done(smtp.down ? new Error('Down for maintenance') : undefined);
+    },
     async onData(stream, session, done) {
       const { subject, text, html } = await simpleParser(stream);
       for (const { address } of session.envelope.rcptTo)

@@ -48,9 +48,9 @@ export class Media {
     return stored;
   }
 
-  async storeUpload(userId: string, photo: Blob): Promise<StoredPhoto> {
+  async storeUpload(userId: string, photo: Blob, ownerId = userId): Promise<StoredPhoto> {
     await this.platform.spendRate(UPLOADS, userId);
-    return this.store(userId, await this.clean(await photoBytes(photo), UPLOAD_MAX_SIDE));
+    return this.store(ownerId, await this.clean(await photoBytes(photo), UPLOAD_MAX_SIDE));
   }
 
   async register(stored: StoredPhoto): Promise<{ key: string; url: string }> {
