@@ -5,6 +5,7 @@ import { Users } from './accounts/users';
 import { CardReader } from './catalog/card-reader';
 import { AuditTrail } from './console/audit-trail';
 import { SavedReplies } from './console/saved-replies';
+import { CatalogWriter } from './catalog/write/catalog-writer';
 import { Media } from './media/media';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
@@ -24,6 +25,7 @@ export function createServices(platform: Platform) {
   const media = new Media(platform);
 
   const cards = new CardReader(db);
+  const catalogWriter = new CatalogWriter(platform);
   const pictureIndex = new PictureIndex(platform);
 
   const scanner = new Scanner(platform, pictureIndex);
@@ -37,6 +39,7 @@ export function createServices(platform: Platform) {
   return {
     audit,
     cards,
+    catalogWriter,
     media,
     pictureIndex,
     platform,

@@ -30,9 +30,29 @@ export const printings = pgTable(
     releaseDate: date(),
     tcgplayerId: integer().unique(),
     sample: boolean().notNull().default(false),
+    /** The set as a catalog file names it (empty if it names none). Null without a catalog row. */
+    catalogSet: text(),
+    /** The product's set in the feed. Null until a feed has listed the product. */
+    groupId: integer(),
+    /** The product's name and art note as the marketplace has them, for matching seller exports. */
+    productKey: text(),
+    productModifiedAt: text(),
   },
   (table) => [index().on(table.game, table.setKey, table.numberKey)],
 );
+
+/** The feed's sets. */
+export const productGroups = pgTable('product_groups', {
+  id: integer().primaryKey(),
+  game: text().$type<Game>().notNull(),
+  code: text().notNull().default(''),
+  /** Empty until a groups file names the set. */
+  name: text().notNull().default(''),
+  /** What the set's own products suggest that it is called. */
+  guessedName: text().notNull().default(''),
+  releaseDate: date(),
+  modifiedAt: text(),
+});
 
 export const printingColumn = () =>
   text()
@@ -47,6 +67,23 @@ export const pictures = pgTable(
     printingId: printingColumn(),
     face: smallint().notNull().default(0),
     key: text().notNull(),
+    /** The URL, or the original file's hash, so that the same picture is never processed twice. */
+    source: text(),
+  },
+  (table) => [unique().on(table.printingId, table.face)],
+);
+
+/** Pictures still to be fetched. A row goes once its picture is stored, so fetching resumes. */
+export const pictureLinks = pgTable(
+  'picture_links',
+  {
+    id: integer().primaryKey().generatedAlwaysAsIdentity(),
+    printingId: printingColumn(),
+    face: smallint().notNull(),
+    url: text().notNull(),
+    host: text().notNull(),
+    /** When the host last said that it has no such picture. */
+    missingOn: date(),
   },
   (table) => [unique().on(table.printingId, table.face)],
 );
@@ -54,7 +91,13 @@ export const pictures = pgTable(
 /** A printing in one variant. Every printing has at least one. */
 export const cards = pgTable(
   'cards',
-  { id: idColumn(), printingId: printingColumn(), variant: text().notNull() },
+  {
+    id: idColumn(),
+    printingId: printingColumn(),
+    variant: text().notNull(),
+    /** No price has named a variant yet. The first to do so renames this card, keeping its id. */
+    provisional: boolean().notNull().default(false),
+  },
   (table) => [unique().on(table.printingId, table.variant)],
 );
 

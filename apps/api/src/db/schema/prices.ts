@@ -7,9 +7,13 @@ import {
   pgTable,
   primaryKey,
   text,
+  unique,
 } from 'drizzle-orm/pg-core';
 import { cardColumn, printingColumn } from './catalog';
 import { cents, idColumn } from './columns';
+
+/** Our own price file, a product feed, or a seller's export. */
+export type PriceSource = 'own' | 'feed' | 'seller';
 
 /** The newest known price of each card and condition, in US cents. */
 export const prices = pgTable(
@@ -21,7 +25,11 @@ export const prices = pgTable(
     low: integer(),
     date: date(),
     importedOn: date().notNull(),
-    /** The market price 30 days before `date`, kept here so that trends need no history scan. */
+    source: text().$type<PriceSource>().notNull().default('own'),
+    /**
+     * The market price 30 days before `date`, or up to six days earlier where that day has none.
+     * Kept here so that trends need no history scan.
+     */
     marketMonthAgo: integer(),
   },
   (table) => [primaryKey({ columns: [table.cardId, table.condition] })],
@@ -51,8 +59,13 @@ export const gradedSales = pgTable(
     grade: doublePrecision().notNull(),
     soldPrice: cents().notNull(),
     soldAt: date().notNull(),
+    /** Equal when the same sale is imported again. */
+    fingerprint: text(),
   },
-  (table) => [index().on(table.printingId, table.company, table.grade, table.soldAt)],
+  (table) => [
+    index().on(table.printingId, table.company, table.grade, table.soldAt),
+    unique().on(table.printingId, table.fingerprint),
+  ],
 );
 
 export const exchangeRates = pgTable(

@@ -1,0 +1,43 @@
+import type { Game } from '@tcscan/contracts/games';
+import { catalogSetKey, groupSetKey, numberKeyOf } from '../keys';
+import { blankPrinting, type Printing } from './printings';
+
+/** A printing as a catalog describes it. What is missing or empty is unknown, and erases nothing. */
+export interface CatalogRow {
+  id: string;
+  game: Game;
+  name: string;
+  setCode?: string;
+  setName?: string;
+  number?: string;
+  artNote?: string;
+  language?: string;
+  releaseDate?: string | null;
+  tcgplayerId?: number | null;
+}
+
+/** The stored printing with a catalog row's word on it, which outranks a feed's. */
+export function withCatalogRow(stored: Printing | undefined, row: CatalogRow): Printing {
+  const old = stored ?? blankPrinting(row.id, row.game);
+  const number = row.number || old.number;
+  const catalogSet = catalogSetKey(row.setCode ?? '', row.setName ?? '') || (old.catalogSet ?? '');
+  // While the row stays in its set, it keeps the key that linked the set to the feed's.
+  const ownSetKey = catalogSet === old.catalogSet ? old.setKey : catalogSet;
+  return {
+    ...old,
+    id: row.id,
+    game: row.game,
+    name: row.name,
+    number,
+    numberKey: numberKeyOf(number),
+    catalogSet,
+    setKey: old.groupId === null ? ownSetKey : groupSetKey(old.groupId),
+    setCode: row.setCode || old.setCode,
+    setName: row.setName || old.setName,
+    artNote: row.artNote || old.artNote,
+    releaseDate: row.releaseDate ?? old.releaseDate,
+    tcgplayerId: row.tcgplayerId ?? old.tcgplayerId,
+    // Once a feed has the product, the language is that of its prices.
+    language: old.groupId === null ? row.language || old.language : old.language,
+  };
+}

@@ -1,0 +1,141 @@
+import type { Condition } from '@tcscan/contracts/cards';
+import type { Cents } from '@tcscan/contracts/money';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../../db/database';
+import type { PriceSource } from '../../../db/schema';
+import { given, lastOfEach } from './batches';
+import { withCardIds, type VariantRef } from './cards';
+
+export interface PriceRow extends VariantRef {
+  condition: Condition;
+  market: Cents | null;
+  low: Cents | null;
+  /** Null when the source gives no date. */
+  date: string | null;
+}
+
+type CardPrice = PriceRow & { cardId: string };
+
+interface Month {
+  cardId: string;
+  condition: Condition;
+  month: string;
+  market: (Cents | null)[];
+  low: (Cents | null)[];
+}
+
+const SERIES = { cardId: 'text', condition: 'text' };
+const seriesOf = ({ cardId, condition }: CardPrice): string => cardId + condition;
+
+/** The market price 30 days before the row's date, or the nearest in the six days before that. */
+export function marketMonthAgo(row: SQL): SQL {
+  return sql`(
+    SELECT known[cardinality(known)]
+    FROM price_months m,
+      array_remove(m.market[${row}.date - m.month - 35 : ${row}.date - m.month - 29], NULL) known
+    WHERE m.card_id = ${row}.card_id AND m.condition = ${row}.condition
+      AND m.month BETWEEN ${row}.date - 66 AND ${row}.date - 30 AND cardinality(known) > 0
+    ORDER BY m.month DESC LIMIT 1
+  )`;
+}
+
+/** Orders two rows of `prices`: a date beats none, then the later day, then a price over a gap. */
+export function replacesPrice(next: SQL, stored: SQL): SQL {
+  const day = (row: SQL): SQL =>
+    sql`${row}.date IS NOT NULL, coalesce(${row}.date, ${row}.imported_on)`;
+  const weight = (row: SQL): SQL => sql`
+    CASE WHEN ${next}.source = ${stored}.source OR ${row}.market IS NULL THEN 0
+         WHEN ${row}.source = 'seller' THEN 1 ELSE 2 END`;
+  return sql`(${day(next)}, ${weight(next)}) >= (${day(stored)}, ${weight(stored)})`;
+}
+
+/** The SET clause that lays one row of `price_months` over another, day by day. */
+export function overlayDays(top: SQL, under: SQL): SQL {
+  const days = (column: SQL): SQL => sql`
+    ${column} = ARRAY(SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
+  return sql`${days(sql`market`)}, ${days(sql`low`)}`;
+}
+
+function toMonths(rows: CardPrice[]): Month[] {
+  const months = new Map<string, Month>();
+  for (const row of rows) {
+    const { cardId, condition, date, market, low } = row;
+    if (date === null || (market === null && low === null)) continue;
+    const month = `${date.slice(0, 8)}01`;
+    const key = seriesOf(row) + month;
+    const days = months.get(key) ?? { cardId, condition, month, market: [], low: [] };
+    const day = Number(date.slice(8)) - 1;
+    [days.market[day], days.low[day]] = [market, low];
+    months.set(key, days);
+  }
+  return [...months.values()];
+}
+
+async function writeHistory(db: Database, rows: CardPrice[], onlyGaps = false): Promise<void> {
+  const months = toMonths(rows);
+  if (months.length === 0) return;
+  const [next, stored] = [sql`excluded`, sql`price_months`];
+  await db.rows(sql`
+    INSERT INTO price_months (card_id, condition, month, market, low)
+    SELECT * FROM ${given(months, { ...SERIES, month: 'date', market: 'int[]', low: 'int[]' })}
+    ON CONFLICT (card_id, condition, month) DO UPDATE
+    SET ${onlyGaps ? overlayDays(stored, next) : overlayDays(next, stored)}`);
+}
+
+/** Resolves to the series whose current price is now the given one. */
+async function writeCurrent(
+  db: Database,
+  newest: CardPrice[],
+  source: PriceSource,
+): Promise<Set<string>> {
+  const [{ series }] = await db.rows<{ series: string[] | null }>(sql`
+    WITH written AS (
+      INSERT INTO prices (card_id, condition, market, low, date, imported_on, source, market_month_ago)
+      SELECT given.*, current_date, ${source}, ${marketMonthAgo(sql`given`)}
+      FROM ${given(newest, { ...SERIES, market: 'int', low: 'int', date: 'date' })}
+      ON CONFLICT (card_id, condition) DO UPDATE
+      SET market = excluded.market, low = excluded.low, date = excluded.date, source = excluded.source,
+        imported_on = excluded.imported_on, market_month_ago = excluded.market_month_ago
+      WHERE ${replacesPrice(sql`excluded`, sql`prices`)}
+      RETURNING card_id, condition
+    )
+    SELECT json_agg(card_id || condition) AS series FROM written`);
+  return new Set(series);
+}
+
+/** For cards whose history changed under a current price that stayed. */
+export async function refreshTrends(db: Database, cardIds: string[]): Promise<void> {
+  if (cardIds.length === 0) return;
+  const monthAgo = marketMonthAgo(sql`prices`);
+  await db.rows(sql`
+    UPDATE prices SET market_month_ago = ${monthAgo}
+    WHERE card_id = ANY(${sql.param(cardIds)}) AND market_month_ago IS DISTINCT FROM ${monthAgo}`);
+}
+
+/**
+ * Writes a batch to history and, where nothing better is known, to the current prices. The days may
+ * come in any order. Resolves to how many series kept the price that they had.
+ */
+export async function writePrices(
+  db: Database,
+  batch: PriceRow[],
+  source: PriceSource,
+): Promise<number> {
+  if (batch.length === 0) return 0;
+  const rows = await withCardIds(db, batch);
+  rows.sort((a, b) => +((a.date ?? '') > (b.date ?? '')) - +((a.date ?? '') < (b.date ?? '')));
+  const newest = lastOfEach(rows, seriesOf);
+
+  // History does not know who wrote a day, so a seller replaces only the day that it made current.
+  await writeHistory(db, rows, source === 'seller');
+  const current = await writeCurrent(db, newest, source);
+  const { won = [], lost = [] } = Object.groupBy(newest, (row) =>
+    current.has(seriesOf(row)) ? 'won' : 'lost',
+  );
+  if (source === 'seller') await writeHistory(db, won);
+  await refreshTrends(
+    db,
+    lost.map(({ cardId }) => cardId),
+  );
+  return lost.length;
+}

@@ -1,0 +1,103 @@
+import type { Game } from '@tcscan/contracts/games';
+import { sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../../db/database';
+import { isAnyOf } from '../../../db/paging';
+import { printings } from '../../../db/schema';
+import { columnOf, given } from './batches';
+import { addProvisionalCards } from './cards';
+
+export const SAMPLE_ID_PREFIX = 'sample-';
+
+const COLUMNS = {
+  id: 'text',
+  game: 'text',
+  setKey: 'text',
+  setCode: 'text',
+  setName: 'text',
+  number: 'text',
+  numberKey: 'text',
+  name: 'text',
+  artNote: 'text',
+  language: 'text',
+  releaseDate: 'date',
+  tcgplayerId: 'int',
+  sample: 'bool',
+  catalogSet: 'text',
+  groupId: 'int',
+  productKey: 'text',
+  productModifiedAt: 'text',
+};
+
+export type Printing = Pick<typeof printings.$inferSelect, keyof typeof COLUMNS>;
+
+const FIELDS = Object.keys(COLUMNS) as (keyof Printing)[];
+const listOf = (each: (column: string, field: string) => string): SQL =>
+  sql.raw(FIELDS.map((field) => each(columnOf(field), field)).join(', '));
+
+/** The language of a game's products in the feed, and of a catalog row that names none. */
+export const usualLanguage = (game: Game): string => (game === 'pokemon-japan' ? 'ja' : 'en');
+
+export function blankPrinting(id: string, game: Game): Printing {
+  return {
+    id,
+    game,
+    setKey: '',
+    setCode: '',
+    setName: '',
+    number: '',
+    numberKey: '',
+    name: '',
+    artNote: '',
+    language: usualLanguage(game),
+    releaseDate: null,
+    tcgplayerId: null,
+    sample: false,
+    catalogSet: null,
+    groupId: null,
+    productKey: null,
+    productModifiedAt: null,
+  };
+}
+
+export async function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
+  // One JSON value reads several times faster than its rows.
+  const [{ rows }] = await db.rows<{ rows: Printing[] | null }>(sql`
+    SELECT json_agg(p) AS rows
+    FROM (SELECT ${listOf((column, field) => `${column} AS "${field}"`)} FROM printings WHERE ${where}) p`);
+  return rows ?? [];
+}
+
+export async function printingsBy<Field extends 'id' | 'tcgplayerId'>(
+  db: Database,
+  field: Field,
+  values: NonNullable<Printing[Field]>[],
+): Promise<Map<Printing[Field], Printing>> {
+  if (values.length === 0) return new Map();
+  const rows = await readPrintings(db, isAnyOf(printings[field], [...new Set(values)]));
+  return new Map(rows.map((row) => [row[field], row]));
+}
+
+export interface PrintingChange {
+  before: Printing | undefined;
+  after: Printing;
+}
+
+/** Writes those that are new or differ, and resolves to them. */
+export async function savePrintings(
+  db: Database,
+  changes: PrintingChange[],
+): Promise<PrintingChange[]> {
+  const real = changes.filter(
+    ({ before, after }) => !before || FIELDS.some((field) => before[field] !== after[field]),
+  );
+  if (real.length === 0) return real;
+  const rows = real.map(({ after }) => after);
+  await db.rows(sql`
+    INSERT INTO printings (${listOf((column) => column)}) SELECT * FROM ${given(rows, COLUMNS)}
+    ON CONFLICT (id) DO UPDATE SET ${listOf((column) => `${column} = excluded.${column}`)}`);
+  await addProvisionalCards(
+    db,
+    real.flatMap(({ before, after }) => (before ? [] : after.id)),
+  );
+  return real;
+}
