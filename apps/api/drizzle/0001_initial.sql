@@ -72,7 +72,18 @@ CREATE TABLE "cards" (
 	"id" text PRIMARY KEY NOT NULL,
 	"printing_id" text NOT NULL,
 	"variant" text NOT NULL,
+	"provisional" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "cards_printingId_variant_unique" UNIQUE("printing_id","variant")
+);
+--> statement-breakpoint
+CREATE TABLE "picture_links" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "picture_links_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"printing_id" text NOT NULL,
+	"face" smallint NOT NULL,
+	"url" text NOT NULL,
+	"host" text NOT NULL,
+	"missing_on" date,
+	CONSTRAINT "picture_links_printingId_face_unique" UNIQUE("printing_id","face")
 );
 --> statement-breakpoint
 CREATE TABLE "pictures" (
@@ -80,6 +91,7 @@ CREATE TABLE "pictures" (
 	"printing_id" text NOT NULL,
 	"face" smallint DEFAULT 0 NOT NULL,
 	"key" text NOT NULL,
+	"source" text,
 	CONSTRAINT "pictures_printingId_face_unique" UNIQUE("printing_id","face")
 );
 --> statement-breakpoint
@@ -97,7 +109,21 @@ CREATE TABLE "printings" (
 	"release_date" date,
 	"tcgplayer_id" integer,
 	"sample" boolean DEFAULT false NOT NULL,
+	"catalog_set" text,
+	"group_id" integer,
+	"product_key" text,
+	"product_modified_at" text,
 	CONSTRAINT "printings_tcgplayerId_unique" UNIQUE("tcgplayer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "product_groups" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"game" text NOT NULL,
+	"code" text DEFAULT '' NOT NULL,
+	"name" text DEFAULT '' NOT NULL,
+	"guessed_name" text DEFAULT '' NOT NULL,
+	"release_date" date,
+	"modified_at" text
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -140,7 +166,9 @@ CREATE TABLE "graded_sales" (
 	"company" text NOT NULL,
 	"grade" double precision NOT NULL,
 	"sold_price" bigint NOT NULL,
-	"sold_at" date NOT NULL
+	"sold_at" date NOT NULL,
+	"fingerprint" text,
+	CONSTRAINT "graded_sales_printingId_fingerprint_unique" UNIQUE("printing_id","fingerprint")
 );
 --> statement-breakpoint
 CREATE TABLE "price_months" (
@@ -159,6 +187,7 @@ CREATE TABLE "prices" (
 	"low" integer,
 	"date" date,
 	"imported_on" date NOT NULL,
+	"source" text DEFAULT 'own' NOT NULL,
 	"market_month_ago" integer,
 	CONSTRAINT "prices_card_id_condition_pk" PRIMARY KEY("card_id","condition")
 );
@@ -227,6 +256,7 @@ ALTER TABLE "identities" ADD CONSTRAINT "identities_user_id_users_id_fk" FOREIGN
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "card_aliases" ADD CONSTRAINT "card_aliases_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cards" ADD CONSTRAINT "cards_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
+ALTER TABLE "picture_links" ADD CONSTRAINT "picture_links_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "pictures" ADD CONSTRAINT "pictures_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
