@@ -10,6 +10,7 @@ import { staticSite } from './plugins/static-site';
 import { accountRoutes } from './routes/account';
 import { consoleRoutes } from './routes/console';
 import { mediaRoutes } from './routes/media';
+import { sampleRoutes } from './routes/samples';
 import { scanRoutes } from './routes/scans';
 import { systemRoutes } from './routes/system';
 import { ticketRoutes } from './routes/tickets';
@@ -21,6 +22,7 @@ export function routeTable(services: Services): Route[] {
     accountRoutes,
     consoleRoutes,
     mediaRoutes,
+    sampleRoutes,
     scanRoutes,
     systemRoutes,
     ticketRoutes,

@@ -26,6 +26,7 @@ export function startServer(services: Services, hostname: string): Server {
   return {
     port: settings.PORT,
     async warmUp(onProgress) {
+      await services.sampleCatalog.load();
       await jobs.work();
       await services.scanner.start(settings.SCAN_WORKERS, onProgress);
       services.pictureIndex.watch();

@@ -6,6 +6,8 @@ import { CardReader } from './catalog/card-reader';
 import { AuditTrail } from './console/audit-trail';
 import { SavedReplies } from './console/saved-replies';
 import { CatalogWriter } from './catalog/write/catalog-writer';
+import { SampleCatalog } from './demo/sample-catalog';
+import { SamplePictures } from './demo/sample-pictures';
 import { Media } from './media/media';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
@@ -43,6 +45,8 @@ export function createServices(platform: Platform) {
     media,
     pictureIndex,
     platform,
+    sampleCatalog: new SampleCatalog(platform, catalogWriter),
+    samplePictures: new SamplePictures(platform.demo),
     savedReplies,
     scanHistory,
     scanner,

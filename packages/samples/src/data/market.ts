@@ -75,15 +75,15 @@ function listings(lastDay: number): Listing[] {
   );
 }
 
-/** Daily prices for `days` days ending on `lastDate` (YYYY-MM-DD), oldest first. */
+/** Daily prices for `days` days ending on `lastDate` (YYYY-MM-DD), card by card, oldest first. */
 export function samplePrices(lastDate: string, days: number = HISTORY_DAYS): SamplePrice[] {
   const lastDay = dayNumber(lastDate);
-  const all = listings(lastDay);
-  return times(days, (index) => lastDay - days + 1 + index).flatMap((day) => {
-    const date = dateOf(day);
-    return all.flatMap(({ printing, variant, nearMintOn }) => {
-      const nearMint = nearMintOn(day);
-      const conditions = printing === FIXTURES.nmOnly ? (['NM'] as const) : CONDITIONS;
+  const firstDay = lastDay - days + 1;
+  const dates = times(days, (index) => dateOf(firstDay + index));
+  return listings(lastDay).flatMap(({ printing, variant, nearMintOn }) => {
+    const conditions = printing === FIXTURES.nmOnly ? (['NM'] as const) : CONDITIONS;
+    return dates.flatMap((date, index) => {
+      const nearMint = nearMintOn(firstDay + index);
       return conditions.map((condition) => {
         const market = rounded(nearMint * CONDITION_SHARE[condition]);
         const low = rounded(market * 0.85);
