@@ -8,6 +8,7 @@ import { describeRoutes } from './plugins/openapi';
 import type { Route } from './plugins/route';
 import { staticSite } from './plugins/static-site';
 import { accountRoutes } from './routes/account';
+import { collectionRoutes } from './routes/collection';
 import { consoleRoutes } from './routes/console';
 import { mediaRoutes } from './routes/media';
 import { sampleRoutes } from './routes/samples';
@@ -20,6 +21,7 @@ import type { Services } from './services';
 export function routeTable(services: Services): Route[] {
   return [
     accountRoutes,
+    collectionRoutes,
     consoleRoutes,
     mediaRoutes,
     sampleRoutes,

@@ -3,6 +3,10 @@ import { createAuth } from './accounts/auth';
 import { SignIn } from './accounts/sign-in';
 import { Users } from './accounts/users';
 import { CardReader } from './catalog/card-reader';
+import { Binders } from './collection/binders';
+import { Entries } from './collection/entries';
+import { Portfolio } from './collection/portfolio';
+import { Wishlist } from './collection/wishlist';
 import { AuditTrail } from './console/audit-trail';
 import { SavedReplies } from './console/saved-replies';
 import { CatalogWriter } from './catalog/write/catalog-writer';
@@ -34,19 +38,27 @@ export function createServices(platform: Platform) {
   const scanHistory = new ScanHistory(db, cards, media);
   const scanning = new Scanning(scanner, new Candidates(db, cards), media, scanHistory);
 
+  const binders = new Binders(db);
+  const entries = new Entries(db, cards, binders);
+  const portfolio = new Portfolio(platform);
+  const wishlist = new Wishlist(db, cards);
+
   const audit = new AuditTrail(db);
   const savedReplies = new SavedReplies(db, audit);
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
 
   return {
     audit,
+    binders,
     cards,
     catalogWriter,
+    entries,
     media,
     pictureIndex,
     platform,
     sampleCatalog: new SampleCatalog(platform, catalogWriter),
     samplePictures: new SamplePictures(platform.demo),
+    portfolio,
     savedReplies,
     scanHistory,
     scanner,
@@ -54,5 +66,6 @@ export function createServices(platform: Platform) {
     signIn,
     support,
     users,
+    wishlist,
   };
 }

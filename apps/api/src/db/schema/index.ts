@@ -1,6 +1,7 @@
 export * from './accounts';
 export * from './audit';
 export * from './catalog';
+export * from './collection';
 export * from './media';
 export * from './platform';
 export * from './prices';

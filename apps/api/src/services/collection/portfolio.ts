@@ -1,0 +1,97 @@
+import { setImmediate as pause } from 'node:timers/promises';
+import type {
+  CollectionFilter,
+  CollectionTotals,
+  PortfolioSnapshot,
+} from '@tcscan/contracts/collection';
+import type { Page, PageQuery } from '@tcscan/contracts/endpoint';
+import { fromCents } from '@tcscan/contracts/money';
+import { and, desc, eq, exists, gt, isNull, lt, or } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+import { toPage } from '../../db/paging';
+import { collectionItems, portfolioSnapshots as snapshots, users } from '../../db/schema';
+import type { Platform } from '../../platform';
+import type { Enqueue } from '../../platform/jobs';
+import { entriesMatching, sumEntries } from './valuation';
+
+/** Accounts valued by one job, which queues the next, so that none nears the job time limit. */
+const ACCOUNTS_PER_JOB = 200;
+
+interface Round {
+  date?: string;
+  afterUserId?: string;
+}
+
+/** What a collection is worth, now and on each past day. */
+export class Portfolio {
+  private readonly db: Database;
+  /** Values every collection. Running it again on the same day replaces that day's values. */
+  readonly queueSnapshots: Enqueue<Round>;
+
+  constructor({ db, jobs }: Platform) {
+    this.db = db;
+    this.queueSnapshots = jobs.define<Round>({
+      name: 'snapshot-portfolios',
+      schedule: '30 23 * * *',
+      run: (round) => this.takeSnapshots(round),
+    });
+  }
+
+  async totals(userId: string, filter: CollectionFilter): Promise<CollectionTotals> {
+    const { cents, ...counts } = await sumEntries(this.db, entriesMatching(userId, filter));
+    return { totalValue: fromCents(cents), ...counts };
+  }
+
+  async history(userId: string, { cursor, limit }: PageQuery): Promise<Page<PortfolioSnapshot>> {
+    const rows = await this.db
+      .select()
+      .from(snapshots)
+      .where(and(eq(snapshots.userId, userId), cursor ? lt(snapshots.date, cursor) : undefined))
+      .orderBy(desc(snapshots.date))
+      .limit(limit + 1);
+    const inDollars = rows.map((row) => ({ ...row, totalValue: fromCents(row.totalValue) }));
+    return toPage(inDollars, limit, ({ date }) => date);
+  }
+
+  private async takeSnapshots({
+    date = new Date().toISOString().slice(0, 10),
+    afterUserId = '',
+  }: Round): Promise<void> {
+    const { db } = this;
+    const hasEntries = db
+      .select()
+      .from(collectionItems)
+      .where(eq(collectionItems.userId, users.id));
+    // An emptied collection goes on at 0, or its chart would pass over the days without cards.
+    const hasHistory = db.select().from(snapshots).where(eq(snapshots.userId, users.id));
+    const owners = await db
+      .select({ id: users.id })
+      .from(users)
+      .where(
+        and(
+          gt(users.id, afterUserId),
+          isNull(users.deletedAt),
+          or(exists(hasEntries), exists(hasHistory)),
+        ),
+      )
+      .orderBy(users.id)
+      .limit(ACCOUNTS_PER_JOB);
+
+    for (const { id: userId } of owners) {
+      const sum = await sumEntries(db, entriesMatching(userId, {}));
+      // With no card priced the value is unknown, not 0.
+      if (sum.cardCount === 0 || sum.unpricedCount < sum.cardCount) {
+        await db
+          .insert(snapshots)
+          .values({ userId, date, totalValue: sum.cents })
+          .onConflictDoUpdate({
+            target: [snapshots.userId, snapshots.date],
+            set: { totalValue: sum.cents },
+          });
+      }
+      await pause();
+    }
+    if (owners.length === ACCOUNTS_PER_JOB)
+      await this.queueSnapshots({ date, afterUserId: owners.at(-1)?.id });
+  }
+}

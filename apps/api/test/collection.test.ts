@@ -1,0 +1,227 @@
+import { expect, test } from 'bun:test';
+import { createBinder, deleteBinder, listBinders, renameBinder } from '@tcscan/contracts/binders';
+import {
+  addEntry,
+  deleteEntry,
+  editEntries,
+  getCollectionTotals,
+  listCollection,
+  listSnapshots,
+  updateEntry,
+  valueOfEntry,
+} from '@tcscan/contracts/collection';
+import { toCents } from '@tcscan/contracts/money';
+import { addWish, listWishlist, removeWish, setTargetPrice } from '@tcscan/contracts/wishlist';
+import { eq } from 'drizzle-orm';
+import fc from 'fast-check';
+import { collectionItems, gradedSales, users } from '../src/db/schema';
+import { addCard } from './support/catalog';
+import { refusalOf, useTestServer } from './support/server';
+import { until } from './support/until';
+
+const server = useTestServer();
+const PSA_9 = { kind: 'graded', gradeCompany: 'PSA', gradeValue: 9 };
+
+/** PSA 9 sales, oldest first, in dollars. */
+const addSales = (card, dollars, variant = card.variant) =>
+  server.db.insert(gradedSales).values(
+    dollars.map((price, day) => ({
+      printingId: card.printingId,
+      variant,
+      company: 'PSA',
+      grade: 9,
+      soldPrice: toCents(price),
+      soldAt: `2026-03-0${day + 1}`,
+    })),
+  );
+
+test('one total holds raw cards and slabs, and says what it estimates and leaves out', async () => {
+  const { call } = await server.newUser();
+  const card = await addCard(server, { prices: { NM: 10, LP: 7 } });
+  const other = await addCard(server, { game: 'magic' });
+  await addSales(card, [9000, 50, 10, 40, 500, 30]);
+  const add = [
+    { cardId: card.id, condition: 'LP', quantity: 3 },
+    { cardId: card.id, condition: 'HP' },
+    { cardId: other.id, quantity: 2 },
+    { cardId: card.id, ...PSA_9, gradeValue: 10 },
+    { cardId: card.id, ...PSA_9 },
+  ];
+  await call(editEntries, { body: { add } });
+
+  const totals = (query) => call(getCollectionTotals, { query });
+  expect(await totals({})).toEqual({
+    totalValue: 71,
+    cardCount: 8,
+    unpricedCount: 3,
+    estimatedCount: 1,
+  });
+  expect(await totals({ kind: 'graded' })).toMatchObject({ totalValue: 40, cardCount: 2 });
+  expect(await totals({ game: 'magic' })).toMatchObject({ unpricedCount: 2, cardCount: 2 });
+  const first = await call(listCollection, { query: { limit: 3 } });
+  expect(first.items[0].slabValue.soldOn).toEqual([6, 5, 4, 3, 2].map((d) => `2026-03-0${d}`));
+  const rest = await call(listCollection, { query: { limit: 3, cursor: first.nextCursor } });
+  expect(rest).toMatchObject({ items: [{ condition: 'HP' }, { quantity: 3 }], nextCursor: null });
+});
+
+test('sales of unknown variant value a slab only when its printing has one variant', async () => {
+  const { call } = await server.newUser();
+  const [alone, shared] = [await addCard(server), await addCard(server)];
+  await addCard(server, { id: shared.printingId, variant: 'Holofoil' });
+  await addSales(alone, [1, 1.01], null);
+  await addSales(shared, [5], null);
+  const slabOf = ({ id }) => call(addEntry, { body: { cardId: id, ...PSA_9 } });
+  expect((await slabOf(alone)).slabValue.median).toBe(1.01);
+  expect((await slabOf(shared)).slabValue).toBeNull();
+});
+
+test('the total is the sum of the listed entries', async () => {
+  const cards = [];
+  for (const prices of [{ NM: 1.15, MP: 0.33 }, { LP: 99999.99 }, { NM: 0.07 }, {}])
+    cards.push(await addCard(server, { prices }));
+  await addSales(cards[0], [10.01, 20.02]);
+  const entry = fc.record({
+    cardId: fc.constantFrom(...cards.map(({ id }) => id)),
+    quantity: fc.integer({ min: 1, max: 9999 }),
+    state: fc.constantFrom(PSA_9, { condition: 'NM' }, { condition: 'LP' }, { condition: 'MP' }),
+  });
+  const property = fc.asyncProperty(fc.array(entry), async (entries) => {
+    const { call } = await server.newUser();
+    await call(editEntries, { body: { add: entries.map((e) => ({ ...e, ...e.state })) } });
+    const { items } = await call(listCollection);
+    const sum = (of) => items.reduce((n, item) => n + item.quantity * of(valueOfEntry(item)), 0);
+    expect(await call(getCollectionTotals)).toEqual({
+      totalValue: sum(({ market }) => toCents(market ?? 0)) / 100,
+      cardCount: sum(() => 1),
+      unpricedCount: sum(({ market }) => +(market === null)),
+      estimatedCount: sum(({ estimated }) => +estimated),
+    });
+  });
+  await fc.assert(property, { seed: 7, numRuns: 12 });
+});
+
+test('an edit changes only what it names, and a typed price keeps its currency', async () => {
+  const { call } = await server.newUser();
+  const euros = { amount: 9, currency: 'EUR', perDollar: 0.9 };
+  const body = { cardId: (await addCard(server)).id, quantity: 2, purchasePrice: euros };
+  const params = { id: (await call(addEntry, { body })).id };
+  expect(await call(updateEntry, { params, body: PSA_9 })).toMatchObject({
+    ...PSA_9,
+    condition: null,
+    quantity: 2,
+    purchasePrice: 10,
+    purchasePriceTyped: euros,
+  });
+  expect(
+    await call(updateEntry, { params, body: { condition: 'MP', purchasePrice: null } }),
+  ).toMatchObject({ kind: 'raw', condition: 'MP', gradeValue: null, purchasePrice: null });
+  await call(deleteEntry, { params });
+  expect((await call(listCollection)).items).toEqual([]);
+});
+
+test.each([
+  [{ quantity: 0 }, 'quantity'],
+  [{ quantity: 1.5 }, 'quantity'],
+  [{ purchasePrice: -1 }, 'purchasePrice'],
+  [{ ...PSA_9, gradeValue: 9.5 }, 'gradeValue'],
+  [{ kind: 'graded' }, 'gradeCompany'],
+  [{ binderId: 'gone' }, 'binderId'],
+])('%j is refused at its field, and its batch adds nothing', async (bad, field) => {
+  const { call } = await server.newUser();
+  const good = { cardId: (await addCard(server)).id };
+  const refusal = await refusalOf(call(addEntry, { body: { ...good, ...bad } }));
+  expect(Object.keys(refusal.fields)).toEqual([field]);
+  await refusalOf(call(editEntries, { body: { add: [good, { ...good, ...bad }] } }));
+  expect((await call(listCollection)).items).toEqual([]);
+});
+
+test('a replayed add has its effect once, even after the entry was deleted', async () => {
+  const { call } = await server.newUser();
+  const id = crypto.randomUUID();
+  const request = { body: { id, cardId: (await addCard(server)).id }, idempotencyKey: 'once' };
+  await Promise.all([call(addEntry, request), call(addEntry, request)]);
+  expect((await call(listCollection)).items).toMatchObject([{ id }]);
+  await call(deleteEntry, { params: { id } });
+  await call(addEntry, request);
+  expect((await call(listCollection)).items).toEqual([]);
+});
+
+test('a binder filters its cards, and deleting it keeps them', async () => {
+  const { call } = await server.newUser();
+  const cardId = (await addCard(server)).id;
+  const { id } = await call(createBinder, { body: { name: 'Trades' } });
+  await call(editEntries, { body: { add: [{ cardId, binderId: id }, { cardId }] } });
+  expect((await call(listCollection, { query: { binderId: id } })).items).toHaveLength(1);
+
+  const rename = (name) => call(renameBinder, { params: { id }, body: { name } });
+  expect((await refusalOf(rename('x'.repeat(41)))).fields.name).toContain('40');
+  await rename(' Keepers ');
+  expect((await call(listBinders)).items).toMatchObject([{ name: 'Keepers' }]);
+  await call(deleteBinder, { params: { id } });
+  expect((await call(listCollection)).items).toMatchObject([
+    { binderId: null },
+    { binderId: null },
+  ]);
+});
+
+test('a card is on the wishlist once, with its price and target', async () => {
+  const { call } = await server.newUser();
+  const body = { cardId: (await addCard(server, { prices: { NM: 4 } })).id };
+  const added = await Promise.all([call(addWish, { body }), call(addWish, { body })]);
+  expect(added.map(({ alreadyListed }) => alreadyListed).sort()).toEqual([false, true]);
+  const params = { id: added[0].id };
+  await call(setTargetPrice, { params, body: { targetPrice: 3.5 } });
+  await call(addWish, { body });
+  expect((await call(listWishlist)).items).toMatchObject([
+    { targetPrice: 3.5, prices: [{ market: 4 }] },
+  ]);
+  await call(removeWish, { params });
+  expect((await call(listWishlist)).items).toEqual([]);
+});
+
+test("nobody reads or changes another user's rows", async () => {
+  const [owner, { call }] = [await server.newUser(), await server.newUser()];
+  const cardId = (await addCard(server, { prices: { NM: 1 } })).id;
+  const binder = await owner.call(createBinder, { body: { name: 'Mine' } });
+  const entry = await owner.call(addEntry, { body: { cardId, binderId: binder.id } });
+  const wish = await owner.call(addWish, { body: { cardId } });
+
+  for (const [endpoint, { id }, body] of [
+    [updateEntry, entry, { quantity: 5 }],
+    [deleteEntry, entry],
+    [renameBinder, binder, { name: 'Taken' }],
+    [deleteBinder, binder],
+    [setTargetPrice, wish, { targetPrice: 1 }],
+    [removeWish, wish],
+  ])
+    expect((await refusalOf(call(endpoint, { params: { id }, body }))).code).toBe('not_found');
+  await refusalOf(call(addEntry, { body: { cardId, binderId: binder.id } }));
+  for (const list of [listCollection, listBinders, listWishlist])
+    expect((await call(list)).items).toEqual([]);
+  await call(editEntries, { body: { remove: [entry.id], add: [{ id: entry.id, cardId }] } });
+  expect((await owner.call(listCollection)).items).toEqual([entry]);
+
+  await server.db.delete(users).where(eq(users.id, owner.id));
+  expect(await server.db.$count(collectionItems, eq(collectionItems.id, entry.id))).toBe(1);
+});
+
+test('the daily job keeps one value a day, and 0 once the collection is emptied', async () => {
+  const { call } = await server.newUser();
+  const cardId = (await addCard(server, { prices: { NM: 2.5 } })).id;
+  const { id } = await call(addEntry, { body: { cardId, quantity: 2 } });
+  async function snapshot(date, totalValue) {
+    await server.services.portfolio.queueSnapshots({ date });
+    await until(async () => {
+      const [newest] = (await call(listSnapshots)).items;
+      return newest?.date === date && newest.totalValue === totalValue;
+    });
+  }
+  // Later than any day on which the schedule itself could run.
+  await snapshot('2999-01-01', 5);
+  await call(updateEntry, { params: { id }, body: { quantity: 3 } });
+  await snapshot('2999-01-01', 7.5);
+  await call(deleteEntry, { params: { id } });
+  await snapshot('2999-01-02', 0);
+  const { items } = await call(listSnapshots, { query: { limit: 2 } });
+  expect(items.map(({ totalValue }) => totalValue)).toEqual([0, 7.5]);
+});
