@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@tcscan/contracts/client';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   get,
   useController,
@@ -14,6 +14,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { messageOf } from '@/lib/errors';
+import { NumberField } from './NumberField';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -54,7 +55,7 @@ interface Bound<Input extends FieldValues, Output> {
   control: Control<Input, unknown, Output>;
 }
 
-type FormFieldProps<Input extends FieldValues, Output> = Bound<Input, Output> &
+export type FormFieldProps<Input extends FieldValues, Output> = Bound<Input, Output> &
   TextFieldProps & { name: Path<Input> };
 
 export function FormField<Input extends FieldValues, Output>({
@@ -78,13 +79,6 @@ export function FormField<Input extends FieldValues, Output>({
   );
 }
 
-/** Null when empty, NaN when unclear. Keypads offer "," or "."; "1,250" could mean either. */
-export function parseTypedNumber(text: string): number | null {
-  const typed = text.trim();
-  if (typed === '') return null;
-  return /^-?(\d+[.,]?\d{0,2}|[.,]\d{1,2})$/.test(typed) ? Number(typed.replace(',', '.')) : NaN;
-}
-
 /** Holds a number with up to two decimals in the form, or null while it is empty. */
 export function FormNumberField<Input extends FieldValues, Output>({
   control,
@@ -92,24 +86,14 @@ export function FormNumberField<Input extends FieldValues, Output>({
   ...props
 }: FormFieldProps<Input, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
-  const [typed, setTyped] = useState('');
-  const value: number | null = field.value ?? null;
-  const unclear = fieldState.error && Number.isNaN(value);
   return (
-    <TextField
+    <NumberField
       ref={field.ref}
-      inputMode="decimal"
-      inputClassName="font-mono"
-      value={Object.is(parseTypedNumber(typed), value) ? typed : String(value ?? '')}
-      onChangeText={(text) => {
-        setTyped(text);
-        field.onChange(parseTypedNumber(text));
-      }}
       onBlur={field.onBlur}
-      error={
-        unclear ? 'Use digits and at most two decimals, like 1250.50.' : fieldState.error?.message
-      }
+      error={fieldState.error?.message}
       {...props}
+      value={field.value ?? null}
+      onValue={field.onChange}
     />
   );
 }

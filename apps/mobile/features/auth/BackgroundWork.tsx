@@ -1,5 +1,6 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
+import { useCollectionSync } from '@/features/collection/useCollection';
 import { useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser } from '@/lib/session/session';
@@ -15,5 +16,6 @@ function useUserRefresh(): void {
 export function BackgroundWork(): null {
   useUserRefresh();
   useRatesRefresh();
+  useCollectionSync();
   return null;
 }
