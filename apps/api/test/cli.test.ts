@@ -11,12 +11,23 @@ import { photoWithMetadata } from './support/photos';
 import { catalogFolder, photoFileOf } from './support/samples';
 import { scratchDir } from './support/scratch';
 
-const linesOf = ({ stdout }) => stdout.trim().split('\n').map((line) => JSON.parse(line));
+const linesOf = ({ stdout }) =>
+  stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
 const printingIn = async (photo: string, env) =>
-  linesOf(await tcscan(['scan', '--json', photo], env))[0].candidates.find(({ confidence }) => confidence >= 0.3)?.card.printingId;
+  linesOf(await tcscan(['scan', '--json', photo], env))[0].candidates.find(
+    ({ confidence }) => confidence >= 0.3,
+  )?.card.printingId;
 
 test('wrong settings are all named before anything starts', async () => {
-  const env = { DATA_DIR: scratchDir(), PORT: 'eighty', DATABASE_URL: 'mysql://db', S3_BUCKET: 'cards' };
+  const env = {
+    DATA_DIR: scratchDir(),
+    PORT: 'eighty',
+    DATABASE_URL: 'mysql://db',
+    S3_BUCKET: 'cards',
+  };
   const { code, stderr } = await tcscan(['serve'], env);
   expect(code).toBe(1);
   for (const name of ['PORT', 'DATABASE_URL', 'S3_ENDPOINT']) expect(stderr).toContain(`${name}:`);
@@ -30,11 +41,15 @@ test('commands work with and without a running server', async () => {
 
   const server = await serveInProcess(env);
   const call = createClient({ baseUrl: server.url, token: () => token.trim() });
-  expect((await tcscan(['user', 'a@example.com', '--tier', 'pro', '--role', 'agent'], env)).code).toBe(0);
+  expect(
+    (await tcscan(['user', 'a@example.com', '--tier', 'pro', '--role', 'agent'], env)).code,
+  ).toBe(0);
   expect(await call(getMe)).toMatchObject({ email: 'a@example.com', tier: 'pro', role: 'agent' });
   expect((await tcscan(['user', 'not-an-address'], env)).code).toBe(1);
 
-  expect((await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], env)).code).toBe(0);
+  expect(
+    (await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], env)).code,
+  ).toBe(0);
   writeFileSync(join(dirname(photo), 'notes.txt'), 'not a photo');
   const scanned = await tcscan(['scan', '--json', 'notes.txt', 'photo.jpg'], env, dirname(photo));
   expect(scanned.code).toBe(1);
@@ -53,7 +68,8 @@ test('commands work with and without a running server', async () => {
 test('a damaged index is rebuilt, and one made for another database is never used', async () => {
   const [first, second] = [await freshInstallation(), await freshInstallation()];
   const photo = await photoFileOf(FIXTURES.tenDollar);
-  const indexOf = ({ DATA_DIR }) => join(DATA_DIR, 'instances', readdirSync(join(DATA_DIR, 'instances'))[0], 'index');
+  const indexOf = ({ DATA_DIR }) =>
+    join(DATA_DIR, 'instances', readdirSync(join(DATA_DIR, 'instances'))[0], 'index');
   await Promise.all([
     tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], first.env),
     tcscan(['import', await catalogFolder({ other: FIXTURES.nmOnly })], second.env),
@@ -65,7 +81,10 @@ test('a damaged index is rebuilt, and one made for another database is never use
   for (const file of readdirSync(indexOf(first.env))) {
     if (file !== 'lineage.json') truncateSync(join(indexOf(first.env), file), 100);
   }
-  expect(await Promise.all([printingIn(photo, first.env), printingIn(photo, second.env)])).toEqual(['one', undefined]);
+  expect(await Promise.all([printingIn(photo, first.env), printingIn(photo, second.env)])).toEqual([
+    'one',
+    undefined,
+  ]);
   await Promise.all([first.drop(), second.drop()]);
 });
 
@@ -79,7 +98,9 @@ if (!POSTGRES_URL) {
     const { url } = await call(uploadMedia, { body: { photo: await photoWithMetadata() } });
     await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], env);
     expect((await tcscan(['backup', archive], env)).code).toBe(0);
-    expect((await tcscan(['restore', archive, '--replace'], env)).stderr).toContain('Stop the server');
+    expect((await tcscan(['restore', archive, '--replace'], env)).stderr).toContain(
+      'Stop the server',
+    );
     expect((await tcscan(['serve'], { ...env, PORT: '0' })).stderr).toContain('already using');
     await server.stop();
 

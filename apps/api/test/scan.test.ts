@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'bun:test';
-import { clearScans, correctScan, deleteScan, getScan, listScans, scanPhoto, verdictOf } from '@tcscan/contracts/scan';
+import {
+  clearScans,
+  correctScan,
+  deleteScan,
+  getScan,
+  listScans,
+  scanPhoto,
+  verdictOf,
+} from '@tcscan/contracts/scan';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
@@ -12,7 +20,10 @@ import { refusalOf, useTestServer } from './support/server';
 const server = useTestServer({ demo: true, scanner: true });
 
 const scan = async (user, printing, fields = {}, idempotencyKey?: string) =>
-  user.call(scanPhoto, { body: { photo: asFile(await photoOf(printing)), ...fields }, idempotencyKey });
+  user.call(scanPhoto, {
+    body: { photo: asFile(await photoOf(printing)), ...fields },
+    idempotencyKey,
+  });
 const historyOf = async (user) => (await user.call(listScans)).items;
 
 function post(user, bytes: Uint8Array | string) {
@@ -54,22 +65,39 @@ test('twins that look the same open the picker, and history has no card until on
 
 test('a product without a picture that shares set and number is offered as a twin', async () => {
   const user = await server.newUser();
-  const [printing] = await server.db.select().from(printings).where(eq(printings.id, FIXTURES.nmOnly.id));
+  const [printing] = await server.db
+    .select()
+    .from(printings)
+    .where(eq(printings.id, FIXTURES.nmOnly.id));
   expect(verdictOf((await scan(user, FIXTURES.nmOnly)).candidates)).toBe('direct');
   const { game, setKey, number, numberKey, sample } = printing;
-  const twin = await addCard(server, { game, setKey, number, numberKey, sample, prices: { NM: 900 } });
+  const twin = await addCard(server, {
+    game,
+    setKey,
+    number,
+    numberKey,
+    sample,
+    prices: { NM: 900 },
+  });
   const { candidates } = await scan(user, FIXTURES.nmOnly);
   expect(verdictOf(candidates)).toBe('picker');
-  expect(candidates.slice(0, 2).map(({ card }) => card.printingId)).toEqual([printing.id, twin.printingId]);
+  expect(candidates.slice(0, 2).map(({ card }) => card.printingId)).toEqual([
+    printing.id,
+    twin.printingId,
+  ]);
 });
 
 test('the game filter narrows the search', async () => {
   const user = await server.newUser();
   const { game } = FIXTURES.tenDollar;
   expect(verdictOf((await scan(user, FIXTURES.tenDollar, { game })).candidates)).toBe('direct');
-  const elsewhere = await scan(user, FIXTURES.tenDollar, { game: game === 'gundam' ? 'magic' : 'gundam' });
+  const elsewhere = await scan(user, FIXTURES.tenDollar, {
+    game: game === 'gundam' ? 'magic' : 'gundam',
+  });
   expect(verdictOf(elsewhere.candidates)).toBe('unrecognized');
-  expect((await refusalOf(scan(user, FIXTURES.tenDollar, { game: 'chess' }))).fields).toHaveProperty('game');
+  expect(
+    (await refusalOf(scan(user, FIXTURES.tenDollar, { game: 'chess' }))).fields,
+  ).toHaveProperty('game');
 });
 
 test('a retry makes one record, and a second copy another', async () => {
@@ -82,7 +110,8 @@ test('a retry makes one record, and a second copy another', async () => {
 
 test('hands-free frames are recorded only when they show a new card', async () => {
   const user = await server.newUser();
-  const frame = async (printing, inView?: string) => (await scan(user, printing, { handsFree: 'true', inView })).scanId;
+  const frame = async (printing, inView?: string) =>
+    (await scan(user, printing, { handsFree: 'true', inView })).scanId;
   expect(await frame(null)).toBeNull();
   expect(await frame(FIXTURES.tenDollar)).not.toBeNull();
   expect(await frame(FIXTURES.tenDollar, FIXTURES.tenDollar.id)).toBeNull();
@@ -91,13 +120,18 @@ test('hands-free frames are recorded only when they show a new card', async () =
 
 test('the kept photo has no metadata, and goes when history is cleared', async () => {
   const user = await server.newUser();
-  const tagged = await sharp(await photoOf(FIXTURES.tenDollar)).withExif({ IFD0: { Copyright: 'private owner' } }).toBuffer();
+  const tagged = await sharp(await photoOf(FIXTURES.tenDollar))
+    .withExif({ IFD0: { Copyright: 'private owner' } })
+    .toBuffer();
   for (let copy = 0; copy < 3; copy++) await post(user, tagged);
   const firstPage = await user.call(listScans, { query: { limit: 2 } });
   const secondPage = await user.call(listScans, { query: { cursor: firstPage.nextCursor } });
   const records = [...firstPage.items, ...secondPage.items];
-  const statuses = () => Promise.all(records.map(async ({ photoUrl }) => (await fetch(server.url + photoUrl)).status));
-  expect(await (await fetch(server.url + records[0].photoUrl)).text()).not.toContain('private owner');
+  const statuses = () =>
+    Promise.all(records.map(async ({ photoUrl }) => (await fetch(server.url + photoUrl)).status));
+  expect(await (await fetch(server.url + records[0].photoUrl)).text()).not.toContain(
+    'private owner',
+  );
 
   await user.call(deleteScan, { params: { id: records[1].id } });
   expect(await statuses()).toEqual([200, 404, 200]);
@@ -114,15 +148,33 @@ describe('bad input gets a refusal that names the cause, and the next scan works
   test.each([
     ['an empty file', async () => '', 422, 'empty'],
     ['text', async () => 'not a picture at all', 415, 'not a photo'],
-    ['SVG', async () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>', 415, 'not a photo'],
-    ['a truncated JPEG', async () => (await photoOf(FIXTURES.tenDollar)).subarray(0, 20_000), 422, 'truncated'],
+    [
+      'SVG',
+      async () => '<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>',
+      415,
+      'not a photo',
+    ],
+    [
+      'a truncated JPEG',
+      async () => (await photoOf(FIXTURES.tenDollar)).subarray(0, 20_000),
+      422,
+      'truncated',
+    ],
     ['HEIC', heic, 415, 'HEIC'],
     ['21 MB', async () => new Uint8Array(21 * 2 ** 20), 413, '20 MB'],
-    ['56 megapixels', () => plainPicture(8000, 7000).jpeg({ optimiseCoding: false }).toBuffer(), 413, 'megapixels'],
+    [
+      '56 megapixels',
+      () => plainPicture(8000, 7000).jpeg({ optimiseCoding: false }).toBuffer(),
+      413,
+      'megapixels',
+    ],
   ])('%s', async (_, make, status, cause) => {
     const user = await server.newUser();
     const response = await post(user, await make());
-    expect([response.status, (await response.json()).message]).toEqual([status, expect.stringContaining(cause)]);
+    expect([response.status, (await response.json()).message]).toEqual([
+      status,
+      expect.stringContaining(cause),
+    ]);
     expect(verdictOf((await scan(user, FIXTURES.tenDollar)).candidates)).toBe('direct');
     expect(await historyOf(user)).toHaveLength(1);
   });
@@ -130,8 +182,13 @@ describe('bad input gets a refusal that names the cause, and the next scan works
 
 test('past the queue, scans get 503 with Retry-After', async () => {
   const photo = await photoOf(FIXTURES.tenDollar);
-  const outcomes = await Promise.allSettled(Array.from({ length: 40 }, async () => server.services.scanning.identify(photo)));
+  const outcomes = await Promise.allSettled(
+    Array.from({ length: 40 }, async () => server.services.scanning.identify(photo)),
+  );
   const refused = outcomes.filter(({ status }) => status === 'rejected');
   expect(refused).toHaveLength(40 - 17);
-  expect(refused[0].reason).toMatchObject({ code: 'unavailable', details: { retryAfterSeconds: 2 } });
+  expect(refused[0].reason).toMatchObject({
+    code: 'unavailable',
+    details: { retryAfterSeconds: 2 },
+  });
 });

@@ -2,10 +2,9 @@ import { workerData } from 'node:worker_threads';
 import { describePicture } from '@tcscan/vision/describe';
 import { IndexWriter } from '@tcscan/vision/index-writer';
 import type { Reference } from '@tcscan/vision/types';
-import workerpool from 'workerpool';
 import { createFileStore } from '../../platform/file-store';
 import { picturePath } from '../catalog/picture-files';
-import type { WorkerSetup } from './worker-pool';
+import { serveTasks, type WorkerSetup } from './worker-pool';
 
 const { settings, indexDir } = workerData as WorkerSetup;
 const files = createFileStore(settings);
@@ -40,4 +39,4 @@ const tasks = {
 };
 
 export type IndexTasks = typeof tasks;
-workerpool.worker(tasks);
+serveTasks(tasks);

@@ -1,10 +1,9 @@
 import { workerData } from 'node:worker_threads';
 import { Recognizer } from '@tcscan/vision/recognizer';
 import type { Recognition, SearchScope } from '@tcscan/vision/types';
-import workerpool from 'workerpool';
 import { createFileStore } from '../../platform/file-store';
 import { readPicture } from '../catalog/picture-files';
-import type { WorkerSetup } from './worker-pool';
+import { serveTasks, type WorkerSetup } from './worker-pool';
 
 const { settings, indexDir } = workerData as WorkerSetup;
 const files = createFileStore(settings);
@@ -29,4 +28,4 @@ const tasks = {
 };
 
 export type ScanTasks = typeof tasks;
-workerpool.worker(tasks);
+serveTasks(tasks);

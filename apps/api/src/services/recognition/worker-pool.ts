@@ -1,4 +1,6 @@
-import workerpool, { type Pool } from 'workerpool';
+import { parentPort, Worker } from 'node:worker_threads';
+import pLimit, { type LimitFunction } from 'p-limit';
+import pTimeout from 'p-timeout';
 import type { Settings } from '../../settings';
 
 export interface WorkerSetup {
@@ -7,38 +9,83 @@ export interface WorkerSetup {
 }
 
 type Tasks = Record<string, (...input: never[]) => Promise<unknown>>;
+type Request = { name: string; input: never[] };
+type Outcome = { result: unknown } | { error: object };
 
-/** Worker threads that run a script's tasks. One that crashes or overruns is replaced. */
+/** A worker script's last line. */
+export function serveTasks(tasks: Tasks): void {
+  parentPort?.on('message', async ({ name, input }: Request) => {
+    const outcome: Outcome = await tasks[name](...input).then(
+      (result) => ({ result }),
+      // Cloning an Error would drop its name and its own fields.
+      (error: Error) => ({
+        error: { ...error, name: error.name, message: error.message, stack: error.stack },
+      }),
+    );
+    parentPort?.postMessage(outcome);
+  });
+}
+
+function ask(worker: Worker, request: Request): Promise<Outcome> {
+  const { promise, resolve, reject } = Promise.withResolvers<Outcome>();
+  const exited = (code: number): void => reject(new Error(`A worker exited with code ${code}`));
+  worker.on('message', resolve).on('error', reject).on('exit', exited).postMessage(request);
+  return promise.finally(() =>
+    worker.off('message', resolve).off('error', reject).off('exit', exited),
+  );
+}
+
+/**
+ * Threads that run a script's tasks, started as needed. One that crashes or overruns fails its own
+ * task and is replaced. (The workerpool package takes Bun for a browser and misses crashes.)
+ */
 export class WorkerPool<T extends Tasks> {
-  private readonly pool: Pool;
+  private readonly limit: LimitFunction;
+  private idle: Worker[] = [];
 
   constructor(
-    script: string,
-    setup: WorkerSetup,
+    private readonly script: string,
+    private readonly setup: WorkerSetup,
     readonly size: number,
     private readonly timeoutMs: number,
   ) {
-    this.pool = workerpool.pool(script, {
-      workerType: 'thread',
-      maxWorkers: size,
-      // Under Bun a worker never ends itself, and an idle one has nothing to finish.
-      workerTerminateTimeout: 1,
-      workerThreadOpts: { workerData: setup },
-    });
+    this.limit = pLimit(size);
   }
 
   get waiting(): number {
-    return this.pool.stats().pendingTasks;
+    return this.limit.pendingCount;
   }
 
-  async run<Name extends keyof T & string>(
+  run<Name extends keyof T & string>(
     name: Name,
     ...input: Parameters<T[Name]>
   ): Promise<Awaited<ReturnType<T[Name]>>> {
-    return await this.pool.exec(name, input).timeout(this.timeoutMs);
+    return this.limit(async (): Promise<Awaited<ReturnType<T[Name]>>> => {
+      // The worker used last has the warmest caches.
+      const worker = this.idle.pop() ?? this.spawn();
+      const outcome = await pTimeout(ask(worker, { name, input }), {
+        milliseconds: this.timeoutMs,
+      }).catch((error: unknown) => {
+        void worker.terminate();
+        throw error;
+      });
+      this.idle.push(worker);
+      if ('error' in outcome) throw Object.assign(new Error(), outcome.error);
+      return outcome.result as Awaited<ReturnType<T[Name]>>;
+    });
   }
 
+  /** Lets the tasks already given finish. */
   async close(): Promise<void> {
-    await this.pool.terminate();
+    while (this.limit.activeCount > 0) await Bun.sleep(5);
+    await Promise.all(this.idle.splice(0).map((worker) => worker.terminate()));
+  }
+
+  private spawn(): Worker {
+    const worker = new Worker(this.script, { workerData: this.setup });
+    const retire = (): void => {
+      this.idle = this.idle.filter((other) => other !== worker);
+    };
+    return worker.on('error', retire).on('exit', retire);
   }
 }
