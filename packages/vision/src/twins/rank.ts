@@ -1,10 +1,10 @@
 import { type Layers, lumaOf } from '../image/layers';
 import type { Pose } from '../image/pose';
 import type { PictureLoader, Reference, RgbImage } from '../types';
-import { leadOver } from './duel';
-import { type Lineup, lineUp, type Suspect } from './lineup';
+import { type Lineup, lineUp } from './lineup';
 import { openPicture } from './pictures';
 import { isProven } from './proof';
+import { standingsOf } from './standings';
 
 export interface TwinQuestion {
   image: RgbImage;
@@ -29,38 +29,6 @@ const PROVEN = 0.97;
 const MOST_UNPROVEN = 0.55;
 /** The lead that makes one twin e times as likely as another. */
 const LEAD_SCALE = 0.15;
-const LEAST_DEFICIT = 0.001;
-/** A twin that was not examined stands behind the close ones and ahead of the refuted ones. */
-const UNSEEN_DEFICIT = 0.3;
-
-interface Standing {
-  suspect: Suspect;
-  /** How far it trails the winner. */
-  deficit: number;
-}
-
-/** The winner stays on, so the work grows with the number of twins and not with its square. */
-function standingsOf({ photo, suspects }: Lineup): Standing[] {
-  const bouts = new Map<Suspect, number>();
-  let winner = suspects[0];
-  for (const challenger of suspects.slice(1)) {
-    const lead = leadOver(photo, winner, challenger);
-    if (lead >= 0) {
-      bouts.set(challenger, lead);
-      continue;
-    }
-    bouts.clear();
-    bouts.set(winner, -lead);
-    winner = challenger;
-  }
-  const others = suspects
-    .filter((suspect) => suspect !== winner)
-    .map((suspect) => ({
-      suspect,
-      deficit: Math.max(LEAST_DEFICIT, bouts.get(suspect) ?? leadOver(photo, winner, suspect)),
-    }));
-  return [{ suspect: winner, deficit: 0 }, ...others];
-}
 
 async function lineUpTwins(question: TwinQuestion): Promise<Lineup | null> {
   const { image, photo, pose, twins, loadPicture } = question;
@@ -75,28 +43,34 @@ async function lineUpTwins(question: TwinQuestion): Promise<Lineup | null> {
   return lineUp({ ...photo, luma }, pose, opened);
 }
 
+/** The twins, likeliest first, each with its odds against the first. */
+function oddsOf(
+  twins: Reference[],
+  lineup: Lineup | null,
+): { odds: Map<Reference, number>; proven: boolean } {
+  if (!lineup) return { odds: new Map(twins.map((twin) => [twin, 1])), proven: false };
+  const { winner, deficits } = standingsOf(lineup);
+  const odds = new Map([[winner.reference, 1]]);
+  let leastOdds = 1;
+  for (const [{ reference }, deficit] of [...deficits].sort((a, b) => a[1] - b[1])) {
+    leastOdds = Math.exp(-Math.max(0, deficit) / LEAD_SCALE);
+    odds.set(reference, leastOdds);
+  }
+  for (const twin of twins) odds.getOrInsert(twin, leastOdds);
+  const proven =
+    lineup.suspects.length === twins.length &&
+    lineup.suspects.every((rival) => rival === winner || isProven(lineup.photo, winner, rival));
+  return { odds, proven };
+}
+
 /** Orders printings that share an artwork, likeliest first. The first reaches 0.6 only on proof. */
 export async function rankTwins(question: TwinQuestion): Promise<RankedTwin[]> {
-  const lineup = await lineUpTwins(question);
-  const standings = lineup ? standingsOf(lineup) : [];
-  const deficits = new Map(standings.map(({ suspect, deficit }) => [suspect.reference, deficit]));
-  const [winner, ...others] = question.twins
-    .map((twin) => ({
-      id: twin.id,
-      odds: Math.exp(-(deficits.get(twin) ?? UNSEEN_DEFICIT) / LEAD_SCALE),
-    }))
-    .sort((a, b) => b.odds - a.odds);
-  const proven =
-    lineup !== null &&
-    standings.length === question.twins.length &&
-    standings
-      .slice(1)
-      .every(({ suspect }) => isProven(lineup.photo, standings[0].suspect, suspect));
-
-  const oddsAgainst = others.reduce((sum, { odds }) => sum + odds, 0);
-  const top = proven ? PROVEN : Math.min(MOST_UNPROVEN, winner.odds / (winner.odds + oddsAgainst));
+  const { odds, proven } = oddsOf(question.twins, await lineUpTwins(question));
+  const [[winner], ...others] = odds;
+  const oddsAgainst = others.reduce((sum, [, each]) => sum + each, 0);
+  const top = proven ? PROVEN : Math.min(MOST_UNPROVEN, 1 / (1 + oddsAgainst));
   return [
     { id: winner.id, probability: top },
-    ...others.map(({ id, odds }) => ({ id, probability: ((1 - top) * odds) / oddsAgainst })),
+    ...others.map(([{ id }, each]) => ({ id, probability: ((1 - top) * each) / oddsAgainst })),
   ];
 }
