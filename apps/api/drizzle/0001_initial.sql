@@ -109,6 +109,8 @@ CREATE TABLE "printings" (
 	"release_date" date,
 	"tcgplayer_id" integer,
 	"sample" boolean DEFAULT false NOT NULL,
+	"ordinal" integer GENERATED ALWAYS AS IDENTITY (sequence name "printings_ordinal_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"search_text" text GENERATED ALWAYS AS (search_words(replace(name, chr(10), ' ') || chr(10) || replace(set_name, chr(10), ' ') || chr(10) || replace(set_code, chr(10), ' ') || chr(10) || replace(number, chr(10), ' ') || chr(10) || replace(art_note, chr(10), ' '))) STORED NOT NULL,
 	"catalog_set" text,
 	"group_id" integer,
 	"product_key" text,
@@ -324,6 +326,9 @@ CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> 
 CREATE INDEX "verifications_identifier_index" ON "verifications" USING btree ("identifier");--> statement-breakpoint
 CREATE INDEX "audit_entries_target_id_index" ON "audit_entries" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "printings_game_set_key_number_key_index" ON "printings" USING btree ("game","set_key","number_key");--> statement-breakpoint
+CREATE INDEX "printings_ordinal_index" ON "printings" USING btree ("ordinal");--> statement-breakpoint
+CREATE INDEX "printings_by_name" ON "printings" USING btree ((replace(split_part(search_text, chr(10), 1), ' ', '') COLLATE "C"),"release_date" DESC NULLS LAST,"game");--> statement-breakpoint
+CREATE INDEX "printings_by_word" ON "printings" USING gin (search_terms(search_text, game)) WITH (gin_pending_list_limit=512);--> statement-breakpoint
 CREATE INDEX "collection_items_user_id_position_index" ON "collection_items" USING btree ("user_id","position");--> statement-breakpoint
 CREATE INDEX "collection_items_binder_id_position_index" ON "collection_items" USING btree ("binder_id","position");--> statement-breakpoint
 CREATE INDEX "collection_items_card_id_index" ON "collection_items" USING btree ("card_id");--> statement-breakpoint
@@ -332,6 +337,7 @@ CREATE INDEX "wishlist_items_card_id_user_id_index" ON "wishlist_items" USING bt
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "graded_sales_printing_id_company_grade_sold_at_index" ON "graded_sales" USING btree ("printing_id","company","grade","sold_at");--> statement-breakpoint
+CREATE INDEX "prices_movers" ON "prices" USING btree ((market::float8 / market_month_ago)) WHERE condition = 'NM' AND market >= 100 AND market_month_ago >= 100 AND abs(market - market_month_ago) >= 100;--> statement-breakpoint
 CREATE INDEX "scans_user_id_id_index" ON "scans" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "ticket_messages_agent_id_index" ON "ticket_messages" USING btree ("agent_id");--> statement-breakpoint
 CREATE INDEX "tickets_user_id_last_at_index" ON "tickets" USING btree ("user_id","last_at");--> statement-breakpoint

@@ -10,7 +10,9 @@ import { staticSite } from './plugins/static-site';
 import { accountRoutes } from './routes/account';
 import { collectionRoutes } from './routes/collection';
 import { consoleRoutes } from './routes/console';
+import { catalogRoutes } from './routes/catalog';
 import { mediaRoutes } from './routes/media';
+import { planRoutes } from './routes/plans';
 import { sampleRoutes } from './routes/samples';
 import { scanRoutes } from './routes/scans';
 import { systemRoutes } from './routes/system';
@@ -23,7 +25,9 @@ export function routeTable(services: Services): Route[] {
     accountRoutes,
     collectionRoutes,
     consoleRoutes,
+    catalogRoutes,
     mediaRoutes,
+    planRoutes,
     sampleRoutes,
     scanRoutes,
     systemRoutes,

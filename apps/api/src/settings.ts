@@ -28,6 +28,7 @@ const settingsSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   SENTRY_DSN: urlOf(/^https?$/, 'https://key@host/1'),
+  TERMS_URL: urlOf(/^https?$/, 'https://example.com/terms'),
   TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).default(false),
   SCAN_WORKERS: wholeNumber(1, 256).default(availableParallelism()),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

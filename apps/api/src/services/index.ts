@@ -2,6 +2,7 @@ import type { Platform } from '../platform';
 import { createAuth } from './accounts/auth';
 import { SignIn } from './accounts/sign-in';
 import { Users } from './accounts/users';
+import { Browsing } from './catalog/browsing';
 import { CardReader } from './catalog/card-reader';
 import { Binders } from './collection/binders';
 import { Entries } from './collection/entries';
@@ -13,11 +14,13 @@ import { CatalogWriter } from './catalog/write/catalog-writer';
 import { SampleCatalog } from './demo/sample-catalog';
 import { SamplePictures } from './demo/sample-pictures';
 import { Media } from './media/media';
+import { CardPricing } from './prices/card-prices';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
 import { Candidates } from './scans/candidates';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
+import { CardSearch } from './search/card-search';
 import { createSupport } from './tickets';
 
 export type Services = ReturnType<typeof createServices>;
@@ -32,6 +35,8 @@ export function createServices(platform: Platform) {
 
   const cards = new CardReader(db);
   const catalogWriter = new CatalogWriter(platform);
+  const browsing = new Browsing(platform, cards, new CardSearch(platform));
+  const cardPricing = new CardPricing(db, cards);
   const pictureIndex = new PictureIndex(platform);
 
   const scanner = new Scanner(platform, pictureIndex);
@@ -50,6 +55,8 @@ export function createServices(platform: Platform) {
   return {
     audit,
     binders,
+    browsing,
+    cardPricing,
     cards,
     catalogWriter,
     entries,

@@ -1,4 +1,5 @@
 import type { Game } from '@tcscan/contracts/games';
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -10,6 +11,13 @@ import {
   unique,
 } from 'drizzle-orm/pg-core';
 import { idColumn } from './columns';
+
+const SEARCHED = ['name', 'set_name', 'set_code', 'number', 'art_note'];
+
+// Queries must spell these as the indexes of `printings` do.
+/** The name's words run together, so that "Ho-Oh" and "hooh" are the same. */
+export const nameKey = sql`(replace(split_part(search_text, chr(10), 1), ' ', '') COLLATE "C")`;
+export const searchTerms = sql`search_terms(search_text, game)`;
 
 /** One picture and one marketplace product. */
 export const printings = pgTable(
@@ -30,6 +38,16 @@ export const printings = pgTable(
     releaseDate: date(),
     tcgplayerId: integer().unique(),
     sample: boolean().notNull().default(false),
+    /** Rises with each new printing, so a reader can pick up where it left off. */
+    ordinal: integer().generatedAlwaysAsIdentity(),
+    /** The words of five fields, a line each. The first migration defines `search_words`. */
+    searchText: text()
+      .notNull()
+      .generatedAlwaysAs(
+        sql.raw(
+          `search_words(${SEARCHED.map((field) => `replace(${field}, chr(10), ' ')`).join(' || chr(10) || ')})`,
+        ),
+      ),
     /** The set as a catalog file names it (empty if it names none). Null without a catalog row. */
     catalogSet: text(),
     /** The product's set in the feed. Null until a feed has listed the product. */
@@ -38,7 +56,12 @@ export const printings = pgTable(
     productKey: text(),
     productModifiedAt: text(),
   },
-  (table) => [index().on(table.game, table.setKey, table.numberKey)],
+  (table) => [
+    index().on(table.game, table.setKey, table.numberKey),
+    index().on(table.ordinal),
+    index('printings_by_name').on(nameKey, table.releaseDate.desc(), table.game),
+    index('printings_by_word').using('gin', searchTerms).with({ gin_pending_list_limit: 512 }),
+  ],
 );
 
 /** The feed's sets. */

@@ -1,4 +1,5 @@
 import type { Condition, GradingCompany } from '@tcscan/contracts/cards';
+import { sql } from 'drizzle-orm';
 import {
   date,
   doublePrecision,
@@ -14,6 +15,11 @@ import { cents, idColumn } from './columns';
 
 /** Our own price file, a product feed, or a seller's export. */
 export type PriceSource = 'own' | 'feed' | 'seller';
+
+// Queries must spell these as the index of `prices` does.
+/** A few cents on a bulk card is a huge percentage, so a mover costs, and moves by, a dollar or more. */
+export const isMover = sql`condition = 'NM' AND market >= 100 AND market_month_ago >= 100 AND abs(market - market_month_ago) >= 100`;
+export const monthlyRatio = sql`(market::float8 / market_month_ago)`;
 
 /** The newest known price of each card and condition, in US cents. */
 export const prices = pgTable(
@@ -32,7 +38,10 @@ export const prices = pgTable(
      */
     marketMonthAgo: integer(),
   },
-  (table) => [primaryKey({ columns: [table.cardId, table.condition] })],
+  (table) => [
+    primaryKey({ columns: [table.cardId, table.condition] }),
+    index('prices_movers').on(monthlyRatio).where(isMover),
+  ],
 );
 
 /** History, a row a month: element n of each array is day n. A row a day would take ten times the disk. */

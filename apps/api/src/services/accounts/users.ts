@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Role, Settings, Tier, User } from '@tcscan/contracts/account';
 import { eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
-import { found } from '../../errors';
+import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
 
 export type UserRow = typeof users.$inferSelect;
@@ -43,6 +43,13 @@ export class Users {
   /** The operator's or an agent's word, which also ends a tier bought in a demo. */
   grant(userId: string, { tier, role }: { tier?: Tier; role?: Role }): Promise<User> {
     return this.update(userId, { tier, role, demoTier: tier && null });
+  }
+
+  /** Outside a demo, a client's word never changes a tier. */
+  buyDemoTier(userId: string, demoTier: Tier): Promise<User> {
+    if (!this.platform.demo)
+      throw new Refusal('forbidden', 'A support agent sets your plan. Open a ticket to change it.');
+    return this.update(userId, { demoTier });
   }
 
   async update(userId: string, changes: Partial<UserRow>): Promise<User> {

@@ -1,0 +1,23 @@
+import {
+  getCard,
+  listMovers,
+  listPrintings,
+  listSetCards,
+  listSets,
+  searchCards,
+} from '@tcscan/contracts/catalog';
+import { getCardPrices } from '@tcscan/contracts/prices';
+import { route, type Route } from '../plugins/route';
+import type { Services } from '../services';
+
+export function catalogRoutes({ browsing, cardPricing }: Services): Route[] {
+  return [
+    route(searchCards, ({ query }) => browsing.search(query.q, query.game, query)),
+    route(getCard, ({ params }) => browsing.withVariants(params.id)),
+    route(getCardPrices, ({ user, params }) => cardPricing.of(user, params.id)),
+    route(listPrintings, ({ params, query }) => browsing.printingsOf(params.id, query)),
+    route(listSets, ({ params }) => browsing.sets(params.game)),
+    route(listSetCards, ({ params, query }) => browsing.setCards(params.game, query.set, query)),
+    route(listMovers, ({ query }) => browsing.movers(query.direction, query.game)),
+  ];
+}

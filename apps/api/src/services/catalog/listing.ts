@@ -1,0 +1,36 @@
+import type { PricedCard } from '@tcscan/contracts/cards';
+import type { ListedCard } from '@tcscan/contracts/catalog';
+import type { Game } from '@tcscan/contracts/games';
+import { sql, type SQL } from 'drizzle-orm';
+
+/** Where a printing stands in the catalog. */
+export interface Place {
+  id: string;
+  setKey: string;
+  number: string;
+  releaseDate: string | null;
+}
+
+/** Selects a Place from `printings`. */
+export const PLACE = sql`id, set_key AS "setKey", number, release_date::text AS "releaseDate"`;
+
+/** The condition on `printings` for any list: sample cards show only in a demo. */
+export function visibleIn(demo: boolean, game?: Game): SQL {
+  return sql`${demo ? sql`TRUE` : sql`NOT sample`}${game ? sql` AND game = ${game}` : sql``}`;
+}
+
+export const naturally = new Intl.Collator('en', { numeric: true }).compare;
+
+const ascending = (a: string, b: string): number => +(a > b) - +(a < b);
+
+export const newestFirst = (a: Pick<Place, 'releaseDate'>, b: Pick<Place, 'releaseDate'>): number =>
+  ascending(b.releaseDate ?? '', a.releaseDate ?? '');
+
+/** 2 before 10, and cards without a number last. */
+export const byNumber = (a: Place, b: Place): number =>
+  +!a.number - +!b.number || naturally(a.number, b.number) || naturally(a.id, b.id);
+
+export const inCatalogOrder = (a: Place, b: Place): number =>
+  newestFirst(a, b) || ascending(a.setKey, b.setKey) || byNumber(a, b);
+
+export const toListed = ({ card, prices }: PricedCard): ListedCard => ({ ...card, prices });

@@ -1,0 +1,61 @@
+import { GAME_NAMES } from '@tcscan/contracts/games';
+import { sql } from 'drizzle-orm';
+import type { Database } from '../../db/database';
+
+/** Words that must stand together: one word, a run of Japanese, or a code such as OP01-001. */
+export interface Phrase {
+  words: string[];
+  /** For a single word: what may have been meant instead, with the typos that each assumes. */
+  respellings?: Map<string, number>;
+}
+
+export interface Query {
+  phrases: Phrase[];
+  /** The "/167" of 44/167. Many catalogs leave it out, so it ranks cards and excludes none. */
+  total?: string;
+}
+
+export const isTotal = (word: string): boolean => word.startsWith('/');
+export const isDigits = (word: string): boolean => /^\d/.test(word);
+const isCharacter = (word: string): boolean => word >= '\u3041';
+const fitsCode = (word: string): boolean => isDigits(word) || word.length <= 4;
+
+function phrasesOf(words: string[]): Phrase[] {
+  const hasDigits = words.some(isDigits);
+  const belongTogether = (a: string, b: string): boolean =>
+    isCharacter(a) === isCharacter(b) &&
+    (isCharacter(a) || (hasDigits && fitsCode(a) && fitsCode(b)));
+  const phrases: Phrase[] = [];
+  words.forEach((word, at) => {
+    if (at > 0 && belongTogether(words[at - 1], word)) phrases.at(-1)?.words.push(word);
+    else phrases.push({ words: [word] });
+  });
+  return phrases;
+}
+
+/** The words in each line of what `search_words` gives. */
+export const linesOf = (searchText: string): string[][] =>
+  searchText.split('\n').map((line) => line.split(' ').filter(Boolean));
+
+/** The database spells the query, with the function that spelled the catalog. */
+export async function parseQuery(db: Database, typed: string): Promise<Query> {
+  const chunks = typed.replace(/(?<=\d)\s*\/\s*(?=\d)/g, '/').replace(/[\s\p{Cc}]+/gu, '\n');
+  const [{ text }] = await db.rows<{ text: string }>(sql`SELECT search_words(${chunks}) AS text`);
+  const lines = linesOf(text);
+  return {
+    phrases: lines.flatMap((words) => phrasesOf(words.filter((word) => !isTotal(word)))),
+    total: lines.flat().find(isTotal),
+  };
+}
+
+const ASIDES = new Set(
+  `${Object.entries(GAME_NAMES).flat().join(' ')} mtg tcg card no number japanese english holo
+  holofoil foil reverse rainbow cold normal unlimited limited first 1st edition ed rare`
+    .toLowerCase()
+    .split(/\W+/),
+);
+
+/** Drops what people add that is no part of a card's name, set or number: "holo", "Pokémon". */
+export function withoutAsides(query: Query): Query {
+  return { ...query, phrases: query.phrases.filter(({ words }) => !ASIDES.has(words.join(''))) };
+}
