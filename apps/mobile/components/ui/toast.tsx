@@ -1,9 +1,10 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
+import { create } from 'zustand';
 import { messageOf } from '@/lib/errors';
 import { TAB_BAR } from '@/lib/layout';
 import { Button } from './Button';
@@ -53,15 +54,28 @@ export function showError(error: unknown): void {
   showToast(messageOf(error), { failed: true });
 }
 
+const useOnTopRequests = create<number>(() => 0);
+const HEADER_HEIGHT = 60;
+
+/** Moves toasts to the top while `active`, where they cannot cover a shutter. */
+export function useToastsOnTop(active: boolean): void {
+  useEffect(() => {
+    if (!active) return;
+    useOnTopRequests.setState((count) => count + 1);
+    return () => useOnTopRequests.setState((count) => count - 1);
+  }, [active]);
+}
+
 export function ToastHost(): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const onTop = useOnTopRequests() > 0;
   return (
     <TopLayer>
       <Toaster
-        position="bottom-center"
+        position={onTop ? 'top-center' : 'bottom-center'}
         visibleToasts={3}
         gap={8}
-        offset={bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
+        offset={onTop ? top + HEADER_HEIGHT : bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
       />
     </TopLayer>
   );

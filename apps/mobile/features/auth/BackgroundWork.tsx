@@ -1,6 +1,8 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
 import { useCollectionSync } from '@/features/collection/useCollection';
+import { useCorrectionSync } from '@/features/scan/corrections';
+import { useSittingWarning } from '@/features/scan/sitting/sitting';
 import { useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser } from '@/lib/session/session';
@@ -17,5 +19,7 @@ export function BackgroundWork(): null {
   useUserRefresh();
   useRatesRefresh();
   useCollectionSync();
+  useCorrectionSync();
+  useSittingWarning();
   return null;
 }

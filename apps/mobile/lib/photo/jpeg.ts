@@ -1,4 +1,5 @@
-import { File } from 'expo-file-system';
+import { randomUUID } from 'expo-crypto';
+import { File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { UserError } from '@/lib/errors';
 import { fitWithin, type Photo, type PhotoSize } from './photo';
@@ -19,7 +20,13 @@ export async function toJpeg(uri: string, { maxSide, quality }: PhotoSize): Prom
 }
 
 /** Frees a photo that will not be shown or sent again. */
-export function discardPhoto({ uri }: Photo): void {
+export function discardPhoto({ uri }: Pick<Photo, 'uri'>): void {
   const file = new File(uri);
   if (file.exists) file.delete();
+}
+
+export async function photoFromBytes(bytes: ArrayBuffer, size: PhotoSize): Promise<Photo> {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.write(new Uint8Array(bytes));
+  return toJpeg(file.uri, size).finally(() => file.delete());
 }

@@ -17,6 +17,11 @@ export async function toJpeg(uri: string, size: PhotoSize): Promise<Photo> {
   );
 }
 
-export function discardPhoto({ uri }: Photo): void {
+export function discardPhoto({ uri }: Pick<Photo, 'uri'>): void {
   URL.revokeObjectURL(uri);
+}
+
+export function photoFromBytes(bytes: ArrayBuffer, size: PhotoSize): Promise<Photo> {
+  const uri = URL.createObjectURL(new Blob([bytes]));
+  return toJpeg(uri, size).finally(() => discardPhoto({ uri }));
 }

@@ -23,10 +23,10 @@ interface Sighting {
   photo?: StoredPhoto;
 }
 
-function showsNewCard({ candidates }: Identification, inView?: string): boolean {
+function showsNewCard({ candidates, twinCount }: Identification, inView?: string): boolean {
   const verdict = verdictOf(candidates);
   // Twins can swap places from frame to frame while one card is held still.
-  const seen = verdict === 'direct' ? candidates.slice(0, 1) : candidates;
+  const seen = verdict === 'direct' ? candidates.slice(0, Math.max(1, twinCount)) : candidates;
   return verdict !== 'unrecognized' && !seen.some(({ card }) => card.printingId === inView);
 }
 

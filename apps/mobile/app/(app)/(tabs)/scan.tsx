@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function Scan(): ReactElement {
-  return <Screen title="Scan">{null}</Screen>;
-}
+export { ScanScreen as default } from '@/features/scan/ScanScreen';

@@ -1,0 +1,1 @@
+export { ScanHistoryScreen as default } from '@/features/scan/history/ScanHistoryScreen';

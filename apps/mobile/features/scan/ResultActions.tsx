@@ -1,0 +1,44 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactElement } from 'react';
+import { Button, IconButton } from '@/components/ui';
+import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
+import type { ScannedCard } from './scanned-card';
+import { collect, uncollect } from './sitting/collecting';
+import { useSitting } from './sitting/sitting';
+
+/** The buttons on the Scan tab's result. They wrap, so keep each compact. */
+export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactElement {
+  const line = useSitting(({ lines }) => lines.find(({ key }) => key === scanned.key));
+  const wishlist = useWishlistActions();
+  return (
+    <>
+      {line?.entryId ? (
+        <Button
+          compact
+          label="Added · Undo"
+          icon={CheckIcon}
+          variant="outline"
+          className="grow"
+          onPress={() => uncollect(line)}
+        />
+      ) : (
+        <Button
+          compact
+          label="Add to collection"
+          icon={PlusIcon}
+          className="grow"
+          onPress={() => collect(line ?? { ...scanned, quantity: 1 })}
+        />
+      )}
+      <IconButton
+        icon={HeartIcon}
+        label="Add to wishlist"
+        variant="outline"
+        disabled={wishlist.adding}
+        onPress={() => wishlist.add(scanned.chosen.card)}
+      />
+    </>
+  );
+}

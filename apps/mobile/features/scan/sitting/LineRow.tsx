@@ -1,0 +1,57 @@
+import { valueAt } from '@tcscan/contracts/cards';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton, Stepper } from '@/components/ui';
+import { CardRow } from '@/features/cards/CardRow';
+import { ConditionChooser } from '@/features/cards/ConditionChooser';
+import { joinFacts } from '@/features/cards/describe';
+import { VariantChooser } from '../VariantChooser';
+import { tallyOf, type Line } from './sitting';
+
+const MAX_QUANTITY = 999;
+
+interface LineRowProps {
+  line: Line;
+  editing: boolean;
+  onToggle: () => void;
+  onEdit: (edit: Partial<Line>) => void;
+  onRemove: () => void;
+}
+
+export function LineRow({ line, editing, onToggle, onEdit, onRemove }: LineRowProps): ReactElement {
+  const { chosen, condition, quantity } = line;
+  return (
+    <CardRow
+      card={chosen.card}
+      detail={joinFacts(condition, line.entryId && 'In collection')}
+      price={tallyOf([line]).value}
+      priceNote={joinFacts(
+        quantity > 1 && `${quantity} copies`,
+        valueAt(chosen.prices, condition).estimated && 'estimated',
+      )}
+      onPress={onToggle}
+      trailing={
+        <IconButton
+          icon={TrashIcon}
+          label={`Remove ${chosen.card.name}`}
+          className="-mr-2"
+          onPress={onRemove}
+        />
+      }
+    >
+      {editing && (
+        <View className="gap-2 pb-2">
+          <ConditionChooser value={condition} onChange={(next) => onEdit({ condition: next })} />
+          <VariantChooser scanned={line} onRevise={onEdit} />
+          <Stepper
+            label="quantity"
+            value={quantity}
+            max={MAX_QUANTITY}
+            onChange={(next) => onEdit({ quantity: next })}
+          />
+        </View>
+      )}
+    </CardRow>
+  );
+}

@@ -1,0 +1,54 @@
+import type { CollectionItem } from '@tcscan/contracts/collection';
+import { showToast } from '@/components/ui';
+import { useDeviceCopy } from '@/features/collection/device-copy';
+import { addEntries, removeEntries, type Addition } from '@/features/collection/edits';
+import { useSession } from '@/lib/session/session';
+import type { ScannedCard } from '../scanned-card';
+import { addLine, editLine, lineOf, type Line } from './sitting';
+
+export const additionOf = ({ chosen, condition, quantity }: Line): Addition => ({
+  ...chosen,
+  condition,
+  quantity,
+});
+
+function addEntry(addition: Addition): string | undefined {
+  const { user } = useSession.getState();
+  return user ? addEntries(user.id, [addition])[0]?.id : undefined;
+}
+
+export function collect(line: Line): void {
+  const entryId = addEntry(additionOf(line));
+  if (lineOf(line.key)) editLine(line.key, { entryId });
+  else addLine({ ...line, entryId });
+}
+
+const entriesOf = ({ entryId }: Line): CollectionItem[] =>
+  useDeviceCopy.getState().entries.filter(({ id }) => id === entryId);
+
+export function uncollect(line: Line): void {
+  removeEntries(entriesOf(line));
+  editLine(line.key, { entryId: undefined });
+}
+
+/** Edits a line. If it is in the collection already, the entry follows, or it would keep the wrong card. */
+export function reviseLine(line: Line, edit: Partial<Line>): void {
+  editLine(line.key, edit);
+  const revised = { ...line, ...edit };
+  const [entry] = entriesOf(line);
+  const same =
+    revised.chosen.card.id === line.chosen.card.id &&
+    revised.condition === line.condition &&
+    revised.quantity === line.quantity;
+  if (!entry || same) return;
+  removeEntries([entry]);
+  const { binderId, purchasePriceTyped: purchasePrice } = entry;
+  editLine(line.key, { entryId: addEntry({ ...additionOf(revised), binderId, purchasePrice }) });
+  showToast('Changed in your collection too');
+}
+
+export function putInSitting(scanned: ScannedCard): void {
+  const line = lineOf(scanned.key);
+  if (line) reviseLine(line, scanned);
+  else addLine({ ...scanned, quantity: 1 });
+}

@@ -1,0 +1,69 @@
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import { showError } from '@/components/ui';
+import type { CameraHandle, CameraStatus } from '@/features/camera/feed';
+import { buzz } from '@/lib/haptics';
+import { pickPhoto, type Photo } from '@/lib/photo';
+import { useHandsFree } from './hands-free';
+import { SCAN_PHOTO_SIZE } from './scanned-card';
+import type { Scanner } from './scanner-store';
+import { shotOf } from './useScanner';
+
+/** Nobody swaps cards this fast, so a second press this soon is a bounce. */
+const DOUBLE_TAP_MS = 350;
+
+export interface Capture {
+  camera: RefObject<CameraHandle | null>;
+  status: CameraStatus;
+  setStatus: (status: CameraStatus) => void;
+  /** A photo is being taken or scaled. */
+  preparing: boolean;
+  handsFree: boolean;
+  setHandsFree: (on: boolean) => void;
+  shoot: () => void;
+  choosePhoto: () => void;
+  scanFrom: (source: () => Promise<Photo | null>) => Promise<void>;
+}
+
+/** The ways a photo gets to the scanner. */
+export function useCapture(scanner: Scanner, paused: boolean): Capture {
+  const camera = useRef<CameraHandle>(null);
+  const lastPress = useRef(0);
+  const [status, setStatus] = useState<CameraStatus>('starting');
+  const [preparing, setPreparing] = useState(false);
+  const [handsFree, setHandsFree] = useState(false);
+  const stopHandsFree = useCallback(() => setHandsFree(false), []);
+  useHandsFree(scanner, camera, handsFree && status === 'live' && !paused, stopHandsFree);
+
+  async function scanFrom(source: () => Promise<Photo | null>): Promise<void> {
+    setPreparing(true);
+    const photo = await source().catch(showError);
+    if (photo) void scanner.getState().send(shotOf(photo));
+    setPreparing(false);
+  }
+
+  function shoot(): void {
+    const lens = camera.current;
+    if (!lens || status !== 'live' || handsFree || Date.now() - lastPress.current < DOUBLE_TAP_MS)
+      return;
+    lastPress.current = Date.now();
+    buzz('tap');
+    void scanFrom(() => lens.capture(SCAN_PHOTO_SIZE));
+  }
+
+  // The library stays open for as long as the user likes, which is no time to show a spinner.
+  function choosePhoto(): void {
+    pickPhoto(SCAN_PHOTO_SIZE).then((photo) => scanFrom(async () => photo), showError);
+  }
+
+  return {
+    camera,
+    status,
+    setStatus,
+    preparing,
+    handsFree,
+    setHandsFree,
+    shoot,
+    choosePhoto,
+    scanFrom,
+  };
+}
