@@ -5,7 +5,7 @@ import { getMe } from '@tcscan/contracts/account';
 import { createClient } from '@tcscan/contracts/client';
 import { uploadMedia } from '@tcscan/contracts/media';
 import { FIXTURES } from '@tcscan/samples/catalog';
-import { serveInProcess, tcscan } from './support/cli';
+import { serveInProcess, tcscan, tokenOf } from './support/cli';
 import { freshInstallation, POSTGRES_URL } from './support/data-dir';
 import { photoWithMetadata } from './support/photos';
 import { catalogFolder, photoFileOf } from './support/samples';
@@ -93,7 +93,7 @@ if (!POSTGRES_URL) {
     const { env } = await freshInstallation();
     const archive = join(scratchDir(), 'backup.tgz');
     const server = await serveInProcess(env);
-    const token = (await tcscan(['user', 'a@example.com', '--print-token'], env)).stdout.trim();
+    const token = await tokenOf('a@example.com', env);
     const call = createClient({ baseUrl: server.url, token: () => token });
     const { url } = await call(uploadMedia, { body: { photo: await photoWithMetadata() } });
     await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], env);

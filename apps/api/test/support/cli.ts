@@ -32,3 +32,6 @@ export async function serveInProcess(env: Record<string, string>, flags: string[
   const stop = (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended);
   return { url, pid: child.pid, output, stop };
 }
+
+export const tokenOf = async (email: string, env: Record<string, string>, flags: string[] = []) =>
+  (await tcscan(['user', email, '--print-token', ...flags], env)).stdout.trim();
