@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { getMe, requestCode, signOut, verifyCode } from '@tcscan/contracts/account';
 import { createClient } from '@tcscan/contracts/client';
-import { replyToTicket } from '@tcscan/contracts/console';
+import { answerTicket } from '@tcscan/contracts/console';
 import { uploadMedia } from '@tcscan/contracts/media';
 import { scanPhoto } from '@tcscan/contracts/scan';
 import { createTicket, listTickets } from '@tcscan/contracts/tickets';
@@ -74,7 +74,7 @@ if (POSTGRES_URL && WEED) {
     smtp.down = true;
     for (let turn = 0; turn < 4; turn++) {
       const { id } = await user(createTicket, ticket);
-      await agents[turn % 2](replyToTicket, { params: { id }, body: { text: `Reply ${turn}` } });
+      await agents[turn % 2](answerTicket, { params: { id }, body: { text: `Reply ${turn}` } });
     }
     smtp.down = false;
     const mail = () => smtp.mailTo('waiting@example.com').map(({ text }) => text.match(/Reply \d/)[0]);
