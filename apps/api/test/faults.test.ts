@@ -25,7 +25,12 @@ test('shutdown answers a request that is in flight', async () => {
   await once(socket, 'readable');
 
   const stopped = server.stop();
-  await until(() => fetch(server.url, { keepalive: false }).then(() => false, () => true));
+  await until(() =>
+    fetch(server.url, { keepalive: false }).then(
+      () => false,
+      () => true,
+    ),
+  );
   socket.write(body);
   expect(await text(socket)).toContain('"displayName":"Last One"');
   expect((await stopped).code).toBe(0);

@@ -26,10 +26,19 @@ if (POSTGRES_URL && WEED) {
   let installation, seaweed, smtp, database, store, environments, servers;
 
   beforeAll(async () => {
-    [installation, seaweed, smtp] = await Promise.all([freshInstallation(), startSeaweed(), startSmtp()]);
+    [installation, seaweed, smtp] = await Promise.all([
+      freshInstallation(),
+      startSeaweed(),
+      startSmtp(),
+    ]);
     database = await startValve(installation.env.DATABASE_URL);
     store = await startValve(seaweed.env.S3_ENDPOINT);
-    const shared = { ...seaweed.env, S3_ENDPOINT: store.url, DATABASE_URL: database.url, SMTP_URL: smtp.url };
+    const shared = {
+      ...seaweed.env,
+      S3_ENDPOINT: store.url,
+      DATABASE_URL: database.url,
+      SMTP_URL: smtp.url,
+    };
     environments = [1, 2].map(() => ({ ...shared, DATA_DIR: scratchDir() }));
     servers = await Promise.all(environments.map((env) => serveInProcess(env)));
   }, 240_000);
@@ -41,29 +50,36 @@ if (POSTGRES_URL && WEED) {
     await Promise.all([seaweed.stop(), smtp.stop(), installation.drop()]);
   });
 
-  const onBoth = (token: string | null) => servers.map(({ url }) => createClient({ baseUrl: url, token: () => token }));
-  const userOnBoth = async (email: string, flags?: string[]) => onBoth(await tokenOf(email, environments[0], flags));
+  const onBoth = (token: string | null) =>
+    servers.map(({ url }) => createClient({ baseUrl: url, token: () => token }));
+  const userOnBoth = async (email: string, flags?: string[]) =>
+    onBoth(await tokenOf(email, environments[0], flags));
   const ticket = { body: { subject: 'Twice?', body: 'Sent to both.' } };
 
   test('a code from one signs in on the other, and signing out holds on both', async () => {
     const email = 'roaming@example.com';
     await onBoth(null)[0](requestCode, { body: { email } });
     const [code] = smtp.mailTo(email)[0].text.match(/\d{6}/);
-    const [one, other] = onBoth((await onBoth(null)[1](verifyCode, { body: { email, code } })).token);
+    const [one, other] = onBoth(
+      (await onBoth(null)[1](verifyCode, { body: { email, code } })).token,
+    );
     expect((await one(getMe)).email).toBe(email);
     await one(signOut);
     expect((await refusalOf(other(getMe))).code).toBe('unauthenticated');
   });
 
   test('they share one rate limit', async () => {
-    const ask = (turn: number) => onBoth(null)[turn % 2](requestCode, { body: { email: 'eager@example.com' } });
+    const ask = (turn: number) =>
+      onBoth(null)[turn % 2](requestCode, { body: { email: 'eager@example.com' } });
     for (let turn = 0; turn < 6; turn++) await ask(turn);
     expect((await refusalOf(ask(0))).code).toBe('rate_limited');
   });
 
   test('a key sent to both at once has one effect', async () => {
     const calls = await userOnBoth('twice@example.com');
-    const replies = await Promise.all(calls.map((call) => call(createTicket, { ...ticket, idempotencyKey: 'once' })));
+    const replies = await Promise.all(
+      calls.map((call) => call(createTicket, { ...ticket, idempotencyKey: 'once' })),
+    );
     expect(replies[0]).toEqual(replies[1]);
     expect((await calls[0](listTickets)).items).toHaveLength(1);
   });
@@ -77,19 +93,26 @@ if (POSTGRES_URL && WEED) {
       await agents[turn % 2](answerTicket, { params: { id }, body: { text: `Reply ${turn}` } });
     }
     smtp.down = false;
-    const mail = () => smtp.mailTo('waiting@example.com').map(({ text }) => text.match(/Reply \d/)[0]);
+    const mail = () =>
+      smtp.mailTo('waiting@example.com').map(({ text }) => text.match(/Reply \d/)[0]);
     await until(() => new Set(mail()).size === 4);
     expect(mail()).toHaveLength(4);
   });
 
   test('a set imported through one can be scanned on the other, and files are in the bucket', async () => {
     const [, other] = await userOnBoth('scanner@example.com');
-    expect((await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], environments[0])).code).toBe(0);
+    expect(
+      (await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], environments[0]))
+        .code,
+    ).toBe(0);
     const photo = asFile(await photoOf(FIXTURES.tenDollar));
-    const { card } = await until(async () => (await other(scanPhoto, { body: { photo, handsFree: 'true' } })).candidates[0]);
+    const { card } = await until(
+      async () => (await other(scanPhoto, { body: { photo, handsFree: 'true' } })).candidates[0],
+    );
     expect(card.printingId).toBe('one');
     expect((await fetch(servers[1].url + card.imageUrl)).status).toBe(200);
-    for (const { DATA_DIR } of environments) expect(existsSync(join(DATA_DIR, 'files'))).toBe(false);
+    for (const { DATA_DIR } of environments)
+      expect(existsSync(join(DATA_DIR, 'files'))).toBe(false);
   });
 
   test('removing a folder from the bucket spares its neighbours', async () => {
@@ -108,7 +131,10 @@ if (POSTGRES_URL && WEED) {
     const upload = async () => one(uploadMedia, { body: { photo: await photoWithMetadata() } });
     valveOf().shut();
     const refusal = await refusalOf(upload()).finally(valveOf().open);
-    expect([refusal.code, refusal.message]).toEqual(['unavailable', expect.stringContaining('Try again')]);
+    expect([refusal.code, refusal.message]).toEqual([
+      'unavailable',
+      expect.stringContaining('Try again'),
+    ]);
     const { url } = await until(() => upload().catch(() => undefined));
     await until(async () => (await fetch(servers[1].url + url)).ok);
   });

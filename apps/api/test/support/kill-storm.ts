@@ -14,7 +14,7 @@ const WRITES_BETWEEN_KILLS = 30;
 
 async function everyItem(call, endpoint) {
   const items = [];
-  for (let cursor; cursor !== null; ) {
+  for (let cursor; cursor !== null;) {
     const page = await call(endpoint, { query: { cursor, limit: 200 } });
     items.push(...page.items);
     cursor = page.nextCursor;
@@ -32,7 +32,9 @@ export async function killStorm(kills: number) {
   await tcscan(['import', await catalogFolder({ one: FIXTURES.tenDollar })], env);
   const photo = asFile(await photoOf(FIXTURES.tenDollar));
   let server = await serveInProcess(env);
-  const tokens = await Promise.all(Array.from({ length: WRITERS }, (_, n) => tokenOf(`writer${n}@example.com`, env)));
+  const tokens = await Promise.all(
+    Array.from({ length: WRITERS }, (_, n) => tokenOf(`writer${n}@example.com`, env)),
+  );
   const callerOf = (token: string) => createClient({ baseUrl: server.url, token: () => token });
 
   const acknowledged: string[] = [];
@@ -41,15 +43,25 @@ export async function killStorm(kills: number) {
     function write(endpoint, request) {
       const idempotencyKey = crypto.randomUUID();
       const retryable = (error) => (error.transient ? undefined : Promise.reject(error));
-      return until(() => callerOf(token)(endpoint, { ...request, idempotencyKey }).catch(retryable), 300_000);
+      return until(
+        () => callerOf(token)(endpoint, { ...request, idempotencyKey }).catch(retryable),
+        300_000,
+      );
     }
     while (writing) {
       const scan = await write(scanPhoto, { body: { photo } });
       acknowledged.push(scan.scanId);
-      acknowledged.push((await write(addEntry, { body: { cardId: scan.candidates[0].card.id } })).id);
-      const { id } = await write(createTicket, { body: { subject: 'Storm', body: 'Still there?' } });
+      acknowledged.push(
+        (await write(addEntry, { body: { cardId: scan.candidates[0].card.id } })).id,
+      );
+      const { id } = await write(createTicket, {
+        body: { subject: 'Storm', body: 'Still there?' },
+      });
       acknowledged.push(id);
-      const replied = await write(sendTicketMessage, { params: { id }, body: { text: 'And now?' } });
+      const replied = await write(sendTicketMessage, {
+        params: { id },
+        body: { text: 'And now?' },
+      });
       acknowledged.push(replied.messages.at(-1).id);
     }
   }
@@ -72,7 +84,10 @@ export async function killStorm(kills: number) {
       }
       for (const { id } of await everyItem(call, listCollection)) stored.push(id);
       for (const { id } of await everyItem(call, listTickets)) {
-        stored.push(id, ...(await call(getTicket, { params: { id } })).messages.map((message) => message.id));
+        stored.push(
+          id,
+          ...(await call(getTicket, { params: { id } })).messages.map((message) => message.id),
+        );
       }
     }
     return { acknowledged: acknowledged.sort(), stored: stored.sort() };

@@ -23,15 +23,33 @@ function freePorts(count: number) {
 export async function startSeaweed() {
   const dir = scratchDir();
   const credentials = { accessKey: 'test', secretKey: crypto.randomUUID() };
-  const identity = { name: 'test', credentials: [credentials], actions: ['Admin', 'Read', 'Write', 'List'] };
+  const identity = {
+    name: 'test',
+    credentials: [credentials],
+    actions: ['Admin', 'Read', 'Write', 'List'],
+  };
   writeFileSync(join(dir, 's3.json'), JSON.stringify({ identities: [identity] }));
-  const names = ['s3', 'filer', 'master', 'volume'].flatMap((part) => [`${part}.port`, `${part}.port.grpc`]);
+  const names = ['s3', 'filer', 'master', 'volume'].flatMap((part) => [
+    `${part}.port`,
+    `${part}.port.grpc`,
+  ]);
   const ports = freePorts(names.length);
   const weed = Bun.spawn(
     [
-      WEED, 'server', '-s3', '-ip=127.0.0.1', `-dir=${dir}`, '-s3.config=s3.json', '-s3.port.iceberg=0',
-      '-master.telemetry=false', '-master.raftHashicorp', '-master.electionTimeout=1s', '-master.volumeSizeLimitMB=64', '-volume.minFreeSpace=0',
-      `-s3.localSocket=${dir}/s3.sock`, `-filer.localSocket=${dir}/filer.sock`,
+      WEED,
+      'server',
+      '-s3',
+      '-ip=127.0.0.1',
+      `-dir=${dir}`,
+      '-s3.config=s3.json',
+      '-s3.port.iceberg=0',
+      '-master.telemetry=false',
+      '-master.raftHashicorp',
+      '-master.electionTimeout=1s',
+      '-master.volumeSizeLimitMB=64',
+      '-volume.minFreeSpace=0',
+      `-s3.localSocket=${dir}/s3.sock`,
+      `-filer.localSocket=${dir}/filer.sock`,
       ...names.map((name, at) => `-${name}=${ports[at]}`),
     ],
     { cwd: dir, stdout: 'ignore', stderr: 'ignore' },

@@ -7,9 +7,15 @@ export async function startValve(url: string) {
   const sockets = new Set<Socket>();
   const relay = createServer((client) => {
     const upstream = connect(Number(target.port), target.hostname);
-    for (const [from, to] of [[client, upstream], [upstream, client]]) {
+    for (const [from, to] of [
+      [client, upstream],
+      [upstream, client],
+    ]) {
       sockets.add(from);
-      from.on('error', () => undefined).on('close', () => (sockets.delete(from), to.destroy())).pipe(to);
+      from
+        .on('error', () => undefined)
+        .on('close', () => (sockets.delete(from), to.destroy()))
+        .pipe(to);
     }
   });
   const open = (port: number) => once(relay.listen(port, '127.0.0.1'), 'listening');
