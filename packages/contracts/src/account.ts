@@ -6,6 +6,12 @@ export const TIERS = ['free', 'collector', 'pro'] as const;
 export const tierSchema = z.enum(TIERS);
 export type Tier = z.infer<typeof tierSchema>;
 
+export const TIER_NAMES: Record<Tier, string> = {
+  free: 'Free',
+  collector: 'Collector',
+  pro: 'Pro',
+};
+
 export const ROLES = ['user', 'agent'] as const;
 export type Role = (typeof ROLES)[number];
 

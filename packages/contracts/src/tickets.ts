@@ -116,6 +116,13 @@ export const ticketSchema = ticketSummarySchema.extend({
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 
+/** A ticket's `body` and screenshot, as the first message of its thread. */
+export function openingOf(ticket: Ticket): TicketMessage {
+  const { id, body, createdAt, clientId, screenshotKey: key, screenshotUrl: url } = ticket;
+  const attachments = key && url ? [{ key, url }] : [];
+  return { id, from: 'user', text: body, at: createdAt, clientId, attachments };
+}
+
 export const messageTextSchema = typedText('Message', MAX_MESSAGE_LENGTH);
 export const attachmentKeysSchema = z
   .array(mediaKeySchema)

@@ -17,10 +17,11 @@ import {
   uploadTicketPicture,
 } from '@tcscan/contracts/console';
 import { OK } from '@tcscan/contracts/endpoint';
+import { getOverview } from '@tcscan/contracts/overview';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
-export function consoleRoutes({ support, savedReplies, audit }: Services): Route[] {
+export function consoleRoutes({ support, savedReplies, audit, overview }: Services): Route[] {
   const { inbox, desk } = support;
   return [
     route(listInbox, ({ query }) => inbox.list(query)),
@@ -48,6 +49,7 @@ export function consoleRoutes({ support, savedReplies, audit }: Services): Route
       savedReplies.remove(user, params.id).then(() => OK),
     ),
 
+    route(getOverview, () => overview.get()),
     route(listAudit, ({ query }) => audit.list(query)),
   ];
 }

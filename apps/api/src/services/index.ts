@@ -9,6 +9,7 @@ import { Entries } from './collection/entries';
 import { Portfolio } from './collection/portfolio';
 import { Wishlist } from './collection/wishlist';
 import { AuditTrail } from './console/audit-trail';
+import { ConsoleOverview } from './console/overview';
 import { SavedReplies } from './console/saved-replies';
 import { CatalogWriter } from './catalog/write/catalog-writer';
 import { SampleCatalog } from './demo/sample-catalog';
@@ -49,6 +50,7 @@ export function createServices(platform: Platform) {
   const wishlist = new Wishlist(db, cards);
 
   const audit = new AuditTrail(db);
+  const overview = new ConsoleOverview(platform, cards);
   const savedReplies = new SavedReplies(db, audit);
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
 
@@ -61,6 +63,7 @@ export function createServices(platform: Platform) {
     catalogWriter,
     entries,
     media,
+    overview,
     pictureIndex,
     platform,
     sampleCatalog: new SampleCatalog(platform, catalogWriter),

@@ -1,3 +1,4 @@
+export { keyOf } from '@tcscan/contracts/queries';
 export { api } from './client';
 export { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from './hooks';
-export { invalidate, keyOf, queryClient } from './query-client';
+export { invalidate, queryClient } from './query-client';

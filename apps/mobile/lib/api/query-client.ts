@@ -13,12 +13,6 @@ export const queryClient = new QueryClient({
 
 AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
 
-/** The cache key of one call. */
-export const keyOf = (endpoint: Endpoint, request: object = {}): unknown[] => [
-  endpoint.path,
-  request,
-];
-
 /** Refetches whatever was read from these endpoints, with any parameters. */
 export async function invalidate(...endpoints: Endpoint[]): Promise<void> {
   await Promise.all(

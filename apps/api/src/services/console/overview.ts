@@ -1,0 +1,108 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { GAMES, type Game } from '@tcscan/contracts/games';
+import { OVERVIEW_DAYS, type GameHealth, type Overview } from '@tcscan/contracts/overview';
+import { and, count, desc, eq, gt, isNotNull, max, min, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { cards, pictures, prices, printings, tickets } from '../../db/schema';
+import type { Platform } from '../../platform';
+import type { CardReader } from '../catalog/card-reader';
+
+const MOST_REPORTED = 10;
+/** A daily feed is dated the day before it is read, so two days are normal. */
+const STALE_AFTER_DAYS = 2;
+/** Counting a game reads all of it, so a count is kept for this many times as long as it took. */
+const KEPT_PER_COST = 100;
+
+const inPeriod = gt(tickets.createdAt, sql`now() - make_interval(days => ${OVERVIEW_DAYS})`);
+
+export class ConsoleOverview {
+  private readonly games = new LRUCache<Game, GameHealth>({
+    max: GAMES.length,
+    ttl: 1,
+    fetchMethod: async (game, _, { options }) => {
+      const started = performance.now();
+      const health = await this.healthOf(game);
+      options.ttl = Math.ceil((performance.now() - started) * KEPT_PER_COST);
+      await letOthersRun();
+      return health;
+    },
+  });
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly cards: CardReader,
+  ) {}
+
+  async get(): Promise<Overview> {
+    const games: GameHealth[] = [];
+    for (const game of GAMES) games.push(await this.games.forceFetch(game));
+    return {
+      ...(await this.queue()),
+      medianFirstReplySeconds: await this.medianFirstReply(),
+      mostReported: await this.mostReported(),
+      games,
+      sync: { state: 'off', lastSuccessAt: null, failure: null },
+    };
+  }
+
+  private async queue(): Promise<Pick<Overview, 'open' | 'unassigned' | 'longestWaitSince'>> {
+    const [{ open, assigned, since }] = await this.platform.db
+      .select({
+        open: count(),
+        assigned: count(tickets.assigneeId),
+        since: min(tickets.waitingSince),
+      })
+      .from(tickets)
+      .where(eq(tickets.status, 'open'));
+    return { open, unassigned: open - assigned, longestWaitSince: since?.toISOString() ?? null };
+  }
+
+  private async medianFirstReply(): Promise<number | null> {
+    const wait = sql`extract(epoch FROM ${tickets.firstReplyAt} - ${tickets.createdAt})::float8`;
+    const [{ median }] = await this.platform.db
+      .select({ median: sql<number | null>`percentile_cont(0.5) WITHIN GROUP (ORDER BY ${wait})` })
+      .from(tickets)
+      .where(inPeriod);
+    return median;
+  }
+
+  private async mostReported(): Promise<Overview['mostReported']> {
+    const rows = await this.platform.db
+      .select({
+        cardId: sql<string>`${tickets.cardId}`,
+        total: count(),
+        wrongCard: sql<number>`count(*) FILTER (WHERE ${tickets.report}->>'kind' = 'wrong-card')`,
+      })
+      .from(tickets)
+      .where(and(inPeriod, isNotNull(tickets.cardId)))
+      .groupBy(tickets.cardId)
+      .orderBy(desc(count()), tickets.cardId)
+      .limit(MOST_REPORTED);
+    const reported = await this.cards.byIds(rows.map(({ cardId }) => cardId));
+    return rows.flatMap(({ cardId, total, wrongCard }) => {
+      const card = reported.get(cardId)?.card;
+      return card ? [{ card, wrongCard, wrongPrice: total - wrongCard }] : [];
+    });
+  }
+
+  private async healthOf(game: Game): Promise<GameHealth> {
+    const { db, demo } = this.platform;
+    const ofGame = and(eq(printings.game, game), demo ? undefined : eq(printings.sample, false));
+    const [{ total, pictured }] = await db
+      .select({ total: count(), pictured: count(pictures.id) })
+      .from(printings)
+      .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
+      .where(ofGame);
+    const newest = max(prices.date);
+    const [age] = await db
+      .select({
+        newestPrice: newest,
+        stale: sql<boolean>`coalesce(current_date - ${newest} > ${STALE_AFTER_DAYS}, false)`,
+      })
+      .from(printings)
+      .innerJoin(cards, eq(cards.printingId, printings.id))
+      .innerJoin(prices, eq(prices.cardId, cards.id))
+      .where(ofGame);
+    return { game, printings: total, missingPictures: total - pictured, ...age };
+  }
+}

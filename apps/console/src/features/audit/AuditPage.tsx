@@ -1,0 +1,49 @@
+import { ClockCounterClockwiseIcon } from '@phosphor-icons/react';
+import { AUDIT_ACTIONS, listAudit, type AuditEntry } from '@tcscan/contracts/audit';
+import type { ReactElement } from 'react';
+import { Link } from 'react-router';
+import { usePages } from '../../lib/api';
+import { dayAndTime } from '../../lib/format';
+import { Page } from '../../shell/layouts';
+import { Empty, Paged } from '../../ui/states';
+import { Table } from '../../ui/Table';
+
+export const describeAction = ({ action, detail }: AuditEntry): string =>
+  AUDIT_ACTIONS[action] + (detail && `: ${detail}`);
+
+function Target({ action, targetId, targetLabel }: AuditEntry): ReactElement {
+  if (!action.startsWith('ticket.')) return <>{targetLabel}</>;
+  return (
+    <Link to={`/tickets/${targetId}`} className="font-mono text-[13px] underline">
+      {targetLabel}
+    </Link>
+  );
+}
+
+export function AuditPage(): ReactElement {
+  const empty = (
+    <Empty
+      icon={ClockCounterClockwiseIcon}
+      title="Nothing yet"
+      message="Whatever an agent does in the console is listed here."
+    />
+  );
+  return (
+    <Page title="Audit trail">
+      <Paged query={usePages(listAudit)} empty={empty}>
+        {(entries) => (
+          <Table
+            label="Actions, newest first"
+            rows={entries}
+            columns={[
+              { title: 'Time', cell: ({ at }) => <time className="fact">{dayAndTime(at)}</time> },
+              { title: 'Agent', cell: ({ agentEmail }) => agentEmail },
+              { title: 'Action', cell: describeAction },
+              { title: 'On', cell: (entry) => <Target {...entry} /> },
+            ]}
+          />
+        )}
+      </Paged>
+    </Page>
+  );
+}

@@ -1,0 +1,36 @@
+import {
+  ChatTextIcon,
+  ClockCounterClockwiseIcon,
+  GaugeIcon,
+  TrayIcon,
+  type Icon,
+} from '@phosphor-icons/react';
+import type { ComponentType } from 'react';
+import { AuditPage } from '../features/audit/AuditPage';
+import { OverviewPage } from '../features/overview/OverviewPage';
+import { SavedRepliesPage } from '../features/saved-replies/SavedRepliesPage';
+import { InboxPage, useOpenTickets } from '../features/tickets/InboxPage';
+
+export interface ConsoleSection {
+  /** The page answers `/path` and `/path/:id`. */
+  path: string;
+  label: string;
+  icon: Icon;
+  page: ComponentType;
+  /** How many things wait here, for the rail's badge. */
+  useWaiting?: () => number | undefined;
+}
+
+/** The rail, top to bottom. A line here is all that a new page needs. */
+export const SECTIONS: ConsoleSection[] = [
+  {
+    path: 'tickets',
+    label: 'Tickets',
+    icon: TrayIcon,
+    page: InboxPage,
+    useWaiting: useOpenTickets,
+  },
+  { path: 'overview', label: 'Overview', icon: GaugeIcon, page: OverviewPage },
+  { path: 'replies', label: 'Replies', icon: ChatTextIcon, page: SavedRepliesPage },
+  { path: 'audit', label: 'Audit', icon: ClockCounterClockwiseIcon, page: AuditPage },
+];

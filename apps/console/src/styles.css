@@ -1,0 +1,42 @@
+@import 'tailwindcss';
+@import '@tcscan/theme/web.css';
+@import '@fontsource/lato/400.css';
+@import '@fontsource/lato/700.css';
+@import '@fontsource/geist-mono/400.css';
+@import '@fontsource/geist-mono/600.css';
+
+@theme {
+  --font-sans: 'Lato', system-ui, sans-serif;
+  --font-mono: 'Geist Mono', ui-monospace, monospace;
+}
+
+@layer base {
+  *,
+  ::backdrop {
+    border-color: var(--color-rule);
+    scrollbar-color: var(--color-rule) transparent;
+  }
+  body {
+    @apply bg-canvas text-sm text-ink antialiased;
+  }
+  :focus-visible {
+    @apply outline-2 -outline-offset-2 outline-ink;
+  }
+  button:enabled,
+  select:enabled {
+    cursor: pointer;
+  }
+}
+
+@utility label {
+  @apply font-mono text-xs tracking-wide text-ink-soft uppercase;
+}
+
+@utility fact {
+  @apply font-mono text-xs text-ink-soft;
+}
+
+/* Text as its writer typed it, however long its words are. */
+@utility typed {
+  @apply whitespace-pre-wrap wrap-anywhere;
+}

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { cardSchema } from './cards';
+import { dateSchema, endpoint, timestampSchema } from './endpoint';
+import { gameSchema } from './games';
+
+/** The period of the reply time and of the most reported cards. */
+export const OVERVIEW_DAYS = 30;
+
+const gameHealthSchema = z.object({
+  game: gameSchema,
+  printings: z.number(),
+  missingPictures: z.number(),
+  /** Null when the game has no dated price. */
+  newestPrice: dateSchema.nullable(),
+  stale: z.boolean(),
+});
+export type GameHealth = z.infer<typeof gameHealthSchema>;
+
+const overviewSchema = z.object({
+  open: z.number(),
+  unassigned: z.number(),
+  longestWaitSince: timestampSchema.nullable(),
+  medianFirstReplySeconds: z.number().nullable(),
+  mostReported: z.array(
+    z.object({ card: cardSchema, wrongCard: z.number(), wrongPrice: z.number() }),
+  ),
+  games: z.array(gameHealthSchema),
+  sync: z.object({
+    state: z.enum(['off', 'waiting', 'fresh', 'stale', 'failed']),
+    lastSuccessAt: timestampSchema.nullable(),
+    failure: z.string().nullable(),
+  }),
+});
+export type Overview = z.infer<typeof overviewSchema>;
+
+export const getOverview = endpoint({
+  method: 'GET',
+  path: '/console/overview',
+  summary: 'The state of the queue, the catalog and the daily sync',
+  access: 'agent',
+  reply: overviewSchema,
+});
