@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cardSchema, pricePointSchema } from './cards';
+import { cardSchema, pricePointSchema, type PricedCard } from './cards';
 import { dateSchema, endpoint, idParams, pageOf, pageQuery } from './endpoint';
 import { gameSchema } from './games';
 
@@ -8,6 +8,9 @@ export const MAX_SEARCH_LENGTH = 200;
 /** A card's own fields, with its current prices beside them. */
 export const listedCardSchema = cardSchema.extend({ prices: z.array(pricePointSchema) });
 export type ListedCard = z.infer<typeof listedCardSchema>;
+
+export const toListed = ({ card, prices }: PricedCard): ListedCard => ({ ...card, prices });
+export const toPriced = ({ prices, ...card }: ListedCard): PricedCard => ({ card, prices });
 
 const cardPage = pageOf(listedCardSchema);
 const gameFilter = z.preprocess((game) => game || undefined, gameSchema.optional()).optional();

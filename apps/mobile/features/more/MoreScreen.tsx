@@ -1,8 +1,11 @@
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
+import { TIER_NAMES } from '@/features/plans/plan-changes';
+import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { useUser } from '@/lib/session/session';
 import { signOut } from '@/lib/session/sign-out';
 
@@ -13,7 +16,16 @@ export function MoreScreen(): ReactElement {
       <Section title="Cards">
         <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
       </Section>
+      <Section title="Settings">
+        <CurrencySetting />
+      </Section>
       <Section title="Account">
+        <Row
+          icon={CrownSimpleIcon}
+          title="Plans"
+          detail={`You're on ${TIER_NAMES[user.tier]}`}
+          href="/plans"
+        />
         <Row icon={SignOutIcon} title="Sign out" onPress={signOut} />
       </Section>
     </Screen>

@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
-import type { Revision, ScannedCard } from './scanned-card';
+import type { ScannedCard } from './scanned-card';
 
 interface VariantChooserProps {
-  scanned: ScannedCard;
-  onRevise: (revision: Revision) => void;
+  scanned: Pick<ScannedCard, 'variants' | 'chosen' | 'condition'>;
+  onRevise: (revision: Pick<ScannedCard, 'chosen'>) => void;
 }
 
 /** A photo seldom shows foil or edition, so every variant is one tap away, with its price. */

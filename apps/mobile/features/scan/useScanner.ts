@@ -1,9 +1,10 @@
 import type { Card, PricedCard } from '@tcscan/contracts/cards';
-import { getCard } from '@tcscan/contracts/catalog';
+import { getCard, toPriced } from '@tcscan/contracts/catalog';
 import type { Game } from '@tcscan/contracts/games';
 import { listScans, scanPhoto, type ScanReply } from '@tcscan/contracts/scan';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
+import { rememberPrices } from '@/features/prices/price-cache';
 import { api, invalidate } from '@/lib/api';
 import { discardPhoto, type Photo } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
@@ -24,13 +25,18 @@ export function shotOf(photo: Photo, handsFree?: Shot['handsFree']): Shot {
 async function identify({ key, photo, game, handsFree }: Shot): Promise<ScanReply> {
   const body = { photo: photo.file, game, ...(handsFree && { handsFree: 'true', ...handsFree }) };
   const reply = await api(scanPhoto, { body, idempotencyKey: key });
-  if (reply.scanId) void invalidate(listScans);
+  if (reply.scanId) {
+    void invalidate(listScans);
+    rememberPrices(reply.candidates.flatMap((plainest) => [plainest, ...plainest.otherVariants]));
+  }
   return reply;
 }
 
 async function variantsOf({ id }: Card): Promise<PricedCard[]> {
   const { variants } = await api(getCard, { params: { id } });
-  return variants.map(({ prices, ...card }) => ({ card, prices }));
+  const priced = variants.map(toPriced);
+  rememberPrices(priced);
+  return priced;
 }
 
 /** `onScanned` hears of each card once it is settled, and again after each correction. */

@@ -1,21 +1,25 @@
 import type { PricedCard } from '@tcscan/contracts/cards';
-import type { ListedCard } from '@tcscan/contracts/catalog';
+import { toPriced, type ListedCard } from '@tcscan/contracts/catalog';
 import type { ReactElement } from 'react';
 import { PagedList, TrendTag } from '@/components/ui';
 import { CardRow, openCard } from '@/features/cards/CardRow';
 import { priceAt, priceDateOf } from '@/features/cards/describe';
+import { rememberPrices } from '@/features/prices/price-cache';
 import type { PagedQuery } from '@/lib/api';
 
 export type PickCard = (picked: PricedCard) => void;
 
-/** A card with its Near Mint price. A tap opens it, unless `onPick` takes it. */
-export function ListedCardRow({
-  listed: { prices, ...card },
-  onPick,
-}: {
+interface ListedCardRowProps {
   listed: ListedCard;
+  /** When the list came from the server, in epoch milliseconds. */
+  loadedAt: number;
   onPick?: PickCard;
-}): ReactElement {
+}
+
+/** A card with its Near Mint price. A tap opens it, unless `onPick` takes it. */
+export function ListedCardRow({ listed, loadedAt, onPick }: ListedCardRowProps): ReactElement {
+  const priced = toPriced(listed);
+  const { card, prices } = priced;
   const nearMint = priceAt(prices, 'NM');
   return (
     <CardRow
@@ -23,7 +27,11 @@ export function ListedCardRow({
       price={nearMint?.market ?? null}
       priceNote={<TrendTag percent={nearMint?.trendPct} />}
       detail={nearMint?.market == null ? undefined : priceDateOf(nearMint)}
-      onPress={() => (onPick ? onPick({ card, prices }) : openCard(card))}
+      onPress={() => {
+        rememberPrices([priced], loadedAt);
+        if (onPick) onPick(priced);
+        else openCard(card);
+      }}
     />
   );
 }
@@ -39,7 +47,9 @@ export function CardList({ onPick, ...list }: CardListProps): ReactElement {
     <PagedList
       {...list}
       keyExtractor={(listed) => listed.id}
-      renderItem={(listed) => <ListedCardRow listed={listed} onPick={onPick} />}
+      renderItem={(listed) => (
+        <ListedCardRow listed={listed} loadedAt={list.query.dataUpdatedAt} onPick={onPick} />
+      )}
     />
   );
 }

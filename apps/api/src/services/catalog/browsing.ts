@@ -1,4 +1,4 @@
-import type { CardSet, ListedCard } from '@tcscan/contracts/catalog';
+import { toListed, type CardSet, type ListedCard } from '@tcscan/contracts/catalog';
 import type { Page, PageQuery } from '@tcscan/contracts/endpoint';
 import type { Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
@@ -14,7 +14,6 @@ import {
   naturally,
   newestFirst,
   PLACE,
-  toListed,
   visibleIn,
   type Place,
 } from './listing';

@@ -1,5 +1,3 @@
-import type { PricedCard } from '@tcscan/contracts/cards';
-import type { ListedCard } from '@tcscan/contracts/catalog';
 import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
 
@@ -32,5 +30,3 @@ export const byNumber = (a: Place, b: Place): number =>
 
 export const inCatalogOrder = (a: Place, b: Place): number =>
   newestFirst(a, b) || ascending(a.setKey, b.setKey) || byNumber(a, b);
-
-export const toListed = ({ card, prices }: PricedCard): ListedCard => ({ ...card, prices });

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function Prices(): ReactElement {
-  return <Screen title="Prices">{null}</Screen>;
-}
+export { PricesScreen as default } from '@/features/prices/PricesScreen';

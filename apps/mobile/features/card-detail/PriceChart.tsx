@@ -1,0 +1,22 @@
+import { CONDITION_NAMES, type Condition } from '@tcscan/contracts/cards';
+import type { ReactElement } from 'react';
+import type { History } from '@/features/prices/price-cache';
+import { ValueChart } from '@/features/prices/ValueChart';
+import { NotLoaded, SectionNote } from './SectionNote';
+
+interface PriceChartProps {
+  label: string;
+  history: History | undefined;
+  condition: Condition;
+  loading: boolean;
+}
+
+export function PriceChart({ label, history, condition, loading }: PriceChartProps): ReactElement {
+  if (!history) return <NotLoaded loading={loading} />;
+  const points = history[condition];
+  return points ? (
+    <ValueChart label={label} points={points} />
+  ) : (
+    <SectionNote>No {CONDITION_NAMES[condition]} prices were recorded in this time.</SectionNote>
+  );
+}
