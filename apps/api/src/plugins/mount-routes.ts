@@ -52,6 +52,7 @@ async function answer(route: Route, context: Context, services: Services): Promi
   // Parsing drops any field that the contract does not name, so none can leak.
   const run = async (): Promise<string> =>
     JSON.stringify(reply.parse(await route.commit(prepared, call)));
+  if (route.isReadOnly?.(prepared)) return jsonReply(await run());
   if (attempt) return jsonReply(await idempotency.once(attempt, run));
   return jsonReply(await (writer ? db.atomically(run) : run()));
 }

@@ -11,12 +11,15 @@ type Handler<E extends Endpoint> = (call: Call<E>) => Promise<ReplyOf<E>> | Repl
 /** For a write with slow work, which must not hold a transaction open. */
 interface TwoStepHandler<E extends Endpoint, Prepared> {
   prepare(call: Call<E>): Promise<Prepared>;
+  /** True when `commit` will write nothing, so that the call leaves no trace at all. */
+  isReadOnly?(prepared: Prepared): boolean;
   commit(prepared: Prepared, call: Call<E>): Promise<ReplyOf<E>> | ReplyOf<E>;
 }
 
 export interface Route {
   endpoint: Endpoint;
   prepare?(call: never): Promise<unknown>;
+  isReadOnly?(prepared: never): boolean;
   commit(prepared: never, call: never): unknown;
 }
 

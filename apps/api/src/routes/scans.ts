@@ -14,6 +14,7 @@ export function scanRoutes({ scanning, scanHistory }: Services): Route[] {
   return [
     route(scanPhoto, {
       prepare: ({ user, body }) => scanning.look(user.id, body),
+      isReadOnly: (sighting) => !sighting.photo,
       commit: (sighting) => scanning.record(sighting),
     }),
     route(listScans, ({ user, query }) => scanHistory.list(user.id, query)),

@@ -1,12 +1,22 @@
-import type { ReactElement } from 'react';
-import { Pressable, type PressableProps } from 'react-native';
+import type { KeyboardEvent, ReactElement } from 'react';
+import { Platform, Pressable, type PressableProps } from 'react-native';
 import { cn } from '@/lib/cn';
+
+// react-native-web presses only buttons on Space, but radios, switches and tabs are expected to.
+function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ') return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
 
 /** The base of everything that is tapped: a button of at least 44 points that shows a press. */
 export function Tappable({ className, ...props }: PressableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      {...(Platform.OS === 'web' &&
+        props.role &&
+        props.role !== 'button' && { onKeyDown: pressOnSpace })}
       className={cn(
         'min-h-11 min-w-11 active:opacity-60',
         props.disabled && 'opacity-50',

@@ -59,9 +59,15 @@ export function CardRow({
               )}
             </Text>
           </View>
-          <View className="items-end gap-0.5">
+          <View className="max-w-2/5 items-end gap-0.5">
             {price !== undefined && <Text variant="price">{money.format(price)}</Text>}
-            {typeof priceNote === 'string' ? <Text variant="caption">{priceNote}</Text> : priceNote}
+            {typeof priceNote === 'string' ? (
+              <Text variant="caption" className="text-right">
+                {priceNote}
+              </Text>
+            ) : (
+              priceNote
+            )}
           </View>
         </Body>
         {trailing}

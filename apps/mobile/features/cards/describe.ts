@@ -31,6 +31,10 @@ const LANGUAGE_NAMES: Record<string, string> = {
 export const languageOf = ({ language }: Card): string =>
   LANGUAGE_NAMES[language] ?? language.toUpperCase();
 
+/** "English price · 3 Feb 2026". A copy in another language is identified too, but not priced. */
+export const priceBasisOf = (card: Card, price: PricePoint | undefined): string =>
+  joinFacts(`${languageOf(card)} price`, price && priceDateOf(price));
+
 export const priceAt = (prices: PricePoint[], condition: Condition): PricePoint | undefined =>
   prices.find((price) => price.condition === condition);
 

@@ -1,4 +1,4 @@
-import { valueAt, type Card } from '@tcscan/contracts/cards';
+import type { Card } from '@tcscan/contracts/cards';
 import type { Candidate } from '@tcscan/contracts/scan';
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
@@ -6,7 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet, Tappable, Text } from '@/components/ui';
 import { CardArt, CardFrame } from '@/features/cards/CardArt';
-import { finishOf, joinFacts, languageOf, placeOf } from '@/features/cards/describe';
+import { finishOf, joinFacts, placeOf, priceAt, priceBasisOf } from '@/features/cards/describe';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { PrintingsSheet } from '@/features/search/PrintingsSheet';
 import { useMoney } from '@/lib/money';
@@ -18,6 +18,8 @@ interface CardChooserProps {
   onClose: () => void;
   photoUri: string | null;
   candidates: Candidate[];
+  /** How many printings share the artwork; it can be more than there are candidates. */
+  twinCount?: number;
   /** The card on the result, when the user doubts it. */
   current?: Card;
   onChoose: (choice: Choice) => void;
@@ -40,6 +42,7 @@ function CandidateSheet({
   onClose,
   photoUri,
   candidates,
+  twinCount = 0,
   current,
   onChoose,
 }: Omit<CardChooserProps, 'mode'>): ReactElement {
@@ -74,6 +77,11 @@ function CandidateSheet({
         </View>
       }
     >
+      {twinCount > candidates.length && (
+        <Text variant="small" tone="loss">
+          {twinCount} printings share this artwork. If yours is not here, open All printings.
+        </Text>
+      )}
       <View className="flex-row items-start gap-3">
         {photoUri && (
           <View className="w-26 gap-1.5 pt-2 web:sticky web:top-0">
@@ -114,17 +122,19 @@ function CandidateRow({
   onPress,
 }: CandidateRowProps): ReactElement {
   const money = useMoney();
+  const price = priceAt(prices, 'NM');
   return (
     <Tappable onPress={onPress} className="flex-row items-center gap-3 border-b border-rule py-2">
       <CardArt card={card} width={56} />
       <View className="flex-1 gap-0.5">
         <Text variant="name">{placeOf(card)}</Text>
         <Text variant="caption">
-          {joinFacts(card.name, finishOf(card), languageOf(card), card.sample && 'Sample')}
+          {joinFacts(card.name, finishOf(card), card.sample && 'Sample')}
         </Text>
+        <Text variant="caption">{priceBasisOf(card, price)}</Text>
         <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Text variant="price" className="text-base">
-            {money.format(valueAt(prices, 'NM').market)}
+            {money.format(price?.market)}
           </Text>
           <Text variant="mono" tone="soft" className="text-xs">
             {shown ? 'Shown' : `${Math.round(confidence * 100)}% likely`}

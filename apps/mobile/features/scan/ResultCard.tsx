@@ -6,14 +6,7 @@ import { Tag, Tappable, Text, TrendTag } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
 import { openCard } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import {
-  finishOf,
-  joinFacts,
-  languageOf,
-  placeOf,
-  priceAt,
-  priceDateOf,
-} from '@/features/cards/describe';
+import { finishOf, joinFacts, placeOf, priceAt, priceBasisOf } from '@/features/cards/describe';
 import { cn } from '@/lib/cn';
 import { useWide } from '@/lib/layout';
 import { useMoney, type Money } from '@/lib/money';
@@ -103,20 +96,18 @@ export function ResultCard({
             </View>
           </View>
         </Summary>
-        <View className="-mb-2 flex-row items-center gap-3">
+        <View className="-mb-1 flex-row items-center gap-3">
           <View className="flex-1 py-1">
-            {note && (
+            {note ? (
               <Text variant="small" tone="loss">
                 {note}
               </Text>
+            ) : (
+              <Text variant="caption" tone="ink">
+                {CONDITION_NAMES[condition]} market value
+              </Text>
             )}
-            <Text variant="caption">
-              {joinFacts(
-                `${languageOf(card)} price`,
-                datedPrice && priceDateOf(datedPrice),
-                money.note,
-              )}
-            </Text>
+            <Text variant="caption">{joinFacts(priceBasisOf(card, datedPrice), money.note)}</Text>
           </View>
           <Tappable onPress={onDoubt} className="justify-center">
             <Text variant="name" className="underline">

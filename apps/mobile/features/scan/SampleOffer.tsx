@@ -5,31 +5,38 @@ import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui';
+import { Button, IconButton } from '@/components/ui';
 import { api } from '@/lib/api';
+import type { Photo } from '@/lib/photo';
 import { photoFromBytes } from '@/lib/photo/jpeg';
 import { serverUrl } from '@/lib/server';
 import { useServerInfo } from '@/lib/server-info';
 import { SCAN_PHOTO_SIZE } from './scanned-card';
 import type { Capture } from './useCapture';
 
+async function fetchSamplePhoto(): Promise<Photo> {
+  return photoFromBytes(await (await api(getSamplePhoto)).arrayBuffer(), SCAN_PHOTO_SIZE);
+}
+
 /** For someone without a card at hand: a simulated photo, sent through the real recogniser. */
-export function SampleOffer({ onPhoto }: { onPhoto: Capture['scanFrom'] }): ReactElement | null {
+export function SampleOffer({
+  capture,
+  iconOnly,
+}: {
+  capture: Capture;
+  iconOnly?: boolean;
+}): ReactElement | null {
   if (!useServerInfo()?.demo) return null;
-  const trySample = (): Promise<void> =>
-    onPhoto(async () =>
-      photoFromBytes(await (await api(getSamplePhoto)).arrayBuffer(), SCAN_PHOTO_SIZE),
-    );
+  const trySample = {
+    label: 'Try a sample card',
+    icon: SparkleIcon,
+    variant: 'outline',
+    onPress: () => capture.scanFrom(fetchSamplePhoto),
+  } as const;
+  if (iconOnly) return <IconButton {...trySample} />;
   return (
-    <View className="flex-row flex-wrap gap-2 px-4 pt-3">
-      <Button
-        compact
-        label="Try a sample card"
-        icon={SparkleIcon}
-        variant="outline"
-        className="grow"
-        onPress={trySample}
-      />
+    <View className="w-full max-w-xl flex-row flex-wrap gap-2 self-center px-4 pt-3">
+      <Button compact className="grow" {...trySample} />
       <Button
         compact
         label="Print samples"

@@ -11,6 +11,7 @@ import { GamePicker } from './GamePicker';
 import { ResultActions } from './ResultActions';
 import { ScannerView } from './ScannerView';
 import { putInSitting } from './sitting/collecting';
+import { RecentLines } from './sitting/RecentLines';
 import { SittingSheet } from './sitting/SittingSheet';
 import { TallyButton } from './sitting/TallyButton';
 import { useScanner } from './useScanner';
@@ -26,6 +27,7 @@ export function ScanScreen(): ReactElement {
       <ScannerView
         scanner={scanner}
         paused={listOpen}
+        aside={<RecentLines />}
         header={
           <View
             className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"

@@ -31,6 +31,8 @@ interface ScannerViewProps {
   header: ReactNode;
   /** The buttons on a result. */
   actions: (scanned: ScannedCard) => ReactNode;
+  /** Under the result, where the screen is wide enough. */
+  aside?: ReactNode;
   /** Part of another screen or sheet. */
   embedded?: boolean;
   /** Something covers the camera, so hands-free waits. */
@@ -41,6 +43,7 @@ export function ScannerView({
   scanner,
   header,
   actions,
+  aside,
   embedded = false,
   paused = false,
 }: ScannerViewProps): ReactElement {
@@ -53,7 +56,7 @@ export function ScannerView({
   const busy = capture.preparing || sending.some((order) => order > (shown?.order ?? 0));
   const hasCamera = capture.status === 'live' || capture.status === 'starting';
 
-  useToastsOnTop(focused);
+  useToastsOnTop(focused && !chooser && !paused);
   useShortcuts(
     focused
       ? {
@@ -96,7 +99,7 @@ export function ScannerView({
               </>
             }
           >
-            <ViewfinderNotes scanner={scanner} busy={busy} handsFree={capture.handsFree} />
+            <ViewfinderNotes scanner={scanner} capture={capture} busy={busy} />
           </Viewfinder>
         </View>
       </ScopedTheme>
@@ -124,18 +127,19 @@ export function ScannerView({
               </Rise>
             </View>
           ) : (
-            <View className="grow justify-center">
-              {sideBySide && (
+            sideBySide && (
+              <View className="grow justify-center">
                 <EmptyState
                   icon={ScanIcon}
                   title="Hold a card up to the camera"
                   message="Its price appears here. Press S to scan, and 1 to 5 for the condition."
                 />
-              )}
-              <SampleOffer onPhoto={capture.scanFrom} />
-            </View>
+              </View>
+            )
           )}
+          {sideBySide && aside}
         </ScrollView>
+        {!(shown && hasCamera) && <SampleOffer capture={capture} />}
         {hasCamera ? <CaptureBar capture={capture} /> : <View className="h-2" />}
       </View>
       {Platform.OS === 'web' && (
@@ -152,6 +156,7 @@ export function ScannerView({
         onClose={() => openChooser(null)}
         photoUri={shown?.shot?.photo.uri ?? null}
         candidates={shown?.reply?.candidates ?? []}
+        twinCount={shown?.reply?.twinCount}
         current={shown?.scanned?.chosen.card}
         onChoose={scanner.getState().choose}
       />

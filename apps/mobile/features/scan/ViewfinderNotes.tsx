@@ -1,3 +1,4 @@
+import type { ScanFailure } from '@tcscan/contracts/scan';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,23 +6,33 @@ import { useStore } from 'zustand';
 import { Button, IconButton, Spinner, Text } from '@/components/ui';
 import { countOf } from '@/lib/format';
 import { useOnline } from '@/lib/online';
+import { SampleOffer } from './SampleOffer';
 import { canRetry, type Scanner } from './scanner-store';
+import type { Capture } from './useCapture';
+
+const HANDS_FREE_HINTS: Record<ScanFailure, string> = {
+  blurred: 'Blurred. Move back a little',
+  glare: 'Glare. Tilt the card',
+  dark: 'Too dark',
+  'no-card': 'Show the next card',
+  'unknown-card': 'No match yet',
+};
 
 interface ViewfinderNotesProps {
   scanner: Scanner;
+  capture: Capture;
   busy: boolean;
-  handsFree: boolean;
 }
 
 /** What the scanner is doing, over the live picture. */
-export function ViewfinderNotes({ scanner, busy, handsFree }: ViewfinderNotesProps): ReactElement {
+export function ViewfinderNotes({ scanner, capture, busy }: ViewfinderNotesProps): ReactElement {
   const { shown, waiting, reviewWaiting, dismiss } = useStore(scanner);
   const online = useOnline();
 
   function note(): string | null {
     if (busy) return 'Identifying…';
     if (!online) return shown?.error ? null : "You're offline";
-    if (handsFree) return 'Show one card at a time';
+    if (capture.handsFreeMiss) return HANDS_FREE_HINTS[capture.handsFreeMiss];
     return shown ? null : 'Fit the card inside the corners';
   }
 
@@ -49,13 +60,15 @@ export function ViewfinderNotes({ scanner, busy, handsFree }: ViewfinderNotesPro
         )}
       </View>
       {shown && !canRetry(shown) && (
-        <IconButton
-          icon={CaretDownIcon}
-          label="Hide result"
-          variant="outline"
-          className="absolute bottom-2 left-2"
-          onPress={dismiss}
-        />
+        <View className="absolute bottom-2 left-2 gap-2">
+          <SampleOffer iconOnly capture={capture} />
+          <IconButton
+            icon={CaretDownIcon}
+            label="Hide result"
+            variant="outline"
+            onPress={dismiss}
+          />
+        </View>
       )}
     </>
   );

@@ -1,5 +1,5 @@
-import { verdictOf, type ScanReply } from '@tcscan/contracts/scan';
-import { useEffect, type RefObject } from 'react';
+import { verdictOf, type ScanFailure, type ScanReply } from '@tcscan/contracts/scan';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 import { showError, showToast } from '@/components/ui';
 import type { CameraHandle } from '@/features/camera/feed';
 import { discardPhoto } from '@/lib/photo';
@@ -7,7 +7,7 @@ import { SCAN_PHOTO_SIZE } from './scanned-card';
 import type { Scanner } from './scanner-store';
 import { shotOf } from './useScanner';
 
-const PAUSE_MS = 200;
+const FRAME_EVERY_MS = 300;
 /** Each frame is an upload, so a phone that was put down must not go on for ever. */
 const IDLE_MS = 90_000;
 /** Two empty frames, or four unreadable ones: a moment of blur or glare is not the card leaving. */
@@ -26,47 +26,66 @@ export function afterFrame(view: View, { candidates, failure }: ScanReply): View
   return { inView: absence < GONE_AT ? view.inView : undefined, absence };
 }
 
-/** While `running`, sends frame after frame, never two at once. Calls `stop` when it gives up. */
+interface HandsFreeOptions {
+  on: boolean;
+  /** The camera is live and uncovered. */
+  ready: boolean;
+  /** Called when it gives up. Must keep its identity between renders. */
+  stop: () => void;
+}
+
+/** Sends frame after frame, never two at once. Returns why the last frame showed no card. */
 export function useHandsFree(
   scanner: Scanner,
   camera: RefObject<CameraHandle | null>,
-  running: boolean,
-  stop: () => void,
-): void {
+  { on, ready, stop }: HandsFreeOptions,
+): ScanFailure | null {
+  const [miss, setMiss] = useState<ScanFailure | null>(null);
+  // These outlast a pause, during which the card may stay in view and a frame may be on its way.
+  const view = useRef<View>({ absence: 0 });
+  const looking = useRef(false);
+
   useEffect(() => {
-    if (!running) return;
-    let over = false;
     // The card on screen may well still be in front of the camera.
-    let view: View = {
-      inView: scanner.getState().shown?.reply?.candidates[0]?.card.printingId,
-      absence: 0,
-    };
+    const inView = scanner.getState().shown?.reply?.candidates[0]?.card.printingId;
+    if (on) view.current = { inView, absence: 0 };
+  }, [scanner, on]);
+
+  useEffect(() => {
+    if (!on || !ready) return;
+    let over = false;
     let lastCardAt = Date.now();
 
-    async function look(): Promise<void> {
-      const { chooser, sending, send } = scanner.getState();
-      if (chooser || sending.length > 0 || !camera.current) return;
-      const photo = await camera.current.capture(SCAN_PHOTO_SIZE);
+    async function look(lens: CameraHandle): Promise<void> {
+      const photo = await lens.capture(SCAN_PHOTO_SIZE);
       if (over) return discardPhoto(photo);
-      const reply = await send(shotOf(photo, { inView: view.inView }));
+      const reply = await scanner.getState().send(shotOf(photo, { inView: view.current.inView }));
       if (!reply) return stop();
-      view = afterFrame(view, reply);
+      view.current = afterFrame(view.current, reply);
+      setMiss(reply.failure);
       if (reply.scanId) lastCardAt = Date.now();
       if (Date.now() - lastCardAt < IDLE_MS) return;
       stop();
       showToast('Hands-free is off: no new card for a while.');
     }
 
-    void (async () => {
-      while (!over) {
-        await look().catch((error: unknown) => {
-          if (over) return;
-          stop();
-          showError(error);
-        });
-        await new Promise((resume) => setTimeout(resume, PAUSE_MS));
-      }
-    })();
-    return () => void (over = true);
-  }, [scanner, camera, running, stop]);
+    const timer = setInterval(async () => {
+      const { chooser, sending } = scanner.getState();
+      if (chooser) lastCardAt = Date.now();
+      if (looking.current || chooser || sending.length > 0 || !camera.current) return;
+      looking.current = true;
+      await look(camera.current).catch((error: unknown) => {
+        if (over) return;
+        stop();
+        showError(error);
+      });
+      looking.current = false;
+    }, FRAME_EVERY_MS);
+    return () => {
+      over = true;
+      clearInterval(timer);
+    };
+  }, [scanner, camera, on, ready, stop]);
+
+  return on ? miss : null;
 }

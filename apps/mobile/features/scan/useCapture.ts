@@ -1,3 +1,4 @@
+import type { ScanFailure } from '@tcscan/contracts/scan';
 import { useCallback, useRef, useState, type RefObject } from 'react';
 import { showError } from '@/components/ui';
 import type { CameraHandle, CameraStatus } from '@/features/camera/feed';
@@ -18,6 +19,7 @@ export interface Capture {
   /** A photo is being taken or scaled. */
   preparing: boolean;
   handsFree: boolean;
+  handsFreeMiss: ScanFailure | null;
   setHandsFree: (on: boolean) => void;
   shoot: () => void;
   choosePhoto: () => void;
@@ -32,7 +34,11 @@ export function useCapture(scanner: Scanner, paused: boolean): Capture {
   const [preparing, setPreparing] = useState(false);
   const [handsFree, setHandsFree] = useState(false);
   const stopHandsFree = useCallback(() => setHandsFree(false), []);
-  useHandsFree(scanner, camera, handsFree && status === 'live' && !paused, stopHandsFree);
+  const handsFreeMiss = useHandsFree(scanner, camera, {
+    on: handsFree,
+    ready: status === 'live' && !paused,
+    stop: stopHandsFree,
+  });
 
   async function scanFrom(source: () => Promise<Photo | null>): Promise<void> {
     setPreparing(true);
@@ -43,8 +49,9 @@ export function useCapture(scanner: Scanner, paused: boolean): Capture {
 
   function shoot(): void {
     const lens = camera.current;
-    if (!lens || status !== 'live' || handsFree || Date.now() - lastPress.current < DOUBLE_TAP_MS)
-      return;
+    const underWay = preparing || scanner.getState().sending.length > 0;
+    const bounced = underWay && Date.now() - lastPress.current < DOUBLE_TAP_MS;
+    if (!lens || status !== 'live' || handsFree || bounced) return;
     lastPress.current = Date.now();
     buzz('tap');
     void scanFrom(() => lens.capture(SCAN_PHOTO_SIZE));
@@ -61,6 +68,7 @@ export function useCapture(scanner: Scanner, paused: boolean): Capture {
     setStatus,
     preparing,
     handsFree,
+    handsFreeMiss,
     setHandsFree,
     shoot,
     choosePhoto,

@@ -1,4 +1,3 @@
-import { valueAt } from '@tcscan/contracts/cards';
 import { verdictOf, type ScanRecord } from '@tcscan/contracts/scan';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 import { IconButton, Tappable, Text } from '@/components/ui';
 import { CardFrame } from '@/features/cards/CardArt';
 import { CardRow } from '@/features/cards/CardRow';
+import { priceAt, priceDateOf } from '@/features/cards/describe';
 import { formatAgo } from '@/lib/format';
 
 interface HistoryRowProps {
@@ -16,6 +16,7 @@ interface HistoryRowProps {
 
 export function HistoryRow({ scan, onOpen, onDelete }: HistoryRowProps): ReactElement {
   const when = formatAgo(scan.createdAt);
+  const price = priceAt(scan.prices, 'NM');
   const remove = (
     <IconButton
       icon={TrashIcon}
@@ -28,7 +29,8 @@ export function HistoryRow({ scan, onOpen, onDelete }: HistoryRowProps): ReactEl
     return (
       <CardRow
         card={scan.card}
-        price={valueAt(scan.prices, 'NM').market}
+        price={price?.market ?? null}
+        priceNote={price && priceDateOf(price)}
         detail={when}
         onPress={onOpen}
         trailing={remove}

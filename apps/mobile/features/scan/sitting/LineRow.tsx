@@ -5,11 +5,21 @@ import { View } from 'react-native';
 import { IconButton, Stepper } from '@/components/ui';
 import { CardRow } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import { joinFacts } from '@/features/cards/describe';
+import { joinFacts, priceAt, priceDateOf } from '@/features/cards/describe';
 import { VariantChooser } from '../VariantChooser';
 import { tallyOf, type Line } from './sitting';
 
 const MAX_QUANTITY = 999;
+
+export function priceNoteOf({ chosen: { prices }, condition, quantity }: Line): string {
+  const { estimated } = valueAt(prices, condition);
+  const price = priceAt(prices, estimated ? 'NM' : condition);
+  return joinFacts(
+    quantity > 1 && `${quantity} copies`,
+    estimated && 'estimated',
+    price && priceDateOf(price),
+  );
+}
 
 interface LineRowProps {
   line: Line;
@@ -26,10 +36,7 @@ export function LineRow({ line, editing, onToggle, onEdit, onRemove }: LineRowPr
       card={chosen.card}
       detail={joinFacts(condition, line.entryId && 'In collection')}
       price={tallyOf([line]).value}
-      priceNote={joinFacts(
-        quantity > 1 && `${quantity} copies`,
-        valueAt(chosen.prices, condition).estimated && 'estimated',
-      )}
+      priceNote={priceNoteOf(line)}
       onPress={onToggle}
       trailing={
         <IconButton

@@ -78,7 +78,7 @@ export function SittingSheet({
               {joinFacts(
                 countOf(tally.cards, 'card'),
                 caveatsOf(tally),
-                'Prices as scanned',
+
                 money.note,
               )}
             </Text>
