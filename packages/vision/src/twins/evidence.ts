@@ -43,20 +43,27 @@ function sliceLead(mark: Mark, seen: Sighting, counterpart: Patch, rivalSeen: Si
   return best + worst - SLICE_GAP;
 }
 
+/** How much more the photo looks like the mark than like `counterpart`, a piece of the rival. */
+function leadOf(mark: Mark, counterpart: Sighting, photo: CardView): number {
+  const seen = photo.sight(mark);
+  const holdsDigits = NUMBER_PLACES.includes(mark.place);
+  if (seen.fit - counterpart.fit <= (holdsDigits ? 0 : QUALITY_GAP)) return 0;
+  const rivalSeen = settle(counterpart.patch, photo.ink(mark.place), seen.x, seen.y);
+  return Math.max(
+    seen.fit - Math.max(rivalSeen.fit, counterpart.fit) - QUALITY_GAP,
+    holdsDigits ? sliceLead(mark, seen, counterpart.patch, rivalSeen) : 0,
+  );
+}
+
 /** The twin's marks that the photo shows and the rival lacks, strongest first. */
 export function cluesAt(place: Place, { photo, twin, rival }: Comparison): Clue[] {
-  const holdsDigits = NUMBER_PLACES.includes(place);
   const clues: Clue[] = [];
   for (const mark of twin.marks(place)) {
     const seen = photo.sight(mark);
     if (seen.fit <= CHANCE_FIT) continue;
-    const counterpart = rival.sight(mark);
-    if (seen.fit - counterpart.fit <= (holdsDigits ? 0 : QUALITY_GAP)) continue;
-    const rivalSeen = settle(counterpart.patch, photo.ink(place), seen.x, seen.y);
-    const lead = Math.max(
-      seen.fit - Math.max(rivalSeen.fit, counterpart.fit) - QUALITY_GAP,
-      holdsDigits ? sliceLead(mark, seen, counterpart.patch, rivalSeen) : 0,
-    );
+    // The rival gets two chances to explain the sighting: at that very spot, and anywhere near.
+    const onTheSpot = leadOf(mark, settle(mark.patch, rival.ink(place), seen.x, seen.y), photo);
+    const lead = onTheSpot && Math.min(onTheSpot, leadOf(mark, rival.sight(mark), photo));
     if (lead <= 0) continue;
     clues.push({ mark, strength: lead * mark.weight * ramp(seen.fit, CHANCE_FIT, CLEAR_FIT) });
   }

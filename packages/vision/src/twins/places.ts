@@ -51,8 +51,8 @@ export const NUMBER_PLACES: Place[] = [
     focus: (u, v) => ramp(u, 0.74, 0.865) * ramp(v, 0.91, 0.955),
   },
   {
-    ...place([0.03, 0.28], [0.925, 0.988], SMALL_PRINT, 14),
-    focus: (u, v) => ramp(u, 0.4, 0.2) * ramp(v, 0.9, 0.952),
+    ...place([0.03, 0.3], [0.925, 0.988], SMALL_PRINT, 16),
+    focus: (u, v) => ramp(u, 0.52, 0.2) * ramp(v, 0.9, 0.952),
   },
 ];
 
@@ -63,5 +63,5 @@ export const WHOLE_CARD = place([0.02, 0.98], [0.02, 0.98], { ...EMBLEM, spacing
 export const OTHER_PRINT_PLACES = [
   place([0.68, 0.94], [0.705, 0.755], SMALL_PRINT, 5),
   place([0.7, 0.97], [0.01, 0.06], SMALL_PRINT, 5),
-  place([0.28, 0.76], [0.935, 0.988], SMALL_PRINT, 10),
+  place([0.3, 0.76], [0.935, 0.988], SMALL_PRINT, 10),
 ];

@@ -10,6 +10,9 @@ const LEAST_PROOF = 0.3;
 /** The most support that the rival may have, as a share of the twin's. */
 const MOST_DOUBT = 0.25;
 const LEAST_SYMBOL_FIT = 0.72;
+const LEAST_CLUE = 0.1;
+/** Further in, a line runs on into the copyright notice, which changes between print runs. */
+const LEAST_WEIGHT_ON_LINE = 0.75;
 const GLYPH_WIDTH = 6;
 /** The least fit of a mark, and how far below its fit any one glyph may fall. */
 const READABLE = { fit: 0.7, glyphDrop: 0.25 };
@@ -26,29 +29,32 @@ function reaches(photo: CardView, mark: Mark, least: typeof READABLE): boolean {
   );
 }
 
-/** The marks beside a clue, which spell the rest of its number. */
-function lineOf({ mark: { place, x, y } }: Clue, twin: CardView): Mark[] {
-  const { markWidth, markHeight } = place.grain;
-  return twin
-    .marks(place)
-    .filter(
-      (mark) => Math.abs(mark.y - y) < markHeight / 3 && Math.abs(mark.x - x) < markWidth * 0.6,
-    );
+function sharesLine(mark: Mark, { mark: other }: Clue): boolean {
+  return mark.place === other.place && Math.abs(mark.y - other.y) < mark.patch.height / 3;
 }
 
-/** Fitting better is not enough, as the card may be a third printing that the catalog lacks. */
+function isBeside(mark: Mark, clue: Clue): boolean {
+  return sharesLine(mark, clue) && Math.abs(mark.x - clue.mark.x) < mark.patch.width * 0.6;
+}
+
+/**
+ * Fitting better is not enough, as the card may be a third printing that the catalog lacks. The
+ * best clue must be readable, and nothing may clash on a clue's line or where numbers usually stand.
+ */
 function imprintProves(side: Comparison): boolean {
   const { photo, twin } = side;
-  const [best] = NUMBER_PLACES.flatMap((place) => cluesAt(place, side)).sort(
-    (a, b) => b.strength - a.strength,
-  );
-  const corners = NUMBER_PLACES.flatMap((place) => twin.marks(place));
-  return (
-    imprintSupport(side) >= LEAST_PROOF &&
-    worstFit(SYMBOL_PLACE, side) >= LEAST_SYMBOL_FIT &&
-    (!best || lineOf(best, twin).every((mark) => reaches(photo, mark, READABLE))) &&
-    corners.every((mark) => mark.weight < 1 || reaches(photo, mark, UNCONTRADICTED))
-  );
+  if (imprintSupport(side) < LEAST_PROOF) return false;
+  if (worstFit(SYMBOL_PLACE, side) < LEAST_SYMBOL_FIT) return false;
+  const clues = NUMBER_PLACES.flatMap((place) => cluesAt(place, side))
+    .filter(({ strength }) => strength >= LEAST_CLUE)
+    .sort((a, b) => b.strength - a.strength);
+  return NUMBER_PLACES.flatMap((place) => twin.marks(place)).every((mark) => {
+    if (clues.length > 0 && isBeside(mark, clues[0])) return reaches(photo, mark, READABLE);
+    const matters =
+      mark.weight === 1 ||
+      (mark.weight >= LEAST_WEIGHT_ON_LINE && clues.some((clue) => sharesLine(mark, clue)));
+    return !matters || reaches(photo, mark, UNCONTRADICTED);
+  });
 }
 
 /** Foil and wording differ all over the card, and light can hide or fake foil. A stamp is compact. */

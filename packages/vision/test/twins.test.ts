@@ -1,0 +1,182 @@
+import { describe, expect, setDefaultTimeout, test } from 'bun:test';
+import { FIXTURES, PRINTINGS, twinsOf } from '@tcscan/samples/catalog';
+import { drawPicture } from '@tcscan/samples/draw';
+import { withWatermark } from '@tcscan/samples/simulate';
+import sharp from 'sharp';
+import { decodePhoto } from '../src/decode';
+import { workingLayersOf } from '../src/image/layers';
+import { boxPose, quarterTurned, upsideDown } from '../src/image/pose';
+import { rankTwins } from '../src/twins/rank';
+
+setDefaultTimeout(120_000);
+
+const SHOWN_AT_ONCE = 0.6;
+const TABLE = 60;
+let lastId = 0;
+
+function twinOf({ setCode, number }, picture) {
+  const id = ++lastId;
+  return { id, pictureKey: String(id), setCode, number, picture };
+}
+
+async function drawn(printing) {
+  return twinOf(printing, await drawPicture(printing.id));
+}
+
+/** The artwork of `printing` with the bottom of `other`: one more printing of it. */
+async function reprinted(printing, other) {
+  const picture = await drawPicture(printing.id);
+  const { width, height } = await sharp(picture).metadata();
+  const footer = { left: 0, top: Math.round(height * 0.915), width, height: 60 };
+  const input = await sharp(await drawPicture(other.id))
+    .extract(footer)
+    .toBuffer();
+  const { left, top } = footer;
+  return twinOf(other, await sharp(picture).composite([{ input, left, top }]).toBuffer());
+}
+
+function overlaid(picture, shapes) {
+  const input = Buffer.from(`<svg width="630" height="630">${shapes}</svg>`);
+  return sharp(picture)
+    .composite([{ input, left: 0, top: 0 }])
+    .toBuffer();
+}
+
+/** Ranks `twins` for a dim, soft photo of `picture`, whose outline is known only roughly. */
+async function rank(picture, twins, blur = 0.8) {
+  const { width, height } = await sharp(picture).metadata();
+  const bytes = await sharp(picture)
+    .extend({ top: TABLE, bottom: TABLE, left: TABLE, right: TABLE, background: '#776655' })
+    .linear(0.7, 20)
+    .blur(blur)
+    .jpeg({ quality: 75 })
+    .toBuffer();
+  const image = await decodePhoto(bytes);
+  const outline = boxPose(TABLE + 5, TABLE - 6, width - 4, height + 9);
+  return rankTwins({
+    image,
+    photo: workingLayersOf(image),
+    pose: width > height ? upsideDown(quarterTurned(outline)) : outline,
+    twins,
+    loadPicture: async (key) => twins.find(({ pictureKey }) => pictureKey === key).picture,
+  });
+}
+
+function expectDecided([top], twin) {
+  expect(top.id).toBe(twin.id);
+  expect(top.probability).toBeGreaterThanOrEqual(SHOWN_AT_ONCE);
+}
+
+function expectAsked([top]) {
+  expect(top.probability).toBeLessThan(SHOWN_AT_ONCE);
+}
+
+const pair = () => Promise.all(twinsOf(FIXTURES.twin).map(drawn));
+const stablemates = PRINTINGS.filter(
+  ({ game, artwork }) => game === FIXTURES.twin.game && artwork !== FIXTURES.twin.artwork,
+);
+
+describe('twins that differ in symbol and number', () => {
+  const reprints = PRINTINGS.filter((printing) => {
+    const [original, reprint] = twinsOf(printing);
+    return printing === reprint && reprint.imprint.number !== original.imprint.number;
+  });
+
+  test.each(reprints.map((each) => [each.game, each]))('are decided in %s', async (_, printing) => {
+    const twins = await Promise.all(twinsOf(printing).map(drawn));
+    for (const twin of twins) expectDecided(await rank(twin.picture, twins), twin);
+  });
+
+  test('are decided on a landscape card', async () => {
+    const original = await drawn(FIXTURES.landscape);
+    const [, { picture }] = await pair();
+    const input = await sharp(picture)
+      .extract({ left: 20, top: 815, width: 260, height: 45 })
+      .toBuffer();
+    const reprint = twinOf(
+      { setCode: 'OTHER', number: '1' },
+      await sharp(original.picture)
+        .composite([{ input, left: 20, top: 565 }])
+        .toBuffer(),
+    );
+    for (const twin of [original, reprint]) {
+      expectDecided(await rank(twin.picture, [original, reprint]), twin);
+    }
+  });
+
+  test('are decided when the right picture is the smaller, cropped and watermarked one', async () => {
+    const [rival, printed] = await pair();
+    const worse = await sharp(await withWatermark(printed.picture))
+      .extract({ left: 8, top: 10, width: 616, height: 864 })
+      .resize({ height: 520 })
+      .toBuffer();
+    const right = twinOf(printed, worse);
+    expectDecided(await rank(printed.picture, [rival, right]), right);
+  });
+
+  test('are decided among more than the picker holds', async () => {
+    const others = await Promise.all(stablemates.map((other) => reprinted(FIXTURES.twin, other)));
+    const twins = [...(await pair()), ...others];
+    const ranked = await rank(twins.at(-1).picture, twins);
+    expect(twins.length).toBeGreaterThan(5);
+    expectDecided(ranked, twins.at(-1));
+    expect(new Set(ranked.map(({ id }) => id)).size).toBe(twins.length);
+    expect(ranked.reduce((sum, { probability }) => sum + probability, 0)).toBeCloseTo(1);
+  });
+
+  test('are asked about when the photo is too blurred to read', async () => {
+    const twins = await pair();
+    expectAsked(await rank(twins[1].picture, twins, 9));
+  });
+
+  test('are asked about when the card is a printing that the catalog lacks', async () => {
+    const twins = await pair();
+    for (const other of stablemates) {
+      expectAsked(await rank((await reprinted(FIXTURES.twin, other)).picture, twins));
+    }
+  });
+
+  test('are all offered, undecided, when a picture is damaged', async () => {
+    const [right, rival] = await pair();
+    const damaged = twinOf(rival, new Uint8Array([1, 2, 3]));
+    const ranked = await rank(right.picture, [damaged, right]);
+    expect(ranked.map(({ id }) => id)).toEqual([right.id, damaged.id]);
+    expectAsked(ranked);
+  });
+});
+
+describe('twins with one set and number', () => {
+  test('share the chance when their pictures are the same', async () => {
+    const twins = await Promise.all(twinsOf(FIXTURES.manyTwins).map(drawn));
+    const ranked = await rank(twins[0].picture, twins);
+    expect(ranked).toHaveLength(twins.length);
+    for (const { probability } of ranked) expect(probability).toBeCloseTo(1 / twins.length);
+  });
+
+  test('are decided by a stamp that the photo shows', async () => {
+    const plain = await drawn(FIXTURES.twin);
+    const stamp = `<circle cx="130" cy="380" r="42" fill="#fff" stroke="#000" stroke-width="5"/>
+      <path d="M130 345l20 63-53-39h66l-53 39z"/>`;
+    const stamped = twinOf(plain, await overlaid(plain.picture, stamp));
+    expectDecided(await rank(stamped.picture, [plain, stamped]), stamped);
+    expect((await rank(plain.picture, [stamped, plain]))[0].id).toBe(plain.id);
+  });
+
+  test('are ordered, but not decided, by the colour of the border', async () => {
+    const { picture } = await drawn(FIXTURES.twin);
+    const face = await sharp(picture)
+      .extract({ left: 24, top: 24, width: 582, height: 832 })
+      .toBuffer();
+    const twins = await Promise.all(
+      ['#000000', '#ffffff'].map(async (background) => {
+        const border = { top: 24, bottom: 24, left: 24, right: 24, background };
+        return twinOf(FIXTURES.twin, await sharp(face).extend(border).toBuffer());
+      }),
+    );
+    for (const twin of twins) {
+      const ranked = await rank(twin.picture, twins);
+      expect(ranked[0].id).toBe(twin.id);
+      expectAsked(ranked);
+    }
+  });
+});
