@@ -243,6 +243,23 @@ CREATE TABLE "scans" (
 	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "sync_runs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	"outcome" text DEFAULT 'running' NOT NULL,
+	"prices" integer DEFAULT 0 NOT NULL,
+	"new_printings" integer DEFAULT 0 NOT NULL,
+	"error" text DEFAULT '' NOT NULL,
+	"summary" text DEFAULT '' NOT NULL,
+	"problems" text DEFAULT '' NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "synced_files" (
+	"name" text PRIMARY KEY NOT NULL,
+	"fingerprint" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "saved_replies" (
 	"id" text PRIMARY KEY NOT NULL,
 	"title" text NOT NULL,

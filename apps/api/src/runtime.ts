@@ -14,7 +14,7 @@ export async function openRuntime(instance: Instance): Promise<Runtime> {
   return {
     services,
     async close() {
-      await services.pictureIndex.close();
+      await Promise.all([services.feedSync.close(), services.pictureIndex.close()]);
       await platform.close();
       await services.scanner.pool.close();
     },

@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
+import { GAMES, gameSchema } from '@tcscan/contracts/games';
 import { z } from 'zod';
 import { Refusal } from './errors';
 
@@ -10,6 +11,11 @@ const wholeNumber = (min: number, max: number): z.ZodCoercedNumber => {
   const error = `must be a whole number from ${min} to ${max}`;
   return z.coerce.number({ error }).int(error).min(min, error).max(max, error);
 };
+
+const commaSeparated = z
+  .string()
+  .transform((list): string[] => list.toLowerCase().match(/[^,\s]+/g) ?? []);
+const hostSchema = z.string().regex(/^[^/*@]+$/, 'must list host names, like cdn.example.com');
 
 /** Every environment variable that the server reads. docs/operations.md describes them. */
 const settingsSchema = z.object({
@@ -30,6 +36,19 @@ const settingsSchema = z.object({
   SENTRY_DSN: urlOf(/^https?$/, 'https://key@host/1'),
   TERMS_URL: urlOf(/^https?$/, 'https://example.com/terms'),
   TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).default(false),
+  PICTURE_HOSTS: commaSeparated.pipe(z.array(hostSchema)).default([]),
+  SYNC_SOURCE: z
+    .string()
+    .regex(
+      /^(?!\w+:\/\/)|^https?:\/\/[^/@]+(\/|$)/,
+      'must be a folder, or an http(s) URL without a password',
+    )
+    .optional(),
+  SYNC_SCHEDULE: z
+    .string()
+    .regex(/^(\S+ ){4}\S+$/, 'must be a cron line, like "30 21 * * *"')
+    .default('30 21 * * *'),
+  SYNC_GAMES: commaSeparated.pipe(z.array(gameSchema)).default(GAMES),
   SCAN_WORKERS: wholeNumber(1, 256).default(availableParallelism()),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });

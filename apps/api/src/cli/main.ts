@@ -30,6 +30,20 @@ program
   });
 
 program
+  .command('import <paths...>')
+  .description('import catalog, price, graded-sale and exchange-rate files, or folders of them')
+  .option('--date <YYYY-MM-DD>', 'the day of prices that nothing else dates')
+  .action((paths: string[], flags: object) => {
+    const pictureHosts = readSettings(process.env).PICTURE_HOSTS;
+    return run({ name: 'import', options: { paths, pictureHosts, ...flags } });
+  });
+
+program
+  .command('sync')
+  .description('import what is new at SYNC_SOURCE, as the server does each day')
+  .action(() => run({ name: 'sync', options: {} }));
+
+program
   .command('scan <photos...>')
   .description('identify photos and price them')
   .addOption(new Option('--game <game>', 'search one game only').choices(GAMES))

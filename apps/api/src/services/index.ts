@@ -14,6 +14,7 @@ import { SavedReplies } from './console/saved-replies';
 import { CatalogWriter } from './catalog/write/catalog-writer';
 import { SampleCatalog } from './demo/sample-catalog';
 import { SamplePictures } from './demo/sample-pictures';
+import { Importer } from './import/importer';
 import { Media } from './media/media';
 import { CardPricing } from './prices/card-prices';
 import { PictureIndex } from './recognition/picture-index';
@@ -21,6 +22,7 @@ import { Scanner } from './recognition/scanner';
 import { Candidates } from './scans/candidates';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
+import { FeedSync } from './sync/feed-sync';
 import { CardSearch } from './search/card-search';
 import { createSupport } from './tickets';
 
@@ -39,6 +41,8 @@ export function createServices(platform: Platform) {
   const browsing = new Browsing(platform, cards, new CardSearch(platform));
   const cardPricing = new CardPricing(db, cards);
   const pictureIndex = new PictureIndex(platform);
+  const importer = new Importer(platform, catalogWriter, pictureIndex);
+  const feedSync = new FeedSync(platform, importer);
 
   const scanner = new Scanner(platform, pictureIndex);
   const scanHistory = new ScanHistory(db, cards, media);
@@ -62,6 +66,8 @@ export function createServices(platform: Platform) {
     cards,
     catalogWriter,
     entries,
+    feedSync,
+    importer,
     media,
     overview,
     pictureIndex,

@@ -3,6 +3,7 @@ import { withoutParameters } from '../../platform/log';
 import type { Services } from '../../services';
 import type { Terminal } from '../terminal';
 import { backupCommand } from './backup';
+import { importCommand, syncCommand } from './import';
 import { scanCommand } from './scan';
 import { userCommand } from './user';
 
@@ -18,7 +19,9 @@ export interface CommandContext {
 /** Each takes options that survive JSON, and resolves to whether all went well. */
 const COMMANDS = {
   backup: backupCommand,
+  import: importCommand,
   scan: scanCommand,
+  sync: syncCommand,
   user: userCommand,
 };
 

@@ -6,4 +6,5 @@ export * from './media';
 export * from './platform';
 export * from './prices';
 export * from './scans';
+export * from './sync';
 export * from './tickets';

@@ -3,7 +3,9 @@ export function textKeyOf(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[^\p{L}\p{N}\u3099\u309a★☆♀♂!?+]/gu, '');
+    .replaceAll('♀', 'f')
+    .replaceAll('♂', 'm')
+    .replace(/[^\p{L}\p{N}\p{sc=Zinh}★☆+]|[\u0300-\u036f]/gu, '');
 }
 
 const SECOND_FACE = /(?<=\d[a-z*]?)\s*\/\/.*/;
@@ -34,3 +36,9 @@ export function catalogSetKey(setCode: string, setName: string): string {
   const [code, name] = [textKeyOf(setCode), textKeyOf(setName)];
   return code ? `code-${code}` : name && `name-${name}`;
 }
+
+/** Of a two-faced card's name, the front's: files differ in whether they name both. */
+export const frontNameOf = (name: string): string => name.split(' // ')[0];
+
+export const productKeyOf = (name: string, artNote: string): string =>
+  `${textKeyOf(name)}|${textKeyOf(artNote)}`;

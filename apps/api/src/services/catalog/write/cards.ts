@@ -36,12 +36,13 @@ export function findVariant<Card extends { variant: string }>(
   );
 }
 
-async function saveCards(db: Database, rows: StoredCard[]): Promise<void> {
+export async function saveCards(db: Database, rows: StoredCard[]): Promise<void> {
   if (rows.length === 0) return;
   await db.rows(sql`
     INSERT INTO cards (id, printing_id, variant, provisional)
     SELECT * FROM ${given(rows, { id: 'text', printingId: 'text', variant: 'text', provisional: 'bool' })}
-    ON CONFLICT (id) DO UPDATE SET variant = excluded.variant, provisional = excluded.provisional`);
+    ON CONFLICT (id) DO UPDATE
+    SET printing_id = excluded.printing_id, variant = excluded.variant, provisional = excluded.provisional`);
 }
 
 /** Gives each new printing its one card. */

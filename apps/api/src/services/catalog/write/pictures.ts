@@ -1,5 +1,5 @@
 import { readPhoto } from '@tcscan/vision/decode';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import type { FileStore } from '../../../platform/file-store';
 import { announcePictureChange } from '../../recognition/picture-index';
@@ -70,4 +70,32 @@ export async function writePictures(db: Database, stored: StoredPicture[]): Prom
     SELECT given.* FROM ${rows} JOIN printings ON printings.id = given.printing_id
     ON CONFLICT (printing_id, face) DO UPDATE SET source = excluded.source`);
   await announcePictureChange(db);
+}
+
+export interface PictureLink extends Face {
+  url: string;
+}
+
+/** Queues pictures for fetching. A catalog's link replaces a picture; a feed's only fills a gap. */
+export async function queueLinks(
+  db: Database,
+  links: PictureLink[],
+  from: 'catalog' | 'feed',
+): Promise<void> {
+  if (links.length === 0) return;
+  const rows = lastOfEach(links, faceKeyOf).map((link) => ({
+    ...link,
+    host: new URL(link.url).host,
+  }));
+  const replaces = from === 'catalog';
+  const lacksRowIn = (table: string, also = sql`true`): SQL => sql`NOT EXISTS (
+    SELECT FROM ${sql.identifier(table)} t
+    WHERE (t.printing_id, t.face) = (given.printing_id, given.face) AND ${also})`;
+  await db.rows(sql`
+    INSERT INTO picture_links (printing_id, face, url, host)
+    SELECT * FROM ${given(rows, { ...FACE, url: 'text', host: 'text' })}
+    WHERE ${lacksRowIn('pictures', replaces ? sql`t.source = given.url` : undefined)}
+      AND ${lacksRowIn('picture_links', replaces ? sql`t.url = given.url` : undefined)}
+    ON CONFLICT (printing_id, face) DO UPDATE
+    SET url = excluded.url, host = excluded.host, missing_on = NULL`);
 }

@@ -5,6 +5,7 @@ import type { Database } from '../../../db/database';
 import type { PriceSource } from '../../../db/schema';
 import { given, lastOfEach } from './batches';
 import { withCardIds, type VariantRef } from './cards';
+import { MOVE, type Move } from './references';
 
 export interface PriceRow extends VariantRef {
   condition: Condition;
@@ -28,7 +29,7 @@ const SERIES = { cardId: 'text', condition: 'text' };
 const seriesOf = ({ cardId, condition }: CardPrice): string => cardId + condition;
 
 /** The market price 30 days before the row's date, or the nearest in the six days before that. */
-export function marketMonthAgo(row: SQL): SQL {
+function marketMonthAgo(row: SQL): SQL {
   return sql`(
     SELECT known[cardinality(known)]
     FROM price_months m,
@@ -40,7 +41,7 @@ export function marketMonthAgo(row: SQL): SQL {
 }
 
 /** Orders two rows of `prices`: a date beats none, then the later day, then a price over a gap. */
-export function replacesPrice(next: SQL, stored: SQL): SQL {
+function replacesPrice(next: SQL, stored: SQL): SQL {
   const day = (row: SQL): SQL =>
     sql`${row}.date IS NOT NULL, coalesce(${row}.date, ${row}.imported_on)`;
   const weight = (row: SQL): SQL => sql`
@@ -49,8 +50,14 @@ export function replacesPrice(next: SQL, stored: SQL): SQL {
   return sql`(${day(next)}, ${weight(next)}) >= (${day(stored)}, ${weight(stored)})`;
 }
 
+const UNLESS_BETTER_KNOWN = sql`
+  ON CONFLICT (card_id, condition) DO UPDATE
+  SET market = excluded.market, low = excluded.low, date = excluded.date, source = excluded.source,
+    imported_on = excluded.imported_on, market_month_ago = excluded.market_month_ago
+  WHERE ${replacesPrice(sql`excluded`, sql`prices`)}`;
+
 /** The SET clause that lays one row of `price_months` over another, day by day. */
-export function overlayDays(top: SQL, under: SQL): SQL {
+function overlayDays(top: SQL, under: SQL): SQL {
   const days = (column: SQL): SQL => sql`
     ${column} = ARRAY(SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
   return sql`${days(sql`market`)}, ${days(sql`low`)}`;
@@ -93,10 +100,7 @@ async function writeCurrent(
       INSERT INTO prices (card_id, condition, market, low, date, imported_on, source, market_month_ago)
       SELECT given.*, current_date, ${source}, ${marketMonthAgo(sql`given`)}
       FROM ${given(newest, { ...SERIES, market: 'int', low: 'int', date: 'date' })}
-      ON CONFLICT (card_id, condition) DO UPDATE
-      SET market = excluded.market, low = excluded.low, date = excluded.date, source = excluded.source,
-        imported_on = excluded.imported_on, market_month_ago = excluded.market_month_ago
-      WHERE ${replacesPrice(sql`excluded`, sql`prices`)}
+      ${UNLESS_BETTER_KNOWN}
       RETURNING card_id, condition
     )
     SELECT json_agg(card_id || condition) AS series FROM written`);
@@ -104,7 +108,7 @@ async function writeCurrent(
 }
 
 /** For cards whose history changed under a current price that stayed. */
-export async function refreshTrends(db: Database, cardIds: string[]): Promise<void> {
+async function refreshTrends(db: Database, cardIds: string[]): Promise<void> {
   if (cardIds.length === 0) return;
   const monthAgo = marketMonthAgo(sql`prices`);
   await db.rows(sql`
@@ -138,4 +142,39 @@ export async function writePrices(
     lost.map(({ cardId }) => cardId),
   );
   return lost.length;
+}
+
+/** Hands cards' prices and history to other cards, each of which keeps the better of the two. */
+export async function movePrices(db: Database, moves: Move[]): Promise<void> {
+  if (moves.length === 0) return;
+  const taken = (table: SQL): SQL => sql`
+    DELETE FROM ${table} USING ${given(moves, MOVE)} WHERE card_id = from_id RETURNING *`;
+  await db.rows(sql`
+    WITH taken AS (${taken(sql`price_months`)})
+    INSERT INTO price_months (card_id, condition, month, market, low)
+    SELECT to_id, condition, month, market, low FROM taken
+    ON CONFLICT (card_id, condition, month) DO UPDATE
+    SET ${overlayDays(sql`price_months`, sql`excluded`)}`);
+  await db.rows(sql`
+    WITH taken AS (${taken(sql`prices`)})
+    INSERT INTO prices (card_id, condition, market, low, date, imported_on, source)
+    SELECT to_id, condition, market, low, date, imported_on, source FROM taken
+    ${UNLESS_BETTER_KNOWN}`);
+  await refreshTrends(
+    db,
+    moves.map(({ toId }) => toId),
+  );
+}
+
+/** Those of these printings that have a price, from one of `sources` if given. */
+export async function pricedAmong(
+  db: Database,
+  printingIds: string[],
+  sources: PriceSource[] = ['own', 'feed', 'seller'],
+): Promise<Set<string>> {
+  if (printingIds.length === 0) return new Set();
+  const rows = await db.rows<{ id: string }>(sql`
+    SELECT DISTINCT printing_id AS id FROM cards JOIN prices ON card_id = cards.id
+    WHERE printing_id = ANY(${sql.param(printingIds)}) AND source = ANY(${sql.param(sources)})`);
+  return new Set(rows.map(({ id }) => id));
 }

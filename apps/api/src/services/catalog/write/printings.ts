@@ -8,6 +8,14 @@ import { addProvisionalCards } from './cards';
 
 export const SAMPLE_ID_PREFIX = 'sample-';
 
+/** The id of a product that no catalog row describes. It keeps resolving once a row does. */
+export const productPrintingId = (productId: number): string => `tcgplayer-${productId}`;
+
+export function productIdIn(printingId: string): number | null {
+  const digits = /^tcgplayer-(\d{1,9})$/.exec(printingId)?.[1];
+  return digits ? Number(digits) : null;
+}
+
 const COLUMNS = {
   id: 'text',
   game: 'text',
@@ -59,7 +67,7 @@ export function blankPrinting(id: string, game: Game): Printing {
   };
 }
 
-export async function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
+async function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
   // One JSON value reads several times faster than its rows.
   const [{ rows }] = await db.rows<{ rows: Printing[] | null }>(sql`
     SELECT json_agg(p) AS rows
@@ -75,6 +83,22 @@ export async function printingsBy<Field extends 'id' | 'tcgplayerId'>(
   if (values.length === 0) return new Map();
   const rows = await readPrintings(db, isAnyOf(printings[field], [...new Set(values)]));
   return new Map(rows.map((row) => [row[field], row]));
+}
+
+export function printingsOfSet(db: Database, game: Game, setKey: string): Promise<Printing[]> {
+  return readPrintings(db, sql`game = ${game} AND set_key = ${setKey} AND NOT sample`);
+}
+
+/** Real printings by the ids that files use for them, former ids included. */
+export async function resolvePrintings(
+  db: Database,
+  ids: string[],
+): Promise<Map<string, Printing>> {
+  const found = await printingsBy(db, 'id', ids);
+  const productIds = ids.flatMap((id) => (found.has(id) ? [] : (productIdIn(id) ?? [])));
+  for (const [productId, printing] of await printingsBy(db, 'tcgplayerId', productIds))
+    found.set(productPrintingId(productId as number), printing);
+  return new Map([...found].filter(([, { sample }]) => !sample));
 }
 
 export interface PrintingChange {

@@ -1,0 +1,54 @@
+import type { CommandContext } from '.';
+import { Refusal } from '../../errors';
+import { parseFileDate } from '../../services/import/find-files';
+import type { ImportObserver } from '../../services/import/report';
+import { summaryOf } from '../../services/import/summary';
+import type { Terminal } from '../terminal';
+
+export interface ImportCommandOptions {
+  paths: string[];
+  date?: string;
+  /** The caller's PICTURE_HOSTS, since a running server may do the work. */
+  pictureHosts: string[];
+}
+
+const observerOn = (terminal: Terminal): ImportObserver => ({
+  problem: (line) => terminal.note(line),
+  progress: (...step) => terminal.progress(...step),
+});
+
+function checkedDate(date: string): string {
+  try {
+    return parseFileDate(date, '--date');
+  } catch (error) {
+    throw new Refusal('invalid', (error as Error).message);
+  }
+}
+
+export async function importCommand(
+  { paths, date, pictureHosts }: ImportCommandOptions,
+  { services: { importer }, terminal, cwd, signal }: CommandContext,
+): Promise<boolean> {
+  const report = await importer.importPaths(paths, {
+    cwd,
+    signal,
+    pictureHosts,
+    date: date === undefined ? undefined : checkedDate(date),
+    observer: observerOn(terminal),
+  });
+  for (const line of summaryOf(report)) terminal.print(line);
+  if (report.files.length + report.emptyFiles.length === 0)
+    throw new Refusal('not_found', 'Found no file of a format that can be imported.');
+  return report.failedFiles === 0;
+}
+
+export async function syncCommand(
+  _options: object,
+  { services: { feedSync }, terminal, signal }: CommandContext,
+): Promise<boolean> {
+  const { outcome, summary, error } = await feedSync.sync(observerOn(terminal), signal);
+  if (outcome === 'unchanged') terminal.print('The source has not changed since the last sync.');
+  if (summary) terminal.print(summary);
+  if (outcome === 'failed') throw new Refusal('unavailable', error);
+  return true;
+}

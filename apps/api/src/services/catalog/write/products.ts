@@ -1,0 +1,49 @@
+import type { Game } from '@tcscan/contracts/games';
+import type { productGroups } from '../../../db/schema';
+import { groupSetKey, numberKeyOf, productKeyOf } from '../keys';
+import { blankPrinting, productPrintingId, usualLanguage, type Printing } from './printings';
+
+export type ProductGroup = typeof productGroups.$inferSelect;
+
+/** A printing as the feed describes it. */
+export interface Product {
+  productId: number;
+  game: Game;
+  groupId: number;
+  name: string;
+  artNote: string;
+  number: string;
+  modifiedAt: string | null;
+}
+
+/** The stored printing with the feed's word on it, which only fills a catalog row's blanks. */
+export function withProduct(
+  stored: Printing | undefined,
+  product: Product,
+  group: ProductGroup,
+): Printing {
+  const { productId, game, groupId, modifiedAt } = product;
+  if (modifiedAt && stored && modifiedAt < (stored.productModifiedAt ?? '')) return stored;
+  const old = stored ?? {
+    ...blankPrinting(productPrintingId(productId), game),
+    setCode: group.code,
+    setName: group.name || group.guessedName,
+    releaseDate: group.releaseDate,
+  };
+  const described = (field: 'name' | 'artNote' | 'number'): string =>
+    (old.catalogSet !== null && old[field]) || product[field];
+  return {
+    ...old,
+    name: described('name'),
+    artNote: described('artNote'),
+    number: described('number'),
+    numberKey: numberKeyOf(described('number')),
+    // The printing is shown with this product's prices, so it names this product's language.
+    language: usualLanguage(game),
+    tcgplayerId: productId,
+    groupId,
+    setKey: groupSetKey(groupId),
+    productKey: productKeyOf(product.name, product.artNote),
+    productModifiedAt: modifiedAt ?? old.productModifiedAt,
+  };
+}

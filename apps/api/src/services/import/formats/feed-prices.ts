@@ -1,0 +1,62 @@
+import { writeStep } from '../../catalog/write/batches';
+import { withCardIds } from '../../catalog/write/cards';
+import type { PriceRow } from '../../catalog/write/prices';
+import { printingsBy, usualLanguage } from '../../catalog/write/printings';
+import type { ImportRun } from '../import-run';
+import type { Row } from '../reading/row';
+import { priceDateOf, readBatches, Skip, type Format, type OpenFile } from './format';
+
+/** This many rows without one price are a failed export, not a market where nothing sells. */
+const SUSPICIOUS_GAPS = 10;
+
+export type FeedPrice = Omit<PriceRow, 'printingId'>;
+
+/** The feed has no conditions; its prices are those of Near Mint copies. */
+export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
+  const variant = row.text('subTypeName');
+  if (!variant) return null;
+  const [market, low] = [row.dollars('marketPrice'), row.dollars('lowPrice')];
+  return { variant, condition: 'NM', market, low, date: priceDateOf(row, file) };
+}
+
+/** Returns a function that writes one file's prices, a batch at a time. */
+export function feedPriceWriter(run: ImportRun): (prices: PriceRow[]) => Promise<void> {
+  let hasPrices = false;
+  return async (prices) => {
+    hasPrices ||= prices.some(({ market, low }) => market !== null || low !== null);
+    if (hasPrices || prices.length < SUSPICIOUS_GAPS) await run.writePrices(prices, 'feed');
+    else await withCardIds(run.db, prices);
+  };
+}
+
+const NO_FINISH = new Skip('without a finish');
+
+export const feedPricesFormat: Format = {
+  name: 'TCGCSV prices',
+  columns: ['productId', 'subTypeName', 'marketPrice'],
+  dateColumn: 'date',
+  feed: true,
+  async load(file, run) {
+    const read = (row: Row): { productId: number; price: FeedPrice } | Skip => {
+      const price = readFeedPrice(row, file);
+      return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
+    };
+    const write = feedPriceWriter(run);
+    for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
+      await writeStep(run.db, async () => {
+        const productIds = batch.map(({ productId }) => productId);
+        const printings = await printingsBy(run.db, 'tcgplayerId', productIds);
+        const prices = batch.flatMap(({ productId, price }) => {
+          const printing = printings.get(productId);
+          if (printing && printing.language === usualLanguage(printing.game))
+            return { ...price, printingId: printing.id };
+          file.report.skipped.add(
+            printing ? 'in another language' : 'sealed or not in the catalog',
+          );
+          return [];
+        });
+        await write(prices);
+      });
+    }
+  },
+};

@@ -1,0 +1,163 @@
+import { basename } from 'node:path';
+import { GAME_NAMES } from '@tcscan/contracts/games';
+import { isAnyOf } from '../../../db/paging';
+import { productGroups } from '../../../db/schema';
+import { lastOfEach, writeStep } from '../../catalog/write/batches';
+import { queueLinks, type PictureLink } from '../../catalog/write/pictures';
+import { pricedAmong } from '../../catalog/write/prices';
+import {
+  printingsBy,
+  savePrintings,
+  usualLanguage,
+  type Printing,
+} from '../../catalog/write/printings';
+import { withProduct, type Product, type ProductGroup } from '../../catalog/write/products';
+import type { ImportRun } from '../import-run';
+import { isWebUrl } from '../download';
+import { secondFaceUrl } from '../pictures/feed-urls';
+import { guessSetName, isSealed, parseProductName } from '../reading/product-names';
+import type { Row } from '../reading/row';
+import { gameOfCategory, nameOfLanguage } from '../reading/vocabulary';
+import { feedPriceWriter, readFeedPrice, type FeedPrice } from './feed-prices';
+import { OTHER_GAME, readBatches, Skip, type Format, type OpenFile, type Placed } from './format';
+
+const SEALED = new Skip('sealed goods');
+
+interface Listing extends Product {
+  imageUrls: string[];
+  price: FeedPrice | null;
+}
+
+/** The names of each group's sealed goods, which hint at the set's name. */
+type SealedNames = Map<number, string[]>;
+
+function imageUrlsOf(row: Row): string[] {
+  const url = row.link('imageUrl');
+  // The feed gives a URL even where it has no picture.
+  const count = row.id('imageCount') ?? 1;
+  if (count === 0 || !isWebUrl(url)) return [];
+  const back = count > 1 && secondFaceUrl(url);
+  return back ? [url, back] : [url];
+}
+
+function readListing(row: Row, file: OpenFile, sealed: SealedNames): Listing | Skip {
+  const game = gameOfCategory(row.requiredId('categoryId'));
+  if (!game) return OTHER_GAME;
+  const [groupId, name] = [row.requiredId('groupId'), row.required('name')];
+  const [number, rarity] = [row.collectorNumber('extNumber'), row.text('extRarity')];
+  if (isSealed(name, number, rarity)) {
+    if (!sealed.get(groupId)?.push(name)) sealed.set(groupId, [name]);
+    return SEALED;
+  }
+  return {
+    productId: row.requiredId('productId'),
+    game,
+    groupId,
+    number,
+    ...parseProductName(game, name, number, rarity),
+    modifiedAt: row.timestamp('modifiedOn'),
+    imageUrls: imageUrlsOf(row),
+    price: readFeedPrice(row, file),
+  };
+}
+
+/** The listings' sets. One that no groups file has named gets a guessed name for the meantime. */
+async function groupsOf(
+  listings: Listing[],
+  sealed: SealedNames,
+  { path }: OpenFile,
+  { db }: ImportRun,
+): Promise<Map<number, ProductGroup>> {
+  const games = new Map(listings.map(({ groupId, game }) => [groupId, game]));
+  const stored = await db
+    .select()
+    .from(productGroups)
+    .where(isAnyOf(productGroups.id, [...games.keys()]));
+  for (const { id } of stored) games.delete(id);
+  const guessed = [...games].map(([id, game]) => ({
+    id,
+    game,
+    guessedName: guessSetName(sealed.get(id) ?? [], basename(path)) ?? `Set ${id}`,
+  }));
+  const added = games.size > 0 ? await db.insert(productGroups).values(guessed).returning() : [];
+  return new Map([...stored, ...added].map((group) => [group.id, group]));
+}
+
+/** Leaves out, and reports, listings whose catalog row cannot be that product. */
+async function compatible(
+  listings: Placed<Listing>[],
+  stored: Map<number | null, Printing>,
+  { report }: OpenFile,
+  { db }: ImportRun,
+): Promise<Placed<Listing>[]> {
+  const foreign = [...stored.values()].filter(
+    ({ game, language }) => language !== usualLanguage(game),
+  );
+  const pricedForeign = await pricedAmong(
+    db,
+    foreign.map(({ id }) => id),
+  );
+  return listings.filter(({ productId, game, place }) => {
+    const row = stored.get(productId);
+    if (!row || (row.game === game && !pricedForeign.has(row.id))) return true;
+    const conflict =
+      row.game === game
+        ? `which has ${nameOfLanguage(row.language)} prices`
+        : `a ${GAME_NAMES[row.game]} card`;
+    report.reject(place, `the catalog gives product ${productId} to "${row.id}", ${conflict}.`);
+    return false;
+  });
+}
+
+export const feedProductsFormat: Format = {
+  name: 'TCGCSV products',
+  columns: [
+    'productId',
+    'name',
+    'categoryId',
+    'groupId',
+    ['cleanName', 'subTypeName', 'extNumber', 'extendedData'],
+  ],
+  dateColumn: 'date',
+  feed: true,
+  describesCards: true,
+  async load(file, run) {
+    const { db } = run;
+    const sealed: SealedNames = new Map();
+    const writeFeedPrices = feedPriceWriter(run);
+    const read = (row: Row): Listing | Skip => readListing(row, file, sealed);
+
+    for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
+      await writeStep(db, async () => {
+        const productIds = batch.map(({ productId }) => productId);
+        const stored = await printingsBy(db, 'tcgplayerId', productIds);
+        const listings = await compatible(batch, stored, file, run);
+        const groups = await groupsOf(listings, sealed, file, run);
+
+        const changes = lastOfEach(listings, ({ productId }) => productId).map((listing) => {
+          const before = stored.get(listing.productId);
+          const group = groups.get(listing.groupId) as ProductGroup;
+          return { listing, before, after: withProduct(before, listing, group) };
+        });
+        const saved = await savePrintings(db, changes);
+        run.countPrintings(saved);
+        for (const { before, after } of saved) {
+          run.changedGames.add(after.game);
+          if (before && before.language !== after.language) run.report.relabelled++;
+        }
+
+        const links = changes.flatMap(({ listing, after }): PictureLink[] =>
+          listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url })),
+        );
+        await queueLinks(db, links, 'feed');
+
+        const idOf = new Map(changes.map(({ listing, after }) => [listing.productId, after.id]));
+        await writeFeedPrices(
+          listings.flatMap(({ productId, price }) =>
+            price ? { ...price, printingId: idOf.get(productId) as string } : [],
+          ),
+        );
+      });
+    }
+  },
+};

@@ -1,0 +1,127 @@
+import { basename } from 'node:path';
+import { FileDates, type SourceFile } from './find-files';
+import { FORMATS } from './formats';
+import type { ImportRun } from './import-run';
+import { joinByNumber } from './matching/join-by-number';
+import { linkSets } from './matching/link-sets';
+import type { Row } from './reading/row';
+import { recognise, type Recognised } from './recognise';
+import { BadFile, describeFileError, FileReport } from './report';
+
+/** A file with one of the feed's names and other content is a failed download, not a stranger. */
+const FEED_FILE_NAME = /^(groups|products|prices|ProductsAndPrices)(\.csv|\.json)?$/i;
+
+export interface FileHooks<File> {
+  /** The day of prices that nothing else dates. */
+  date?: string;
+  /** Called for each file that needs no second try: it went in, or holds nothing for us. */
+  onSettled?(file: File): Promise<void>;
+}
+
+interface Planned<File = SourceFile> extends Recognised {
+  file: File;
+  report: FileReport;
+}
+
+export function failFile(run: ImportRun, name: string, reason: string): void {
+  const report = new FileReport(name, run.observer);
+  run.report.files.push(report);
+  report.fail(reason);
+}
+
+/** Why a file cannot be read. Any other error is not the file's fault, and ends the import. */
+function reasonFor(error: unknown): string {
+  if (error instanceof BadFile) return error.message;
+  if ((error as NodeJS.ErrnoException).syscall?.match(/open|read/))
+    return `${describeFileError(error as Error)}.`;
+  throw error;
+}
+
+async function plan<File extends SourceFile>(
+  files: File[],
+  run: ImportRun,
+  hooks: FileHooks<File>,
+): Promise<Planned<File>[]> {
+  const dates = new FileDates();
+  const planned: Planned<File>[] = [];
+  for (const file of files) {
+    run.signal.throwIfAborted();
+    try {
+      const found = await recognise(file.path);
+      if ('format' in found) {
+        const report = new FileReport(file.name, run.observer);
+        report.format = found.format;
+        report.date = (await dates.of(file.path, !!found.format.feed)) ?? hooks.date ?? null;
+        planned.push({ ...found, file, report });
+        continue;
+      }
+      if (found.reason === null) run.report.emptyFiles.push(file.name);
+      else if (file.named || FEED_FILE_NAME.test(basename(file.path)))
+        throw new BadFile(found.reason);
+      else run.report.ignored.push(`${file.name}: ${found.reason}`);
+      await hooks.onSettled?.(file);
+    } catch (error) {
+      failFile(run, file.name, reasonFor(error));
+    }
+  }
+  const day = ({ report }: Planned): string => report.date ?? '';
+  return planned.sort(
+    (a, b) => FORMATS.indexOf(a.format) - FORMATS.indexOf(b.format) || day(a).localeCompare(day(b)),
+  );
+}
+
+async function load(
+  planned: Planned,
+  run: ImportRun,
+  onBytes: (read: number) => void,
+): Promise<void> {
+  const { file, format, report } = planned;
+  // A fault ends the rows rather than the import, so that the whole rows before it still go in.
+  async function* rows(): AsyncGenerator<Row> {
+    try {
+      for await (const row of planned.rows(report, onBytes)) {
+        run.signal.throwIfAborted();
+        yield row;
+      }
+    } catch (error) {
+      report.fail(reasonFor(error));
+    }
+  }
+  run.report.files.push(report);
+  await format.load({ path: file.path, report, rows: rows() }, run);
+  if (report.rejected > 0 && report.rejected === report.rows)
+    report.fail('none of its rows could be used.');
+}
+
+async function linkChangedGames(run: ImportRun): Promise<void> {
+  for (const game of run.changedGames) {
+    for (const setKey of await linkSets(run.db, game)) {
+      run.signal.throwIfAborted();
+      await joinByNumber(game, setKey, run);
+    }
+  }
+  run.changedGames.clear();
+}
+
+/** Imports files in the order that their formats need, oldest day first. */
+export async function importFiles<File extends SourceFile>(
+  files: File[],
+  run: ImportRun,
+  hooks: FileHooks<File>,
+): Promise<void> {
+  const planned = await plan(files, run, hooks);
+  const total = planned.reduce((sum, { file }) => sum + file.size, 0);
+  let done = 0;
+  const showProgress = (read: number): void => {
+    if (done + read < total) run.observer.progress('Importing', done + read, total);
+  };
+  for (const next of planned) {
+    if (!next.format.describesCards) await linkChangedGames(run);
+    showProgress(0);
+    await load(next, run, showProgress);
+    done += next.file.size;
+    if (!next.report.failed) await hooks.onSettled?.(next.file);
+  }
+  await linkChangedGames(run);
+  if (total > 0) run.observer.progress('Importing', total, total);
+}

@@ -1,0 +1,77 @@
+import { resolve } from 'node:path';
+import { sql } from 'drizzle-orm';
+import pLimit from 'p-limit';
+import type { Platform } from '../../platform';
+import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
+import type { CatalogWriter } from '../catalog/write/catalog-writer';
+import type { PictureIndex } from '../recognition/picture-index';
+import { findFiles, type SourceFile } from './find-files';
+import { failFile, importFiles } from './import-files';
+import { ImportRun } from './import-run';
+import { fetchPictures } from './pictures/fetch-pictures';
+import type { ImportObserver, ImportReport } from './report';
+
+/** The newest day of any real price, kept so that the console need not search for it. */
+export const NEWEST_PRICE_DATE = 'newest price date';
+
+/** Fewer rows than this leave the tables' statistics good enough. */
+const ROWS_WORTH_TIDYING = 1000;
+
+export interface ImportOptions {
+  observer: ImportObserver;
+  signal: AbortSignal;
+  /** Allowed for this import, besides those in PICTURE_HOSTS. */
+  pictureHosts?: string[];
+}
+
+/** Runs imports one after another. Each resolves once its cards can be scanned. */
+export class Importer {
+  private readonly oneAtATime = pLimit(1);
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly writer: CatalogWriter,
+    private readonly pictureIndex: PictureIndex,
+  ) {}
+
+  importPaths(
+    paths: string[],
+    options: ImportOptions & { cwd: string; date?: string },
+  ): Promise<ImportReport> {
+    return this.run(options, async (run) => {
+      const files = new Map<string, SourceFile>();
+      const onUnreadable = (name: string, reason: string): void => failFile(run, name, reason);
+      for (const path of paths)
+        for await (const file of findFiles(resolve(options.cwd, path), path, onUnreadable))
+          files.set(file.path, file);
+      await importFiles([...files.values()], run, { date: options.date });
+    });
+  }
+
+  /** `load` brings the files in; this does what has to follow any import. */
+  run(options: ImportOptions, load: (run: ImportRun) => Promise<void>): Promise<ImportReport> {
+    const { observer, signal, pictureHosts = [] } = options;
+    const { db, files, settings } = this.platform;
+    return this.oneAtATime(async () => {
+      const run = new ImportRun(db, files, observer, signal);
+      await load(run);
+      await this.rememberNewest(run.report.newestPriceDate);
+      if (run.report.sum((file) => file.imported) >= ROWS_WORTH_TIDYING) await this.writer.tidy();
+      await fetchPictures([...settings.PICTURE_HOSTS, ...pictureHosts], run);
+      await this.pictureIndex.sync((done, total) =>
+        observer.progress('Indexing pictures', done, total),
+      );
+      [run.report.catalog] = await db.rows<ImportReport['catalog']>(sql`
+        SELECT count(*)::int AS printings, (count(*) - count(pictures.id))::int AS "withoutPicture"
+        FROM printings LEFT JOIN pictures ON printing_id = printings.id AND face = 0
+        WHERE NOT sample`);
+      return run.report;
+    });
+  }
+
+  private async rememberNewest(date: string | null): Promise<void> {
+    const { db } = this.platform;
+    if (date && date > ((await readSharedValue(db, NEWEST_PRICE_DATE)) ?? ''))
+      await writeSharedValue(db, NEWEST_PRICE_DATE, date);
+  }
+}
