@@ -86,6 +86,7 @@ export class Candidates {
           eq(twin.game, printings.game),
           eq(twin.setKey, printings.setKey),
           eq(twin.numberKey, printings.numberKey),
+          ne(twin.setKey, ''),
           ne(twin.numberKey, ''),
           eq(twin.sample, printings.sample),
           notExists(

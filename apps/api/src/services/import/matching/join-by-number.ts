@@ -5,12 +5,12 @@ import { printingsOfSet, type Printing } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
 import { MERGE_WOULD_LOSE } from './product-ids';
 
-const AMBIGUITIES_SHOWN = 50;
+const AMBIGUITIES_SHOWN = 200;
 /** A finish is a variant of the product, not another product. */
 const ONLY_A_FINISH = /^((reverse)?(holo|foil|holofoil|normal))*$/;
 
 const plainNameKey = ({ name }: Printing): string =>
-  textKeyOf(frontNameOf(name).replace(/ \(.*\)$/, ''));
+  textKeyOf(frontNameOf(name).replace(/(?<=.)\(.*\)$/, ''));
 
 function notesAgree(row: Printing, product: Printing): boolean {
   const [ours, theirs] = [textKeyOf(row.artNote), textKeyOf(product.artNote)];
