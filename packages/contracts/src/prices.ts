@@ -32,7 +32,7 @@ export const predictionSchema = z.object({
   horizonDays: z.number(),
   date: dateSchema,
   predictedMarket: z.number(),
-  /** About four outcomes in five fall between `low` and `high`. */
+  /** Most outcomes fall between `low` and `high`. */
   low: z.number(),
   high: z.number(),
   generatedAt: timestampSchema,
