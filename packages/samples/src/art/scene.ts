@@ -15,6 +15,7 @@ import {
   star,
   tag,
   through,
+  translucent,
   type Box,
   type Point,
 } from './svg';
@@ -32,7 +33,7 @@ function sparks({ width, palette, random }: Stage, count: number, depth: number)
   return times(count, (index) => {
     const [x, y] = [random.between(0, width), random.between(0, depth)];
     return index % 9
-      ? disc(x, y, random.between(0.6, 2), palette.pale, { opacity: random.between(0.3, 0.9) })
+      ? disc(x, y, random.between(0.6, 2), palette.pale, translucent(random.between(0.3, 0.9)))
       : moved(`translate(${x} ${y})`, shape(star(4, random.between(6, 13), 2.6), palette.spark));
   });
 }
@@ -61,7 +62,7 @@ const HEAVENS: ((stage: Stage, radius: number) => string[])[] = [
   ({ palette }, radius) => [
     ...times(14, (ray) =>
       shape('M0 0L-95 -900H95Z', palette.horizon, {
-        opacity: 0.14,
+        ...translucent(0.14),
         transform: `rotate(${(ray * 360) / 14})`,
       }),
     ),
@@ -75,7 +76,7 @@ const HEAVENS: ((stage: Stage, radius: number) => string[])[] = [
         random.around(radius * 0.55),
         random.between(0.06, 0.2) * radius,
         palette.sky,
-        { opacity: 0.2 },
+        translucent(0.2),
       ),
     ),
   ],
@@ -99,14 +100,14 @@ const HEAVENS: ((stage: Stage, radius: number) => string[])[] = [
           `M${-radius * 0.98} ${-radius * 0.2}A${radius * reach} ${radius * reach * 0.2} 0 1 0 ${radius * 0.98} ${-radius * 0.2}`,
           palette.pale,
           5,
-          { opacity: 0.6 },
+          translucent(0.6),
         ),
       ),
     ),
   ],
   ({ palette }, radius) => [
     ...times(5, (step) =>
-      disc(0, 0, radius * (1 + step * 0.5), palette.horizon, { opacity: 0.16 }),
+      disc(0, 0, radius * (1 + step * 0.5), palette.horizon, translucent(0.16)),
     ),
     disc(0, 0, radius * 0.8, palette.spark),
   ],
@@ -203,7 +204,7 @@ function landLayer(stage: Stage, terrain: Terrain, nearness: number): string {
   const mist = mix(tone, palette.horizon, 0.55 * (1 - nearness));
   return (
     faded(`${edge}H${width + 99}V${height}H-99Z`, tone, mist) +
-    line(edge, palette.horizon, terrain === 'Waves' ? 2.5 : 1.2, { opacity: 0.5 })
+    line(edge, palette.horizon, terrain === 'Waves' ? 2.5 : 1.2, translucent(0.5))
   );
 }
 
@@ -246,7 +247,7 @@ export function drawScene(
     random.chance(0.45)
       ? tag(
           'g',
-          { opacity: 0.7 },
+          translucent(0.7),
           ring(x, y, size * 0.98, palette.spark, 1.5),
           ring(x, y, size * 1.04, palette.spark, 6, { 'stroke-dasharray': '2 12' }),
         )

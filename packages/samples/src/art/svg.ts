@@ -34,6 +34,11 @@ export function moved(transform: string, ...children: Drawing[]): string {
   return tag('g', { transform }, ...children);
 }
 
+/** On a single shape this looks like `opacity`, without the extra layer that makes that slow. */
+export function translucent(opacity: number): Attributes {
+  return { 'fill-opacity': opacity, 'stroke-opacity': opacity };
+}
+
 export function shape(d: string, fill: string, more: Attributes = {}): string {
   return tag('path', { d, fill, ...more });
 }

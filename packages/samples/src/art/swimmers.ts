@@ -12,6 +12,7 @@ import {
   shape,
   star,
   through,
+  translucent,
   type Drawing,
   type Point,
 } from './svg';
@@ -109,7 +110,7 @@ const medusa: Painter = ({ dark, body, light, pale, spark, random }) => {
       faded(`M-68 -18C-74 -112 74 -112 68 -18${'q-8.5 16 -17 0'.repeat(8)}Z`, light, dark),
       [-48, -24, 0, 24, 48].map(
         (x) =>
-          line(`M0 -86Q${x * 1.1} -76 ${x} -18`, pale, 1.2, { opacity: 0.7 }) +
+          line(`M0 -86Q${x * 1.1} -76 ${x} -18`, pale, 1.2, translucent(0.7)) +
           disc(x + 6, -28, 3, spark),
       ),
       glow(0, -52, 34, pale, 0.9),
@@ -137,8 +138,8 @@ const koi: Painter = ({ deep, dark, body, light, pale, spark, random }) => {
     disc(-35, -44, 2.6, deep),
   ];
   return [
-    disc(0, 0, 94, deep, { opacity: 0.75 }),
-    [94, 70, 30].map((radius) => ring(0, 0, radius, light, 1, { opacity: 0.6 })),
+    disc(0, 0, 94, deep, translucent(0.75)),
+    [94, 70, 30].map((radius) => ring(0, 0, radius, light, 1, translucent(0.6))),
     glow(0, 0, 34, spark, 1),
     moved(
       `rotate(${random.between(0, 180)})`,

@@ -12,6 +12,7 @@ import {
   shape,
   star,
   svgDocument,
+  translucent,
   type Box,
 } from '../art/svg';
 import { text } from '../art/text';
@@ -136,7 +137,7 @@ function rulesBox(design: Design, top: number): string[] {
     ...times(box.height > 215 ? 2 : 1, (index) => move(top + 42 + index * 82, index)).flat(),
     ...(box.height > 135
       ? [
-          line(`M${left} ${bottom - 46}H${right}`, ink, 1, { opacity: 0.3 }),
+          line(`M${left} ${bottom - 46}H${right}`, ink, 1, translucent(0.3)),
           text(lore, left, bottom - 17, {
             size: 19,
             fill: ink,
@@ -201,7 +202,7 @@ function framedArt({ face, style, inner }: Design, focus: Box): string[] {
       (fill) => panel(inner, 0, fill),
     ),
     ...times(24, (step) =>
-      line(`M${step * 56 - 700} 900l700 -900`, style.trim, 1, { opacity: 0.18 }),
+      line(`M${step * 56 - 700} 900l700 -900`, style.trim, 1, translucent(0.18)),
     ),
     clipped('window', outline('#000000'), drawScene(artwork, window, window)),
     outline('none'),

@@ -1,0 +1,63 @@
+import { blankPlane, type Plane } from '../image/layers';
+
+type Pass = (
+  row: Float32Array,
+  radius: number,
+  out: Float32Array,
+  at: number,
+  stride: number,
+) => void;
+
+/** Runs `pass` along the rows, then along the columns. Each run also transposes the plane. */
+function separable(plane: Plane, radius: number, pass: Pass): Plane {
+  const run = ({ data, width, height }: Plane): Plane => {
+    const turned = blankPlane(height, width, 1);
+    const padded = new Float32Array(width + 2 * radius);
+    for (let y = 0; y < height; y++) {
+      padded.fill(data[y * width], 0, radius).fill(data[(y + 1) * width - 1], -radius);
+      padded.set(data.subarray(y * width, (y + 1) * width), radius);
+      pass(padded, radius, turned.data, y, height);
+    }
+    return turned;
+  };
+  return run(run(plane));
+}
+
+const maximum: Pass = (row, radius, out, at, stride) => {
+  for (let x = 2 * radius; x < row.length; x++, at += stride) {
+    let most = row[x];
+    for (let near = x - 2 * radius; near < x; near++) most = Math.max(most, row[near]);
+    out[at] = most;
+  }
+};
+
+const average: Pass = (row, radius, out, at, stride) => {
+  let sum = 0;
+  for (let x = 0; x < row.length; x++) {
+    sum += row[x];
+    if (x < 2 * radius) continue;
+    out[at] = sum / (2 * radius + 1);
+    at += stride;
+    sum -= row[x - 2 * radius];
+  }
+};
+
+export function subtract(a: Plane, b: Plane): Plane {
+  const difference = blankPlane(a.width, a.height, 1);
+  for (let at = 0; at < a.data.length; at++) difference.data[at] = a.data[at] - b.data[at];
+  return difference;
+}
+
+const negate = (plane: Plane): Plane => subtract(blankPlane(plane.width, plane.height, 1), plane);
+
+export const blur = (plane: Plane, radius: number): Plane => separable(plane, radius, average);
+export const dilate = (plane: Plane, radius: number): Plane => separable(plane, radius, maximum);
+export const erode = (plane: Plane, radius: number): Plane => negate(dilate(negate(plane), radius));
+
+/** How far each pixel stands above its surroundings, for bright marks up to `2 * radius` wide. */
+export function brightMarks(plane: Plane, radius: number): Plane {
+  return subtract(plane, dilate(erode(plane, radius), radius));
+}
+
+export const darkMarks = (plane: Plane, radius: number): Plane =>
+  brightMarks(negate(plane), radius);

@@ -1,0 +1,66 @@
+import type { Plane } from '../image/layers';
+import { cornersOf, type Pose, sizeOf } from '../image/pose';
+import type { RgbImage } from '../types';
+import { blur } from './filters';
+import { PER_MM, quantile } from './views';
+
+/** Why a photo cannot be graded. */
+export type GradeFault =
+  | 'no-card'
+  | 'other-card'
+  | 'cropped'
+  | 'too-small'
+  | 'dark'
+  | 'blurred'
+  | 'glare'
+  | 'unclear-edges';
+
+/** About seven pixels a millimetre; under that, a chipped edge is less than a pixel deep. */
+export const LEAST_CARD_PIXELS = 600;
+const DIMMEST_WHITE = 80;
+const LEAST_SHARPNESS = 0.3;
+const BURNT_OUT = 250;
+const MOST_GLARING_SHARE = 0.015;
+/** As a share of white: how much brighter than its picture a patch may be. */
+const MOST_SHEEN = 0.33;
+
+const everyFew = (data: Float32Array): Float32Array =>
+  Float32Array.from({ length: data.length / 7 }, (_, at) => data[at * 7]);
+
+/** The level of white print. Nearly every card has some, if only its smallest text. */
+export function whiteOf(face: Plane): number {
+  return quantile(everyFew(face.data), 0.995);
+}
+
+export function framingFault({ width, height }: RgbImage, pose: Pose): GradeFault | null {
+  if (sizeOf(pose)[1] < LEAST_CARD_PIXELS) return 'too-small';
+  const inside = cornersOf(pose).every(([x, y]) => x > 0 && y > 0 && x < width && y < height);
+  return inside ? null : 'cropped';
+}
+
+/** The share of a strong contour's step that falls within one pixel, in the worse direction. */
+function sharpnessOf({ data, width }: Plane): number {
+  const strongStep = (reach: number): number =>
+    quantile(
+      Float32Array.from({ length: (data.length - reach) / 7 }, (_, at) =>
+        Math.abs(data[at * 7 + reach] - data[at * 7]),
+      ),
+      0.995,
+    );
+  return Math.min(...[1, width].map((step) => strongStep(step) / (strongStep(6 * step) + 1)));
+}
+
+function glaringShare(face: Plane, white: number, picture: Plane | null): number {
+  const seen = everyFew(blur(face, PER_MM).data);
+  if (!picture) return seen.filter((level) => level >= BURNT_OUT).length / seen.length;
+  const printed = everyFew(blur(picture, PER_MM).data);
+  const sheen = seen.map((level, at) => level / white - printed[at] / 255);
+  const usual = quantile(sheen, 0.25);
+  return sheen.filter((extra) => extra - usual > MOST_SHEEN).length / seen.length;
+}
+
+export function lightFault(face: Plane, white: number, picture: Plane | null): GradeFault | null {
+  if (white < DIMMEST_WHITE) return 'dark';
+  if (sharpnessOf(face) < LEAST_SHARPNESS) return 'blurred';
+  return glaringShare(face, white, picture) > MOST_GLARING_SHARE ? 'glare' : null;
+}

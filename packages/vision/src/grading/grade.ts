@@ -1,0 +1,122 @@
+import sharp from 'sharp';
+import { decodePhoto } from '../decode';
+import { lumaOf, type Plane } from '../image/layers';
+import { type Pose, poseOf } from '../image/pose';
+import { alignToPicture, findCard } from '../locate';
+import type { RgbImage } from '../types';
+import { centeringOf } from './centering';
+import { framingFault, type GradeFault, lightFault, whiteOf } from './fitness';
+import { cutPose } from './lines';
+import { type RimWear, rimWearOf } from './rim';
+import { overallOf, subscore, type Subscores, worstWeighted } from './scores';
+import { surfaceWearOf } from './surface';
+import { CARD_HEIGHT, CARD_WIDTH, faceOf, PER_MM, type Tones, tonesOf } from './views';
+
+export interface GradeRequest {
+  front: Uint8Array;
+  back?: Uint8Array;
+  /** The card's catalog pictures, front first. Empty when the card is unknown or has none. */
+  pictures: Uint8Array[];
+}
+
+export interface Grade extends Subscores {
+  overall: number;
+  /** The wider border's share in percent, such as 60 for 60/40. Null without a plain border. */
+  centering: number | null;
+  paleBorder: boolean;
+  /** The surface was compared with a catalog picture. */
+  compared: boolean;
+}
+
+export interface Ungradable {
+  fault: GradeFault;
+  photo: 'front' | 'back';
+}
+
+const PHOTO_MAX_SIDE = 1800;
+const LEAST_OUTLINE_SUPPORT = 0.6;
+/** How far out and in the cut may lie: from the print's own edge, or from an outline that may be the frame's. */
+const REACH = { print: [1.8 * PER_MM, 1.5 * PER_MM], outline: [4.5 * PER_MM, 1 * PER_MM] } as const;
+
+interface Sighting {
+  pose: Pose;
+  /** The catalog picture's brightness, when the pose is that of its print. */
+  picture: Plane | null;
+}
+
+interface Inspection extends Sighting {
+  tones: Tones;
+  cut: Pose;
+  face: Plane;
+  white: number;
+  rim: RimWear;
+}
+
+async function sightPicture(image: RgbImage, picture: Uint8Array): Promise<Sighting | null> {
+  const { width, height } = await sharp(picture).metadata();
+  const upright = sharp(picture)
+    .rotate(width > height ? 90 : 0)
+    .flatten({ background: '#808080' })
+    .resize(CARD_WIDTH, CARD_HEIGHT, { fit: 'fill' })
+    .toColourspace('srgb');
+  const corners = await alignToPicture(image, await upright.clone().jpeg().toBuffer());
+  if (!corners) return null;
+  const data = await upright.raw().toBuffer();
+  return {
+    pose: poseOf(corners),
+    picture: lumaOf({ data, width: CARD_WIDTH, height: CARD_HEIGHT }),
+  };
+}
+
+async function sight(image: RgbImage, pictures: Uint8Array[]): Promise<Sighting | null> {
+  for (const picture of pictures) {
+    const sighting = await sightPicture(image, picture);
+    if (sighting) return sighting;
+  }
+  const outline = findCard(image).find(({ support }) => support >= LEAST_OUTLINE_SUPPORT);
+  return outline ? { pose: poseOf(outline.corners), picture: null } : null;
+}
+
+async function inspect(
+  photo: Uint8Array,
+  pictures: Uint8Array[],
+): Promise<Inspection | GradeFault> {
+  const image = await decodePhoto(photo, PHOTO_MAX_SIDE);
+  const sighting = await sight(image, pictures);
+  if (!sighting) return 'no-card';
+  const { pose, picture } = sighting;
+  const tones = tonesOf(image);
+  const face = faceOf(tones.luma, pose);
+  const white = whiteOf(face);
+  const fault = framingFault(image, pose) ?? lightFault(face, white, picture);
+  if (fault) return fault;
+  if (pictures.length > 0 && !picture) return 'other-card';
+  const [outward, inward] = REACH[picture ? 'print' : 'outline'];
+  const cut = cutPose(tones, pose, outward, inward);
+  if (!cut) return 'unclear-edges';
+  return { pose, picture, tones, cut, face, white, rim: rimWearOf(tones, cut, white) };
+}
+
+/** Estimates a card's condition from a photo of its front and, for corners and edges, its back. */
+export async function gradeCard(request: GradeRequest): Promise<Grade | Ungradable> {
+  const front = await inspect(request.front, request.pictures);
+  if (typeof front === 'string') return { fault: front, photo: 'front' };
+  const back = request.back && (await inspect(request.back, []));
+  if (typeof back === 'string') return { fault: back, photo: 'back' };
+
+  const rims = back ? [front.rim, back.rim] : [front.rim];
+  const rimScore = (part: 'corners' | 'edges'): number =>
+    Math.min(...rims.map((rim) => subscore(part, worstWeighted(rim[part]))));
+  const subscores = {
+    corners: rimScore('corners'),
+    edges: rimScore('edges'),
+    surface: subscore('surface', surfaceWearOf(front.face, front.white, front.picture)),
+  };
+  return {
+    ...subscores,
+    overall: overallOf(subscores),
+    centering: centeringOf(front.tones, front.cut),
+    paleBorder: rims.every((rim) => rim.paleBorder),
+    compared: front.picture !== null,
+  };
+}
