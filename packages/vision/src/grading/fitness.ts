@@ -18,11 +18,13 @@ export type GradeFault =
 /** About seven pixels a millimetre; under that, a chipped edge is less than a pixel deep. */
 export const LEAST_CARD_PIXELS = 600;
 const DIMMEST_WHITE = 80;
-const LEAST_SHARPNESS = 0.3;
+const LEAST_SHARPNESS = 0.27;
 const BURNT_OUT = 250;
 const MOST_GLARING_SHARE = 0.015;
-/** As a share of white: how much brighter than its picture a patch may be. */
-const MOST_SHEEN = 0.33;
+/** Shares of white: how much brighter than its like a patch may be, and how bright glare is. */
+const MOST_SHEEN = 0.3;
+const DIMMEST_GLARE = 0.65;
+const TONE_STEP = 24;
 
 const everyFew = (data: Float32Array): Float32Array =>
   Float32Array.from({ length: data.length / 7 }, (_, at) => data[at * 7]);
@@ -50,13 +52,18 @@ function sharpnessOf({ data, width }: Plane): number {
   return Math.min(...[1, width].map((step) => strongStep(step) / (strongStep(6 * step) + 1)));
 }
 
+/** Cameras change contrast, so a patch is set against others that are printed as bright as it is. */
 function glaringShare(face: Plane, white: number, picture: Plane | null): number {
   const seen = everyFew(blur(face, PER_MM).data);
   if (!picture) return seen.filter((level) => level >= BURNT_OUT).length / seen.length;
   const printed = everyFew(blur(picture, PER_MM).data);
-  const sheen = seen.map((level, at) => level / white - printed[at] / 255);
-  const usual = quantile(sheen, 0.25);
-  return sheen.filter((extra) => extra - usual > MOST_SHEEN).length / seen.length;
+  const tones = Map.groupBy(seen, (_, at) => Math.floor(printed[at] / TONE_STEP));
+  let glaring = 0;
+  for (const levels of tones.values()) {
+    const limit = Math.max(quantile(levels, 0.5) + MOST_SHEEN * white, DIMMEST_GLARE * white);
+    glaring += levels.filter((level) => level > limit).length;
+  }
+  return glaring / seen.length;
 }
 
 export function lightFault(face: Plane, white: number, picture: Plane | null): GradeFault | null {

@@ -5,12 +5,13 @@ import { type Pose, poseOf } from '../image/pose';
 import { alignToPicture, findCard } from '../locate';
 import type { RgbImage } from '../types';
 import { centeringOf } from './centering';
+import { type CutSide, findCut } from './cut';
 import { framingFault, type GradeFault, lightFault, whiteOf } from './fitness';
-import { cutPose } from './lines';
+import { registerPrint } from './register';
 import { type RimWear, rimWearOf } from './rim';
 import { overallOf, subscore, type Subscores, worstWeighted } from './scores';
 import { surfaceWearOf } from './surface';
-import { CARD_HEIGHT, CARD_WIDTH, faceOf, PER_MM, type Tones, tonesOf } from './views';
+import { CARD_HEIGHT, CARD_WIDTH, faceOf, type Tones, tonesOf } from './views';
 
 export interface GradeRequest {
   front: Uint8Array;
@@ -35,8 +36,6 @@ export interface Ungradable {
 
 const PHOTO_MAX_SIDE = 1800;
 const LEAST_OUTLINE_SUPPORT = 0.6;
-/** How far out and in the cut may lie: from the print's own edge, or from an outline that may be the frame's. */
-const REACH = { print: [1.8 * PER_MM, 1.5 * PER_MM], outline: [4.5 * PER_MM, 1 * PER_MM] } as const;
 
 interface Sighting {
   pose: Pose;
@@ -46,7 +45,7 @@ interface Sighting {
 
 interface Inspection extends Sighting {
   tones: Tones;
-  cut: Pose;
+  cut: CutSide[];
   face: Plane;
   white: number;
   rim: RimWear;
@@ -84,16 +83,17 @@ async function inspect(
   const image = await decodePhoto(photo, PHOTO_MAX_SIDE);
   const sighting = await sight(image, pictures);
   if (!sighting) return 'no-card';
-  const { pose, picture } = sighting;
+  const { picture } = sighting;
   const tones = tonesOf(image);
+  const pose = picture ? registerPrint(tones.luma, picture, sighting.pose) : sighting.pose;
   const face = faceOf(tones.luma, pose);
   const white = whiteOf(face);
   const fault = framingFault(image, pose) ?? lightFault(face, white, picture);
   if (fault) return fault;
   if (pictures.length > 0 && !picture) return 'other-card';
-  const [outward, inward] = REACH[picture ? 'print' : 'outline'];
-  const cut = cutPose(tones, pose, outward, inward);
+  const cut = findCut(tones, pose);
   if (!cut) return 'unclear-edges';
+  if (framingFault(image, cut[0].pose) === 'cropped') return 'cropped';
   return { pose, picture, tones, cut, face, white, rim: rimWearOf(tones, cut, white) };
 }
 

@@ -1,7 +1,9 @@
 import type { Plane, Pyramid } from '../image/layers';
 import { ramp } from '../image/linear';
-import type { Pose } from '../image/pose';
-import { mean, PER_MM, quantile, rowOf, type Side, sidesOf, type Tones, viewOf } from './views';
+import { compose } from '../image/pose';
+import type { CutSide } from './cut';
+import { depthAt } from './lines';
+import { mean, PER_MM, quantile, rowOf, type Side, type Tones, viewOf } from './views';
 
 /** Square millimetres of rim that differ from the rest of it, for each corner and each edge. */
 export interface RimWear {
@@ -43,8 +45,8 @@ function signedView(
 
 /** From 0 to 1: how far `level` has gone from what was expected toward a full mark. */
 function markStrength({ extreme, white }: Look, level: number, expected: number): number {
-  const room = Math.max(extreme - expected, 0.3 * white);
-  return ramp((level - expected) / room, 0.18, 0.8);
+  const room = Math.max(extreme - expected, 0.5 * white);
+  return ramp((level - expected) / room, 0.24, 0.75);
 }
 
 /** What an unworn rim looks like at each row: the table, a blur, then the border. */
@@ -52,20 +54,36 @@ function soundProfile(strip: Plane): number[] {
   const typical = Array.from({ length: strip.height }, (_, row) =>
     quantile(rowOf(strip, row), 0.3),
   );
-  const ceiling = Math.max(...typical.slice(0, OUTSIDE - 2), typical[OUTSIDE + PRINT_DEPTH]);
+  const ceiling = Math.max(
+    ...typical.slice(0, OUTSIDE - 2),
+    ...typical.slice(OUTSIDE + WEAR_DEPTH - 2),
+  );
   // A row of slack either way forgives an edge that is placed or cut a little off straight.
   return typical.map((_, row) =>
     Math.min(ceiling, Math.max(...typical.slice(Math.max(0, row - 1), row + 2))),
   );
 }
 
-function stripsOf(look: Look, side: Side): Plane[] {
+/** The side's stretches between its corners, each short enough to be straight. */
+function stripsOf(look: Look, side: CutSide): Plane[] {
   const span = side.length - 2 * CORNER_SIZE;
   const count = Math.round(span / STRETCH);
   const width = Math.floor(span / count);
-  return Array.from({ length: count }, (_, index) =>
-    signedView(look, side, CORNER_SIZE + index * width, width, PRINT_DEPTH + 1),
-  );
+  const sag = (along: number): number =>
+    depthAt({ start: 0, end: 0, bow: side.bow }, along) / side.across;
+  return Array.from({ length: count }, (_, index) => {
+    const left = CORNER_SIZE + index * width;
+    const [from, to] = [left / side.length, (left + width) / side.length];
+    const slope = (sag(to) - sag(from)) / (to - from);
+    const shear = Float64Array.of(1, 0, 0, slope, 1, sag(from) - slope * from, 0, 0, 1);
+    return signedView(
+      look,
+      { ...side, pose: compose(side.pose, shear) },
+      left,
+      width,
+      PRINT_DEPTH + 1,
+    );
+  });
 }
 
 function stripWear(look: Look, strip: Plane): number {
@@ -125,8 +143,7 @@ function cornerWear(look: Look, side: Side, radius: number, neighbours: Plane[])
 }
 
 /** `white` is the level of white print in this photo. */
-export function rimWearOf(tones: Tones, cut: Pose, white: number): RimWear {
-  const sides = sidesOf(cut);
+export function rimWearOf(tones: Tones, sides: CutSide[], white: number): RimWear {
   const radius = cutRadius(tones, sides);
   const looks: Look[] = [
     { source: tones.whiteness, sign: 1, extreme: white, white },

@@ -9,8 +9,8 @@ export interface Subscores {
 
 /** Square millimetres of wear: what noise alone can show, and how much more costs the first step. */
 const SCALES: Record<keyof Subscores, [noise: number, unit: number]> = {
-  corners: [0.08, 0.3],
-  edges: [0.25, 1],
+  corners: [0.12, 0.3],
+  edges: [0.4, 1],
   surface: [0.3, 1.5],
 };
 /** Each doubling of the wear costs this many grades. */

@@ -1,0 +1,36 @@
+import { type Pose, poseOf, project } from '../image/pose';
+import { outerBoundary } from './lines';
+import { PER_MM, type Side, sidesOf, type Tones, viewOf } from './views';
+
+/** One of the card's four cut edges, on top. */
+export interface CutSide extends Side {
+  /** How much deeper than a straight line its middle lies. */
+  bow: number;
+}
+
+/** A rough pose may follow the frame, or a catalog picture whose border was cropped. */
+const OUTWARD = 4 * PER_MM;
+const INWARD = 1.5 * PER_MM;
+
+/** A card's corner leaves its very tip empty. A sleeve's, or the printed frame's, does not. */
+function isSquare(tones: Tones, side: Side): boolean {
+  const colourAt = (depth: number): number[] =>
+    tones.channels.map(
+      (channel) => viewOf(channel, side, [depth - 0.5, depth - 0.5, 1, 1]).data[0],
+    );
+  const tip = colourAt(0.15 * PER_MM);
+  const gap = (other: number[]): number => Math.hypot(...tip.map((level, at) => level - other[at]));
+  return gap(colourAt(1.2 * PER_MM)) < 0.5 * gap(colourAt(-0.5 * PER_MM));
+}
+
+/** The card's cut edges near a rough pose: top, right, bottom, left. Null when they cannot be seen. */
+export function findCut(tones: Tones, rough: Pose): CutSide[] | null {
+  const sides = sidesOf(rough);
+  const edges = sides.flatMap((side) => outerBoundary(tones, side, -OUTWARD, INWARD) ?? []);
+  if (edges.length < 4) return null;
+  const corners = sides.map(({ pose, length, across }, index) =>
+    project(pose, edges[(index + 3) % 4].end / length, edges[index].start / across),
+  );
+  const cut = sidesOf(poseOf(corners)).map((side, index) => ({ ...side, bow: edges[index].bow }));
+  return cut.filter((side) => isSquare(tones, side)).length >= 3 ? null : cut;
+}
