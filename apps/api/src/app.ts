@@ -11,6 +11,7 @@ import { accountRoutes } from './routes/account';
 import { collectionRoutes } from './routes/collection';
 import { consoleRoutes } from './routes/console';
 import { catalogRoutes } from './routes/catalog';
+import { gradeRoutes } from './routes/grades';
 import { mediaRoutes } from './routes/media';
 import { planRoutes } from './routes/plans';
 import { sampleRoutes } from './routes/samples';
@@ -26,6 +27,7 @@ export function routeTable(services: Services): Route[] {
     collectionRoutes,
     consoleRoutes,
     catalogRoutes,
+    gradeRoutes,
     mediaRoutes,
     planRoutes,
     sampleRoutes,

@@ -15,6 +15,8 @@ import { CatalogWriter } from './catalog/write/catalog-writer';
 import { SampleCatalog } from './demo/sample-catalog';
 import { SamplePictures } from './demo/sample-pictures';
 import { Importer } from './import/importer';
+import { Grades } from './grades/grades';
+import { GradingJob } from './grades/grading-job';
 import { Media } from './media/media';
 import { CardPricing } from './prices/card-prices';
 import { PictureIndex } from './recognition/picture-index';
@@ -68,6 +70,7 @@ export function createServices(platform: Platform) {
     entries,
     feedSync,
     importer,
+    grades: new Grades(platform, cards, media, new GradingJob(platform, media, scanner)),
     media,
     overview,
     pictureIndex,

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
 import { useCollectionActions } from '@/features/collection/useCollectionActions';
+import { GradeButton } from '@/features/grading/GradeButton';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 
 /** What can be done with the card, at the chosen condition. The buttons wrap, so keep each compact. */
@@ -24,6 +25,7 @@ export function CardActions({
         className="grow"
         onPress={() => collection.add({ card, prices, condition })}
       />
+      <GradeButton cardId={card.id} />
       <IconButton
         icon={HeartIcon}
         label="Add to wishlist"

@@ -5,6 +5,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Section, Text } from '@/components/ui';
+import { LatestCrossGrades } from '@/features/grading/LatestCrossGrades';
 import { historyOf } from '@/features/prices/price-cache';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
@@ -65,13 +66,16 @@ interface PaidSectionsProps {
 }
 
 export function PaidSections({
-  detail: { pricing },
+  detail: { card, pricing },
   condition,
   loading,
 }: PaidSectionsProps): ReactElement {
   const notLoaded = <NotLoaded loading={loading} />;
   return (
     <>
+      <PaidSection title="Cross-grades" offer="Your grade on the PSA, BGS, SGC and CGC scales">
+        <LatestCrossGrades cardId={card.id} />
+      </PaidSection>
       <PaidSection title="Full history" offer="Every price since records began">
         <PriceChart
           label="Full price history"

@@ -3,6 +3,7 @@ import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
+import { GradeButton } from '@/features/grading/GradeButton';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 import type { ScannedCard } from './scanned-card';
 import { collect, uncollect } from './sitting/collecting';
@@ -32,6 +33,7 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
           onPress={() => collect(line ?? { ...scanned, quantity: 1 })}
         />
       )}
+      <GradeButton cardId={scanned.chosen.card.id} />
       <IconButton
         icon={HeartIcon}
         label="Add to wishlist"

@@ -22,7 +22,7 @@ function borderWidth(tones: Tones, side: CutSide): number | null {
     ]);
     return quantile(data, 0.85) - quantile(data, 0.15) <= MOST_BORDER_SPREAD;
   });
-  return plain ? width : null;
+  return plain && width >= NARROWEST_BORDER ? width : null;
 }
 
 /** The wider border's share of the worse pair, in percent: 60 for 60/40. Null without a plain border. */

@@ -1,5 +1,5 @@
 import type { Plane } from '../image/layers';
-import { cornersOf, type Pose, sizeOf } from '../image/pose';
+import { cornersOf, type Pose, scaled, sizeOf } from '../image/pose';
 import type { RgbImage } from '../types';
 import { blur } from './filters';
 import { PER_MM, quantile } from './views';
@@ -16,7 +16,7 @@ export type GradeFault =
   | 'unclear-edges';
 
 /** About seven pixels a millimetre; under that, a chipped edge is less than a pixel deep. */
-export const LEAST_CARD_PIXELS = 600;
+const LEAST_CARD_PIXELS = 600;
 const DIMMEST_WHITE = 80;
 const LEAST_SHARPNESS = 0.27;
 const BURNT_OUT = 250;
@@ -34,9 +34,16 @@ export function whiteOf(face: Plane): number {
   return quantile(everyFew(face.data), 0.995);
 }
 
-export function framingFault({ width, height }: RgbImage, pose: Pose): GradeFault | null {
+/** `margin` is the room wanted around the card, as a share of its size. */
+export function framingFault(
+  { width, height }: RgbImage,
+  pose: Pose,
+  margin = 0,
+): GradeFault | null {
   if (sizeOf(pose)[1] < LEAST_CARD_PIXELS) return 'too-small';
-  const inside = cornersOf(pose).every(([x, y]) => x > 0 && y > 0 && x < width && y < height);
+  const inside = cornersOf(scaled(pose, 1 + margin)).every(
+    ([x, y]) => x > 0 && y > 0 && x < width && y < height,
+  );
   return inside ? null : 'cropped';
 }
 

@@ -35,6 +35,8 @@ export interface Ungradable {
 }
 
 const PHOTO_MAX_SIDE = 1800;
+/** A photo that was cropped to the card has a straight edge of its own, which passes for the cut. */
+const TABLE_IN_VIEW = 0.05;
 const LEAST_OUTLINE_SUPPORT = 0.6;
 
 interface Sighting {
@@ -93,7 +95,7 @@ async function inspect(
   if (pictures.length > 0 && !picture) return 'other-card';
   const cut = findCut(tones, pose);
   if (!cut) return 'unclear-edges';
-  if (framingFault(image, cut[0].pose) === 'cropped') return 'cropped';
+  if (framingFault(image, cut[0].pose, TABLE_IN_VIEW) === 'cropped') return 'cropped';
   return { pose, picture, tones, cut, face, white, rim: rimWearOf(tones, cut, white) };
 }
 

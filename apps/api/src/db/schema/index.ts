@@ -2,6 +2,7 @@ export * from './accounts';
 export * from './audit';
 export * from './catalog';
 export * from './collection';
+export * from './grades';
 export * from './media';
 export * from './platform';
 export * from './prices';

@@ -1,4 +1,5 @@
 import { workerData } from 'node:worker_threads';
+import { gradeCard } from '@tcscan/vision/grading/grade';
 import { Recognizer } from '@tcscan/vision/recognizer';
 import type { Recognition, SearchScope } from '@tcscan/vision/types';
 import { createFileStore } from '../../platform/file-store';
@@ -25,6 +26,7 @@ const tasks = {
   async recognize(commit: number, photo: Uint8Array, scope: SearchScope): Promise<Recognition> {
     return (await recognizerAt(commit)).recognize(photo, scope);
   },
+  grade: gradeCard,
 };
 
 export type ScanTasks = typeof tasks;
