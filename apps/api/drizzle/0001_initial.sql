@@ -166,6 +166,19 @@ CREATE TABLE "wishlist_items" (
 	"target_price" jsonb
 );
 --> statement-breakpoint
+CREATE TABLE "grades" (
+	"id" text PRIMARY KEY NOT NULL,
+	"user_id" text NOT NULL,
+	"card_id" text,
+	"front_key" text NOT NULL,
+	"back_key" text,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"free" boolean NOT NULL,
+	"measured" jsonb,
+	"failure" jsonb,
+	"created_at" timestamp (3) with time zone DEFAULT now() NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"key" text PRIMARY KEY NOT NULL,
 	"user_id" text NOT NULL,
@@ -322,6 +335,8 @@ ALTER TABLE "collection_items" ADD CONSTRAINT "collection_items_binder_fk" FOREI
 ALTER TABLE "portfolio_snapshots" ADD CONSTRAINT "portfolio_snapshots_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wishlist_items" ADD CONSTRAINT "wishlist_items_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "grades" ADD CONSTRAINT "grades_card_id_cards_id_fk" FOREIGN KEY ("card_id") REFERENCES "public"."cards"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "idempotency_keys" ADD CONSTRAINT "idempotency_keys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "graded_sales" ADD CONSTRAINT "graded_sales_printing_id_printings_id_fk" FOREIGN KEY ("printing_id") REFERENCES "public"."printings"("id") ON DELETE cascade ON UPDATE cascade;--> statement-breakpoint
@@ -351,6 +366,7 @@ CREATE INDEX "collection_items_binder_id_position_index" ON "collection_items" U
 CREATE INDEX "collection_items_card_id_index" ON "collection_items" USING btree ("card_id");--> statement-breakpoint
 CREATE INDEX "wishlist_items_user_id_id_index" ON "wishlist_items" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "wishlist_items_card_id_user_id_index" ON "wishlist_items" USING btree ("card_id","user_id");--> statement-breakpoint
+CREATE INDEX "grades_user_id_id_index" ON "grades" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "media_user_id_index" ON "media" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "idempotency_keys_created_at_index" ON "idempotency_keys" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "graded_sales_printing_id_company_grade_sold_at_index" ON "graded_sales" USING btree ("printing_id","company","grade","sold_at");--> statement-breakpoint
