@@ -27,7 +27,7 @@ export async function alignToPicture(
 ): Promise<Corners | null> {
   const photo = workingLayersOf(image);
   const likeness = new Likeness(unpackThumbnail(await describePicture(picture)));
-  for (const poses of guessPoses(photo, findCardOutlines(photo))) {
+  for (const { poses } of guessPoses(photo, findCardOutlines(photo))) {
     const [best] = poses
       .map((pose) => align(likeness.template(MEDIUM), photo, pose, 1))
       .sort((a, b) => b.fit - a.fit)

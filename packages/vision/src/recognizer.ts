@@ -32,7 +32,7 @@ export class Recognizer {
     const photo = workingLayersOf(image);
     const outlines = findCardOutlines(photo);
     const finding = this.index.projection && new Search(this.index, scope, photo).run(outlines);
-    if (!finding || finding.chance < 0.5) {
+    if (!finding || finding.evidence.chance < 0.5) {
       return { matches: [], twinCount: 0, corners: null, failure: diagnose(photo, outlines[0]) };
     }
     const group = [finding.picture.reference, ...finding.family.twins];
@@ -44,7 +44,7 @@ export class Recognizer {
     const matches = ranked.slice(0, 5).map(({ id, probability }, place) => ({
       id,
       // The artwork is known, so the picker opens however many twins share the chance.
-      confidence: Math.max(finding.chance * probability, place === 0 ? 0.3 : 0),
+      confidence: Math.max(finding.evidence.chance * probability, place === 0 ? 0.3 : 0),
     }));
     return {
       matches,

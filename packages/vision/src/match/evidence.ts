@@ -1,55 +1,80 @@
 import type { Layers } from '../image/layers';
-import { ramp } from '../image/linear';
+import { weightedMean } from '../image/linear';
 import type { Pose } from '../image/pose';
 import { inView } from './align';
-import type { Likeness } from './likeness';
+import { colourAgreement } from './colour';
+import { inArtwork, type Likeness } from './likeness';
 import { FINE } from './template';
 
-/** How well an aligned photo agrees with a reference. Correlations, from -1 to 1. */
-export interface Evidence {
-  /** In the parts of the artwork that set this card apart. */
-  artwork: number;
-  /** In the other parts that set it apart: text, or more artwork. */
-  rest: number;
-  /** Outside the artwork, whether distinctive or not. */
-  frame: number;
+/** How a photo agrees with the reference that it is aligned to. Agreement runs from -1 to 1. */
+export interface Comparison {
+  /** For each fine block. */
+  agreement: Float32Array;
+  /** How much each block counts, as artwork and as the rest of the card. */
+  artwork: Float32Array;
+  rest: Float32Array;
   colour: number;
-  /** How many blocks' worth of distinctive artwork were in view. */
+  artworkColour: number;
+}
+
+/** What speaks for a reference in the places where it differs from another card. */
+export interface Evidence {
+  /** The chance that the photo shows the reference's artwork. */
+  chance: number;
+  artwork: number;
+  rest: number;
+  /** How many blocks' worth of artwork that rests on. */
   blocks: number;
 }
 
-export function weighEvidence(
-  likeness: Likeness,
-  photo: Layers,
-  pose: Pose,
-  distinction?: Float32Array,
-): Evidence {
-  const template = likeness.template(FINE);
-  const inArtwork = likeness.artwork(FINE);
-  const sums = [0, 0, 0];
-  const weights = [1e-6, 1e-6, 1e-6];
-  template.compare(photo.luma, pose).forEach((agreement, block) => {
-    if (!inView(photo, pose, FINE.u[block], FINE.v[block])) return;
-    const own = 0.02 + 0.98 * (distinction?.[block] ?? 1);
-    const outside = 1 - inArtwork[block];
-    [own * inArtwork[block], own * outside, outside].forEach((share, part) => {
-      sums[part] += share * template.detail[block] * agreement;
-      weights[part] += share * template.detail[block];
-    });
-  });
-  const [artwork, rest, frame] = sums.map((sum, part) => sum / weights[part]);
+/** Text counts for less than artwork: it changes with the language and stays with a new artwork. */
+const REST_WEIGHT = 0.25;
+/** As if this many more blocks had been seen and said nothing, so that a few cannot convince. */
+const DOUBT_BLOCKS = 4;
+/** A logistic regression on simulated photos, with and without their card in the index. */
+const LOG_ODDS = { base: -12, agreement: 23, colour: 5 };
+
+export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparison {
+  const { thumbnail } = likeness;
+  const { shades, edges } = likeness.compare(photo, pose);
+  const share = likeness.artwork(FINE);
+  const seen = likeness
+    .template(FINE)
+    .detail.map((detail, block) => (inView(photo, pose, FINE.u[block], FINE.v[block]) ? detail : 0));
   return {
-    artwork,
-    rest,
-    frame,
-    colour: likeness.colourAgreement(photo, pose),
-    blocks: weights[0],
+    agreement: shades.map((shade, block) => (shade + edges[block]) / 2),
+    artwork: seen.map((weight, block) => weight * share[block]),
+    rest: seen.map((weight, block) => weight * (1 - share[block])),
+    colour: colourAgreement(thumbnail, photo, pose, () => 1),
+    artworkColour: colourAgreement(thumbnail, photo, pose, (u, v) => inArtwork(u, v, thumbnail.turned)),
   };
 }
 
-/** The chance that the photo shows the reference's artwork. */
-export function artworkChance({ artwork, rest, colour, blocks }: Evidence): number {
-  const strength =
-    artwork + 0.25 * Math.min(rest, artwork) - 0.4 * ramp(colour, 0.5, 0) - 0.3 / Math.sqrt(blocks);
-  return 1 / (1 + Math.exp(-(strength - 0.45) / 0.05));
+function evidenceAgainst(comparison: Comparison, difference?: Float32Array): Evidence {
+  const [inside, outside] = [comparison.artwork, comparison.rest].map((weights) => {
+    const telling = difference ? weights.map((weight, i) => weight * difference[i]) : weights;
+    return {
+      agreement: weightedMean(comparison.agreement, telling),
+      blocks: telling.reduce((sum, weight) => sum + weight, 0),
+    };
+  });
+  const restBlocks = REST_WEIGHT * outside.blocks;
+  const agreement =
+    (inside.agreement * inside.blocks + outside.agreement * restBlocks) /
+    (inside.blocks + restBlocks + DOUBT_BLOCKS);
+  const logOdds =
+    LOG_ODDS.base + LOG_ODDS.agreement * agreement + LOG_ODDS.colour * comparison.colour;
+  return {
+    chance: 1 / (1 + Math.exp(-logOdds)),
+    artwork: inside.agreement,
+    rest: outside.agreement,
+    blocks: inside.blocks,
+  };
+}
+
+/** The weakest case for the reference, against each of the cards that look most like it. */
+export function weigh(comparison: Comparison, differences: Float32Array[] = []): Evidence {
+  return differences
+    .map((difference) => evidenceAgainst(comparison, difference))
+    .reduce((a, b) => (b.chance < a.chance ? b : a), evidenceAgainst(comparison));
 }

@@ -12,8 +12,8 @@ import { COARSE, FINE, type Grid, MEDIUM } from './template';
 export interface Family {
   /** The other references with the same artwork, most alike first. */
   twins: Reference[];
-  /** For each fine block, from 0 where other cards look the same to 1 where none does. */
-  distinction: Float32Array;
+  /** For each of the nearest other cards, where it differs: from 0 to 1 for each fine block. */
+  differences: Float32Array[];
 }
 
 /** Enough other cards to show which parts of the picture are only its frame. */
@@ -33,13 +33,17 @@ const REFRAMINGS = [1, 1.14, 0.88, 1.3, 0.77].flatMap((zoom) =>
   ),
 );
 
-function colourGap(a: Thumbnail, b: Thumbnail): number {
-  const [redA, redB, blueA, blueB] = [a.red, b.red, a.blue, b.blue].map(([{ data }]) => data);
-  let gap = 0;
-  for (let i = 0; i < redA.length; i++) {
-    gap += Math.abs(redA[i] - redB[i]) + Math.abs(blueA[i] - blueB[i]);
-  }
-  return gap / redA.length / 2;
+/** The mean difference in colour over the artwork. Scans, unlike photos, have no colour cast. */
+function colourGap(likeness: Likeness, other: Thumbnail): number {
+  const gaps = FINE.u.map((u, block) => {
+    const gapIn = (channel: 'red' | 'blue'): number => {
+      const [{ data, width, height }] = other[channel];
+      const at = Math.floor(FINE.v[block] * height) * width + Math.floor(u * width);
+      return Math.abs(data[at] - likeness.thumbnail[channel][0].data[at]);
+    };
+    return (gapIn('red') + gapIn('blue')) / 2;
+  });
+  return weightedMean(gaps, likeness.artwork(FINE));
 }
 
 function overlay(likeness: Likeness, other: Thumbnail): Pose {
@@ -82,26 +86,25 @@ export function findFamily(
   const artwork = likeness.artwork(FINE).map((share, block) => share * fine.detail[block]);
   const twins: { reference: Reference; similarity: number }[] = [];
 
-  const distinction = new Float32Array(artwork.length).fill(1);
-  let strangers = 0;
+  const differences: Float32Array[] = [];
   for (const { id, similarity } of index.table.search(signature, scope, MOST_RELATIVES)) {
     const other = named.has(id) ? null : index.picture(id);
     if (!other) continue;
     const shades = fine.compare(other.thumbnail.luma, overlay(likeness, other.thumbnail));
     if (
       weightedMean(shades, artwork) >= RENAMED_ARTWORK &&
-      colourGap(thumbnail, other.thumbnail) <= RENAMED_COLOUR_GAP
+      colourGap(likeness, other.thumbnail) <= RENAMED_COLOUR_GAP
     ) {
       twins.push({ reference: other.reference, similarity });
       continue;
     }
-    shades.forEach((agreement, block) => {
-      distinction[block] = Math.min(distinction[block], 0.02 + 0.98 * ramp(agreement, 0.85, 0.35));
-    });
-    if (++strangers === STRANGERS) break;
+    differences.push(shades.map((agreement) => ramp(agreement, 0.85, 0.35)));
+    if (differences.length === STRANGERS) break;
   }
 
-  const own = artwork.map((share, block) => share * distinction[block]);
+  const own = artwork.map((share, block) =>
+    differences.reduce((weight, difference) => weight * (0.3 + 0.7 * difference[block]), share),
+  );
   for (const { id, similarity } of namesakes) {
     const other = id === reference.id ? null : index.picture(id);
     if (!other) continue;
@@ -113,5 +116,5 @@ export function findFamily(
     }
   }
   twins.sort((a, b) => b.similarity - a.similarity);
-  return { twins: twins.map((twin) => twin.reference), distinction };
+  return { twins: twins.map((twin) => twin.reference), differences };
 }

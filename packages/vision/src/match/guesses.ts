@@ -67,27 +67,24 @@ function sweep(photo: Layers): Pose[] {
   return poses;
 }
 
+export interface Round {
+  poses: Pose[];
+  /** How many of the leads that these give are worth following. */
+  tries: number;
+  /** Many guesses, few of them likely. */
+  longShots: boolean;
+}
+
 /** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
-export function* guessPoses(photo: Layers, outlines: Outline[]): Generator<Pose[]> {
+export function* guessPoses(photo: Layers, outlines: Outline[]): Generator<Round> {
   const poses = outlines.map(({ pose }) => pose);
-  const whole = [0, 1].map((sideways) => framed(photo, 1, Boolean(sideways)));
-  yield bothWaysUp(poses.slice(0, 2));
-  yield bothWaysUp([
-    ...poses.slice(0, 2).flatMap((pose) => resized(pose).slice(1)),
-    ...poses.slice(2, 6),
-    ...whole,
-  ]);
+  const whole = [framed(photo, 1, false), framed(photo, 1, true)];
+  yield { poses: bothWaysUp(poses.slice(0, 1)), tries: 1, longShots: false };
+  yield { poses: bothWaysUp([...poses.slice(0, 1).flatMap(resized), ...poses.slice(1, 3), ...whole.slice(0,1)]), tries: 3, longShots: false };
+  yield { poses: bothWaysUp([...poses.slice(0, 2), whole[0]]).map(mirrored), tries: 1, longShots: false };
+  yield { poses: [...bothWaysUp([...poses.slice(3), whole[1], ...poses.slice(0, 2).map(quarterTurned)])], tries: 3, longShots: true };
+  yield { poses: poses.slice(0, 6).flatMap(completed), tries: 3, longShots: true };
   const coloured = findOutlines(colourEdges(photo), 4).map(({ pose }) => pose);
-  yield [
-    ...bothWaysUp([
-      ...poses.slice(2, 6).map((pose) => scaled(pose, SIZES[1])),
-      ...poses.slice(6),
-      ...coloured,
-    ]),
-    ...bothWaysUp(poses.slice(0, 2).map(quarterTurned)),
-    ...bothWaysUp([...poses.slice(0, 3), ...whole]).map(mirrored),
-    ...poses.slice(0, 4).flatMap(completed),
-  ];
-  yield [...poses.slice(4), ...coloured].flatMap(completed);
-  yield sweep(photo);
+  yield { poses: [...bothWaysUp(coloured), ...coloured.flatMap(completed)], tries: 3, longShots: true };
+  yield { poses: sweep(photo), tries: 4, longShots: true };
 }

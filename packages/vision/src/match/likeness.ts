@@ -1,17 +1,20 @@
-import { blankPlane, type Layers, sampleCard } from '../image/layers';
+import type { Layers } from '../image/layers';
 import { ramp } from '../image/linear';
 import type { Pose } from '../image/pose';
 import { type Thumbnail, WHOLE_THUMBNAIL } from '../index/thumbnail';
-import { align, type Alignment, inView } from './align';
+import { align, type Alignment } from './align';
 import { compareContours, contoursOf } from './contours';
 import { COARSE, FINE, type Grid, MEDIUM, Template } from './template';
 
-/** How far each block lies in the upper middle of the picture, where every game shows artwork. */
+/** How far a point lies in the upper middle of the picture, where every game shows artwork. */
+export function inArtwork(u: number, v: number, turned: boolean): number {
+  const across = turned ? v : u;
+  const down = turned ? 1 - u : v;
+  return ramp(Math.abs(across - 0.5), 0.42, 0.3) * ramp(down, 0.1, 0.2) * ramp(down, 0.58, 0.46);
+}
+
 function artworkWeights(grid: Grid, turned: boolean): Float32Array {
-  return grid.u.map((u, block) => {
-    const [across, down] = turned ? [grid.v[block], 1 - u] : [u, grid.v[block]];
-    return ramp(Math.abs(across - 0.5), 0.42, 0.3) * ramp(down, 0.1, 0.2) * ramp(down, 0.58, 0.46);
-  });
+  return grid.u.map((u, block) => inArtwork(u, grid.v[block], turned));
 }
 
 const ARTWORK = new Map(
@@ -20,12 +23,6 @@ const ARTWORK = new Map(
     [artworkWeights(grid, false), artworkWeights(grid, true)],
   ]),
 );
-
-const COLOUR_COLUMNS = 16;
-const COLOUR_ROWS = 22;
-const COLOUR_MARGIN = 2;
-const seen = blankPlane(COLOUR_COLUMNS, COLOUR_ROWS, 1);
-const expected = blankPlane(COLOUR_COLUMNS, COLOUR_ROWS, 1);
 
 /** A reference picture, ready to be compared with photos and with other references. */
 export class Likeness {
@@ -62,36 +59,5 @@ export class Likeness {
     }
     const shades = this.template(FINE).compare(photo.luma, pose).slice();
     return { shades, edges: compareContours(FINE, this.contours, contoursOf(FINE.view)) };
-  }
-
-  /** The correlation of the two cards' colours about their means; near 1 when both are plain. */
-  colourAgreement(photo: Layers, pose: Pose): number {
-    let both = 0;
-    let inPhoto = 0;
-    let inReference = 0;
-    for (const channel of ['red', 'blue'] as const) {
-      sampleCard(photo[channel], pose, seen);
-      sampleCard(this.thumbnail[channel], WHOLE_THUMBNAIL, expected);
-      let [count, a, b, aa, ab, bb] = [1e-6, 0, 0, 0, 0, 0];
-      for (let y = 1; y < COLOUR_ROWS - 1; y++) {
-        for (let x = 1; x < COLOUR_COLUMNS - 1; x++) {
-          if (!inView(photo, pose, (x + 0.5) / COLOUR_COLUMNS, (y + 0.5) / COLOUR_ROWS)) continue;
-          const here = seen.data[y * COLOUR_COLUMNS + x];
-          const there = expected.data[y * COLOUR_COLUMNS + x];
-          count++;
-          a += here;
-          b += there;
-          aa += here * here;
-          ab += here * there;
-          bb += there * there;
-        }
-      }
-      both += ab / count - (a * b) / count ** 2;
-      inPhoto += aa / count - (a / count) ** 2;
-      inReference += bb / count - (b / count) ** 2;
-    }
-    return (
-      (both + COLOUR_MARGIN) / Math.sqrt((inPhoto + COLOUR_MARGIN) * (inReference + COLOUR_MARGIN))
-    );
   }
 }

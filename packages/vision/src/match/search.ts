@@ -1,10 +1,10 @@
 import type { Layers } from '../image/layers';
-import { type Pose, poseGap } from '../image/pose';
+import { contains, distance, type Point, type Pose, poseGap, project } from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
 import type { Outline } from '../outline/quads';
 import type { SearchScope } from '../types';
-import { artworkChance, type Evidence, weighEvidence } from './evidence';
+import { compare, type Comparison, type Evidence, weigh } from './evidence';
 import { type Family, findFamily } from './family';
 import { guessPoses } from './guesses';
 import { Likeness } from './likeness';
@@ -13,29 +13,48 @@ export interface Finding {
   picture: Picture;
   pose: Pose;
   family: Family;
+  comparison: Comparison;
   evidence: Evidence;
-  /** The chance that the photo shows this artwork. */
-  chance: number;
 }
 
 interface Lead extends Hit {
   pose: Pose;
 }
 
-const CERTAIN = 0.97;
+const CERTAIN = 0.99;
+const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
-const LEADS_PER_ROUND = [2, 4, 8, 6, 6];
-/** Fits below these are not worth the next, dearer step. */
-const FITS_A_FRAME = 0.25;
-const FITS_CLOSELY = 0.35;
-const WORTH_WEIGHING = 0.1;
-const SAME_PLACE = 0.015;
+/** Below these, a lead is not worth the next, dearer step. */
+const FITS_A_FRAME = 0.22;
+const WORTH_WEIGHING = 0.05;
+/** Shares of the card's height. */
+const SAME_GUESS = 0.015;
+const SAME_LEAD = 0.04;
+/** A long shot is looked up in this many pictures; one with its frame will lead to the card. */
+const SCOUTED_PICTURES = 16_000;
+
+function middleOf({ width, height }: Layers): Point {
+  return [width / 2, height / 2];
+}
+
+/** Whether `pose` is another card than `found`, and nearer the middle of the photo. */
+export function upstages(photo: Layers, pose: Pose, found: Pose): boolean {
+  const [own, other] = [project(pose, 0.5, 0.5), project(found, 0.5, 0.5)];
+  const middle = middleOf(photo);
+  return (
+    distance(own, middle) < distance(other, middle) &&
+    !contains(found, middle) &&
+    !contains(found, own) &&
+    !contains(pose, other)
+  );
+}
 
 /** One photo's search: guess where the card is, look the guess up, align, weigh the evidence. */
 export class Search {
-  best: Finding | null = null;
+  private best: Finding | null = null;
   private readonly tried = new Map<number, Pose[]>();
   private readonly lookedUp: Pose[] = [];
+  private readonly relatives = new Map<number, Family>();
 
   constructor(
     private readonly index: IndexReader,
@@ -44,34 +63,41 @@ export class Search {
   ) {}
 
   run(outlines: Outline[]): Finding | null {
-    let round = 0;
-    for (const poses of guessPoses(this.photo, outlines)) {
-      const leads = poses.flatMap((pose) => this.lookUp(pose));
-      for (let left = LEADS_PER_ROUND[round++]; left > 0 && leads.length > 0;) {
+    for (const { poses, tries, longShots } of guessPoses(this.photo, outlines)) {
+      const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
+      const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
+      for (let left = tries; left > 0 && leads.length > 0; ) {
         const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
-        if (this.wasTried(lead, 0.04)) continue;
+        if (!this.isOpen(lead.pose) || this.wasTried(lead)) continue;
         left--;
         leads.push(...this.follow(lead));
-        if (this.best && this.best.chance >= CERTAIN) return this.best;
+        if (this.isCertain() && contains(this.best!.pose, middleOf(this.photo))) return this.best;
       }
     }
     return this.best;
   }
 
-  private lookUp(pose: Pose): Lead[] {
-    if (this.lookedUp.some((other) => poseGap(pose, other) < SAME_PLACE)) return [];
-    this.lookedUp.push(pose);
+  private isCertain(): boolean {
+    return this.best !== null && this.best.evidence.chance >= CERTAIN;
+  }
+
+  /** Once a card is certain, only a more central one is of interest. */
+  private isOpen(pose: Pose): boolean {
+    return !this.isCertain() || upstages(this.photo, pose, this.best!.pose);
+  }
+
+  private lookUp(pose: Pose, stride: number): Lead[] {
+    if (!this.isOpen(pose)) return [];
+    if (this.lookedUp.some((other) => poseGap(pose, other) < SAME_GUESS)) return [];
+    if (stride === 1) this.lookedUp.push(pose);
     const signature = this.index.projection!.sign(this.photo, pose);
     return this.index.table
-      .search(signature, this.scope, HITS_PER_GUESS)
+      .search(signature, this.scope, HITS_PER_GUESS, stride)
       .map((hit) => ({ ...hit, pose }));
   }
 
-  private wasTried({ id, pose }: Lead, within: number): boolean {
-    const earlier = this.tried.get(id) ?? [];
-    if (earlier.some((other) => poseGap(pose, other) < within)) return true;
-    this.tried.set(id, [...earlier, pose]);
-    return false;
+  private wasTried({ id, pose }: Lead): boolean {
+    return this.tried.get(id)?.some((other) => poseGap(pose, other) < SAME_LEAD) ?? false;
   }
 
   /** Even a wrong card with the right frame corrects the outline, which gives better leads. */
@@ -80,17 +106,26 @@ export class Search {
     if (!picture) return [];
     const likeness = new Likeness(picture.thumbnail);
     const { pose, fit } = likeness.approach(this.photo, lead.pose);
+    this.tried.set(lead.id, [...(this.tried.get(lead.id) ?? []), lead.pose, pose]);
     if (!(fit >= FITS_A_FRAME)) return [];
-    this.tried.get(lead.id)!.push(pose);
-    if (fit >= FITS_CLOSELY) this.weigh(picture, likeness, likeness.settle(this.photo, pose).pose);
-    return this.best && this.best.chance >= CERTAIN ? [] : this.lookUp(pose);
+    this.examine(picture, likeness, likeness.settle(this.photo, pose).pose);
+    return this.lookUp(pose, 1);
   }
 
-  private weigh(picture: Picture, likeness: Likeness, pose: Pose): void {
-    if (!(artworkChance(weighEvidence(likeness, this.photo, pose)) >= WORTH_WEIGHING)) return;
-    const family = findFamily(this.index, this.scope, picture, likeness);
-    const evidence = weighEvidence(likeness, this.photo, pose, family.distinction);
-    const chance = artworkChance(evidence);
-    if (chance > (this.best?.chance ?? 0)) this.best = { picture, pose, family, evidence, chance };
+  private examine(picture: Picture, likeness: Likeness, pose: Pose): void {
+    const comparison = compare(likeness, this.photo, pose);
+    if (!(weigh(comparison).chance >= WORTH_WEIGHING)) return;
+    const { id } = picture.reference;
+    const family = this.relatives.get(id) ?? findFamily(this.index, this.scope, picture, likeness);
+    this.relatives.set(id, family);
+    const evidence = weigh(comparison, family.differences);
+    const finding = { picture, pose, family, comparison, evidence };
+    if (!this.best || this.beats(finding, this.best)) this.best = finding;
+  }
+
+  private beats(a: Finding, b: Finding): boolean {
+    if (a.evidence.chance >= LIKELY && upstages(this.photo, a.pose, b.pose)) return true;
+    if (b.evidence.chance >= LIKELY && upstages(this.photo, b.pose, a.pose)) return false;
+    return a.evidence.chance > b.evidence.chance;
   }
 }
