@@ -1,8 +1,9 @@
 import sharp from 'sharp';
 import { packThumbnail, THUMBNAIL_HEIGHT, THUMBNAIL_WIDTH } from './index/thumbnail';
+import type { RgbImage } from './types';
 
-/** Everything that the index keeps of one catalog picture. */
-export async function describePicture(picture: Uint8Array): Promise<Uint8Array> {
+/** The picture at thumbnail size, turned upright if it is a landscape one. */
+export async function shrinkPicture(picture: Uint8Array): Promise<RgbImage & { turned: boolean }> {
   const source = sharp(picture, { autoOrient: true });
   const { width, height } = (await source.metadata()).autoOrient;
   const turned = width > height;
@@ -16,5 +17,11 @@ export async function describePicture(picture: Uint8Array): Promise<Uint8Array> 
     .toColourspace('srgb')
     .raw()
     .toBuffer();
-  return packThumbnail({ data, width: THUMBNAIL_WIDTH, height: THUMBNAIL_HEIGHT }, turned);
+  return { data, width: THUMBNAIL_WIDTH, height: THUMBNAIL_HEIGHT, turned };
+}
+
+/** Everything that the index keeps of one catalog picture. */
+export async function describePicture(picture: Uint8Array): Promise<Uint8Array> {
+  const image = await shrinkPicture(picture);
+  return packThumbnail(image, image.turned);
 }

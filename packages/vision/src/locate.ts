@@ -6,7 +6,7 @@ import { guessPoses } from './match/guesses';
 import { Likeness } from './match/likeness';
 import { MEDIUM } from './match/template';
 import { align } from './match/align';
-import { findCardOutlines } from './outline/quads';
+import { Outlines } from './outline/outlines';
 import type { Corners, RgbImage } from './types';
 
 const TRIES_PER_ROUND = 4;
@@ -14,7 +14,7 @@ const ALIGNED_FIT = 0.45;
 
 /** The likeliest card outlines, best first: clockwise, short side first, either end up. */
 export function findCard(image: RgbImage): { corners: Corners; support: number }[] {
-  return findCardOutlines(workingLayersOf(image)).map(({ pose, support }) => ({
+  return new Outlines(workingLayersOf(image)).thorough.map(({ pose, support }) => ({
     corners: cornersOf(pose),
     support,
   }));
@@ -27,7 +27,7 @@ export async function alignToPicture(
 ): Promise<Corners | null> {
   const photo = workingLayersOf(image);
   const likeness = new Likeness(unpackThumbnail(await describePicture(picture)));
-  for (const { poses } of guessPoses(photo, findCardOutlines(photo))) {
+  for (const { poses } of guessPoses(photo, new Outlines(photo))) {
     const [best] = poses
       .map((pose) => align(likeness.template(MEDIUM), photo, pose, 1))
       .sort((a, b) => b.fit - a.fit)

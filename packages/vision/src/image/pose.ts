@@ -71,7 +71,9 @@ export function quarterTurned(pose: Pose): Pose {
 }
 
 export function distance(a: Point, b: Point): number {
-  return Math.sqrt((a[0] - b[0]) ** 2 + (a[1] - b[1]) ** 2);
+  const across = a[0] - b[0];
+  const down = a[1] - b[1];
+  return Math.sqrt(across * across + down * down);
 }
 
 /** The card's width and height in pixels, measured through its centre. */
@@ -82,11 +84,11 @@ export function sizeOf(pose: Pose): [width: number, height: number] {
   ];
 }
 
-/** The mean distance between corresponding corners, as a share of the first card's height. */
-export function poseGap(a: Pose, b: Pose): number {
-  const others = cornersOf(b);
-  const total = cornersOf(a).reduce((sum, corner, i) => sum + distance(corner, others[i]), 0);
-  return total / 4 / sizeOf(a)[1];
+/** Whether corresponding corners lie, on average, within `share` of the card's height. */
+export function isNear(a: Corners, b: Corners, share: number): boolean {
+  let total = 0;
+  for (let i = 0; i < 4; i++) total += distance(a[i], b[i]);
+  return total < 4 * share * distance(a[0], a[3]);
 }
 
 export function contains(pose: Pose, [x, y]: Point): boolean {

@@ -1,5 +1,6 @@
 import type { SearchScope } from '../types';
 import { DIMENSIONS, type Signature, SIGNATURE_LENGTH } from './projection';
+import { nearBySigns, signWords, writeSigns } from './signs';
 import type { Entry } from './store';
 
 export interface Hit {
@@ -8,19 +9,15 @@ export interface Hit {
   similarity: number;
 }
 
-const WORDS = DIMENSIONS / 32;
-/** Marks the shelf of a removed row. Other shelves stand for one game, real or sample. */
-const REMOVED = 0;
-
-function writeSigns(signature: Signature, out: Int32Array, start: number): void {
-  for (let word = 0; word < WORDS; word++) {
-    let bits = 0;
-    for (let bit = 0; bit < 32; bit++) bits |= (signature[32 * word + bit] >>> 31) << bit;
-    out[start + word] = bits;
-  }
+/** The pictures of one game, either real or sample. */
+interface Shelf {
+  game: string;
+  sample: number;
 }
 
-function grown<T extends Int8Array | Uint8Array | Int32Array>(array: T, length: number): T {
+const REMOVED = -1;
+
+function grown<T extends Int8Array | Int16Array | Int32Array>(array: T, length: number): T {
   const larger = new (array.constructor as new (length: number) => T)(length);
   larger.set(array);
   return larger;
@@ -31,10 +28,12 @@ export class SignatureTable {
   size = 0;
   private ids = new Int32Array(0);
   private names = new Int32Array(0);
-  private shelves = new Uint8Array(0);
-  private signs = new Int32Array(0);
+  private shelfOfRow = new Int16Array(0);
   private signatures = new Int8Array(0);
-  private readonly shelfKeys: { game: string; sample: number }[] = [{ game: '', sample: 0 }];
+  private signs = new Int32Array(0);
+  private readonly shelves: Shelf[] = [];
+  /** For each scope searched so far, a bit for each row in it. */
+  private readonly scopes = new Map<string, Int32Array>();
   private highestId = 0;
 
   reserve(more: number): void {
@@ -42,9 +41,9 @@ export class SignatureTable {
     const capacity = Math.ceil((this.size + more) * 1.1);
     this.ids = grown(this.ids, capacity);
     this.names = grown(this.names, capacity);
-    this.shelves = grown(this.shelves, capacity);
-    this.signs = grown(this.signs, capacity * WORDS);
+    this.shelfOfRow = grown(this.shelfOfRow, capacity);
     this.signatures = grown(this.signatures, capacity * DIMENSIONS);
+    this.signs = grown(this.signs, signWords(capacity));
   }
 
   /** Applies log entries; each replaces whatever the table held for its id. */
@@ -52,110 +51,77 @@ export class SignatureTable {
     const { size, highestId } = this;
     const replaced = new Set<number>();
     for (const { id, game, sample, name, signature } of entries) {
+      this.scopes.clear();
       if (id <= highestId) replaced.add(id);
       if (!signature) continue;
       this.reserve(1);
       const row = this.size++;
       this.ids[row] = id;
       this.names[row] = name;
-      this.shelves[row] = this.shelfOf(game, sample);
+      this.shelfOfRow[row] = this.shelfOf(game, sample);
       this.signatures.set(signature, row * DIMENSIONS);
-      writeSigns(signature, this.signs, row * WORDS);
+      writeSigns(this.signs, row, signature);
       this.highestId = Math.max(this.highestId, id);
     }
     for (let row = 0; replaced.size > 0 && row < size; row++) {
-      if (replaced.has(this.ids[row])) this.shelves[row] = REMOVED;
+      if (replaced.has(this.ids[row])) this.shelfOfRow[row] = REMOVED;
     }
   }
 
-  /** The nearest `count` within the scope, best first. A `stride` looks at every nth row only. */
+  /** The nearest `count` within the scope, best first. A `stride` of n looks at one row in n. */
   search(signature: Signature, scope: SearchScope, count: number, stride: number = 1): Hit[] {
-    const keep = Math.ceil(24 + 2 * count + Math.sqrt(this.size / stride));
-    return this.rank(this.nearBySigns(signature, scope, keep, stride), signature, scope, count);
+    const keep = Math.ceil(count + Math.sqrt(this.size / stride) / 2);
+    const rows = nearBySigns(this.signs, signature, this.rowsIn(scope), keep, stride);
+    return this.rank(rows, signature, scope, count);
   }
 
   /** The nearest `count` of those that bear the name. */
   namesakes(name: number, signature: Signature, scope: SearchScope, count: number): Hit[] {
-    const allowed = this.allowedShelves(scope);
+    const searched = this.rowsIn(scope);
     const rows: number[] = [];
     for (let row = this.names.indexOf(name); row >= 0; row = this.names.indexOf(name, row + 1)) {
-      if (allowed[this.shelves[row]]) rows.push(row);
+      if (searched[row >> 5] & (1 << row)) rows.push(row);
     }
-    return this.rank(rows, signature, scope, count);
+    return this.rank(Int32Array.from(rows), signature, scope, count);
   }
 
   private shelfOf(game: string, sample: number): number {
-    const shelf = this.shelfKeys.findIndex((key) => key.game === game && key.sample === sample);
-    return shelf > REMOVED ? shelf : this.shelfKeys.push({ game, sample }) - 1;
+    const known = this.shelves.findIndex((shelf) => shelf.game === game && shelf.sample === sample);
+    return known >= 0 ? known : this.shelves.push({ game, sample }) - 1;
   }
 
-  private allowedShelves(scope: SearchScope): Uint8Array {
-    return Uint8Array.from(this.shelfKeys, ({ game, sample }, shelf) =>
-      Number(
-        shelf !== REMOVED && (scope.includeSamples || !sample) && (scope.game ?? game) === game,
-      ),
+  private rowsIn(scope: SearchScope): Int32Array {
+    const open = this.shelves.map(
+      ({ game, sample }) => (scope.includeSamples || !sample) && (scope.game ?? game) === game,
     );
-  }
-
-  /** At least the `keep` rows whose signs differ least from the signature's. */
-  private nearBySigns(
-    signature: Signature,
-    scope: SearchScope,
-    keep: number,
-    stride: number,
-  ): number[] {
-    const { signs, shelves, size } = this;
-    const allowed = this.allowedShelves(scope);
-    const query = new Int32Array(WORDS);
-    writeSigns(signature, query, 0);
-    const [q0, q1, q2, q3] = query;
-    const counts = new Int32Array(DIMENSIONS + 1);
-    const rows: number[] = [];
-    const gaps: number[] = [];
-    let limit = DIMENSIONS;
-    let held = 0;
-    for (let row = 0; row < size; row += stride) {
-      const at = row << 2;
-      // Counts the differing bits of four words at once: in pairs, nibbles, then bytes.
-      let a = signs[at] ^ q0;
-      let b = signs[at + 1] ^ q1;
-      let c = signs[at + 2] ^ q2;
-      const d = signs[at + 3] ^ q3;
-      a = (a - ((a >>> 1) & 0x55555555) + (d & 0x55555555)) | 0;
-      b = (b - ((b >>> 1) & 0x55555555) + ((d >>> 1) & 0x55555555)) | 0;
-      c = (c - ((c >>> 1) & 0x55555555)) | 0;
-      a = ((a & 0x33333333) + ((a >>> 2) & 0x33333333)) | 0;
-      b = ((b & 0x33333333) + ((b >>> 2) & 0x33333333)) | 0;
-      c = ((c & 0x33333333) + ((c >>> 2) & 0x33333333)) | 0;
-      a = (a + b) | 0;
-      a = ((a & 0x0f0f0f0f) + ((a >>> 4) & 0x0f0f0f0f) + ((c + (c >>> 4)) & 0x0f0f0f0f)) | 0;
-      const gap = Math.imul(a, 0x01010101) >>> 24;
-      if (gap > limit || !allowed[shelves[row]]) continue;
-      rows.push(row);
-      gaps.push(gap);
-      counts[gap]++;
-      held++;
-      while (held - counts[limit] >= keep) held -= counts[limit--];
+    const known = this.scopes.get(open.join());
+    if (known) return known;
+    const rows = new Int32Array(Math.ceil(this.size / 32));
+    for (let row = 0; row < this.size; row++) {
+      if (open[this.shelfOfRow[row]]) rows[row >> 5] |= 1 << row;
     }
-    return rows.filter((_, i) => gaps[i] <= limit);
+    this.scopes.set(open.join(), rows);
+    return rows;
   }
 
-  private rank(rows: number[], signature: Signature, scope: SearchScope, count: number): Hit[] {
+  private rank(rows: Int32Array, signature: Signature, scope: SearchScope, count: number): Hit[] {
     const { signatures } = this;
     const hits: Hit[] = [];
-    for (const row of rows) {
+    for (let n = 0; n < rows.length; n++) {
       let sum = 0;
-      for (let i = 0, at = row * DIMENSIONS; i < DIMENSIONS; i += 2, at += 2) {
-        sum = (sum + signature[i] * signatures[at] + signature[i + 1] * signatures[at + 1]) | 0;
+      for (let i = 0, at = rows[n] * DIMENSIONS; i < DIMENSIONS; i += 2, at += 2) {
+        const first = Math.imul(signature[i], signatures[at]);
+        sum = (sum + first + Math.imul(signature[i + 1], signatures[at + 1])) | 0;
       }
       const similarity = sum / SIGNATURE_LENGTH ** 2;
+      const id = this.ids[rows[n]];
       if (hits.length === count && similarity <= hits[count - 1].similarity) continue;
-      if (scope.exclude?.has(this.ids[row])) continue;
+      if (scope.exclude?.has(id)) continue;
       let place = Math.min(hits.length, count - 1);
       for (; place > 0 && hits[place - 1].similarity < similarity; place--) {
         hits[place] = hits[place - 1];
       }
-      hits[place] = { id: this.ids[row], similarity };
+      hits[place] = { id, similarity };
     }
     return hits;
   }

@@ -10,11 +10,13 @@ import {
   sizeOf,
   upsideDown,
 } from '../image/pose';
-import { colourEdges } from '../outline/edges';
-import { findOutlines, type Outline } from '../outline/quads';
+import type { Outlines } from '../outline/outlines';
+import type { Outline } from '../outline/quads';
 
 /** An outline may be the card's edge, the inside of its border, or a sleeve. */
 const SIZES = [1, 1.09, 0.92];
+/** The score of an outline that leaves no doubt about where the card is. */
+const UNMISTAKABLE = 0.68;
 const MISSHAPEN = 0.07;
 
 function bothWaysUp(poses: Pose[]): Pose[] {
@@ -75,16 +77,26 @@ export interface Round {
   longShots: boolean;
 }
 
+function posesOf(outlines: Outline[]): Pose[] {
+  return outlines.map(({ pose }) => pose);
+}
+
 /** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
-export function* guessPoses(photo: Layers, outlines: Outline[]): Generator<Round> {
-  const poses = outlines.map(({ pose }) => pose);
-  const whole = [framed(photo, 1, false), framed(photo, 1, true)];
-  yield { poses: bothWaysUp(poses.slice(0, 1)), tries: 1, longShots: false };
-  yield { poses: bothWaysUp([...poses.slice(0, 1).flatMap(resized), ...poses.slice(1, 3), ...whole.slice(0,1)]), tries: 3, longShots: false };
-  yield { poses: bothWaysUp([...poses.slice(0, 2), whole[0]]).map(mirrored), tries: 1, longShots: false };
-  yield { poses: [...bothWaysUp([...poses.slice(3), whole[1], ...poses.slice(0, 2).map(quarterTurned)])], tries: 3, longShots: true };
-  yield { poses: poses.slice(0, 6).flatMap(completed), tries: 3, longShots: true };
-  const coloured = findOutlines(colourEdges(photo), 4).map(({ pose }) => pose);
-  yield { poses: [...bothWaysUp(coloured), ...coloured.flatMap(completed)], tries: 3, longShots: true };
-  yield { poses: sweep(photo), tries: 4, longShots: true };
+export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round> {
+  const likely = (poses: Pose[], tries: number): Round => ({ poses, tries, longShots: false });
+  const unlikely = (poses: Pose[], tries: number): Round => ({ poses, tries, longShots: true });
+  const whole = framed(photo, 1, photo.width > photo.height);
+  const obvious = posesOf(outlines.obvious).slice(0, 1);
+  yield likely(bothWaysUp(obvious), 1);
+
+  const thorough = posesOf(outlines.thorough);
+  const best = thorough.slice(0, 1);
+  yield likely(bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), whole]), 3);
+  yield likely(bothWaysUp([...best, ...obvious, whole]).map(mirrored), 1);
+  yield unlikely([
+      ...bothWaysUp([...thorough.slice(3), ...[...best, ...obvious, whole].map(quarterTurned)]),
+      ...[...obvious, ...thorough.slice(0, 5)].flatMap(completed)], 4);
+  const coloured = posesOf(outlines.byColour);
+  yield unlikely([...bothWaysUp(coloured), ...coloured.flatMap(completed)], 2);
+  if (!outlines.thorough.some(({ score }) => score >= UNMISTAKABLE)) yield unlikely(sweep(photo), 3);
 }

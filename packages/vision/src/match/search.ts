@@ -1,9 +1,9 @@
 import type { Layers } from '../image/layers';
-import { contains, distance, type Point, type Pose, poseGap, project } from '../image/pose';
+import { contains, cornersOf, distance, isNear, type Point, type Pose, project } from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
-import type { Outline } from '../outline/quads';
-import type { SearchScope } from '../types';
+import type { Outlines } from '../outline/outlines';
+import type { Corners, SearchScope } from '../types';
 import { compare, type Comparison, type Evidence, weigh } from './evidence';
 import { type Family, findFamily } from './family';
 import { guessPoses } from './guesses';
@@ -21,7 +21,7 @@ interface Lead extends Hit {
   pose: Pose;
 }
 
-const CERTAIN = 0.99;
+const CERTAIN = 0.97;
 const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
 /** Below these, a lead is not worth the next, dearer step. */
@@ -33,7 +33,7 @@ const SAME_LEAD = 0.04;
 /** A long shot is looked up in this many pictures; one with its frame will lead to the card. */
 const SCOUTED_PICTURES = 16_000;
 
-function middleOf({ width, height }: Layers): Point {
+export function middleOf({ width, height }: Layers): Point {
   return [width / 2, height / 2];
 }
 
@@ -52,8 +52,8 @@ export function upstages(photo: Layers, pose: Pose, found: Pose): boolean {
 /** One photo's search: guess where the card is, look the guess up, align, weigh the evidence. */
 export class Search {
   private best: Finding | null = null;
-  private readonly tried = new Map<number, Pose[]>();
-  private readonly lookedUp: Pose[] = [];
+  private readonly tried = new Map<number, Corners[]>();
+  private readonly lookedUp: Corners[] = [];
   private readonly relatives = new Map<number, Family>();
 
   constructor(
@@ -62,7 +62,7 @@ export class Search {
     private readonly photo: Layers,
   ) {}
 
-  run(outlines: Outline[]): Finding | null {
+  run(outlines: Outlines): Finding | null {
     for (const { poses, tries, longShots } of guessPoses(this.photo, outlines)) {
       const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
       const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
@@ -88,8 +88,9 @@ export class Search {
 
   private lookUp(pose: Pose, stride: number): Lead[] {
     if (!this.isOpen(pose)) return [];
-    if (this.lookedUp.some((other) => poseGap(pose, other) < SAME_GUESS)) return [];
-    if (stride === 1) this.lookedUp.push(pose);
+    const corners = cornersOf(pose);
+    if (this.lookedUp.some((other) => isNear(corners, other, SAME_GUESS))) return [];
+    if (stride === 1) this.lookedUp.push(corners);
     const signature = this.index.projection!.sign(this.photo, pose);
     return this.index.table
       .search(signature, this.scope, HITS_PER_GUESS, stride)
@@ -97,7 +98,7 @@ export class Search {
   }
 
   private wasTried({ id, pose }: Lead): boolean {
-    return this.tried.get(id)?.some((other) => poseGap(pose, other) < SAME_LEAD) ?? false;
+    return this.tried.get(id)?.some((other) => isNear(cornersOf(pose), other, SAME_LEAD)) ?? false;
   }
 
   /** Even a wrong card with the right frame corrects the outline, which gives better leads. */
@@ -106,7 +107,8 @@ export class Search {
     if (!picture) return [];
     const likeness = new Likeness(picture.thumbnail);
     const { pose, fit } = likeness.approach(this.photo, lead.pose);
-    this.tried.set(lead.id, [...(this.tried.get(lead.id) ?? []), lead.pose, pose]);
+    const earlier = this.tried.get(lead.id) ?? [];
+    this.tried.set(lead.id, [...earlier, cornersOf(lead.pose), cornersOf(pose)]);
     if (!(fit >= FITS_A_FRAME)) return [];
     this.examine(picture, likeness, likeness.settle(this.photo, pose).pose);
     return this.lookUp(pose, 1);

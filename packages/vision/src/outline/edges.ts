@@ -14,7 +14,6 @@ export interface Edges {
   crests: number[];
 }
 
-const LONGEST_SIDE = 400;
 const FAINTEST_CREST = 12;
 const COLOUR_GAIN = 2;
 
@@ -57,16 +56,16 @@ function edgesOf(planes: Plane[], gain: number): Edges {
   return edges;
 }
 
-function smallLevel(levels: Plane[]): Plane {
-  const fits = ({ width, height }: Plane): boolean => Math.max(width, height) <= LONGEST_SIDE;
-  return levels.find(fits) ?? levels[levels.length - 1];
+function levelWithin(levels: Plane[], side: number): Plane {
+  return levels.find(({ width, height }) => Math.max(width, height) <= side) ?? levels.at(-1)!;
 }
 
-export function brightnessEdges({ luma }: Layers): Edges {
-  return edgesOf([smallLevel(luma)], 1);
+/** `side` is the most pixels that the map may have along its longer side. */
+export function brightnessEdges({ luma }: Layers, side: number): Edges {
+  return edgesOf([levelWithin(luma, side)], 1);
 }
 
-/** Coarser, but shows a border that is as bright as the table. */
-export function colourEdges({ red, blue }: Layers): Edges {
-  return edgesOf([smallLevel(red), smallLevel(blue)], COLOUR_GAIN);
+/** Shows a border that is as bright as the table. */
+export function colourEdges({ red, blue }: Layers, side: number): Edges {
+  return edgesOf([levelWithin(red, side), levelWithin(blue, side)], COLOUR_GAIN);
 }

@@ -61,7 +61,6 @@ class Run {
 const SHORTEST_RUN = 8;
 const SAME_DIRECTION = Math.cos(0.35);
 const MOST_RUNS = 250;
-const MOST_LINES = 44;
 /** What the photo's own edge counts as evidence, for a card that fills or overflows the frame. */
 const FRAME_SUPPORT = 0.4;
 
@@ -156,7 +155,7 @@ export function supportBetween({ support }: Line, from: number, to: number): num
 }
 
 /** The longest straight edges, and the four sides of the photo. */
-export function findLines(edges: Edges): Line[] {
+export function findLines(edges: Edges, most: number): Line[] {
   const runs = joinCollinear(traceRuns(edges)).sort((a, b) => b.weight - a.weight);
   const frame = [
     { normalX: 1, normalY: 0, offset: 0 },
@@ -165,7 +164,7 @@ export function findLines(edges: Edges): Line[] {
     { normalX: 0, normalY: 1, offset: edges.height },
   ];
   return [
-    ...runs.slice(0, MOST_LINES).map((run) => measuredLine(edges, run)),
+    ...runs.slice(0, most).map((run) => measuredLine(edges, run)),
     ...frame.map((side) => lineWith(edges, side, () => FRAME_SUPPORT)),
   ];
 }

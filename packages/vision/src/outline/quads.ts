@@ -1,7 +1,6 @@
-import type { Layers } from '../image/layers';
-import { CARD_ASPECT, distance, type Pose, poseOf, quarterTurned, sizeOf } from '../image/pose';
+import { CARD_ASPECT, distance, type Point, type Pose, poseOf, quarterTurned, sizeOf } from '../image/pose';
 import type { Corners } from '../types';
-import { brightnessEdges, type Edges } from './edges';
+import type { Edges } from './edges';
 import { findLines, type Line, supportBetween } from './lines';
 
 /** Four straight edges that may bound a card. Which end is the top is not known. */
@@ -24,9 +23,9 @@ const NEARLY_PARALLEL = Math.cos(0.55);
 const NEARLY_SQUARE = Math.cos(0.85);
 const SHORTEST_SIDE = 0.07;
 const LEAST_SIDE_SUPPORT = 0.15;
-const LEAST_SUPPORT = 0.45;
+const LEAST_SCORE = 0.15;
+const SCORE_RANGE = 0.25;
 const DISTINCT = 0.025;
-const MOST_OUTLINES = 14;
 
 /** For each two lines that cross squarely, how far along the first one they meet; else NaN. */
 function crossings(lines: Line[], { width, height }: Edges): Float64Array {
@@ -46,7 +45,7 @@ function crossings(lines: Line[], { width, height }: Edges): Float64Array {
   return places;
 }
 
-function pointOn({ normalX, normalY, offset }: Line, place: number): Corners[number] {
+function pointOn({ normalX, normalY, offset }: Line, place: number): Point {
   return [offset * normalX - place * normalY, offset * normalY + place * normalX];
 }
 
@@ -54,68 +53,71 @@ function parallel(a: Line, b: Line): boolean {
   return Math.abs(a.normalX * b.normalX + a.normalY * b.normalY) > NEARLY_PARALLEL;
 }
 
-function scoreOf(corners: Corners, support: number, { width, height }: Edges): number {
-  const [a, b, c, d] = corners;
-  const [top, right, bottom, left] = [
-    distance(a, b),
-    distance(b, c),
-    distance(c, d),
-    distance(d, a),
-  ];
-  const across = Math.min(top + bottom, left + right) / 2;
-  const down = Math.max(top + bottom, left + right) / 2;
-  const shape = Math.log(across / down / CARD_ASPECT);
-  const taper = Math.abs(Math.log(top / bottom)) + Math.abs(Math.log(left / right));
-  const offCentre = distance([(a[0] + c[0]) / 2, (a[1] + c[1]) / 2], [width / 2, height / 2]);
+/** How unlike a card in the middle of a photo the quadrilateral with these sides is. */
+function penaltyOf(a: number, b: number, c: number, d: number, photoArea: number): number {
+  const across = Math.min(a + c, b + d) / 2;
+  const down = Math.max(a + c, b + d) / 2;
+  const shape = Math.abs(Math.log(across / down / CARD_ASPECT));
+  const taper = (2 * Math.abs(a - c)) / (a + c) + (2 * Math.abs(b - d)) / (b + d);
   return (
-    support -
-    Math.min(0.8 * Math.abs(shape), 0.12 + 0.3 * Math.abs(shape)) -
-    0.25 * taper +
-    0.07 * Math.log((across * down) / (width * height)) -
-    (0.5 * offCentre) / Math.max(width, height)
+    Math.min(0.8 * shape, 0.12 + 0.3 * shape) +
+    0.25 * taper -
+    0.07 * Math.log(Math.min(1, (across * down) / photoArea))
   );
 }
 
-function findQuads(edges: Edges): Quad[] {
-  const lines = findLines(edges);
+/** The quadrilaterals that score within `SCORE_RANGE` of the best one so far. */
+function findQuads(lines: Line[], edges: Edges): Quad[] {
+  const { width, height } = edges;
   const count = lines.length;
   const places = crossings(lines, edges);
-  const shortest = SHORTEST_SIDE * Math.max(edges.width, edges.height);
+  const shortest = SHORTEST_SIDE * Math.max(width, height);
+  const lengthOf = (on: number, from: number, to: number): number =>
+    Math.abs(places[on * count + from] - places[on * count + to]);
   /** The supported share of line `on` between two others; 0 when that cannot be a card's side. */
-  const side = (on: number, from: number, to: number): number => {
-    const start = places[on * count + from];
-    const end = places[on * count + to];
-    const length = Math.abs(end - start);
+  const supportOf = (on: number, from: number, to: number): number => {
+    const length = lengthOf(on, from, to);
     if (!(length > shortest)) return 0;
-    const share = supportBetween(lines[on], start, end) / length;
-    return share < LEAST_SIDE_SUPPORT ? 0 : share;
+    const total = supportBetween(lines[on], places[on * count + from], places[on * count + to]);
+    return total < LEAST_SIDE_SUPPORT * length ? 0 : total / length;
   };
+  const corner = (on: number, at: number): Point => pointOn(lines[on], places[on * count + at]);
+
   const quads: Quad[] = [];
+  const rungs = new Int32Array(count);
+  const rungSupports = new Float64Array(count);
+  let least = LEAST_SCORE;
   for (let a = 0; a < count; a++) {
     for (let c = a + 1; c < count; c++) {
       if (!parallel(lines[a], lines[c])) continue;
-      const rungs: number[] = [];
-      for (let b = a + 1; b < count; b++) if (side(b, a, c)) rungs.push(b);
-      for (let i = 0; i < rungs.length; i++) {
-        for (let j = i + 1; j < rungs.length; j++) {
-          const [b, d] = [rungs[i], rungs[j]];
-          const first = side(a, b, d);
-          const second = first && side(c, b, d);
-          if (!second || !parallel(lines[b], lines[d])) continue;
-          const support = (first + second + side(b, a, c) + side(d, a, c)) / 4;
-          if (support < LEAST_SUPPORT) continue;
-          const corners = [
-            pointOn(lines[a], places[a * count + d]),
-            pointOn(lines[a], places[a * count + b]),
-            pointOn(lines[c], places[c * count + b]),
-            pointOn(lines[c], places[c * count + d]),
-          ];
-          quads.push({ corners, support, score: scoreOf(corners, support, edges) });
+      let found = 0;
+      for (let b = a + 1; b < count; b++) {
+        const last = supportOf(b, a, c);
+        if (!last) continue;
+        for (let rung = 0; rung < found; rung++) {
+          const d = rungs[rung];
+          if (!(lengthOf(a, b, d) > shortest)) continue;
+          const first = supportOf(a, b, d);
+          const second = first && supportOf(c, b, d);
+          const support = (first + second + last + rungSupports[rung]) / 4;
+          if (!second || support < least || !parallel(lines[b], lines[d])) continue;
+          const [top, bottom] = [lengthOf(a, b, d), lengthOf(c, b, d)];
+          let score =
+            support - penaltyOf(top, lengthOf(b, a, c), bottom, lengthOf(d, a, c), width * height);
+          if (score < least) continue;
+          const [from, to] = [corner(a, d), corner(c, b)];
+          const offCentre = distance([from[0] + to[0], from[1] + to[1]], [width, height]) / 2;
+          score -= (0.5 * offCentre) / Math.max(width, height);
+          if (score < least) continue;
+          least = Math.max(least, score - SCORE_RANGE);
+          quads.push({ corners: [from, corner(a, b), to, corner(c, d)], support, score });
         }
+        rungs[found] = b;
+        rungSupports[found++] = last;
       }
     }
   }
-  return quads;
+  return quads.filter(({ score }) => score >= least);
 }
 
 /** Positive where the outline bends clockwise. */
@@ -130,9 +132,9 @@ function alike(a: Corners, b: Corners): boolean {
 }
 
 /** The likeliest distinct outlines in the photo's pixels, best first. */
-export function findOutlines(edges: Edges, most: number): Outline[] {
+export function findOutlines(edges: Edges, lines: number, most: number): Outline[] {
   const kept: Quad[] = [];
-  for (const quad of findQuads(edges).sort((a, b) => b.score - a.score)) {
+  for (const quad of findQuads(findLines(edges, lines), edges).sort((a, b) => b.score - a.score)) {
     if (kept.length === most) break;
     if (kept.some((other) => alike(other.corners, quad.corners))) continue;
     const bends = quad.corners.reduce((sum, _, i) => sum + bendAt(quad.corners, i), 0);
@@ -144,8 +146,4 @@ export function findOutlines(edges: Edges, most: number): Outline[] {
     const [width, height] = sizeOf(pose);
     return { pose: width > height ? quarterTurned(pose) : pose, support, score };
   });
-}
-
-export function findCardOutlines(photo: Layers): Outline[] {
-  return findOutlines(brightnessEdges(photo), MOST_OUTLINES);
 }
