@@ -3,11 +3,14 @@ import { workingLayersOf } from './image/layers';
 import { cornersOf } from './image/pose';
 import { IndexReader } from './index/reader';
 import { asPrinted } from './index/thumbnail';
+import { confidenceCeiling, LONE_PRINTING, PICKER } from './match/confidence';
 import { diagnose } from './match/diagnose';
 import { Search } from './match/search';
-import { findCardOutlines } from './outline/quads';
+import { Outlines } from './outline/outlines';
 import { rankTwins } from './twins/rank';
 import type { PictureLoader, Recognition, SearchScope } from './types';
+
+const MOST_MATCHES = 5;
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
 export class Recognizer {
@@ -30,21 +33,29 @@ export class Recognizer {
   async recognize(bytes: Uint8Array, scope: SearchScope): Promise<Recognition> {
     const image = await decodePhoto(bytes);
     const photo = workingLayersOf(image);
-    const outlines = findCardOutlines(photo);
+    const outlines = new Outlines(photo);
     const finding = this.index.projection && new Search(this.index, scope, photo).run(outlines);
-    if (!finding || finding.evidence.chance < 0.5) {
-      return { matches: [], twinCount: 0, corners: null, failure: diagnose(photo, outlines[0]) };
+    if (!finding || finding.evidence.chance < PICKER) {
+      return {
+        matches: [],
+        twinCount: 0,
+        corners: null,
+        failure: diagnose(photo, outlines.thorough[0]),
+      };
     }
     const group = [finding.picture.reference, ...finding.family.twins];
     const { loadPicture } = this;
     const ranked =
       group.length === 1
-        ? [{ id: group[0].id, probability: 0.98 }]
+        ? [{ id: group[0].id, probability: LONE_PRINTING }]
         : await rankTwins({ image, photo, pose: finding.pose, twins: group, loadPicture });
-    const matches = ranked.slice(0, 5).map(({ id, probability }, place) => ({
+    const { thumbnail } = this.index.picture(ranked[0].id) ?? finding.picture;
+    const ceiling = confidenceCeiling(photo, outlines, finding, thumbnail);
+    const share = Math.min(finding.evidence.chance, ceiling / ranked[0].probability);
+    const matches = ranked.slice(0, MOST_MATCHES).map(({ id, probability }, place) => ({
       id,
       // The artwork is known, so the picker opens however many twins share the chance.
-      confidence: Math.max(finding.evidence.chance * probability, place === 0 ? 0.3 : 0),
+      confidence: Math.max(share * probability, place === 0 ? PICKER : 0),
     }));
     return {
       matches,

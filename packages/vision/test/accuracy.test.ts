@@ -55,7 +55,7 @@ if (REAL_DATA_DIR) {
         catalog: await csvCatalog(join(REAL_DATA_DIR, 'cards/catalog.csv')),
         photos: await labelledPhotos(join(REAL_DATA_DIR, 'photos')),
       }),
-      { Card: 0.96, Printing: 0.88, Offered: 0.94, Direct: 0.92, Rejected: 0.95 },
+      { Card: 0.98, Printing: 0.88, Offered: 0.98, Direct: 0.92, Rejected: 0.95 },
       1,
     );
 

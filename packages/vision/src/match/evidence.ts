@@ -40,13 +40,17 @@ export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparis
   const share = likeness.artwork(FINE);
   const seen = likeness
     .template(FINE)
-    .detail.map((detail, block) => (inView(photo, pose, FINE.u[block], FINE.v[block]) ? detail : 0));
+    .detail.map((detail, block) =>
+      inView(photo, pose, FINE.u[block], FINE.v[block]) ? detail : 0,
+    );
   return {
     agreement: shades.map((shade, block) => (shade + edges[block]) / 2),
     artwork: seen.map((weight, block) => weight * share[block]),
     rest: seen.map((weight, block) => weight * (1 - share[block])),
     colour: colourAgreement(thumbnail, photo, pose, () => 1),
-    artworkColour: colourAgreement(thumbnail, photo, pose, (u, v) => inArtwork(u, v, thumbnail.turned)),
+    artworkColour: colourAgreement(thumbnail, photo, pose, (u, v) =>
+      inArtwork(u, v, thumbnail.turned),
+    ),
   };
 }
 

@@ -93,10 +93,15 @@ export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round>
   const best = thorough.slice(0, 1);
   yield likely(bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), whole]), 3);
   yield likely(bothWaysUp([...best, ...obvious, whole]).map(mirrored), 1);
-  yield unlikely([
+  yield unlikely(
+    [
       ...bothWaysUp([...thorough.slice(3), ...[...best, ...obvious, whole].map(quarterTurned)]),
-      ...[...obvious, ...thorough.slice(0, 5)].flatMap(completed)], 4);
+      ...[...obvious, ...thorough.slice(0, 5)].flatMap(completed),
+    ],
+    4,
+  );
   const coloured = posesOf(outlines.byColour);
   yield unlikely([...bothWaysUp(coloured), ...coloured.flatMap(completed)], 2);
-  if (!outlines.thorough.some(({ score }) => score >= UNMISTAKABLE)) yield unlikely(sweep(photo), 3);
+  if (!outlines.thorough.some(({ score }) => score >= UNMISTAKABLE))
+    yield unlikely(sweep(photo), 3);
 }

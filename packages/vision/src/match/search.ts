@@ -1,5 +1,13 @@
 import type { Layers } from '../image/layers';
-import { contains, cornersOf, distance, isNear, type Point, type Pose, project } from '../image/pose';
+import {
+  contains,
+  cornersOf,
+  distance,
+  isNear,
+  type Point,
+  type Pose,
+  project,
+} from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
 import type { Outlines } from '../outline/outlines';
@@ -66,7 +74,7 @@ export class Search {
     for (const { poses, tries, longShots } of guessPoses(this.photo, outlines)) {
       const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
       const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
-      for (let left = tries; left > 0 && leads.length > 0; ) {
+      for (let left = tries; left > 0 && leads.length > 0;) {
         const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
         if (!this.isOpen(lead.pose) || this.wasTried(lead)) continue;
         left--;

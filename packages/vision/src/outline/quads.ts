@@ -1,4 +1,12 @@
-import { CARD_ASPECT, distance, type Point, type Pose, poseOf, quarterTurned, sizeOf } from '../image/pose';
+import {
+  CARD_ASPECT,
+  distance,
+  type Point,
+  type Pose,
+  poseOf,
+  quarterTurned,
+  sizeOf,
+} from '../image/pose';
 import type { Corners } from '../types';
 import type { Edges } from './edges';
 import { findLines, type Line, supportBetween } from './lines';
