@@ -16,11 +16,16 @@ import { toast } from 'sonner';
 import { useSession } from './session';
 
 /** Everything on screen is read again this often, since colleagues and users keep changing it. */
-const REFRESH_MS = 4000;
+const REFRESH_MS = 3000;
 
 export const queryClient = new QueryClient({
   defaultOptions: {
-    queries: { retry: false, networkMode: 'always', refetchInterval: REFRESH_MS },
+    queries: {
+      retry: false,
+      networkMode: 'always',
+      // A failed first load waits longer, or its error would keep giving way to a skeleton.
+      refetchInterval: ({ state }) => (state.data === undefined ? 5 : 1) * REFRESH_MS,
+    },
     mutations: { networkMode: 'always' },
   },
 });

@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useCollectionSync } from '@/features/collection/useCollection';
 import { useCorrectionSync } from '@/features/scan/corrections';
 import { useSittingWarning } from '@/features/scan/sitting/sitting';
+import { useSupportSync } from '@/features/support/unread';
 import { useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser } from '@/lib/session/session';
@@ -21,5 +22,6 @@ export function BackgroundWork(): null {
   useCollectionSync();
   useCorrectionSync();
   useSittingWarning();
+  useSupportSync();
   return null;
 }

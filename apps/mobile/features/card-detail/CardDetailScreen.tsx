@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
 import { VariantChooser } from '@/features/scan/VariantChooser';
+import { ReportPriceButton } from '@/features/support/ReportButton';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
 import { ConditionPrices } from './ConditionPrices';
@@ -32,6 +33,7 @@ export function CardDetailScreen(): ReactElement {
             />
             <CardActions card={detail.card} prices={detail.prices} condition={condition} />
             <ConditionPrices detail={detail} condition={condition} onChoose={setCondition} />
+            <ReportPriceButton cardId={detail.card.id} condition={condition} />
             <Section title="Last 30 days">
               <PriceChart
                 label="30-day price"

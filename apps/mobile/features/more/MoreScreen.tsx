@@ -1,11 +1,12 @@
+import { TIER_NAMES } from '@tcscan/contracts/account';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
-import { TIER_NAMES } from '@/features/plans/plan-changes';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
+import { SupportRow } from '@/features/support/SupportRow';
 import { useUser } from '@/lib/session/session';
 import { signOut } from '@/lib/session/sign-out';
 
@@ -15,6 +16,9 @@ export function MoreScreen(): ReactElement {
     <Screen title="More" subtitle={user.email}>
       <Section title="Cards">
         <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
+      </Section>
+      <Section title="Help">
+        <SupportRow />
       </Section>
       <Section title="Settings">
         <CurrencySetting />

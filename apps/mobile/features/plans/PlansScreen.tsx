@@ -1,3 +1,4 @@
+import { TIER_NAMES } from '@tcscan/contracts/account';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { getTerms } from '@tcscan/contracts/plans';
@@ -13,7 +14,7 @@ import { serverUrl } from '@/lib/server';
 import { useServerInfo } from '@/lib/server-info';
 import { useUser } from '@/lib/session/session';
 import { billing, type Plan } from './billing';
-import { restore, subscribe, TIER_NAMES } from './plan-changes';
+import { restore, subscribe } from './plan-changes';
 
 function PlanCard({ plan }: { plan: Plan }): ReactElement {
   const current = useUser().tier === plan.tier;

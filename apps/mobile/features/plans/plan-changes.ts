@@ -1,4 +1,4 @@
-import { getMe, type Tier, type User } from '@tcscan/contracts/account';
+import { getMe, TIER_NAMES, type Tier, type User } from '@tcscan/contracts/account';
 import { buyDemoTier } from '@tcscan/contracts/plans';
 import { getServerInfo } from '@tcscan/contracts/system';
 import { router } from 'expo-router';
@@ -6,12 +6,6 @@ import { confirm, showToast } from '@/components/ui';
 import { api, keyOf, queryClient } from '@/lib/api';
 import { setUser } from '@/lib/session/session';
 import { billing, type Entitlement } from './billing';
-
-export const TIER_NAMES: Record<Tier, string> = {
-  free: 'Free',
-  collector: 'Collector',
-  pro: 'Pro',
-};
 
 const claim = ({ tier }: Entitlement): Promise<User> => api(buyDemoTier, { body: { tier } });
 

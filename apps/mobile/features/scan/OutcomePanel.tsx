@@ -3,6 +3,7 @@ import type { ScanFailure } from '@tcscan/contracts/scan';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import type { ReactElement, ReactNode } from 'react';
 import { Button } from '@/components/ui';
+import { ReportScanButton } from '@/features/support/ReportButton';
 import { messageOf } from '@/lib/errors';
 import { useOnline } from '@/lib/online';
 import { Notice } from './Notice';
@@ -99,6 +100,9 @@ export function OutcomePanel({
         className="grow"
         onPress={() => openChooser('search')}
       />
+      {!embedded && outcome.reply?.scanId && (
+        <ReportScanButton variant="outline" scanId={outcome.reply.scanId} />
+      )}
     </Notice>
   );
 }

@@ -4,6 +4,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
+import { ReportScanButton } from '@/features/support/ReportButton';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 import type { ScannedCard } from './scanned-card';
 import { collect, uncollect } from './sitting/collecting';
@@ -41,6 +42,14 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
         disabled={wishlist.adding}
         onPress={() => wishlist.add(scanned.chosen.card)}
       />
+      {scanned.scanId && (
+        <ReportScanButton
+          variant="outline"
+          scanId={scanned.scanId}
+          cardId={scanned.chosen.card.id}
+          condition={scanned.condition}
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,99 @@
+import type { TicketMessage } from '@tcscan/contracts/tickets';
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Text } from '@/components/ui';
+import { cn } from '@/lib/cn';
+import { formatDateTime } from '@/lib/format';
+import { useOnline } from '@/lib/online';
+import type { Letter } from '@/lib/outbox';
+import { Picture, ShelvedPictures } from './Pictures';
+import { stateOfLetter, Status } from './Status';
+import { supportOutbox, takeBack, type Outgoing } from './support-outbox';
+
+interface FrameProps extends Pick<TicketMessage, 'from' | 'text'> {
+  corner: ReactNode;
+  children: ReactNode;
+}
+
+function Frame({ from, text, corner, children }: FrameProps): ReactElement {
+  return (
+    <View
+      role="article"
+      className={cn('gap-2 border-t border-rule p-4', from === 'agent' && 'bg-well')}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="label" tone="ink">
+          {from === 'agent' ? 'Support' : 'You'}
+        </Text>
+        {corner}
+      </View>
+      <Text selectable>{text}</Text>
+      {children}
+    </View>
+  );
+}
+
+export function Message({
+  message,
+  children,
+}: {
+  message: TicketMessage;
+  children?: ReactNode;
+}): ReactElement {
+  const { from, text, at, attachments } = message;
+  const time = (
+    <Text variant="mono" tone="soft" className="text-xs">
+      {formatDateTime(at)}
+    </Text>
+  );
+  return (
+    <Frame from={from} text={text} corner={time}>
+      {attachments.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {attachments.map(({ url }, index) => (
+            <Picture key={index} uri={url} label={`Picture ${index + 1}`} />
+          ))}
+        </View>
+      )}
+      {children}
+    </Frame>
+  );
+}
+
+/** A message that is still on the device. */
+export function UnsentMessage({ letter }: { letter: Letter<Outgoing> }): ReactElement {
+  const { draft, draftPath, ticketId } = letter.job;
+  const delay = supportOutbox.useDelay();
+  const online = useOnline();
+  const reason = online ? delay : "You're offline.";
+
+  function edit(): void {
+    takeBack(letter);
+    if (!ticketId) router.replace(draftPath);
+  }
+
+  return (
+    <Frame from="user" text={draft.text.trim()} corner={<Status state={stateOfLetter(letter)} />}>
+      <ShelvedPictures names={draft.pictures} />
+      {letter.refusal ? (
+        <>
+          <Text variant="small" tone="danger" role="alert">
+            {letter.refusal}
+          </Text>
+          <View className="flex-row gap-2">
+            <Button compact label="Edit" variant="outline" onPress={edit} />
+            <Button
+              compact
+              label="Try again"
+              variant="outline"
+              onPress={() => supportOutbox.retry(letter.key)}
+            />
+          </View>
+        </>
+      ) : (
+        reason && <Text variant="caption">{reason} It is saved and will be sent by itself.</Text>
+      )}
+    </Frame>
+  );
+}

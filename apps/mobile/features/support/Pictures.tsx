@@ -1,0 +1,71 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { IconButton, Sheet, Tappable } from '@/components/ui';
+import { CardFrame } from '@/features/cards/CardArt';
+import { serverUrl } from '@/lib/server';
+import { takeDown } from './picture-shelf';
+
+interface PictureProps {
+  uri: string | null;
+  label: string;
+  width?: number;
+}
+
+/** A thumbnail that opens the whole picture. */
+export function Picture({ uri, label, width = 72 }: PictureProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tappable aria-label={label} disabled={!uri} onPress={() => setOpen(true)}>
+        <CardFrame uri={uri} width={width} />
+      </Tappable>
+      <Sheet open={open} onClose={() => setOpen(false)} title={label} scroll={false}>
+        <Image
+          source={uri && serverUrl(uri)}
+          accessibilityLabel={label}
+          contentFit="contain"
+          style={{ flex: 1, margin: 16 }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+function ShelvedPicture({
+  name,
+  ...picture
+}: Omit<PictureProps, 'uri'> & { name: string }): ReactElement {
+  const { data } = useQuery({ queryKey: ['shelved', name], queryFn: () => takeDown(name) });
+  return <Picture uri={data?.uri ?? null} {...picture} />;
+}
+
+interface ShelvedPicturesProps {
+  names: string[];
+  onRemove?: (name: string) => void;
+}
+
+/** Pictures that have not been sent yet. */
+export function ShelvedPictures({ names, onRemove }: ShelvedPicturesProps): ReactElement | null {
+  if (names.length === 0) return null;
+  return (
+    <View className="flex-row flex-wrap gap-y-2">
+      {names.map((name, index) => (
+        <View key={name} className="flex-row items-start">
+          <ShelvedPicture name={name} label={`Picture ${index + 1}`} width={44} />
+          {onRemove ? (
+            <IconButton
+              icon={XIcon}
+              label={`Remove picture ${index + 1}`}
+              onPress={() => onRemove(name)}
+            />
+          ) : (
+            <View className="w-2" />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import { countTickets, listTickets, markTicketRead, type Ticket } from '@tcscan/contracts/tickets';
+import { useEffect } from 'react';
+import { useTabBadge } from '@/components/shell/tabs';
+import { api, invalidate, useApiQuery } from '@/lib/api';
+import { useUnsentWork } from '@/lib/session/sign-out';
+import { useDrafts } from './drafts';
+import { supportOutbox } from './support-outbox';
+
+const BADGE_POLL_MS = 15_000;
+/** While a support screen is in front. */
+export const OPEN_POLL_MS = 3000;
+
+export const useUnreadTickets = (): number => useApiQuery(countTickets).data?.unread ?? 0;
+
+/** Sends what waits and keeps the badge on More true. Mounted once. */
+export function useSupportSync(): void {
+  supportOutbox.useDelivery();
+  const counts = useApiQuery(countTickets, {}, { refetchInterval: BADGE_POLL_MS, staleTime: 0 });
+  const unread = counts.data?.unread ?? 0;
+  useTabBadge('more', unread);
+  useEffect(() => void invalidate(listTickets), [unread]);
+
+  const waiting = supportOutbox.useLetters().length;
+  const drafts = useDrafts((state) => Object.keys(state.drafts).length);
+  useUnsentWork(waiting + drafts > 0 ? 'A message to support has not been sent.' : null);
+}
+
+/** Marks the replies on screen as read. After a failure, the next poll tries again. */
+export function useMarkRead(shown: Ticket | undefined, polledAt: number): void {
+  useEffect(() => {
+    if (!shown?.unread) return;
+    const replies = shown.messages.filter(({ from }) => from === 'agent').length;
+    api(markTicketRead, { params: { id: shown.id }, body: { replies } }).then(
+      () => invalidate(listTickets, countTickets),
+      () => undefined,
+    );
+  }, [shown, polledAt]);
+}
