@@ -1,8 +1,10 @@
 import { searchCards } from '@tcscan/contracts/catalog';
+import { createGrade, getGrade } from '@tcscan/contracts/grades';
+import { uploadMedia } from '@tcscan/contracts/media';
 import { FIXTURES } from '@tcscan/samples/catalog';
-import { expect, expectAccessible, test } from './support';
+import { expect, expectAccessible, photoOf, test } from './support';
 
-const PAID_SECTIONS = ['Full history', 'Graded sales', '30-day prediction'];
+const PAID_SECTIONS = ['Cross-grades', 'Full history', 'Graded sales', '30-day prediction'];
 const SAVED_AT = /Prices as of \d+ \w+ \d{4}, \d\d:\d\d/;
 
 async function cardOf({ api }, printing) {
@@ -17,9 +19,15 @@ test('acceptance 5: a Collector sees cross-grades, comps, prediction and full hi
   page,
   signIn,
 }) => {
-  const card = await cardOf(await signIn({ tier: 'collector' }), FIXTURES.tenDollar);
+  const { api } = await signIn({ tier: 'collector' });
+  const card = await cardOf({ api }, FIXTURES.tenDollar);
+  const photo = new Blob([await photoOf(FIXTURES.tenDollar)]);
+  const { key: frontKey } = await api(uploadMedia, { body: { photo } });
+  const { id } = await api(createGrade, { body: { frontKey, cardId: card.id } });
+  await expect.poll(async () => (await api(getGrade, { params: { id } })).status).toBe('done');
   await page.goto(`/card/${card.id}`);
 
+  await expect(section(page, 'Cross-grades')).toContainText(/PSA.*\d.*BGS.*\d.*SGC.*\d.*CGC/);
   await expect(section(page, '30-day prediction')).toContainText(/Likely between \$.+ and \$/);
   const since = (name) =>
     page
@@ -32,11 +40,11 @@ test('acceptance 5: a Collector sees cross-grades, comps, prediction and full hi
   await expectAccessible(page);
 
   await page.getByRole('radio', { name: 'BGS' }).click();
-  await page.getByRole('button', { name: /^BGS 9.5 Median of \d sales/ }).click();
+  await page.getByRole('button', { name: /^BGS 9.5 \d sales/ }).click();
   await expect(page.getByRole('dialog')).toContainText(/Latest BGS 9.5 sales.+\$\d/);
 });
 
-test('acceptance 10: offline, Card detail shows saved prices with their time', async ({
+test('acceptance 10: offline, Card detail shows saved prices with their time, and Grade says so', async ({
   page,
   context,
   signIn,
@@ -52,6 +60,10 @@ test('acceptance 10: offline, Card detail shows saved prices with their time', a
   await expect(page.getByTestId('detail-price')).toHaveText('$10.00');
   await expect(page.getByRole('radio', { name: /^Lightly Played \$7.00/ })).toBeVisible();
   await expect(page.getByText(SAVED_AT)).toBeVisible();
+
+  await page.getByRole('button', { name: 'Grade', exact: true }).click();
+  await expect(page).toHaveURL(/\/grade/);
+  await expect(page.getByRole('heading', { name: "You're offline" })).toBeVisible();
 });
 
 test('saved prices outlast a restart without the server, for 24 hours', async ({
@@ -85,7 +97,7 @@ test('the condition and the chart can be read point by point', async ({ page, si
   const chart = page.getByRole('group', { name: '30-day price' });
   await expect(chart).toContainText('$7.00');
   const firstDay = (await chart.getByText(/^Since/).innerText()).slice(6);
-  await chart.getByRole('img', { name: /^Low/ }).click({ position: { x: 3, y: 50 } });
+  await chart.getByRole('img', { name: /^Range/ }).click({ position: { x: 3, y: 50 } });
   await expect(chart.getByText(firstDay, { exact: true })).toBeVisible();
   await expect(chart.getByRole('button', { name: 'Earlier' })).toBeDisabled();
   await chart.getByRole('button', { name: 'Later' }).click();

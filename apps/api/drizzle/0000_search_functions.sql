@@ -24,8 +24,10 @@ BEGIN
 END $$;
 --> statement-breakpoint
 -- What the index holds for a printing: every word, the name's words again after "^", and the game after "=".
+-- Its cost keeps the planner on the index, and it is not marked parallel safe because starting a
+-- worker takes longer than a search.
 CREATE FUNCTION search_terms(search_text text, game text) RETURNS tsvector
-LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE COST 1000 AS $$
+LANGUAGE plpgsql IMMUTABLE STRICT COST 1000 AS $$
 BEGIN
   RETURN array_to_tsvector(array_remove(array_remove(string_to_array(
     '=' || game || ' ^' || replace(split_part(search_text, E'\n', 1), ' ', ' ^') || ' ' || replace(search_text, E'\n', ''),

@@ -15,7 +15,7 @@ function basisOf({ soldOn }: GradedValue): string {
   const dates = [...new Set([...soldOn.slice(-1), ...soldOn.slice(0, 1)])]
     .map(formatDate)
     .join(' to ');
-  return `${soldOn.length > 1 ? 'Median of ' : ''}${countOf(soldOn.length, 'sale')}, ${dates}`;
+  return `${countOf(soldOn.length, 'sale')}, ${dates}`;
 }
 
 /** Each grade's value at one company. A tap lists the sales behind it. */
@@ -52,6 +52,7 @@ export function GradedSales({
           />
         ))}
       </View>
+      <Text variant="caption">A grade's value is the median of its last five sales.</Text>
       <Sheet
         open={sales.length > 0}
         onClose={() => setOpenGrade(undefined)}

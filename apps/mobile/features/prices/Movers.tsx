@@ -25,7 +25,7 @@ export function Movers({ game }: { game: Game | undefined }): ReactElement {
     />
   );
   return (
-    <Section title="30-day movers" action={chooser}>
+    <Section title="30-day movers" className="pb-3" action={chooser}>
       <QueryView query={movers}>
         {({ items }) => (
           <>

@@ -1,9 +1,10 @@
 import { listSets } from '@tcscan/contracts/catalog';
 import { GAME_NAMES, GAMES, type Game } from '@tcscan/contracts/games';
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
-import { Button, EmptyState, List, PagedList, Row, Section } from '@/components/ui';
+import { Button, EmptyState, Icon, List, PagedList, Row, Section } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
 import { SearchBar } from '@/features/search/SearchBar';
 import { SearchResults } from '@/features/search/SearchResults';
@@ -23,7 +24,13 @@ function Games({ onChoose }: { onChoose: (game: Game) => void }): ReactElement {
           <Section title="Browse by game">{null}</Section>
         </>
       }
-      renderItem={(game) => <Row title={GAME_NAMES[game]} onPress={() => onChoose(game)} />}
+      renderItem={(game) => (
+        <Row
+          title={GAME_NAMES[game]}
+          right={<Icon icon={CaretRightIcon} size={16} tone="soft" />}
+          onPress={() => onChoose(game)}
+        />
+      )}
     />
   );
 }

@@ -39,7 +39,7 @@ export function ValueChart({ label, points, days = 30 }: ValueChartProps): React
   const [least, most] = [Math.min(...values), Math.max(...values)];
   // Bars start below the lowest value, or a month's movement could not be seen.
   const floor = Math.max(0, least - Math.max((most - least) / 2, most / 20));
-  const range = `Low ${money.format(least)} · High ${money.format(most)}`;
+  const range = `Range ${money.format(least)} to ${money.format(most)}`;
 
   function read({ nativeEvent }: GestureResponderEvent): void {
     const point = slots[Math.floor((nativeEvent.locationX / width) * slots.length)];

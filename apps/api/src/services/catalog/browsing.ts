@@ -4,13 +4,14 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../db/paging';
-import { isMover, monthlyRatio, nameKey } from '../../db/schema';
+import { isMover, monthlyRatio } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { CardSearch } from '../search/card-search';
 import type { CardReader } from './card-reader';
 import {
   byNumber,
   inCatalogOrder,
+  nameStartsWith,
   naturally,
   newestFirst,
   PLACE,
@@ -65,8 +66,7 @@ export class Browsing {
     const start = sql`replace(search_words(${plainName}), ' ', '')`;
     const candidates = await this.platform.db.rows<Place & { name: string }>(sql`
       SELECT ${PLACE}, name FROM printings
-      WHERE ${nameKey} >= ${start} AND ${nameKey} < ${start} || chr(65535)
-        AND game = ${game} AND sample = ${sample}`);
+      WHERE ${nameStartsWith(start)} AND game = ${game} AND sample = ${sample}`);
     const namesakes = candidates.filter(
       (other) =>
         other.id === printingId || sameName(other.name.replace(TRAILING_NOTES, ''), plainName),

@@ -1,5 +1,6 @@
 import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
+import { nameKey } from '../../db/schema';
 
 /** Where a printing stands in the catalog. */
 export interface Place {
@@ -16,6 +17,10 @@ export const PLACE = sql`id, set_key AS "setKey", number, release_date::text AS 
 export function visibleIn(demo: boolean, game?: Game): SQL {
   return sql`${demo ? sql`TRUE` : sql`NOT sample`}${game ? sql` AND game = ${game}` : sql``}`;
 }
+
+/** A range, not LIKE, so that no character of `start` is a wildcard. */
+export const nameStartsWith = (start: SQL): SQL =>
+  sql`${nameKey} >= ${start} AND ${nameKey} < ${start} || chr(65535)`;
 
 export const naturally = new Intl.Collator('en', { numeric: true }).compare;
 

@@ -1,9 +1,9 @@
 import type { Game } from '@tcscan/contracts/games';
-import { sql, type SQL } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { nameKey, searchTerms } from '../../db/schema';
 import type { Platform } from '../../platform';
-import { inCatalogOrder, PLACE, visibleIn, type Place } from '../catalog/listing';
-import { parseQuery, withoutAsides, type Query } from './query';
+import { inCatalogOrder, nameStartsWith, PLACE, visibleIn, type Place } from '../catalog/listing';
+import { loosened, parseQuery, type Query } from './query';
 import { costOf, mayBeUnfinished, runTogether } from './ranking';
 import { Vocabulary } from './vocabulary';
 
@@ -12,6 +12,8 @@ const MOST_RANKED = 1000;
 const MOST_LOOKUP_PHRASES = 10;
 
 type Hit = Place & { searchText: string };
+
+const HITS = sql`SELECT ${PLACE}, search_text AS "searchText" FROM printings`;
 
 interface Reach {
   nameOnly?: boolean;
@@ -30,6 +32,16 @@ function termsOf({ phrases }: Query, { nameOnly, unfinished }: Reach): string[] 
   });
 }
 
+function strictestFirst(query: Query): string[][] {
+  const whole = termsOf(query, {});
+  return [
+    ...(query.total ? [[...whole, `'${query.total}'`]] : []),
+    termsOf(query, { nameOnly: true }),
+    termsOf(query, { nameOnly: true, unfinished: true }),
+    whole,
+  ];
+}
+
 /** Finds printings by what people type. Indexes narrow the catalog; `ranking.ts` orders the rest. */
 export class CardSearch {
   private readonly vocabulary: Vocabulary;
@@ -41,64 +53,56 @@ export class CardSearch {
   /** Printing ids, best match first. */
   async find(typed: string, game?: Game): Promise<string[]> {
     const query = await parseQuery(this.platform.db, typed);
-    const exact = await this.rank(query, game);
-    if (exact.length > 0) {
-      // Reading a large catalog's words takes seconds, so it starts before the first typo.
-      this.vocabulary.catchUp().catch((error) => this.platform.log.warn({ error }, 'search words'));
-      return exact;
-    }
-    const essential = withoutAsides(query);
-    const hasAsides = essential.phrases.length < query.phrases.length;
-    const trimmed = hasAsides ? await this.rank(essential, game) : [];
-    if (trimmed.length > 0) return trimmed;
-    const respelled = await this.vocabulary.respell(query);
-    const corrected = await this.rank(respelled, game);
-    return corrected.length === 0 && hasAsides
-      ? this.rank(withoutAsides(respelled), game)
-      : corrected;
+    // Reading a large catalog's words takes seconds, so it starts before the first typo.
+    this.vocabulary.catchUp().catch((error) => this.platform.log.warn({ error }, 'search words'));
+    const found = await this.rankOrLoosen(query, game);
+    return found.length > 0 ? found : this.rankOrLoosen(await this.vocabulary.respell(query), game);
+  }
+
+  private async rankOrLoosen(query: Query, game?: Game): Promise<string[]> {
+    const found = await this.rank(query, game);
+    const looser = loosened(query);
+    return found.length > 0 || Bun.deepEquals(looser, query) ? found : this.rank(looser, game);
   }
 
   private async rank(query: Query, game?: Game): Promise<string[]> {
     if (query.phrases.length === 0) return [];
     const ranked = new Map<string, Hit & { cost: number }>();
-    for (const lookup of this.lookups(query, game)) {
-      for (const hit of await this.platform.db.rows<Hit>(lookup)) {
-        if (ranked.has(hit.id)) continue;
-        const cost = costOf(query, hit.searchText);
+    const admit = (hits: Hit[]): void => {
+      for (const hit of hits) {
+        const cost = ranked.has(hit.id) ? Infinity : costOf(query, hit.searchText);
         if (cost < Infinity) ranked.set(hit.id, { ...hit, cost });
       }
-      if (ranked.size >= MOST_RANKED) break;
+    };
+
+    admit(await this.byStartOfName(runTogether(query), game));
+    if (ranked.size < MOST_RANKED) {
+      const loose = await this.byTerms(termsOf(query, { unfinished: true }), game);
+      // A list that was cut short may lack the best matches, so those are looked up by themselves.
+      for (const terms of loose.length < MOST_RANKED ? [] : strictestFirst(query)) {
+        if (ranked.size < MOST_RANKED) admit(await this.byTerms(terms, game));
+      }
+      if (ranked.size < MOST_RANKED) admit(loose);
     }
     return [...ranked.values()]
       .sort((a, b) => a.cost - b.cost || inCatalogOrder(a, b))
       .map(({ id }) => id);
   }
 
-  /** From the strictest to the loosest, so the best matches are in before the limit is reached. */
-  private lookups(query: Query, game?: Game): SQL[] {
-    const { demo } = this.platform;
-    const hits = sql`SELECT ${PLACE}, search_text AS "searchText" FROM printings`;
-    const start = runTogether(query);
-    const byName = sql`${hits}
-      WHERE ${nameKey} >= ${start} AND ${nameKey} < ${`${start}\uffff`} AND ${visibleIn(demo, game)}
-      ORDER BY ${nameKey}, release_date DESC NULLS LAST LIMIT ${MOST_RANKED}`;
+  private byStartOfName(start: string, game?: Game): Promise<Hit[]> {
+    const { db, demo } = this.platform;
+    return db.rows(sql`${HITS}
+      WHERE ${nameStartsWith(sql`${start}::text`)} AND ${visibleIn(demo, game)}
+      ORDER BY ${nameKey}, release_date DESC NULLS LAST LIMIT ${MOST_RANKED}`);
+  }
 
-    const whole = termsOf(query, {});
-    const termLists = [
-      ...(query.total ? [[...whole, `'${query.total}'`]] : []),
-      termsOf(query, { nameOnly: true }),
-      termsOf(query, { nameOnly: true, unfinished: true }),
-      whole,
-      termsOf(query, { unfinished: true }),
-    ];
-    const tsqueries = termLists.map((terms) => terms.concat(game ? `'=${game}'` : []).join(' & '));
-    // Planned without the limit, which would tempt the planner to read the table from the top.
-    const byWords = [...new Set(tsqueries)].map(
-      (tsquery) => sql`
-        WITH hits AS MATERIALIZED (
-          ${hits} WHERE ${searchTerms} @@ (SELECT ${tsquery}::tsquery) AND ${visibleIn(demo)}
-        ) SELECT * FROM hits LIMIT ${MOST_RANKED}`,
-    );
-    return [byName, ...byWords];
+  private byTerms(terms: string[], game?: Game): Promise<Hit[]> {
+    const { db, demo } = this.platform;
+    const tsquery = terms.concat(game ? `'=${game}'` : []).join(' & ');
+    // Planned without the limit and the words, which would tempt the planner to read the whole table.
+    return db.rows(sql`
+      WITH hits AS MATERIALIZED (
+        ${HITS} WHERE ${searchTerms} @@ (SELECT ${tsquery}::tsquery) AND ${visibleIn(demo)}
+      ) SELECT * FROM hits LIMIT ${MOST_RANKED}`);
   }
 }

@@ -18,13 +18,11 @@ export interface Query {
 export const isTotal = (word: string): boolean => word.startsWith('/');
 export const isDigits = (word: string): boolean => /^\d/.test(word);
 const isCharacter = (word: string): boolean => word >= '\u3041';
-const fitsCode = (word: string): boolean => isDigits(word) || word.length <= 4;
 
 function phrasesOf(words: string[]): Phrase[] {
   const hasDigits = words.some(isDigits);
   const belongTogether = (a: string, b: string): boolean =>
-    isCharacter(a) === isCharacter(b) &&
-    (isCharacter(a) || (hasDigits && fitsCode(a) && fitsCode(b)));
+    isCharacter(a) === isCharacter(b) && (isCharacter(a) || hasDigits);
   const phrases: Phrase[] = [];
   words.forEach((word, at) => {
     if (at > 0 && belongTogether(words[at - 1], word)) phrases.at(-1)?.words.push(word);
@@ -39,7 +37,11 @@ export const linesOf = (searchText: string): string[][] =>
 
 /** The database spells the query, with the function that spelled the catalog. */
 export async function parseQuery(db: Database, typed: string): Promise<Query> {
-  const chunks = typed.replace(/(?<=\d)\s*\/\s*(?=\d)/g, '/').replace(/[\s\p{Cc}]+/gu, '\n');
+  const chunks = typed
+    .replace(/(?<=\d)\s*\/\s*(?=\d)/g, '/')
+    // "OP01-0" is on its way to a number.
+    .replace(/(?<=\w)-[a-z]{0,2}0+$/i, '')
+    .replace(/[\s\p{Cc}]+/gu, '\n');
   const [{ text }] = await db.rows<{ text: string }>(sql`SELECT search_words(${chunks}) AS text`);
   const lines = linesOf(text);
   return {
@@ -55,7 +57,17 @@ const ASIDES = new Set(
     .split(/\W+/),
 );
 
-/** Drops what people add that is no part of a card's name, set or number: "holo", "Pokémon". */
-export function withoutAsides(query: Query): Query {
-  return { ...query, phrases: query.phrases.filter(({ words }) => !ASIDES.has(words.join(''))) };
+/**
+ * For a query that found nothing. Drops what is no part of a card's name, set or number ("holo",
+ * "Pokémon"), and parts a name from a number that it runs into ("eevee-133").
+ */
+export function loosened(query: Query): Query {
+  const phrases = query.phrases.flatMap((phrase) => {
+    const [first, ...rest] = phrase.words;
+    if (ASIDES.has(phrase.words.join(''))) return [];
+    return /^\D{3}/.test(first) && rest.some(isDigits)
+      ? [{ words: [first] }, { words: rest }]
+      : phrase;
+  });
+  return { ...query, phrases };
 }

@@ -11,11 +11,12 @@ const COST = {
   setCode: 2,
   nameRunTogether: 2,
   setOrArtNote: 3,
+  setAfterWholeName: 0.1,
   typo: 3,
   otherNameWord: 0.1,
   midName: 0.25,
-  noTotal: 1,
-  otherTotal: 4,
+  noTotal: 2.5,
+  otherTotal: 5,
 };
 
 interface Fields {
@@ -72,16 +73,21 @@ function costOfPhrases(phrases: Phrase[], fields: Fields): number {
   let cost = 0;
   let namedWords = 0;
   let opensName = false;
+  let setPhrases = 0;
   for (const phrase of phrases) {
     const inName = bestSpelling(phrase, (words) => COST.name + costInText(words, fields.name));
     const outside = bestSpelling(phrase, (words) => costOutsideName(words, fields));
     cost += Math.min(inName, outside);
-    if (inName >= outside) continue;
-    namedWords += phrase.words.length;
-    opensName ||= fields.name[0].startsWith(phrase.words[0]);
+    if (inName < outside) {
+      namedWords += phrase.words.length;
+      opensName ||= fields.name[0].startsWith(phrase.words[0]);
+    } else if (outside >= COST.setOrArtNote) setPhrases++;
   }
   if (namedWords === 0) return cost;
   const otherWords = Math.min(Math.max(fields.name.length - namedWords, 0), 6);
+  // "Charizard Evolutions" means that set's Charizard, not a box with both words in its name.
+  if (fields.name.every((word) => phrases.some(({ words }) => words.includes(word))))
+    cost -= setPhrases * (COST.setOrArtNote - COST.setAfterWholeName);
   return cost + otherWords * COST.otherNameWord + (opensName ? 0 : COST.midName);
 }
 

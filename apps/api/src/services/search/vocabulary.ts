@@ -6,6 +6,8 @@ import type { Query } from './query';
 const PRINTINGS_PER_READ = 4000;
 const RESPELLINGS_PER_WORD = 12;
 const RESPELLED_WORDS = 8;
+/** "zard" for "charizard" counts as less than a typo. */
+const INSIDE_WORD = 0.75;
 
 const isRespellable = (word: string): boolean => /^\p{L}{3,}$/u.test(word);
 const typosAllowedIn = (word: string): number => (word.length < 6 ? 1 : word.length < 10 ? 2 : 3);
@@ -48,6 +50,10 @@ export class Vocabulary {
     const allowed = typosAllowedIn(typed);
     const near: [word: string, typos: number][] = [];
     for (const word of this.words) {
+      if (typed.length >= 4 && word.indexOf(typed) > 0) {
+        near.push([word, INSIDE_WORD]);
+        continue;
+      }
       // People rarely get both of the first two letters wrong, and this skips most of the work.
       const opensAlike = word[0] === typed[0] || word[0] === typed[1] || word[1] === typed[1];
       if (!opensAlike && word[1] !== typed[0]) continue;
