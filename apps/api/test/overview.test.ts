@@ -1,8 +1,9 @@
 import { expect, test } from 'bun:test';
 import { getOverview } from '@tcscan/contracts/overview';
 import { eq, sql } from 'drizzle-orm';
-import { pictures, prices, tickets } from '../src/db/schema';
+import { pictures, prices, syncRuns, tickets } from '../src/db/schema';
 import { addCard } from './support/catalog';
+import { scratchDir } from './support/scratch';
 import { useTestServer } from './support/server';
 import { newConversation } from './support/tickets';
 
@@ -51,4 +52,22 @@ test('the overview counts the queue, the reports and the catalog', async () => {
     lorcana: { printings: 1, newestPrice: '2020-01-02', stale: true },
     gundam: { printings: 0, newestPrice: null, stale: false },
   });
+});
+
+test('a sync that brings no recent price is stale, and one that failed says why', async () => {
+  const agent = await server.newUser({ role: 'agent' });
+  server.services.platform.settings.SYNC_SOURCE = scratchDir();
+  const finishedAt = new Date();
+  await server.db.insert(syncRuns).values({ outcome: 'unchanged', finishedAt });
+  const lastSuccessAt = finishedAt.toISOString();
+  expect((await agent.call(getOverview)).sync).toEqual({
+    state: 'stale',
+    lastSuccessAt,
+    failure: null,
+  });
+  const failure = 'The source did not answer.';
+  await server.db
+    .insert(syncRuns)
+    .values({ outcome: 'failed', error: failure, finishedAt: new Date() });
+  expect((await agent.call(getOverview)).sync).toEqual({ state: 'failed', lastSuccessAt, failure });
 });

@@ -18,6 +18,6 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <BrowserRouter basename="/console">
       <Shell />
     </BrowserRouter>
-    <Toaster toastOptions={{ unstyled: true, classNames: TOAST_CLASSES }} />
+    <Toaster position="top-center" toastOptions={{ unstyled: true, classNames: TOAST_CLASSES }} />
   </QueryClientProvider>,
 );

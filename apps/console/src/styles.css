@@ -22,6 +22,12 @@
   :focus-visible {
     @apply outline-2 -outline-offset-2 outline-ink;
   }
+  select {
+    appearance: none;
+    padding-right: 1.75rem !important;
+    background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 12 12'%3E%3Cpath d='M2 4l4 4 4-4' fill='none' stroke='%23808080' stroke-width='1.5'/%3E%3C/svg%3E")
+      right 0.6rem center / 0.75rem no-repeat;
+  }
   button:enabled,
   select:enabled {
     cursor: pointer;

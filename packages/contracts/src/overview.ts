@@ -26,7 +26,7 @@ const overviewSchema = z.object({
   ),
   games: z.array(gameHealthSchema),
   sync: z.object({
-    state: z.enum(['off', 'waiting', 'fresh', 'stale', 'failed']),
+    state: z.enum(['off', 'ok', 'stale', 'failed']),
     lastSuccessAt: timestampSchema.nullable(),
     failure: z.string().nullable(),
   }),

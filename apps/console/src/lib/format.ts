@@ -5,7 +5,7 @@ export const dayAndTime = (moment: string): string => format(parseISO(moment), '
 
 /** "3 hours" */
 export const lengthOfTime = (seconds: number): string =>
-  seconds < 60 ? 'under a minute' : formatDistanceStrict(0, seconds * 1000);
+  seconds < 60 ? '< 1 min' : formatDistanceStrict(0, seconds * 1000);
 
 export const since = (moment: string): string =>
   lengthOfTime((Date.now() - parseISO(moment).getTime()) / 1000);

@@ -51,8 +51,14 @@ export function Picture({
 export function CardArt({ card, large }: { card: Card; large?: boolean }): ReactElement {
   const box = clsx('aspect-5/7 shrink-0 rounded-control bg-well', large ? 'w-full' : 'w-11');
   if (card.imageUrl) {
-    const source = large ? card.imageUrl : `${card.imageUrl}?size=thumb`;
-    return <img src={source} alt="" loading="lazy" className={clsx(box, 'object-contain')} />;
+    return (
+      <img
+        src={`${card.imageUrl}?size=thumb`}
+        alt=""
+        loading="lazy"
+        className={clsx(box, 'object-contain')}
+      />
+    );
   }
   return (
     <span className={clsx(box, 'grid place-items-center text-ink-soft')}>

@@ -43,7 +43,7 @@ export function Composer({
           label="Reply"
           placeholder={closed ? 'Write to reopen' : 'Write a reply'}
           className="flex-1"
-          inputClassName="max-h-36 min-h-12 web:field-sizing-content"
+          inputClassName="max-h-36 min-h-12 web:field-sizing-content web:resize-none"
           value={draft.text}
           onChangeText={(text) => change({ text })}
         />

@@ -20,7 +20,7 @@ function Frame({ from, text, corner, children }: FrameProps): ReactElement {
   return (
     <View
       role="article"
-      className={cn('gap-2 border-t border-rule p-4', from === 'agent' && 'bg-well')}
+      className={cn('gap-2 border-b border-rule p-4', from === 'agent' && 'bg-well')}
     >
       <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label" tone="ink">
@@ -66,7 +66,7 @@ export function UnsentMessage({ letter }: { letter: Letter<Outgoing> }): ReactEl
   const { draft, draftPath, ticketId } = letter.job;
   const delay = supportOutbox.useDelay();
   const online = useOnline();
-  const reason = online ? delay : "You're offline.";
+  const outlook = online ? 'We keep trying to send it.' : 'It goes out when you are back online.';
 
   function edit(): void {
     takeBack(letter);
@@ -92,7 +92,7 @@ export function UnsentMessage({ letter }: { letter: Letter<Outgoing> }): ReactEl
           </View>
         </>
       ) : (
-        reason && <Text variant="caption">{reason} It is saved and will be sent by itself.</Text>
+        delay && <Text variant="caption">Saved on this device. {outlook}</Text>
       )}
     </Frame>
   );

@@ -76,7 +76,7 @@ function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
         multiline
         label="Message"
         placeholder="What happened, and what did you expect?"
-        inputClassName="web:field-sizing-content"
+        inputClassName="web:field-sizing-content web:resize-none"
         value={draft.text}
         error={faults.body?.[0]}
         onChangeText={(text) => change({ text })}

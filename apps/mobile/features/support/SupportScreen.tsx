@@ -95,7 +95,7 @@ export function SupportScreen(): ReactElement {
     <Screen
       title="Support"
       subtitle={
-        counts && joinFacts(`${counts.active} open`, !!counts.unread && `${counts.unread} unread`)
+        counts && joinFacts(`${counts.active} active`, !!counts.unread && `${counts.unread} unread`)
       }
       back="/more"
       scroll={false}

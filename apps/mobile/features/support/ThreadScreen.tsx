@@ -119,6 +119,7 @@ function Thread({ id }: { id: string }): ReactElement {
       <ScrollView
         ref={scroller}
         tabIndex={0}
+        className="border-t border-rule"
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={showLatest}
         onLayout={showLatest}
@@ -137,7 +138,7 @@ function Thread({ id }: { id: string }): ReactElement {
           <UnsentMessage key={letter.key} letter={letter} />
         ))}
         {ticket && unsent.length === 0 && (
-          <Text variant="caption" className="border-t border-rule p-4 text-center">
+          <Text variant="caption" className="p-4 text-center">
             {whatNext(ticket)}
           </Text>
         )}
@@ -159,7 +160,7 @@ export function ThreadScreen(): ReactElement {
   if (!letter || arrivedAs) return <Thread id={arrivedAs ?? id} />;
   return (
     <Screen title={letter.job.draft.subject} back="/support">
-      <View className="-mx-4">
+      <View className="-mx-4 border-t border-rule">
         <UnsentMessage letter={letter} />
       </View>
     </Screen>

@@ -1,3 +1,5 @@
+import { getMe } from '@tcscan/contracts/account';
+import { listScans } from '@tcscan/contracts/scan';
 import { countTickets, listTickets, markTicketRead, type Ticket } from '@tcscan/contracts/tickets';
 import { useEffect } from 'react';
 import { useTabBadge } from '@/components/shell/tabs';
@@ -31,7 +33,8 @@ export function useMarkRead(shown: Ticket | undefined, polledAt: number): void {
     if (!shown?.unread) return;
     const replies = shown.messages.filter(({ from }) => from === 'agent').length;
     api(markTicketRead, { params: { id: shown.id }, body: { replies } }).then(
-      () => invalidate(listTickets, countTickets),
+      // A reply often comes with a corrected scan or a new tier.
+      () => invalidate(listTickets, countTickets, listScans, getMe),
       () => undefined,
     );
   }, [shown, polledAt]);

@@ -1,15 +1,14 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { GAMES, type Game } from '@tcscan/contracts/games';
 import { OVERVIEW_DAYS, type GameHealth, type Overview } from '@tcscan/contracts/overview';
-import { and, count, desc, eq, gt, isNotNull, max, min, sql } from 'drizzle-orm';
+import { and, count, desc, eq, gt, inArray, isNotNull, max, min, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { cards, pictures, prices, printings, tickets } from '../../db/schema';
+import { cards, pictures, prices, printings, syncRuns, tickets } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { CardReader } from '../catalog/card-reader';
+import { isStale, syncStatus } from '../sync/sync-status';
 
 const MOST_REPORTED = 10;
-/** A daily feed is dated the day before it is read, so two days are normal. */
-const STALE_AFTER_DAYS = 2;
 /** Counting a game reads all of it, so a count is kept for this many times as long as it took. */
 const KEPT_PER_COST = 100;
 
@@ -41,7 +40,7 @@ export class ConsoleOverview {
       medianFirstReplySeconds: await this.medianFirstReply(),
       mostReported: await this.mostReported(),
       games,
-      sync: { state: 'off', lastSuccessAt: null, failure: null },
+      sync: await this.sync(),
     };
   }
 
@@ -85,6 +84,19 @@ export class ConsoleOverview {
     });
   }
 
+  private async sync(): Promise<Overview['sync']> {
+    const { health, lastRun } = await syncStatus(this.platform);
+    const [{ at }] = await this.platform.db
+      .select({ at: max(syncRuns.finishedAt) })
+      .from(syncRuns)
+      .where(inArray(syncRuns.outcome, ['imported', 'unchanged']));
+    return {
+      state: health,
+      lastSuccessAt: at?.toISOString() ?? null,
+      failure: lastRun?.error || null,
+    };
+  }
+
   private async healthOf(game: Game): Promise<GameHealth> {
     const { db, demo } = this.platform;
     const ofGame = and(eq(printings.game, game), demo ? undefined : eq(printings.sample, false));
@@ -93,16 +105,13 @@ export class ConsoleOverview {
       .from(printings)
       .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
       .where(ofGame);
-    const newest = max(prices.date);
-    const [age] = await db
-      .select({
-        newestPrice: newest,
-        stale: sql<boolean>`coalesce(current_date - ${newest} > ${STALE_AFTER_DAYS}, false)`,
-      })
+    const [{ newestPrice }] = await db
+      .select({ newestPrice: max(prices.date) })
       .from(printings)
       .innerJoin(cards, eq(cards.printingId, printings.id))
       .innerJoin(prices, eq(prices.cardId, cards.id))
       .where(ofGame);
-    return { game, printings: total, missingPictures: total - pictured, ...age };
+    const stale = newestPrice !== null && isStale(newestPrice);
+    return { game, printings: total, missingPictures: total - pictured, newestPrice, stale };
   }
 }

@@ -36,7 +36,10 @@ export function AuditPage(): ReactElement {
             label="Actions, newest first"
             rows={entries}
             columns={[
-              { title: 'Time', cell: ({ at }) => <time className="fact">{dayAndTime(at)}</time> },
+              {
+                title: 'Time',
+                cell: ({ at }) => <time className="fact whitespace-nowrap">{dayAndTime(at)}</time>,
+              },
               { title: 'Agent', cell: ({ agentEmail }) => agentEmail },
               { title: 'Action', cell: describeAction },
               { title: 'On', cell: (entry) => <Target {...entry} /> },

@@ -28,7 +28,6 @@ export function Composer({ ticket }: { ticket: DeskTicket }): ReactElement {
 
   const upload = useWrite(uploadTicketPicture, { quiet: true });
   const answer = useTicketWrite(answerTicket, {
-    quiet: true,
     onSuccess: ({ revision }, { body }) =>
       changeDraft(() => ({ [body.internal ? 'note' : 'reply']: BLANK, revision })),
   });
@@ -111,7 +110,7 @@ export function Composer({ ticket }: { ticket: DeskTicket }): ReactElement {
             { value: 'note', label: 'Internal note' },
           ]}
         />
-        <p className="truncate text-xs text-ink-soft">
+        <p className="text-xs text-ink-soft">
           {internal ? 'Only agents see it' : 'Shown in the app and e-mailed'}
         </p>
       </div>
@@ -122,7 +121,7 @@ export function Composer({ ticket }: { ticket: DeskTicket }): ReactElement {
         placeholder={
           internal ? 'Write a note for your colleagues' : `Write to ${ticket.user.email}`
         }
-        className="max-h-[35dvh] min-h-22 resize-none text-[15px] field-sizing-content"
+        className="max-h-[35dvh] min-h-22! resize-none text-[15px] field-sizing-content"
         value={text}
         readOnly={answer.isPending}
         error={error}

@@ -72,7 +72,7 @@ export function InboxFilters(): ReactElement {
           hideLabel
           type="search"
           label="Search tickets"
-          placeholder="Words, #1042 or e-mail"
+          placeholder="Words, #1042, e-mail"
           maxLength={254}
           value={typed}
           onChange={({ target }) => {

@@ -38,10 +38,13 @@ export function ReportPanel({ ticket, report }: ReportPanelProps): ReactElement 
 
   return (
     <section aria-label="Report" className="flex flex-col gap-4 border-b bg-surface p-4">
-      <p className="fact flex flex-wrap items-center gap-3">
+      <div className="flex flex-wrap items-center gap-3">
         <Tag>{REPORT_NAMES[report.kind]}</Tag>
-        {device && `App ${device.appVersion} on ${device.platform}`}
-      </p>
+        <p className="fact grow">{device && `App ${device.appVersion} on ${device.platform}`}</p>
+        {ticket.correctable && (
+          <Button label="Find the right card" onClick={() => setSearching(true)} />
+        )}
+      </div>
       {card && (
         <div className="flex flex-wrap items-center gap-x-6 gap-y-2">
           <div className="grow basis-48">
@@ -68,8 +71,16 @@ export function ReportPanel({ ticket, report }: ReportPanelProps): ReactElement 
               <Section title="Candidates">
                 <ul className="flex gap-3 overflow-x-auto pb-1">
                   {candidates.map(({ card: offered, confidence, market }) => (
-                    <li key={offered.id} className="flex w-30 shrink-0 flex-col gap-1.5">
-                      <CardArt large card={offered} />
+                    <li key={offered.id} className="flex w-34 shrink-0 flex-col gap-1.5">
+                      {offered.imageUrl ? (
+                        <Picture
+                          url={offered.imageUrl}
+                          label={`Picture of ${offered.name}`}
+                          className="aspect-5/7 w-full object-contain"
+                        />
+                      ) : (
+                        <CardArt large card={offered} />
+                      )}
                       <p className="flex justify-between font-mono text-xs">
                         <span className="text-ink-soft">{Math.floor(confidence * 100)}%</span>
                         {dollars(market)}
@@ -94,13 +105,6 @@ export function ReportPanel({ ticket, report }: ReportPanelProps): ReactElement 
         <Section title="Corrected to">
           <CardLine card={correctedCard} />
         </Section>
-      )}
-      {ticket.correctable && (
-        <Button
-          label="Find the right card"
-          className="self-start"
-          onClick={() => setSearching(true)}
-        />
       )}
       {!ticket.correctable && report.kind === 'wrong-card' && (
         <p className="text-ink-soft">The user's history has no scan left to correct.</p>

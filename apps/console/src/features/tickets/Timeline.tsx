@@ -28,6 +28,7 @@ function Message({
             <LockSimpleIcon weight="bold" aria-hidden /> Internal note
           </span>
         )}
+        {from === 'agent' && !internal && <span className="font-semibold uppercase">Reply</span>}
         <span className="text-ink wrap-anywhere">
           {from === 'user' ? userEmail : (agentEmail ?? 'A former agent')}
         </span>

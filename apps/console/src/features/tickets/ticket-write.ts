@@ -6,10 +6,9 @@ import { queryClient, useWrite } from '../../lib/api';
 /** A write that replies with the changed ticket, which is shown at once. */
 export function useTicketWrite<E extends Endpoint & Pick<typeof getDeskTicket, 'reply'>>(
   endpoint: E,
-  { onSuccess, quiet }: Parameters<typeof useWrite<E>>[1] = {},
+  { onSuccess }: Parameters<typeof useWrite<E>>[1] = {},
 ): ReturnType<typeof useWrite<E>> {
   return useWrite(endpoint, {
-    quiet,
     onSuccess(reply, request) {
       const ticket = reply as DeskTicket;
       queryClient.setQueryData(keyOf(getDeskTicket, { params: { id: ticket.id } }), ticket);
