@@ -1,4 +1,4 @@
-import type { Card, Condition, PricePoint } from '@tcscan/contracts/cards';
+import { valueAt, type Card, type Condition, type PricePoint } from '@tcscan/contracts/cards';
 import { formatDate } from '@/lib/format';
 
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
@@ -41,4 +41,12 @@ export const priceAt = (prices: PricePoint[], condition: Condition): PricePoint 
 export function priceDateOf({ date, importedOn }: PricePoint): string {
   if (date) return formatDate(date);
   return importedOn ? `date unknown, imported ${formatDate(importedOn)}` : 'date unknown';
+}
+
+/** Stands under what a raw card counts for: the date of that price, and whether it is a stand-in. */
+export function valuationNoteOf(prices: PricePoint[], condition: Condition): string {
+  const { market, estimated } = valueAt(prices, condition);
+  const price = priceAt(prices, estimated ? 'NM' : condition);
+  if (market === null || !price) return 'unpriced';
+  return `${estimated ? 'estimated\n' : ''}${priceDateOf(price)}`;
 }

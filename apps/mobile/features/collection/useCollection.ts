@@ -9,7 +9,7 @@ import {
   type CollectionTotals,
 } from '@tcscan/contracts/collection';
 import { useIsFocused } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useApiQuery, usePagedQuery, type PagedQuery } from '@/lib/api';
 import { countOf } from '@/lib/format';
 import { useOnline } from '@/lib/online';
@@ -45,8 +45,11 @@ export function useCollectionSync(): void {
 export interface CollectionView {
   entries: PagedQuery<CollectionItem>;
   totals: CollectionTotals | null;
-  /** Set while the server is out of reach: when what is shown was read from it. */
-  asOf: number | null;
+  filtered: boolean;
+  /** The server is out of reach. */
+  cutOff: boolean;
+  /** When the entries were read from the server, or 0. */
+  asOf: number;
   /** Only the newest entries, which the device keeps, are shown. */
   partial: boolean;
 }
@@ -59,7 +62,7 @@ export function useCollection(filter: CollectionFilter): CollectionView {
   const delayed = editQueue.useDelay() !== null && waiting;
   const cutOff = !useOnline() || delayed || list.isError || totals.isError;
 
-  const onDevice = useMemo(() => matching(copy.entries, filter), [copy.entries, filter]);
+  const onDevice = matching(copy.entries, filter);
   const standsIn = copy.complete || onDevice.length > 0 || (cutOff && copy.readAt > 0);
   const filtered = Object.values(filter).some(Boolean);
   const summed = copy.complete ? totalsAfter(NO_TOTALS, { before: [], after: onDevice }) : null;
@@ -75,7 +78,9 @@ export function useCollection(filter: CollectionFilter): CollectionView {
       },
     } as PagedQuery<CollectionItem>,
     totals: totals.data ?? summed ?? (filtered ? null : copy.totals),
-    asOf: (cutOff && (list.dataUpdatedAt || copy.readAt)) || null,
-    partial: cutOff && !list.data && !copy.complete,
+    filtered,
+    cutOff,
+    asOf: list.dataUpdatedAt || copy.readAt,
+    partial: !list.data && !copy.complete,
   };
 }

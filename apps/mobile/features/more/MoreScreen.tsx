@@ -1,6 +1,8 @@
 import { TIER_NAMES } from '@tcscan/contracts/account';
+import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
@@ -16,6 +18,8 @@ export function MoreScreen(): ReactElement {
     <Screen title="More" subtitle={user.email}>
       <Section title="Cards">
         <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
+        <Row icon={HeartIcon} title="Wishlist" href="/wishlist" />
+        <Row icon={ArrowsLeftRightIcon} title="Trade check" href="/trade" />
       </Section>
       <Section title="Help">
         <SupportRow />

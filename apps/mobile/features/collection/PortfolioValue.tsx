@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Skeleton, Text } from '@/components/ui';
+import { ValueChart } from '@/features/prices/ValueChart';
+import { useMoney } from '@/lib/money';
+import { describeCounts, knownValueOf } from './describe-totals';
+import { useDeviceCopy } from './device-copy';
+import type { CollectionView } from './useCollection';
+
+export function PortfolioValue({ view }: { view: CollectionView }): ReactElement {
+  const { totals, filtered, cutOff } = view;
+  const money = useMoney();
+  const snapshots = useDeviceCopy((copy) => copy.snapshots);
+  const value = totals && knownValueOf(totals);
+
+  // Snapshots are dated in UTC. Today's bar is the live total.
+  const today = new Date().toISOString().slice(0, 10);
+  const points = snapshots
+    .filter(({ date }) => date < today)
+    .map(({ date, totalValue }) => ({ date, value: totalValue }))
+    .reverse();
+  if (value) points.push({ date: today, value });
+
+  return (
+    <View className="gap-2">
+      <View role="group" aria-label="Total value" className="gap-1">
+        <Text variant="label">{filtered ? 'Value of these cards' : 'Total value'}</Text>
+        {totals || cutOff ? (
+          <Text variant="figure">{money.format(value)}</Text>
+        ) : (
+          <Skeleton className="h-9 w-40" />
+        )}
+        {totals && (
+          <Text variant="small" tone="soft">
+            {describeCounts(totals)}
+          </Text>
+        )}
+        {money.note && <Text variant="caption">{money.note}</Text>}
+      </View>
+      {!filtered && totals?.cardCount !== 0 && (
+        <ValueChart label="Value over time" points={points} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,111 @@
+import { valueAt } from '@tcscan/contracts/cards';
+import { toCents } from '@tcscan/contracts/money';
+import { listWishlist, type WishlistItem } from '@tcscan/contracts/wishlist';
+import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { TargetIcon } from 'phosphor-react-native/src/icons/Target';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/shell/Screen';
+import { Button, EmptyState, IconButton, PagedList, Tag, Text } from '@/components/ui';
+import { CardRow, openCard } from '@/features/cards/CardRow';
+import { valuationNoteOf } from '@/features/cards/describe';
+import { CardSearchSheet } from '@/features/search/CardSearchSheet';
+import { usePagedQuery } from '@/lib/api';
+import { formatAmount, useMoney, type Money } from '@/lib/money';
+import { TargetSheet } from './TargetSheet';
+import { useWishlistActions } from './useWishlistActions';
+
+/** A target in the currency on screen is held against the price as it is shown today. */
+function isAtTarget({ prices, targetPrice, targetPriceTyped }: WishlistItem, money: Money): boolean {
+  const { market } = valueAt(prices, 'NM');
+  if (market === null || targetPrice === null) return false;
+  return targetPriceTyped?.currency === money.currency
+    ? toCents(market * money.perDollar) <= toCents(targetPriceTyped.amount)
+    : market <= targetPrice;
+}
+
+interface WishRowProps {
+  wish: WishlistItem;
+  onTarget: () => void;
+  onRemove: () => void;
+}
+
+function WishRow({ wish, onTarget, onRemove }: WishRowProps): ReactElement {
+  const money = useMoney();
+  const { card, prices, targetPriceTyped: target } = wish;
+  return (
+    <CardRow
+      card={card}
+      detail="NM"
+      price={valueAt(prices, 'NM').market}
+      priceNote={
+        <Text variant="caption" className="max-w-28 text-right">
+          {valuationNoteOf(prices, 'NM')}
+        </Text>
+      }
+      onPress={() => openCard(card)}
+    >
+      <View className="flex-row items-center gap-2">
+        <Button
+          compact
+          variant="outline"
+          icon={TargetIcon}
+          className="shrink"
+          label={target ? `Target ${formatAmount(target.amount, target.currency)}` : 'Set a target'}
+          onPress={onTarget}
+        />
+        {isAtTarget(wish, money) && <Tag label="At target" tone="gain" />}
+        <IconButton
+          icon={TrashIcon}
+          label={`Remove ${card.name}`}
+          className="ml-auto"
+          onPress={onRemove}
+        />
+      </View>
+    </CardRow>
+  );
+}
+
+export function WishlistScreen(): ReactElement {
+  const wishes = usePagedQuery(listWishlist);
+  const { add, remove } = useWishlistActions();
+  const { note } = useMoney();
+  const [searching, setSearching] = useState(false);
+  const [targeting, setTargeting] = useState<WishlistItem | null>(null);
+  const search = (): void => setSearching(true);
+  return (
+    <Screen
+      title="Wishlist"
+      back="/more"
+      scroll={false}
+      actions={<IconButton icon={PlusIcon} label="Add a card" variant="primary" onPress={search} />}
+    >
+      <PagedList
+        query={wishes}
+        keyExtractor={({ id }) => id}
+        header={note ? <Text variant="caption">{note}</Text> : undefined}
+        renderItem={(wish) => (
+          <WishRow wish={wish} onTarget={() => setTargeting(wish)} onRemove={() => remove(wish)} />
+        )}
+        empty={
+          <EmptyState
+            icon={HeartIcon}
+            title="Nothing on your wishlist"
+            message="Add the cards that you want, and see their prices beside your targets."
+          >
+            <Button label="Find a card" onPress={search} />
+          </EmptyState>
+        }
+      />
+      <CardSearchSheet
+        title="Add to wishlist"
+        open={searching}
+        onClose={() => setSearching(false)}
+        onPick={({ card }) => add(card)}
+      />
+      {targeting && <TargetSheet wish={targeting} onClose={() => setTargeting(null)} />}
+    </Screen>
+  );
+}
