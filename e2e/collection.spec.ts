@@ -1,0 +1,150 @@
+import { listBinders } from '@tcscan/contracts/binders';
+import { addEntry, editEntries, listCollection } from '@tcscan/contracts/collection';
+import { FIXTURES } from '@tcscan/samples/catalog';
+import { expect, expectAccessible, test } from './support';
+import {
+  button,
+  cardIdOf,
+  choose,
+  createBinderNamed,
+  pickCard,
+  rowOf,
+  totalOf,
+} from './support/collection';
+
+const { tenDollar, unpriced } = FIXTURES;
+
+test('acceptance 1: a new Free user sees "Scan your first card" and a total of 0', async ({
+  page,
+  signIn,
+}) => {
+  await signIn();
+  await page.goto('/more');
+  await page.getByRole('tab', { name: 'Collection' }).click();
+  await expect(page.getByText('Scan your first card')).toBeVisible();
+  await expect(totalOf(page)).toContainText('$0.00');
+  await expectAccessible(page);
+});
+
+test('an entry is added, repriced, slabbed and deleted, and bad values lose nothing', async ({
+  page,
+  signIn,
+}) => {
+  const { api } = await signIn();
+  await page.goto('/collection');
+  await button(page, 'Add a card').click();
+  await pickCard(page, tenDollar);
+  await page.getByRole('radio', { name: 'Graded' }).click();
+  await page.getByLabel('Grade', { exact: true }).fill('9.5');
+  await page.getByLabel('Quantity').fill('0');
+  await page.getByLabel('Purchase price').fill('-4');
+  await button(page, 'Add').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toHaveText([
+    'PSA gives 1 to 10 in half steps, but no 9.5.',
+    'Enter a whole number from 1 to 9999.',
+    'The amount cannot be negative.',
+  ]);
+  await expect(page.getByLabel('Purchase price')).toHaveValue('-4');
+  await expectAccessible(page);
+
+  await page.getByRole('radio', { name: 'Raw' }).click();
+  await page.getByRole('radio', { name: 'Lightly Played' }).click();
+  await page.getByLabel('Quantity').fill('3');
+  await page.getByLabel('Purchase price').fill('1,250');
+  await button(page, 'Add').click();
+  await expect(totalOf(page)).toContainText('$21.00');
+  await expect(page.getByRole('group', { name: 'Value over time' })).toContainText('$21.00');
+
+  await rowOf(page, tenDollar).click();
+  await page.getByRole('radio', { name: 'Graded' }).click();
+  await page.getByLabel('Grade', { exact: true }).fill('9');
+  await button(page, 'Save').click();
+  await expect(rowOf(page, tenDollar)).toContainText(/PSA 9.*sold/s);
+  const [slab] = (await api(listCollection)).items;
+  expect(slab).toMatchObject({ kind: 'graded', quantity: 3, purchasePrice: 1250 });
+  await expect(totalOf(page)).toContainText(`$${(slab.slabValue.median * 3).toFixed(2)}`);
+
+  await rowOf(page, tenDollar).click();
+  await button(page, 'Delete entry').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Scan your first card')).toBeVisible();
+  await expect.poll(async () => (await api(listCollection)).items).toEqual([]);
+});
+
+test('filters narrow the list and its total, and a deleted binder keeps its cards', async ({
+  page,
+  signIn,
+}) => {
+  const { api } = await signIn();
+  for (const printing of [tenDollar, unpriced])
+    await api(addEntry, { body: { cardId: await cardIdOf(api, printing) } });
+  await page.goto('/collection');
+  await expect(totalOf(page)).toContainText('$10.002 cards · 1 unpriced, left out');
+  await expectAccessible(page);
+
+  await choose(page, 'Game', 'Gundam');
+  await expect(totalOf(page)).toContainText('—1 card · 1 unpriced');
+  await choose(page, 'Raw or graded', 'Graded');
+  await button(page, 'Clear filters').click();
+
+  await createBinderNamed(page, 'Trades');
+  await rowOf(page, tenDollar).click();
+  await choose(page, 'Binder', 'Trades');
+  await button(page, 'Save').click();
+  await choose(page, 'Binder', 'Trades');
+  await expect(totalOf(page)).toContainText('$10.001 card');
+  await expect(rowOf(page, unpriced)).toBeHidden();
+
+  await button(page, 'Binders').click();
+  await button(page, 'Rename Trades').click();
+  await page.getByLabel('Binder name').fill('x'.repeat(41));
+  await button(page, 'Save').click();
+  await expect(page.getByText('Binder name can have at most 40 characters.')).toBeVisible();
+  await expect(page.getByLabel('Binder name')).toHaveValue('x'.repeat(41));
+  await page.getByLabel('Binder name').fill('Keepers');
+  await button(page, 'Save').click();
+  await expect.poll(async () => (await api(listBinders)).items).toMatchObject([{ name: 'Keepers' }]);
+  await button(page, 'Delete Keepers').click();
+  await button(page, 'Delete binder').click();
+  await button(page, 'Close').click();
+  await expect(totalOf(page)).toContainText('$10.002 cards');
+  await expect.poll(async () => (await api(listBinders)).items).toEqual([]);
+  expect((await api(listCollection)).items).toHaveLength(2);
+});
+
+test('a long collection is totalled whole, but only the rows in view are drawn', async ({
+  page,
+  signIn,
+}) => {
+  const { api } = await signIn();
+  const add = Array(200).fill({ cardId: await cardIdOf(api, tenDollar) });
+  await api(addEntry, { body: { cardId: await cardIdOf(api, unpriced) } });
+  await api(editEntries, { body: { add } });
+  await page.goto('/collection');
+  await expect(totalOf(page)).toContainText('$2,000.00201 cards');
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 20_000);
+    await expect(rowOf(page, unpriced)).toBeVisible({ timeout: 1000 });
+  }).toPass();
+  expect(await rowOf(page, tenDollar).count()).toBeLessThan(80);
+});
+
+test.describe('in German', () => {
+  test.use({ locale: 'de-DE' });
+
+  test('1,50 is one and a half, and 1,250 gets a message', async ({ page, signIn }) => {
+    const { api } = await signIn();
+    await api(addEntry, { body: { cardId: await cardIdOf(api, tenDollar) } });
+    await page.goto('/collection');
+    await rowOf(page, tenDollar).click();
+    await page.getByLabel('Purchase price').fill('1,250');
+    await button(page, 'Save').click();
+    await expect(page.getByText('That can be read two ways')).toBeVisible();
+    await page.getByLabel('Purchase price').fill('1,50');
+    await button(page, 'Save').click();
+    await expect.poll(async () => (await api(listCollection)).items[0].purchasePrice).toBe(1.5);
+    await rowOf(page, tenDollar).click();
+    await expect(page.getByLabel('Purchase price')).toHaveValue('1,50');
+  });
+});
