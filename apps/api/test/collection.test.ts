@@ -12,7 +12,7 @@ import {
 } from '@tcscan/contracts/collection';
 import { toCents } from '@tcscan/contracts/money';
 import { addWish, listWishlist, removeWish, setTargetPrice } from '@tcscan/contracts/wishlist';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { collectionItems, gradedSales, users } from '../src/db/schema';
 import { addCard } from './support/catalog';
@@ -98,6 +98,25 @@ test('the total is the sum of the listed entries', async () => {
     });
   });
   await fc.assert(property, { seed: 7, numRuns: 12 });
+});
+
+test('a new price counts at once, and still does when the stored values have caught up', async () => {
+  const { id, call } = await server.newUser();
+  const card = await addCard(server, { prices: { NM: 1 } });
+  const add = Array(200).fill({ cardId: card.id, condition: 'LP' });
+  for (let batch = 0; batch < 11; batch++) await call(editEntries, { body: { add } });
+  expect(await call(getCollectionTotals)).toMatchObject({ totalValue: 2200, estimatedCount: 2200 });
+
+  const { printingId, variant } = card;
+  await server.services.catalogWriter.prices([
+    { printingId, variant, condition: 'LP', market: 50, low: null, date: '2026-03-01' },
+  ]);
+  const repriced = { totalValue: 1100, estimatedCount: 0 };
+  expect(await call(getCollectionTotals)).toMatchObject(repriced);
+  await server.services.portfolio.queueRevaluation({});
+  const renewed = and(eq(collectionItems.userId, id), eq(collectionItems.value, 50));
+  await until(async () => (await server.db.$count(collectionItems, renewed)) === 2200);
+  expect(await call(getCollectionTotals)).toMatchObject(repriced);
 });
 
 test('an edit changes only what it names, and a typed price keeps its currency', async () => {

@@ -1,7 +1,9 @@
 import type { Condition, GradingCompany } from '@tcscan/contracts/cards';
 import type { EntryState } from '@tcscan/contracts/collection';
+import type { Game } from '@tcscan/contracts/games';
 import {
   bigint,
+  boolean,
   date,
   doublePrecision,
   foreignKey,
@@ -45,6 +47,11 @@ export const collectionItems = pgTable(
     purchasePrice: typedAmountColumn(),
     binderId: text(),
     addedAt: createdAtColumn(),
+    // Copied from the catalog. The value of one copy holds only while `valuedAt` is its revision.
+    game: text().$type<Game>(),
+    value: cents(),
+    estimated: boolean(),
+    valuedAt: text(),
   },
   (table) => [
     primaryKey({ columns: [table.userId, table.id] }),

@@ -18,7 +18,7 @@ import { collectionItems as items } from '../../db/schema';
 import { found, invalidField, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
 import type { Binders } from './binders';
-import { entriesMatching, slabValuesOf } from './valuation';
+import { entriesMatching, slabValuesOf, storeValues } from './valuation';
 
 type EntryRow = typeof items.$inferSelect;
 
@@ -71,6 +71,13 @@ export class Entries {
     );
     const rows = await this.db.insert(items).values(values).onConflictDoNothing().returning();
     if (rows.length < entries.length) throw new Refusal('conflict', 'That entry exists already.');
+    await storeValues(
+      this.db,
+      ownEntries(
+        userId,
+        rows.map(({ id }) => id),
+      ),
+    );
     return this.present(userId, rows);
   }
 
@@ -80,6 +87,7 @@ export class Entries {
     const [current] = await this.db.select().from(items).where(own).for('update');
     const fields = checked(withChanges(found(current, 'entry'), changes));
     const rows = await this.db.update(items).set(fields).where(own).returning();
+    await storeValues(this.db, own);
     return (await this.present(userId, rows))[0];
   }
 

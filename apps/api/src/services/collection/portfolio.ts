@@ -12,6 +12,7 @@ import { toPage } from '../../db/paging';
 import { collectionItems, portfolioSnapshots as snapshots, users } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { Enqueue } from '../../platform/jobs';
+import { defineRevaluation } from './revaluation';
 import { entriesMatching, sumEntries } from './valuation';
 
 /** Accounts valued by one job, which queues the next, so that none nears the job time limit. */
@@ -27,10 +28,12 @@ export class Portfolio {
   private readonly db: Database;
   /** Values every collection. Running it again on the same day replaces that day's values. */
   readonly queueSnapshots: Enqueue<Round>;
+  readonly queueRevaluation: Enqueue<object>;
 
-  constructor({ db, jobs }: Platform) {
-    this.db = db;
-    this.queueSnapshots = jobs.define<Round>({
+  constructor(platform: Platform) {
+    this.db = platform.db;
+    this.queueRevaluation = defineRevaluation(platform);
+    this.queueSnapshots = platform.jobs.define<Round>({
       name: 'snapshot-portfolios',
       schedule: '30 23 * * *',
       run: (round) => this.takeSnapshots(round),

@@ -2,7 +2,8 @@ import type { CollectionFilter, CollectionItem } from '@tcscan/contracts/collect
 import { fromCents, type Cents } from '@tcscan/contracts/money';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { cards, collectionItems as items, printings } from '../../db/schema';
+import { collectionItems as items } from '../../db/schema';
+import { catalogRevision } from '../catalog/revision';
 import { gradedValue } from '../prices/graded-value';
 
 export function entriesMatching(
@@ -12,11 +13,8 @@ export function entriesMatching(
   return and(
     eq(items.userId, userId),
     kind && eq(items.kind, kind),
+    game && eq(items.game, game),
     binderId ? eq(items.binderId, binderId) : undefined,
-    game &&
-      sql`${items.cardId} IN (
-        SELECT ${cards.id} FROM ${cards} JOIN ${printings} ON ${printings.id} = ${cards.printingId}
-        WHERE ${printings.game} = ${game})`,
   );
 }
 
@@ -25,6 +23,26 @@ const slabValue = gradedValue({
   company: items.gradeCompany,
   grade: items.gradeValue,
 });
+
+/** `valueOfEntry` in SQL: one row, or none when unpriced. A test holds the two to one answer. */
+const liveValue = sql`(
+  (SELECT market::bigint AS cents, prices.condition <> ${items.condition} AS estimated FROM prices
+    WHERE ${items.kind} = 'raw' AND prices.card_id = ${items.cardId} AND market IS NOT NULL
+      AND prices.condition IN (${items.condition}, 'NM')
+    ORDER BY estimated LIMIT 1)
+  UNION ALL
+  SELECT cents, false FROM ${slabValue} slab WHERE ${items.kind} = 'graded'
+)`;
+
+/** Stores each entry's value, since adding up 50,000 stored values is far quicker than finding them. */
+export async function storeValues(db: Database, entries: SQL | undefined): Promise<void> {
+  await db.rows(sql`
+    UPDATE ${items} SET (value, estimated) = (SELECT * FROM ${liveValue} live),
+      game = (SELECT printings.game FROM cards JOIN printings ON printings.id = cards.printing_id
+        WHERE cards.id = ${items.cardId}),
+      valued_at = ${catalogRevision}
+    WHERE ${entries}`);
+}
 
 /** By entry id, for those of the slabs that have sales. */
 export async function slabValuesOf(
@@ -46,25 +64,19 @@ interface Sum {
   estimatedCount: number;
 }
 
-/** `valueOfEntry` added up by the database. A test holds the two to the same answer. */
+/** A value stored before the catalog last changed is never used, so a total is never out of date. */
 export async function sumEntries(db: Database, entries: SQL | undefined): Promise<Sum> {
   const [sum] = await db.rows<Sum>(sql`
-    SELECT coalesce(sum(quantity * coalesce(exact, stand_in)), 0)::float8 AS cents,
-      coalesce(sum(quantity), 0)::float8 AS "cardCount",
-      coalesce(sum(quantity) FILTER (WHERE coalesce(exact, stand_in) IS NULL), 0)::float8 AS "unpricedCount",
-      coalesce(sum(quantity) FILTER (WHERE stand_in IS NOT NULL), 0)::float8 AS "estimatedCount"
+    SELECT coalesce(sum(quantity * cents), 0)::float8 AS cents,
+      coalesce(sum(quantity), 0) AS "cardCount",
+      coalesce(sum(quantity) FILTER (WHERE cents IS NULL), 0) AS "unpricedCount",
+      coalesce(sum(quantity) FILTER (WHERE estimated), 0) AS "estimatedCount"
     FROM (
-      SELECT ${items.quantity}, own.market::bigint AS exact,
-        CASE WHEN own.market IS NULL AND ${items.condition} <> 'NM' THEN
-          (SELECT market FROM prices WHERE card_id = ${items.cardId} AND condition = 'NM')
-        END AS stand_in
-      FROM ${items}
-      LEFT JOIN prices own ON own.card_id = ${items.cardId} AND own.condition = ${items.condition}
-      WHERE ${entries} AND ${items.kind} = 'raw'
+      SELECT quantity, value AS cents, estimated FROM ${items}
+      WHERE ${entries} AND valued_at = ${catalogRevision}
       UNION ALL
-      SELECT ${items.quantity}, slab.cents, NULL FROM ${items}, LATERAL ${slabValue} slab
-      WHERE ${entries} AND ${items.kind} = 'graded'
-      OFFSET 0
+      SELECT quantity, live.* FROM ${items} LEFT JOIN LATERAL ${liveValue} live ON true
+      WHERE ${entries} AND valued_at IS DISTINCT FROM ${catalogRevision}
     ) valued`);
   return sum;
 }
