@@ -103,7 +103,9 @@ test('filters narrow the list and its total, and a deleted binder keeps its card
   await expect(page.getByLabel('Binder name')).toHaveValue('x'.repeat(41));
   await page.getByLabel('Binder name').fill('Keepers');
   await button(page, 'Save').click();
-  await expect.poll(async () => (await api(listBinders)).items).toMatchObject([{ name: 'Keepers' }]);
+  await expect
+    .poll(async () => (await api(listBinders)).items)
+    .toMatchObject([{ name: 'Keepers' }]);
   await button(page, 'Delete Keepers').click();
   await button(page, 'Delete binder').click();
   await button(page, 'Close').click();

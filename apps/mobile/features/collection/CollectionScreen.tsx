@@ -1,6 +1,10 @@
 import type { Binder } from '@tcscan/contracts/binders';
 import type { PricedCard } from '@tcscan/contracts/cards';
-import { NEW_ENTRY, type CollectionFilter, type CollectionItem } from '@tcscan/contracts/collection';
+import {
+  NEW_ENTRY,
+  type CollectionFilter,
+  type CollectionItem,
+} from '@tcscan/contracts/collection';
 import { router } from 'expo-router';
 import { BooksIcon } from 'phosphor-react-native/src/icons/Books';
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
@@ -28,7 +32,8 @@ export function CollectionScreen(): ReactElement {
   const [adding, setAdding] = useState<PricedCard | null>(null);
   const [editing, setEditing] = useState<CollectionItem | null>(null);
   const binders = useDeviceCopy((copy) => copy.binders);
-  const binderOf = (id?: string | null): Binder | undefined => binders.find((binder) => binder.id === id);
+  const binderOf = (id?: string | null): Binder | undefined =>
+    binders.find((binder) => binder.id === id);
   const filter = { ...chosen, binderId: binderOf(chosen.binderId)?.id };
   const view = useCollection(filter);
   const { add } = useCollectionActions();

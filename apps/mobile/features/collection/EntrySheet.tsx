@@ -105,8 +105,9 @@ export function EntrySheet({
       <CardRow card={card} onPress={showCard} />
       {entry?.slabValue && (
         <Text variant="caption">
-          {entry.gradeCompany} {entry.gradeValue} is valued at {money.format(entry.slabValue.median)},
-          the median of sales on {entry.slabValue.soldOn.map(formatDate).join(', ')}.
+          {entry.gradeCompany} {entry.gradeValue} is valued at{' '}
+          {money.format(entry.slabValue.median)}, the median of sales on{' '}
+          {entry.slabValue.soldOn.map(formatDate).join(', ')}.
         </Text>
       )}
       <Segmented

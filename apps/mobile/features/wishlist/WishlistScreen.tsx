@@ -18,7 +18,10 @@ import { TargetSheet } from './TargetSheet';
 import { useWishlistActions } from './useWishlistActions';
 
 /** A target in the currency on screen is held against the price as it is shown today. */
-function isAtTarget({ prices, targetPrice, targetPriceTyped }: WishlistItem, money: Money): boolean {
+function isAtTarget(
+  { prices, targetPrice, targetPriceTyped }: WishlistItem,
+  money: Money,
+): boolean {
   const { market } = valueAt(prices, 'NM');
   if (market === null || targetPrice === null) return false;
   return targetPriceTyped?.currency === money.currency
