@@ -149,6 +149,10 @@ CREATE TABLE "collection_items" (
 	"purchase_price" jsonb,
 	"binder_id" text,
 	"added_at" timestamp (3) with time zone DEFAULT now() NOT NULL,
+	"game" text,
+	"value" bigint,
+	"estimated" boolean,
+	"valued_at" text,
 	CONSTRAINT "collection_items_user_id_id_pk" PRIMARY KEY("user_id","id")
 );
 --> statement-breakpoint
