@@ -18,6 +18,7 @@ import { sampleRoutes } from './routes/samples';
 import { scanRoutes } from './routes/scans';
 import { systemRoutes } from './routes/system';
 import { ticketRoutes } from './routes/tickets';
+import { vendorRoutes } from './routes/vendor';
 import type { Services } from './services';
 
 /** Every call of the API. */
@@ -34,6 +35,7 @@ export function routeTable(services: Services): Route[] {
     scanRoutes,
     systemRoutes,
     ticketRoutes,
+    vendorRoutes,
   ].flatMap((routesOf) => routesOf(services));
 }
 

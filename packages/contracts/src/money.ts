@@ -21,11 +21,14 @@ export function percentOf(cents: Cents, percent: number): Cents {
   return Math.floor((cents * toCents(percent) + 5000) / 10_000);
 }
 
-export const amountSchema = z
-  .number({ error: 'Enter an amount.' })
-  .min(0, 'The amount cannot be negative.')
-  .max(MAX_AMOUNT, 'That amount is too large.')
-  .refine((amount) => fromCents(toCents(amount)) === amount, 'Use at most two decimals.');
+export const amountUpTo = (most: number): z.ZodNumber =>
+  z
+    .number({ error: 'Enter an amount.' })
+    .min(0, 'The amount cannot be negative.')
+    .max(most, 'That amount is too large.')
+    .refine((amount) => fromCents(toCents(amount)) === amount, 'Use at most two decimals.');
+
+export const amountSchema = amountUpTo(MAX_AMOUNT);
 
 export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Use a three-letter currency code.');
 

@@ -27,6 +27,7 @@ import { Scanning } from './scans/scanning';
 import { FeedSync } from './sync/feed-sync';
 import { CardSearch } from './search/card-search';
 import { createSupport } from './tickets';
+import { createVendor } from './vendor';
 
 export type Services = ReturnType<typeof createServices>;
 
@@ -85,6 +86,7 @@ export function createServices(platform: Platform) {
     signIn,
     support,
     users,
+    vendor: createVendor(db, cards),
     wishlist,
   };
 }

@@ -9,3 +9,4 @@ export * from './prices';
 export * from './scans';
 export * from './sync';
 export * from './tickets';
+export * from './vendor';
