@@ -4,6 +4,7 @@ import { drawPicture } from '@tcscan/samples/draw';
 import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import fc from 'fast-check';
+import sharp from 'sharp';
 import { gradeCard } from '../src/grading/grade';
 import { overallOf } from '../src/grading/scores';
 
@@ -83,6 +84,23 @@ test(
       [picture, worn].map((side) => simulatePhoto(side, { seed: 1 })),
     );
     expect((await gradeCard({ front, back, pictures: [picture] })).edges).toBeLessThan(7);
+  },
+  SLOW,
+);
+
+test(
+  'with no catalog picture, lines in the art are not scratches, but a crease is',
+  async () => {
+    const card = await drawPicture(FIXTURES.identicalTwin.id);
+    const crease =
+      '<svg width="630" height="880"><path d="M0 240L240 0" stroke="#eee" stroke-width="3"/></svg>';
+    const creased = await sharp(card)
+      .composite([{ input: Buffer.from(crease) }])
+      .toBuffer();
+    const gradeUnknown = async (subject) =>
+      gradeCard({ front: await simulatePhoto(subject, { seed: 1 }), pictures: [] });
+    expect(await gradeUnknown(card)).toMatchObject({ overall: 10, compared: false });
+    expect((await gradeUnknown(creased)).surface).toBeLessThan(9);
   },
   SLOW,
 );

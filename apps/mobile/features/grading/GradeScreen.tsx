@@ -1,3 +1,4 @@
+import type { Card } from '@tcscan/contracts/cards';
 import { getCard } from '@tcscan/contracts/catalog';
 import { FREE_GRADES, freeGradesLeft, type CardSide } from '@tcscan/contracts/grades';
 import { router, useLocalSearchParams } from 'expo-router';
@@ -18,20 +19,15 @@ import { PhotoReview } from './PhotoReview';
 import { useGradeReport, useSubmitGrade, type GradePhotos } from './useGrading';
 
 interface StepProps {
-  cardId?: string;
+  card?: Card;
   scroll?: boolean;
   action?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every step, with the count of free grades at its foot. */
-function Step({ cardId, scroll, action, children }: StepProps): ReactElement {
+function Step({ card, scroll, action, children }: StepProps): ReactElement {
   const left = freeGradesLeft(useUser());
-  const card = useApiQuery(
-    getCard,
-    { params: { id: cardId ?? '' } },
-    { enabled: Boolean(cardId) },
-  ).data;
   const footer = (left !== null || action) && (
     <>
       {left !== null && (
@@ -57,6 +53,7 @@ function Step({ cardId, scroll, action, children }: StepProps): ReactElement {
 
 export function GradeScreen(): ReactElement {
   const { cardId, id } = useLocalSearchParams<{ cardId?: string; id?: string }>();
+  const { data: card } = useApiQuery(getCard, { params: { id: cardId ?? '' } }, { enabled: Boolean(cardId) });
   const online = useOnline();
   const spent = freeGradesLeft(useUser()) === 0;
   const [photos, setPhotos] = useState<GradePhotos>({});
@@ -87,7 +84,7 @@ export function GradeScreen(): ReactElement {
     const again = (): void => (spent ? router.push('/plans') : startOver(null, {}));
     return (
       <Step
-        cardId={cardId}
+        card={card}
         action={<Button label="Grade again" variant="outline" onPress={again} />}
       >
         <GradeResult report={report} />
@@ -96,7 +93,7 @@ export function GradeScreen(): ReactElement {
   }
   if (!online) {
     return (
-      <Step cardId={cardId}>
+      <Step card={card}>
         <EmptyState
           icon={WifiSlashIcon}
           title="You're offline"
@@ -108,7 +105,7 @@ export function GradeScreen(): ReactElement {
   if (report?.failure) {
     const { photo, message } = report.failure;
     return (
-      <Step cardId={cardId}>
+      <Step card={card}>
         <View role="alert">
           <EmptyState
             icon={WarningIcon}
@@ -123,7 +120,7 @@ export function GradeScreen(): ReactElement {
   }
   if (id) {
     return (
-      <Step cardId={cardId}>
+      <Step card={card}>
         {query.error ? (
           <ErrorState error={query.error} onRetry={query.refetch} />
         ) : (
@@ -138,9 +135,10 @@ export function GradeScreen(): ReactElement {
   if (shooting || !front) {
     const side = shooting ?? 'front';
     return (
-      <Step cardId={cardId} scroll={false}>
+      <Step card={card} scroll={false}>
         <GradeCamera
           side={side}
+sampleId={card?.sample ? card.printingId : undefined}
           onPhoto={(photo) => startOver(null, { ...photos, [side]: photo })}
           onCancel={front && (() => setShooting(null))}
         />
@@ -162,7 +160,7 @@ export function GradeScreen(): ReactElement {
     </>
   );
   return (
-    <Step cardId={cardId} action={action}>
+    <Step card={card} action={action}>
       <PhotoReview
         photos={photos}
         onShoot={setShooting}

@@ -14,12 +14,14 @@ export function worthSending(
       ? 'This card has no raw price.'
       : `Raw, it sells for ${format(market)} in Near Mint.`;
   if (!crossGrades) return raw;
-  for (const { company, grade } of crossGrades) {
-    const value = gradedValues.find(
-      (sold) => sold.company === company && sold.grade === grade,
-    )?.value;
-    if (value != null)
-      return `${raw} As ${company} ${grade} it recently sold for about ${format(value)}, before the grading fee.`;
-  }
-  return `${raw} No sales at this grade are known.`;
+  // Half grades seldom sell, so the next grade down stands in; a higher one would flatter the card.
+  const [sold] = [0, 0.5].flatMap((below) =>
+    crossGrades.flatMap(({ company, grade }) =>
+      gradedValues.filter(
+        (each) => each.company === company && each.grade === grade - below && each.value !== null,
+      ),
+    ),
+  );
+  if (!sold?.value) return `${raw} No sales at this grade are known.`;
+  return `${raw} As ${sold.company} ${sold.grade} it recently sold for about ${format(sold.value)}, before the grading fee.`;
 }

@@ -8,8 +8,8 @@ export interface CutSide extends Side {
   bow: number;
 }
 
-/** A rough pose may follow the frame, or a catalog picture whose border was cropped. */
-const OUTWARD = 4 * PER_MM;
+/** A catalog picture may have had its border cropped; an outline may be a frame deep in the print. */
+const OUTWARD = { print: 4 * PER_MM, outline: 11 * PER_MM };
 const INWARD = 1.5 * PER_MM;
 
 /** A card's corner leaves its very tip empty. A sleeve's, or the printed frame's, does not. */
@@ -24,9 +24,9 @@ function isSquare(tones: Tones, side: Side): boolean {
 }
 
 /** The card's cut edges near a rough pose: top, right, bottom, left. Null when they cannot be seen. */
-export function findCut(tones: Tones, rough: Pose): CutSide[] | null {
+export function findCut(tones: Tones, rough: Pose, from: keyof typeof OUTWARD): CutSide[] | null {
   const sides = sidesOf(rough);
-  const edges = sides.flatMap((side) => outerBoundary(tones, side, -OUTWARD, INWARD) ?? []);
+  const edges = sides.flatMap((side) => outerBoundary(tones, side, -OUTWARD[from], INWARD) ?? []);
   if (edges.length < 4) return null;
   const corners = sides.map(({ pose, length, across }, index) =>
     project(pose, edges[(index + 3) % 4].end / length, edges[index].start / across),

@@ -10,7 +10,7 @@ import { framingFault, type GradeFault, lightFault, whiteOf } from './fitness';
 import { registerPrint } from './register';
 import { type RimWear, rimWearOf } from './rim';
 import { overallOf, subscore, type Subscores, worstWeighted } from './scores';
-import { surfaceWearOf } from './surface';
+import { creasesOn, scratchesOn } from './surface';
 import { CARD_HEIGHT, CARD_WIDTH, faceOf, type Tones, tonesOf } from './views';
 
 export interface GradeRequest {
@@ -45,7 +45,8 @@ interface Sighting {
   picture: Plane | null;
 }
 
-interface Inspection extends Sighting {
+interface Inspection {
+  picture: Plane | null;
   tones: Tones;
   cut: CutSide[];
   face: Plane;
@@ -93,10 +94,15 @@ async function inspect(
   const fault = framingFault(image, pose) ?? lightFault(face, white, picture);
   if (fault) return fault;
   if (pictures.length > 0 && !picture) return 'other-card';
-  const cut = findCut(tones, pose);
+  const cut = findCut(tones, pose, picture ? 'print' : 'outline');
   if (!cut) return 'unclear-edges';
   if (framingFault(image, cut[0].pose, TABLE_IN_VIEW) === 'cropped') return 'cropped';
-  return { pose, picture, tones, cut, face, white, rim: rimWearOf(tones, cut, white) };
+  return { picture, tones, cut, face, white, rim: rimWearOf(tones, cut, white) };
+}
+
+function surfaceOf({ face, white, picture, tones, cut }: Inspection, bordered: boolean): number {
+  if (picture) return scratchesOn(face, white, picture);
+  return bordered ? creasesOn(faceOf(tones.luma, cut[0].pose), white) : 0;
 }
 
 /** Estimates a card's condition from a photo of its front and, for corners and edges, its back. */
@@ -106,18 +112,19 @@ export async function gradeCard(request: GradeRequest): Promise<Grade | Ungradab
   const back = request.back && (await inspect(request.back, []));
   if (typeof back === 'string') return { fault: back, photo: 'back' };
 
+  const centering = centeringOf(front.tones, front.cut);
   const rims = back ? [front.rim, back.rim] : [front.rim];
   const rimScore = (part: 'corners' | 'edges'): number =>
     Math.min(...rims.map((rim) => subscore(part, worstWeighted(rim[part]))));
   const subscores = {
     corners: rimScore('corners'),
     edges: rimScore('edges'),
-    surface: subscore('surface', surfaceWearOf(front.face, front.white, front.picture)),
+    surface: subscore('surface', surfaceOf(front, centering !== null)),
   };
   return {
     ...subscores,
     overall: overallOf(subscores),
-    centering: centeringOf(front.tones, front.cut),
+    centering,
     paleBorder: rims.every((rim) => rim.paleBorder),
     compared: front.picture !== null,
   };

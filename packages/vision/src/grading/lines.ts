@@ -21,7 +21,7 @@ const MOST_SLANT = 0.8 * PER_MM;
 const MARGIN = 2 * PER_MM;
 /** A step of the second size always counts; down to the first, only when none near is far stronger. */
 const FAINT_STEP = 12;
-const CLEAR_STEP = 40;
+const CLEAR_STEP = 32;
 /** A sleeve's seam or a table's grain is a line with the same colour this far to either side. */
 const BEYOND_A_LINE = 0.6 * PER_MM;
 const NUDGES = [

@@ -11,7 +11,7 @@ export interface Subscores {
 const SCALES: Record<keyof Subscores, [noise: number, unit: number]> = {
   corners: [0.12, 0.3],
   edges: [0.4, 1],
-  surface: [0.3, 1.5],
+  surface: [0.15, 1.3],
 };
 /** Each doubling of the wear costs this many grades. */
 const PER_DOUBLING = 1.7;

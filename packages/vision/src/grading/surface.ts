@@ -6,14 +6,15 @@ import { PER_MM } from './views';
 const MARK_RADIUS = 3;
 /** The print may sit this far from where the catalog picture has it. */
 const MISFIT = 3;
-const RIM = 2 * PER_MM;
 /** Shares of the level of white. */
 const FAINTEST_MARK = 0.06;
 const TEXTURE = 0.035;
-const SHORTEST_SCRATCH = { known: 2 * PER_MM, unknown: 9 * PER_MM };
-const WIDEST_SCRATCH = 0.7 * PER_MM;
-/** Without a picture to compare, a line this close to level or upright is taken for the frame. */
-const FRAME_SLOPE = 0.1;
+/** Shorter marks are as often dust or noise. */
+const SHORTEST_SCRATCH = 2 * PER_MM;
+const FACE: Zone = [2 * PER_MM, Infinity];
+const BORDER: Zone = [0.8 * PER_MM, 1.6 * PER_MM];
+/** The length that a mark across the border is taken to have. */
+const USUAL_CREASE = 15 * PER_MM;
 
 /** Bright marks that the print does not explain, as shares of white. */
 function strayMarks(face: Plane, white: number, picture: Plane | null): Plane {
@@ -32,53 +33,54 @@ function strayMarks(face: Plane, white: number, picture: Plane | null): Plane {
 }
 
 interface Streak {
-  width: number;
-  height: number;
-  pixels: number;
-  /** The sum of its pixels' strengths. */
-  weight: number;
+  length: number;
+  /** Its area in square millimetres, each part counted by its whiteness. */
+  wear: number;
 }
 
+/** Between which distances from the card's edge to look. */
+type Zone = [from: number, to: number];
+
 /** Erases the group of marked pixels that `seed` belongs to, and measures it. */
-function takeStreak({ data, width, height }: Plane, seed: number): Streak {
-  let [left, right, top, bottom, pixels, weight] = [width, 0, height, 0, 0, 0];
+function takeStreak({ data, width, height }: Plane, seed: number, [from, to]: Zone): Streak | null {
+  let [left, right, top, bottom, weight] = [width, 0, height, 0, 0];
   const open = [seed];
   for (let at = open.pop(); at !== undefined; at = open.pop()) {
     const [x, y] = [at % width, Math.floor(at / width)];
-    if (data[at] < FAINTEST_MARK || Math.min(x, y, width - x, height - y) < RIM) continue;
-    [left, right, top, bottom] = [
-      Math.min(left, x),
-      Math.max(right, x),
-      Math.min(top, y),
-      Math.max(bottom, y),
-    ];
-    pixels++;
+    const depth = Math.min(x, y, width - x, height - y);
+    if (data[at] < FAINTEST_MARK || depth < from || depth > to) continue;
+    [left, right] = [Math.min(left, x), Math.max(right, x)];
+    [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
     weight += data[at];
     data[at] = 0;
     for (const row of [at - width, at, at + width]) open.push(row - 1, row, row + 1);
   }
-  return { width: right - left + 1, height: bottom - top + 1, pixels, weight };
+  return weight
+    ? { length: Math.hypot(right - left, bottom - top), wear: weight / PER_MM ** 2 }
+    : null;
 }
 
-/**
- * Square millimetres of scratches and creases, each counted by its whiteness. `face` and the
- * catalog `picture`, where there is one, are brightness seen straight on at the same size.
- */
-export function surfaceWearOf(face: Plane, white: number, picture: Plane | null): number {
-  const marks = strayMarks(face, white, picture);
-  const shortest = SHORTEST_SCRATCH[picture ? 'known' : 'unknown'];
-  let wear = 0;
+function streaksOf(marks: Plane, zone: Zone): Streak[] {
+  const streaks: Streak[] = [];
   for (let at = 0; at < marks.data.length; at++) {
-    if (marks.data[at] < FAINTEST_MARK) continue;
-    const { width, height, pixels, weight } = takeStreak(marks, at);
-    if (pixels === 0) continue;
-    const length = Math.hypot(width, height);
-    if (
-      !picture &&
-      (Math.min(width, height) < FRAME_SLOPE * length || pixels > WIDEST_SCRATCH * length)
-    )
-      continue;
-    wear += weight * ramp(length, shortest, 1.5 * shortest);
+    const streak = marks.data[at] >= FAINTEST_MARK && takeStreak(marks, at, zone);
+    if (streak) streaks.push(streak);
   }
-  return wear / PER_MM ** 2;
+  return streaks;
+}
+
+/** Square millimetres of scratches and creases that the card's catalog picture does not have. */
+export function scratchesOn(face: Plane, white: number, picture: Plane): number {
+  return streaksOf(strayMarks(face, white, picture), FACE).reduce(
+    (sum, { wear, length }) => sum + wear * ramp(length, SHORTEST_SCRATCH, 1.5 * SHORTEST_SCRATCH),
+    0,
+  );
+}
+
+/** With no picture, a scratch looks like a line in the art, except where it crosses a plain border. */
+export function creasesOn(face: Plane, white: number): number {
+  const band = BORDER[1] - BORDER[0];
+  return streaksOf(strayMarks(face, white, null), BORDER)
+    .filter(({ length }) => length >= band && length <= 3 * band)
+    .reduce((sum, { wear, length }) => sum + (wear * USUAL_CREASE) / length, 0);
 }

@@ -25,7 +25,8 @@ function caveatsOf({ paleBorder, compared }: Grade, hasBack: boolean): string[] 
   return [
     !hasBack && 'The back was not photographed, and wear often shows there first.',
     paleBorder && 'Wear is hard to see on a pale border.',
-    !compared && 'With no catalog picture to compare, lines in the art may count as scratches.',
+    !compared &&
+      'With no catalog picture to compare, only scratches that cross a plain border can be seen.',
   ].filter((caveat) => caveat !== false);
 }
 
