@@ -58,7 +58,18 @@ export function GradeCamera({ side, sampleId, onPhoto, onCancel }: GradeCameraPr
           onPress={() => take(camera.current?.capture(GRADE_PHOTO_SIZE))}
         />
         <View className="flex-1">
-          {onCancel ? <Button compact label="Cancel" variant="ghost" onPress={onCancel} /> : sampleId && <Button compact label="Use a sample" variant="ghost" onPress={() => take(samplePhoto(GRADE_PHOTO_SIZE, sampleId))} />}
+          {onCancel ? (
+            <Button compact label="Cancel" variant="ghost" onPress={onCancel} />
+          ) : (
+            sampleId && (
+              <Button
+                compact
+                label="Use a sample"
+                variant="ghost"
+                onPress={() => take(samplePhoto(GRADE_PHOTO_SIZE, sampleId))}
+              />
+            )
+          )}
         </View>
       </View>
     </>

@@ -53,7 +53,11 @@ function Step({ card, scroll, action, children }: StepProps): ReactElement {
 
 export function GradeScreen(): ReactElement {
   const { cardId, id } = useLocalSearchParams<{ cardId?: string; id?: string }>();
-  const { data: card } = useApiQuery(getCard, { params: { id: cardId ?? '' } }, { enabled: Boolean(cardId) });
+  const { data: card } = useApiQuery(
+    getCard,
+    { params: { id: cardId ?? '' } },
+    { enabled: Boolean(cardId) },
+  );
   const online = useOnline();
   const spent = freeGradesLeft(useUser()) === 0;
   const [photos, setPhotos] = useState<GradePhotos>({});
@@ -83,10 +87,7 @@ export function GradeScreen(): ReactElement {
   if (report?.status === 'done') {
     const again = (): void => (spent ? router.push('/plans') : startOver(null, {}));
     return (
-      <Step
-        card={card}
-        action={<Button label="Grade again" variant="outline" onPress={again} />}
-      >
+      <Step card={card} action={<Button label="Grade again" variant="outline" onPress={again} />}>
         <GradeResult report={report} />
       </Step>
     );
@@ -138,7 +139,7 @@ export function GradeScreen(): ReactElement {
       <Step card={card} scroll={false}>
         <GradeCamera
           side={side}
-sampleId={card?.sample ? card.printingId : undefined}
+          sampleId={card?.sample ? card.printingId : undefined}
           onPhoto={(photo) => startOver(null, { ...photos, [side]: photo })}
           onCancel={front && (() => setShooting(null))}
         />

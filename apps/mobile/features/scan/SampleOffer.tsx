@@ -1,22 +1,16 @@
 import { API_PREFIX } from '@tcscan/contracts/endpoint';
-import { getSamplePhoto, getSampleSheet } from '@tcscan/contracts/samples';
+import { getSampleSheet } from '@tcscan/contracts/samples';
 import { openBrowserAsync } from 'expo-web-browser';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
-import { api } from '@/lib/api';
-import type { Photo } from '@/lib/photo';
-import { photoFromBytes } from '@/lib/photo/jpeg';
 import { serverUrl } from '@/lib/server';
 import { useServerInfo } from '@/lib/server-info';
+import { samplePhoto } from './sample-photo';
 import { SCAN_PHOTO_SIZE } from './scanned-card';
 import type { Capture } from './useCapture';
-
-async function fetchSamplePhoto(): Promise<Photo> {
-  return photoFromBytes(await (await api(getSamplePhoto)).arrayBuffer(), SCAN_PHOTO_SIZE);
-}
 
 /** For someone without a card at hand: a simulated photo, sent through the real recogniser. */
 export function SampleOffer({
@@ -31,7 +25,7 @@ export function SampleOffer({
     label: 'Try a sample card',
     icon: SparkleIcon,
     variant: 'outline',
-    onPress: () => capture.scanFrom(fetchSamplePhoto),
+    onPress: () => capture.scanFrom(() => samplePhoto(SCAN_PHOTO_SIZE)),
   } as const;
   if (iconOnly) return <IconButton {...trySample} />;
   return (
