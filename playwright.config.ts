@@ -3,6 +3,7 @@ import { launchOptions } from './e2e/support/chromium';
 
 export default defineConfig({
   testDir: 'e2e',
+  testIgnore: process.env.REAL_DATA_DIR ? [] : ['real-photo.spec.ts'],
   globalSetup: './e2e/support/global-setup.ts',
   fullyParallel: true,
   workers: 2,

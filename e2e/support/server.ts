@@ -37,7 +37,7 @@ function environmentFor(dataDir: string): NodeJS.ProcessEnv {
 /** Runs `tcscan` beside the server and returns what it printed. */
 export async function tcscan({ dataDir }: Server, ...args: string[]): Promise<string> {
   const options = { env: environmentFor(dataDir), maxBuffer: 2 ** 28 };
-  return (await promisify(execFile)(process.execPath, [BIN, ...args], options)).stdout.trim();
+  return (await promisify(execFile)('node', [BIN, ...args], options)).stdout.trim();
 }
 
 /** A real `tcscan serve` on a free port and an empty data folder. */
@@ -46,7 +46,7 @@ export async function startServer(
   env: NodeJS.ProcessEnv = {},
 ): Promise<Server & { stop: () => Promise<void> }> {
   const dataDir = await mkdtemp(join(tmpdir(), 'tcscan-e2e-'));
-  const child = spawn(process.execPath, [BIN, 'serve', ...flags], {
+  const child = spawn('node', [BIN, 'serve', ...flags], {
     env: { ...environmentFor(dataDir), PORT: '0', LOG_LEVEL: 'error', SCAN_WORKERS: '2', ...env },
   });
   const exited = once(child, 'exit');
