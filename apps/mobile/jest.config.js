@@ -11,7 +11,8 @@ const UNTRANSPILED = [
 ];
 
 module.exports = {
-  testTimeout: 120_000,
+  // On a cold cache, the first test that renders a route also compiles the whole app.
+  testTimeout: 300_000,
   maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,

@@ -1,4 +1,4 @@
-import { CONDITION_NAMES, valueAt } from '@tcscan/contracts/cards';
+import { CONDITION_NAMES } from '@tcscan/contracts/cards';
 import { GAME_NAMES } from '@tcscan/contracts/games';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -7,25 +7,18 @@ import { CardArt } from '@/features/cards/CardArt';
 import { openCard } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { finishOf, joinFacts, placeOf, priceAt, priceBasisOf } from '@/features/cards/describe';
+import { missingPriceNote, stalePriceNote } from '@/features/prices/price-notes';
 import { cn } from '@/lib/cn';
 import { useWide } from '@/lib/layout';
 import { useMoney, type Money } from '@/lib/money';
 import type { Revision, ScannedCard } from './scanned-card';
 import { VariantChooser } from './VariantChooser';
 
-/** Says why there is no price, when there is none. */
-function missingPriceNote({ chosen, condition }: ScannedCard, money: Money): string | null {
-  const { market, estimated } = valueAt(chosen.prices, condition);
-  if (estimated)
-    return `No ${CONDITION_NAMES[condition]} price. Near Mint is ${money.format(market)}.`;
-  return market === null ? 'No market price for this card yet.' : null;
-}
-
 /** The result as one sentence, for screen readers. */
 export function spokenResult(scanned: ScannedCard, money: Money): string {
   const { card, prices } = scanned.chosen;
   const price = `${money.format(priceAt(prices, scanned.condition)?.market)} ${CONDITION_NAMES[scanned.condition]}.`;
-  return `${card.name}, ${card.setName} ${card.number}, ${card.variant}. ${missingPriceNote(scanned, money) ?? price}`;
+  return `${card.name}, ${card.setName} ${card.number}, ${card.variant}. ${missingPriceNote(prices, scanned.condition, money) ?? price}`;
 }
 
 interface ResultCardProps {
@@ -53,7 +46,7 @@ export function ResultCard({
   const price = priceAt(chosen.prices, condition);
   const datedPrice = price ?? priceAt(chosen.prices, 'NM');
   const amount = money.format(price?.market);
-  const note = missingPriceNote(scanned, money);
+  const note = missingPriceNote(chosen.prices, condition, money) ?? stalePriceNote(price);
   const roomy = wide || (width / fontScale > 340 && amount.length < 10);
   const Summary = opensDetail ? Tappable : View;
 
