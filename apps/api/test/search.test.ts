@@ -124,6 +124,7 @@ test('a number finds every card that bears it, padded or not, and no other', asy
   expect(await find('44')).toEqual(['applin', 'cubone', 'bulbasaur']);
   expect(await find('044')).toEqual(await find('44'));
   expect(await find('OP01-001')).toEqual(['zoro']);
+  expect(await find('OP01')).toEqual(['zoro', 'law']);
   expect(await find('167')).toEqual([]);
 });
 

@@ -10,7 +10,7 @@ import { getCardPrices } from '@tcscan/contracts/prices';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
-export function catalogRoutes({ browsing, cardPricing }: Services): Route[] {
+export function catalogRoutes({ browsing, cardPricing, movers }: Services): Route[] {
   return [
     route(searchCards, ({ query }) => browsing.search(query.q, query.game, query)),
     route(getCard, ({ params }) => browsing.withVariants(params.id)),
@@ -18,6 +18,6 @@ export function catalogRoutes({ browsing, cardPricing }: Services): Route[] {
     route(listPrintings, ({ params, query }) => browsing.printingsOf(params.id, query)),
     route(listSets, ({ params }) => browsing.sets(params.game)),
     route(listSetCards, ({ params, query }) => browsing.setCards(params.game, query.set, query)),
-    route(listMovers, ({ query }) => browsing.movers(query.direction, query.game)),
+    route(listMovers, ({ query }) => movers.list(query)),
   ];
 }

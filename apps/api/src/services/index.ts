@@ -19,6 +19,7 @@ import { Grades } from './grades/grades';
 import { GradingJob } from './grades/grading-job';
 import { Media } from './media/media';
 import { CardPricing } from './prices/card-prices';
+import { Movers } from './prices/movers';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
 import { Candidates } from './scans/candidates';
@@ -42,6 +43,7 @@ export function createServices(platform: Platform) {
   const cards = new CardReader(db);
   const catalogWriter = new CatalogWriter(platform);
   const browsing = new Browsing(platform, cards, new CardSearch(platform));
+  const movers = new Movers(platform, cards);
   const cardPricing = new CardPricing(db, cards);
   const pictureIndex = new PictureIndex(platform);
   const importer = new Importer(platform, catalogWriter, pictureIndex);
@@ -73,6 +75,7 @@ export function createServices(platform: Platform) {
     importer,
     grades: new Grades(platform, cards, media, new GradingJob(platform, media, scanner)),
     media,
+    movers,
     overview,
     pictureIndex,
     platform,

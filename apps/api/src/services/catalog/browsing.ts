@@ -4,7 +4,6 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { decodeCursor, encodeCursor } from '../../db/paging';
-import { isMover, monthlyRatio } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { CardSearch } from '../search/card-search';
 import type { CardReader } from './card-reader';
@@ -18,9 +17,6 @@ import {
   visibleIn,
   type Place,
 } from './listing';
-
-const MOVERS_SHOWN = 25;
-const MOVER_FRESH_DAYS = 7;
 
 /** A page starts at a printing, and at one of its variants. */
 const startSchema = z.tuple([z.string(), z.int().min(0)]);
@@ -101,26 +97,6 @@ export class Browsing {
       sql`SELECT ${PLACE} FROM printings WHERE set_key = ${setKey} AND ${visibleIn(demo, game)}`,
     );
     return this.pageOf(idsOf(places.sort(byNumber)), page);
-  }
-
-  /** Among prices of the last week, or among all when the feed has stopped. */
-  async movers(direction: 'up' | 'down', game?: Game): Promise<Page<ListedCard>> {
-    const { db, demo } = this.platform;
-    const rising = direction === 'up';
-    const largest = (freshOnly: boolean): Promise<{ id: string }[]> =>
-      db.rows(sql`
-        SELECT card_id AS id FROM prices
-        WHERE ${isMover} AND ${monthlyRatio} ${rising ? sql`>` : sql`<`} 1
-          AND (NOT ${freshOnly} OR date >= current_date - ${MOVER_FRESH_DAYS}::int)
-          AND (
-            SELECT ${visibleIn(demo, game)} FROM cards JOIN printings ON printings.id = printing_id
-            WHERE cards.id = card_id
-          )
-        ORDER BY ${monthlyRatio} ${rising ? sql`DESC` : sql`ASC`} LIMIT ${MOVERS_SHOWN}`);
-    const fresh = await largest(true);
-    const ids = idsOf(fresh.length > 0 ? fresh : await largest(false));
-    const priced = await this.cards.byIds(ids);
-    return { items: ids.flatMap((id) => priced.get(id) ?? []).map(toListed), nextCursor: null };
   }
 
   private async pageOf(printingIds: string[], page: PageQuery): Promise<Page<ListedCard>> {

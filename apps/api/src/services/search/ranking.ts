@@ -44,10 +44,11 @@ function costInText(words: string[], text: string[]): number {
 }
 
 function costInNumber(words: string[], { number, setCode }: Fields): number {
+  if (number.length === 0) return Infinity;
   if (same(words, number) || same(words, [...setCode, ...number])) return COST.number;
   if (same(words, number.slice(-words.length))) return COST.endOfNumber;
   // 241 finds 241a, and RA03-001 finds RA03-EN001.
-  const withoutRegion = [...number.slice(0, -2), ...number.slice(-1)];
+  const withoutRegion = number.filter((word, at) => at === 0 || isDigits(word));
   return same(words, number.slice(0, words.length)) || same(words, withoutRegion)
     ? COST.partOfNumber
     : Infinity;
