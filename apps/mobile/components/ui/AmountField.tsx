@@ -1,8 +1,8 @@
 import type { TypedAmount } from '@tcscan/contracts/typed-amount';
 import { useState, type ReactElement } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import { useMoney } from '@/lib/money';
-import type { FormFieldProps } from './form';
+import { useValueField, type FormFieldProps } from './form';
 import { NumberField, type NumberFieldProps } from './NumberField';
 
 interface AmountFieldProps extends Omit<NumberFieldProps, 'value' | 'onValue'> {
@@ -33,20 +33,8 @@ export function AmountField({ label, value, onValue, ...field }: AmountFieldProp
 }
 
 /** For a field whose rule is `amountInputSchema`. Start it as a TypedAmount or null. */
-export function FormAmountField<Input extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: FormFieldProps<Input, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <AmountField
-      ref={field.ref}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-      {...props}
-      value={field.value ?? null}
-      onValue={field.onChange}
-    />
-  );
+export function FormAmountField<Input extends FieldValues, Output>(
+  props: FormFieldProps<Input, Output>,
+): ReactElement {
+  return <AmountField {...useValueField(props)} />;
 }

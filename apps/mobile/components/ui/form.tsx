@@ -10,6 +10,7 @@ import {
   type DefaultValues,
   type FieldValues,
   type Path,
+  type PathValue,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
@@ -79,23 +80,24 @@ export function FormField<Input extends FieldValues, Output>({
   );
 }
 
-/** Holds a number with up to two decimals in the form, or null while it is empty. */
-export function FormNumberField<Input extends FieldValues, Output>({
+/** The props of a field that holds a value other than its text, or null while it is empty. */
+export function useValueField<Input extends FieldValues, Output>({
   control,
   name,
   ...props
-}: FormFieldProps<Input, Output>): ReactElement {
+}: FormFieldProps<Input, Output>): Omit<TextFieldProps, 'value'> & {
+  value: PathValue<Input, Path<Input>> | null;
+  onValue: (value: unknown) => void;
+} {
   const { field, fieldState } = useController({ control, name });
-  return (
-    <NumberField
-      ref={field.ref}
-      onBlur={field.onBlur}
-      error={fieldState.error?.message}
-      {...props}
-      value={field.value ?? null}
-      onValue={field.onChange}
-    />
-  );
+  const { ref, onBlur, value = null, onChange } = field;
+  return { ref, onBlur, error: fieldState.error?.message, ...props, value, onValue: onChange };
+}
+
+export function FormNumberField<Input extends FieldValues, Output>(
+  props: FormFieldProps<Input, Output>,
+): ReactElement {
+  return <NumberField {...useValueField(props)} />;
 }
 
 /** A failed save that belongs to no single field. */

@@ -2,7 +2,7 @@ import { CONDITION_NAMES, CONDITIONS, type Condition } from '@tcscan/contracts/c
 import type { ReactElement } from 'react';
 import { Segmented } from '@/components/ui';
 
-const OPTIONS = CONDITIONS.map((value) => ({
+export const CONDITION_OPTIONS = CONDITIONS.map((value) => ({
   value,
   label: value,
   detail: CONDITION_NAMES[value],
@@ -20,5 +20,5 @@ export function ConditionChooser({
   label = 'Condition',
   ...choice
 }: ConditionChooserProps): ReactElement {
-  return <Segmented label={label} options={OPTIONS} {...choice} />;
+  return <Segmented label={label} options={CONDITION_OPTIONS} {...choice} />;
 }

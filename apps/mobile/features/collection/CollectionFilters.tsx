@@ -1,20 +1,15 @@
 import type { Binder } from '@tcscan/contracts/binders';
 import type { CollectionFilter } from '@tcscan/contracts/collection';
-import { GAME_NAMES, GAMES } from '@tcscan/contracts/games';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Select } from '@/components/ui';
+import { GameFilter } from '@/features/cards/GameFilter';
 
 const KINDS = [
   { value: undefined, label: 'All cards' },
   { value: 'raw', label: 'Raw' },
   { value: 'graded', label: 'Graded' },
 ] as const;
-
-const GAME_OPTIONS = [
-  { value: undefined, label: 'All games' },
-  ...GAMES.map((value) => ({ value, label: GAME_NAMES[value] })),
-];
 
 interface CollectionFiltersProps {
   filter: CollectionFilter;
@@ -28,7 +23,12 @@ export function CollectionFilters({
   onChange,
 }: CollectionFiltersProps): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      className="-mx-4"
+      contentContainerClassName="gap-2 px-4"
+    >
       <Select
         chip
         label="Raw or graded"
@@ -36,19 +36,12 @@ export function CollectionFilters({
         value={filter.kind}
         onChange={(kind) => onChange({ ...filter, kind })}
       />
-      <Select
-        chip
-        label="Game"
-        className="max-w-full"
-        options={GAME_OPTIONS}
-        value={filter.game}
-        onChange={(game) => onChange({ ...filter, game })}
-      />
+      <GameFilter value={filter.game} onChange={(game) => onChange({ ...filter, game })} />
       {binders.length > 0 && (
         <Select
           chip
           label="Binder"
-          className="max-w-full"
+          className="max-w-56"
           options={[
             { value: undefined, label: 'All binders' },
             ...binders.map(({ id, name }) => ({ value: id, label: name })),
@@ -57,6 +50,6 @@ export function CollectionFilters({
           onChange={(binderId) => onChange({ ...filter, binderId })}
         />
       )}
-    </View>
+    </ScrollView>
   );
 }

@@ -136,13 +136,22 @@ export function EntrySheet({
           <FormNumberField control={control} name="gradeValue" label="Grade" />
         </>
       )}
-      <FormNumberField control={control} name="quantity" label="Quantity" inputMode="numeric" />
-      <FormAmountField
-        control={control}
-        name="purchasePrice"
-        label="Purchase price"
-        hint="Optional. What one copy cost."
-      />
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={control}
+          name="quantity"
+          label="Quantity"
+          inputMode="numeric"
+          className="flex-1"
+        />
+        <FormAmountField
+          control={control}
+          name="purchasePrice"
+          label="Purchase price"
+          hint="Optional. What one copy cost."
+          className="flex-2"
+        />
+      </View>
       {binders.length > 0 && (
         <Select
           label="Binder"

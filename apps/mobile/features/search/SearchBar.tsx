@@ -1,16 +1,11 @@
 import { MAX_SEARCH_LENGTH } from '@tcscan/contracts/catalog';
-import { GAME_NAMES, GAMES } from '@tcscan/contracts/games';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { Icon, IconButton, Select, Spinner, TextField } from '@/components/ui';
+import { Icon, IconButton, Spinner, TextField } from '@/components/ui';
+import { GameFilter } from '@/features/cards/GameFilter';
 import type { CardSearch } from './useCardSearch';
-
-const GAME_OPTIONS = [
-  { value: undefined, label: 'All games' },
-  ...GAMES.map((value) => ({ value, label: GAME_NAMES[value] })),
-];
 
 export function SearchBar({
   search,
@@ -56,14 +51,7 @@ export function SearchBar({
           />
         ) : null}
       </View>
-      <Select
-        chip
-        label="Game"
-        className="max-w-full self-start"
-        options={GAME_OPTIONS}
-        value={search.game}
-        onChange={search.setGame}
-      />
+      <GameFilter value={search.game} onChange={search.setGame} />
     </View>
   );
 }

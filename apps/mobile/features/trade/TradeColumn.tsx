@@ -1,4 +1,4 @@
-import { CONDITION_NAMES, CONDITIONS, valueAt, type Condition } from '@tcscan/contracts/cards';
+import { valueAt, type Condition } from '@tcscan/contracts/cards';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton, Select, Text } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
+import { CONDITION_OPTIONS } from '@/features/cards/ConditionChooser';
 import {
   finishOf,
   joinFacts,
@@ -16,12 +17,6 @@ import {
 import { describeCounts, knownValueOf } from '@/features/collection/describe-totals';
 import { formatAmount, NO_PRICE, useMoney } from '@/lib/money';
 import { SIDE_NAMES, totalsOf, type Side, type TradeLine } from './trade';
-
-const CONDITION_OPTIONS = CONDITIONS.map((value) => ({
-  value,
-  label: value,
-  detail: CONDITION_NAMES[value],
-}));
 
 interface LineActions {
   onCondition: (line: TradeLine, condition: Condition) => void;

@@ -1,6 +1,6 @@
 import type { CollectionFilter, CollectionItem } from '@tcscan/contracts/collection';
 import { fromCents, type Cents } from '@tcscan/contracts/money';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { collectionItems as items } from '../../db/schema';
 import { catalogRevision } from '../catalog/revision';
@@ -24,14 +24,21 @@ const slabValue = gradedValue({
   grade: items.gradeValue,
 });
 
-/** `valueOfEntry` in SQL: one row, or none when unpriced. A test holds the two to one answer. */
+const marketAt = (condition: SQLWrapper): SQL =>
+  sql`(SELECT market FROM prices WHERE card_id = ${items.cardId} AND condition = ${condition})`;
+
+// `valueOfEntry` in SQL; a test holds the two to one answer. OFFSET keeps the planner from copying
+// a lookup into each place that names it.
 const liveValue = sql`(
-  (SELECT market::bigint AS cents, prices.condition <> ${items.condition} AS estimated FROM prices
-    WHERE ${items.kind} = 'raw' AND prices.card_id = ${items.cardId} AND market IS NOT NULL
-      AND prices.condition IN (${items.condition}, 'NM')
-    ORDER BY estimated LIMIT 1)
-  UNION ALL
-  SELECT cents, false FROM ${slabValue} slab WHERE ${items.kind} = 'graded'
+  SELECT coalesce(own, stand_in) AS cents, stand_in IS NOT NULL AS estimated FROM (
+    SELECT own,
+      CASE WHEN own IS NULL AND ${items.condition} <> 'NM' THEN ${marketAt(sql`'NM'`)} END AS stand_in
+    FROM (
+      SELECT CASE ${items.kind} WHEN 'raw' THEN ${marketAt(items.condition)}
+        ELSE (SELECT cents FROM ${slabValue} slab) END AS own
+      OFFSET 0
+    ) first_choice OFFSET 0
+  ) choices
 )`;
 
 /** Stores each entry's value, since adding up 50,000 stored values is far quicker than finding them. */
@@ -75,7 +82,7 @@ export async function sumEntries(db: Database, entries: SQL | undefined): Promis
       SELECT quantity, value AS cents, estimated FROM ${items}
       WHERE ${entries} AND valued_at = ${catalogRevision}
       UNION ALL
-      SELECT quantity, live.* FROM ${items} LEFT JOIN LATERAL ${liveValue} live ON true
+      SELECT quantity, live.* FROM ${items}, LATERAL ${liveValue} live
       WHERE ${entries} AND valued_at IS DISTINCT FROM ${catalogRevision}
     ) valued`);
   return sum;
