@@ -59,7 +59,7 @@ test('an entry is added, repriced, slabbed and deleted, and bad values lose noth
   await page.getByRole('radio', { name: 'Graded' }).click();
   await page.getByLabel('Grade', { exact: true }).fill('9');
   await button(page, 'Save').click();
-  await expect(rowOf(page, tenDollar)).toContainText(/PSA 9.*last sale/s);
+  await expect(rowOf(page, tenDollar)).toContainText(/PSA 9.*sales median/s);
   const [slab] = (await api(listCollection)).items;
   expect(slab).toMatchObject({ kind: 'graded', quantity: 3, purchasePrice: 1250 });
   await expect(totalOf(page)).toContainText(`$${(slab.slabValue.median * 3).toFixed(2)}`);

@@ -10,7 +10,7 @@ import { useMoney } from '@/lib/money';
 function noteOf({ condition, prices, slabValue }: CollectionItem): string {
   if (condition) return valuationNoteOf(prices, condition);
   const lastSale = slabValue?.soldOn[0];
-  return lastSale ? `last sale\n${formatDate(lastSale)}` : 'unpriced';
+  return lastSale ? `sales median to\n${formatDate(lastSale)}` : 'unpriced';
 }
 
 interface EntryRowProps {
