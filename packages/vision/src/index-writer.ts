@@ -1,5 +1,6 @@
 import { existsSync, mkdirSync, rmSync } from 'node:fs';
-import { fitProjection, type Projection } from './index/projection';
+import { fitProjection } from './index/fit';
+import type { Projection } from './index/projection';
 import {
   checksumOf,
   damageNotePath,

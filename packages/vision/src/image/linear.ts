@@ -35,6 +35,35 @@ export function dot(a: Float64Array, b: Float64Array): number {
   return sum;
 }
 
+/** Fills `out` with a row-major matrix times `vector`. */
+export function multiply(
+  matrix: Float32Array,
+  vector: Float64Array,
+  out: Float64Array,
+): Float64Array {
+  const columns = vector.length;
+  // Four sums at a time keep the processor busy; the last step may repeat some rows.
+  for (let next = 0; next < out.length; next += 4) {
+    const row = Math.min(next, out.length - 4);
+    let a = 0;
+    let b = 0;
+    let c = 0;
+    let d = 0;
+    for (let i = 0, at = row * columns; i < columns; i++, at++) {
+      const value = vector[i];
+      a += value * matrix[at];
+      b += value * matrix[at + columns];
+      c += value * matrix[at + 2 * columns];
+      d += value * matrix[at + 3 * columns];
+    }
+    out[row] = a;
+    out[row + 1] = b;
+    out[row + 2] = c;
+    out[row + 3] = d;
+  }
+  return out;
+}
+
 export function clamp(value: number, low: number, high: number): number {
   return value < low ? low : value > high ? high : value;
 }

@@ -16,7 +16,7 @@ const DIRECTIONS = 8;
 const WIDTH = (COLUMNS + 1) * CELL;
 const HEIGHT = (ROWS + 1) * CELL;
 /** The rim is left out: with a rough outline it shows the table as often as the card. */
-const INSET = 0.94;
+const INSET = 0.92;
 
 export const FEATURE_COUNT = CELLS * (DIRECTIONS + 2);
 

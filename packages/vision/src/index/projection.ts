@@ -1,22 +1,14 @@
 import type { Layers } from '../image/layers';
-import { dot, factorise, solveLower, solveUpper } from '../image/linear';
+import { clamp, dot, multiply } from '../image/linear';
 import type { Pose } from '../image/pose';
-import { seededRandom } from '../image/random';
-import { sampleDistorted } from './distort';
 import { blankPatch, FEATURE_COUNT, featuresOf, samplePatch } from './features';
-import { WHOLE_THUMBNAIL } from './thumbnail';
 
-export const DIMENSIONS = 128;
+export const DIMENSIONS = 192;
 /** The length of every signature, chosen so that its values fit a byte. */
 export const SIGNATURE_LENGTH = 320;
 
 /** What a card is looked up by. Near signatures mean alike cards. */
 export type Signature = Int8Array;
-
-const MOST_DISTORTIONS = 2400;
-const DISTORTIONS_PER_PICTURE = 6;
-const RIDGE = 0.5;
-const ROUNDS = 4;
 
 const patch = blankPatch();
 const features = new Float64Array(FEATURE_COUNT);
@@ -32,122 +24,12 @@ export class Projection {
     samplePatch(layers, pose, patch);
     featuresOf(patch, features);
     for (let i = 0; i < FEATURE_COUNT; i++) features[i] -= weights[i];
-    for (let row = 0; row < DIMENSIONS; row += 4) {
-      let a = 0;
-      let b = 0;
-      let c = 0;
-      let d = 0;
-      for (let i = 0, at = (row + 1) * FEATURE_COUNT; i < FEATURE_COUNT; i++, at++) {
-        const value = features[i];
-        a += value * weights[at];
-        b += value * weights[at + FEATURE_COUNT];
-        c += value * weights[at + 2 * FEATURE_COUNT];
-        d += value * weights[at + 3 * FEATURE_COUNT];
-      }
-      projected[row] = a;
-      projected[row + 1] = b;
-      projected[row + 2] = c;
-      projected[row + 3] = d;
-    }
+    multiply(weights.subarray(FEATURE_COUNT), features, projected);
     const gain = SIGNATURE_LENGTH / Math.sqrt(dot(projected, projected) + 1e-9);
     const signature = new Int8Array(DIMENSIONS);
     for (let i = 0; i < DIMENSIONS; i++) {
-      signature[i] = Math.max(-127, Math.min(127, Math.round(projected[i] * gain)));
+      signature[i] = clamp(Math.floor(projected[i] * gain + 0.5), -127, 127);
     }
     return signature;
   }
-}
-
-/** The mean outer product of the samples, as a full symmetric matrix. */
-function scatter(samples: Float64Array[]): Float64Array {
-  const matrix = new Float64Array(FEATURE_COUNT ** 2);
-  const zero = new Float64Array(FEATURE_COUNT);
-  for (let first = 0; first < samples.length; first += 4) {
-    const [a, b = zero, c = zero, d = zero] = samples.slice(first, first + 4);
-    for (let row = 0; row < FEATURE_COUNT; row++) {
-      const [p, q, r, s] = [a[row], b[row], c[row], d[row]];
-      for (let i = 0, at = row * FEATURE_COUNT; i <= row; i++, at++) {
-        matrix[at] += p * a[i] + q * b[i] + r * c[i] + s * d[i];
-      }
-    }
-  }
-  for (let row = 0; row < FEATURE_COUNT; row++) {
-    for (let i = 0; i <= row; i++) {
-      matrix[i * FEATURE_COUNT + row] = matrix[row * FEATURE_COUNT + i] /= samples.length;
-    }
-  }
-  return matrix;
-}
-
-function orthonormalise(axes: Float64Array[]): void {
-  axes.forEach((axis, count) => {
-    for (const earlier of axes.slice(0, count)) {
-      const overlap = dot(axis, earlier);
-      for (let i = 0; i < axis.length; i++) axis[i] -= overlap * earlier[i];
-    }
-    const length = Math.sqrt(dot(axis, axis));
-    for (let i = 0; i < axis.length; i++) axis[i] /= length;
-  });
-}
-
-/** The directions in which the samples spread most, each shortened by its spread. */
-function mainAxes(samples: Float64Array[], random: () => number): Float64Array[] {
-  const matrix = scatter(samples);
-  const rows = Array.from({ length: FEATURE_COUNT }, (_, row) => {
-    // Keeps all directions alive when there are fewer pictures than dimensions.
-    matrix[row * (FEATURE_COUNT + 1)] += 0.01;
-    return matrix.subarray(row * FEATURE_COUNT, (row + 1) * FEATURE_COUNT);
-  });
-  const spread = (axis: Float64Array): Float64Array => axis.map((_, i) => dot(rows[i], axis));
-  let axes: Float64Array[] = Array.from({ length: DIMENSIONS }, () =>
-    Float64Array.from(rows, () => random() - 0.5),
-  );
-  for (let round = 0; round < ROUNDS; round++) {
-    axes = axes.map(spread);
-    orthonormalise(axes);
-  }
-  return axes.map((axis) => {
-    const gain = 1 / Math.sqrt(dot(axis, spread(axis)) + 1);
-    return axis.map((value) => value * gain);
-  });
-}
-
-/**
- * Linear discriminant analysis on the catalog's own pictures: keeps the directions in which
- * cards differ from one another much more than one card differs from a bad photo of itself.
- */
-export function fitProjection(thumbnails: Layers[]): Projection {
-  const random = seededRandom(1);
-  const clean = thumbnails.map((thumbnail) => {
-    samplePatch(thumbnail, WHOLE_THUMBNAIL, patch);
-    return featuresOf(patch, new Float64Array(FEATURE_COUNT));
-  });
-  const length = Math.min(MOST_DISTORTIONS, DISTORTIONS_PER_PICTURE * thumbnails.length);
-  const mean = new Float64Array(FEATURE_COUNT);
-  const errors = Array.from({ length }, (_, n) => {
-    const source = n % thumbnails.length;
-    sampleDistorted(thumbnails[source], random, patch);
-    featuresOf(patch, features);
-    for (let i = 0; i < FEATURE_COUNT; i++) mean[i] += features[i] / length;
-    return features.map((value, i) => value - clean[source][i]);
-  });
-
-  const noise = scatter(errors);
-  const variance = errors.reduce((sum, error) => sum + dot(error, error), 0) / length;
-  // Few pictures tell little about the noise, so it is then taken to be more nearly even.
-  const ridge = (RIDGE + FEATURE_COUNT / length) * (variance / FEATURE_COUNT) + 1e-6;
-  for (let i = 0; i < FEATURE_COUNT; i++) noise[i * (FEATURE_COUNT + 1)] += ridge;
-  factorise(noise, FEATURE_COUNT);
-
-  for (const sample of clean) {
-    for (let i = 0; i < FEATURE_COUNT; i++) sample[i] -= mean[i];
-    solveLower(noise, sample);
-  }
-  const weights = new Float32Array((DIMENSIONS + 1) * FEATURE_COUNT);
-  weights.set(mean);
-  mainAxes(clean, random).forEach((axis, row) => {
-    solveUpper(noise, axis);
-    weights.set(axis, (row + 1) * FEATURE_COUNT);
-  });
-  return new Projection(weights);
 }

@@ -1,3 +1,4 @@
+import { clamp } from '../image/linear';
 import type { SearchScope } from '../types';
 import { DIMENSIONS, type Signature, SIGNATURE_LENGTH } from './projection';
 import { nearBySigns, signWords, writeSigns } from './signs';
@@ -16,6 +17,13 @@ interface Shelf {
 }
 
 const REMOVED = -1;
+/** Signatures are held at four bits a value, in steps of this size. */
+const STEP = 8;
+const ROW_BYTES = DIMENSIONS / 2;
+
+function coarsened(value: number): number {
+  return clamp(Math.floor(value / STEP + 0.5), -7, 7);
+}
 
 function grown<T extends Int8Array | Int16Array | Int32Array>(array: T, length: number): T {
   const larger = new (array.constructor as new (length: number) => T)(length);
@@ -23,7 +31,7 @@ function grown<T extends Int8Array | Int16Array | Int32Array>(array: T, length: 
   return larger;
 }
 
-/** Every signature in memory, searched by its signs first and exactly after that. */
+/** Every signature in memory, searched by its signs first and by its values after that. */
 export class SignatureTable {
   size = 0;
   private ids = new Int32Array(0);
@@ -42,7 +50,7 @@ export class SignatureTable {
     this.ids = grown(this.ids, capacity);
     this.names = grown(this.names, capacity);
     this.shelfOfRow = grown(this.shelfOfRow, capacity);
-    this.signatures = grown(this.signatures, capacity * DIMENSIONS);
+    this.signatures = grown(this.signatures, capacity * ROW_BYTES);
     this.signs = grown(this.signs, signWords(capacity));
   }
 
@@ -59,7 +67,9 @@ export class SignatureTable {
       this.ids[row] = id;
       this.names[row] = name;
       this.shelfOfRow[row] = this.shelfOf(game, sample);
-      this.signatures.set(signature, row * DIMENSIONS);
+      for (let i = 0, at = row * ROW_BYTES; i < DIMENSIONS; i += 2, at++) {
+        this.signatures[at] = (coarsened(signature[i]) << 4) | (coarsened(signature[i + 1]) & 15);
+      }
       writeSigns(this.signs, row, signature);
       this.highestId = Math.max(this.highestId, id);
     }
@@ -109,11 +119,12 @@ export class SignatureTable {
     const hits: Hit[] = [];
     for (let n = 0; n < rows.length; n++) {
       let sum = 0;
-      for (let i = 0, at = rows[n] * DIMENSIONS; i < DIMENSIONS; i += 2, at += 2) {
-        const first = Math.imul(signature[i], signatures[at]);
-        sum = (sum + first + Math.imul(signature[i + 1], signatures[at + 1])) | 0;
+      for (let i = 0, at = rows[n] * ROW_BYTES; i < DIMENSIONS; i += 2, at++) {
+        const pair = signatures[at];
+        const first = Math.imul(signature[i], pair >> 4);
+        sum = (sum + first + Math.imul(signature[i + 1], (pair << 28) >> 28)) | 0;
       }
-      const similarity = sum / SIGNATURE_LENGTH ** 2;
+      const similarity = (STEP * sum) / SIGNATURE_LENGTH ** 2;
       const id = this.ids[rows[n]];
       if (hits.length === count && similarity <= hits[count - 1].similarity) continue;
       if (scope.exclude?.has(id)) continue;

@@ -8,21 +8,28 @@ const COMPARED = 44;
 /** Enough bits to count up to `COMPARED`. */
 const COUNT_BITS = 6;
 const COUNT_MASK = 2 ** COUNT_BITS - 1;
+/** This many words of one dimension lie together, so that no cache line is read in vain. */
+const LINE = 16;
 
 const strongest = new Int32Array(DIMENSIONS);
-/** Pairs of a dimension and the query's sign in it, repeated in all 32 bits. */
+/** Pairs of a dimension's offset and the query's sign in it, repeated in all 32 bits. */
 const query = new Int32Array(2 * COMPARED);
 const tally = new Int32Array(COMPARED + 1);
 /** Each is a row and, in the lowest bits, how many of its signs differ. */
 let finds = new Int32Array(0);
 
 export function signWords(rows: number): number {
-  return Math.ceil(rows / 32) * DIMENSIONS;
+  return Math.ceil(rows / 32 / LINE) * LINE * DIMENSIONS;
+}
+
+/** Where the first dimension of the nth word of rows lies. */
+function placeOf(word: number): number {
+  return (Math.imul(word & -LINE, DIMENSIONS) + (word & (LINE - 1))) | 0;
 }
 
 export function writeSigns(signs: Int32Array, row: number, signature: Signature): void {
-  const first = (row >> 5) * DIMENSIONS;
-  for (let i = 0; i < DIMENSIONS; i++) signs[first + i] |= (signature[i] >>> 31) << row;
+  const first = placeOf(row >> 5);
+  for (let i = 0; i < DIMENSIONS; i++) signs[first + i * LINE] |= (signature[i] >>> 31) << row;
 }
 
 /** The bits that are set in at least two of the three. */
@@ -37,15 +44,15 @@ function scan(signs: Int32Array, searched: Int32Array, keep: number, stride: num
   let limit = COMPARED;
   for (let word = 0; word < searched.length; word += stride) {
     if (searched[word] === 0) continue;
-    const at = word * DIMENSIONS;
+    const at = placeOf(word);
     // 32 counters side by side. Each starts so high that it overflows just past the limit.
     const start = COUNT_MASK - limit;
-    let ones = -(start & 1);
-    let twos = -((start >> 1) & 1);
-    let fours = -((start >> 2) & 1);
-    let eights = -((start >> 3) & 1);
-    let sixteens = -((start >> 4) & 1);
-    let top = -(start >> 5);
+    let ones = (start << 31) >> 31;
+    let twos = (start << 30) >> 31;
+    let fours = (start << 29) >> 31;
+    let eights = (start << 28) >> 31;
+    let sixteens = (start << 27) >> 31;
+    let top = (start << 26) >> 31;
     let near = searched[word];
     for (let i = 0; i < 2 * COMPARED; i += 8) {
       const a = signs[(at + query[i]) | 0] ^ query[i + 1];
@@ -66,7 +73,6 @@ function scan(signs: Int32Array, searched: Int32Array, keep: number, stride: num
       sixteens ^= toSixteens;
       near &= ~(top & toTop);
       top ^= toTop;
-      if (near === 0) break;
     }
     while (near !== 0) {
       const bit = 31 - Math.clz32(near);
@@ -102,7 +108,7 @@ export function nearBySigns(
   for (let i = 0; i < DIMENSIONS; i++) strongest[i] = (-Math.abs(signature[i]) << 8) | i;
   strongest.sort();
   for (let i = 0; i < COMPARED; i++) {
-    query[2 * i] = strongest[i] & 255;
+    query[2 * i] = (strongest[i] & 255) * LINE;
     query[2 * i + 1] = signature[strongest[i] & 255] >> 31;
   }
   if (finds.length < 32 * searched.length) finds = new Int32Array(40 * searched.length);

@@ -4,7 +4,7 @@ import type { Reference } from '../types';
 import { Projection, type Signature } from './projection';
 
 /** Raise this whenever thumbnails, features or tables change: the index is then built anew. */
-export const FORMAT = 1;
+export const FORMAT = 2;
 
 export const SCHEMA = `
   CREATE TABLE pictures (

@@ -73,8 +73,8 @@ export interface Round {
   poses: Pose[];
   /** How many of the leads that these give are worth following. */
   tries: number;
-  /** Many guesses, few of them likely. */
-  longShots: boolean;
+  /** Many guesses, few of them likely: in a large catalog they get a quick look only. */
+  longShots?: boolean;
 }
 
 function posesOf(outlines: Outline[]): Pose[] {
@@ -83,25 +83,22 @@ function posesOf(outlines: Outline[]): Pose[] {
 
 /** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
 export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round> {
-  const likely = (poses: Pose[], tries: number): Round => ({ poses, tries, longShots: false });
-  const unlikely = (poses: Pose[], tries: number): Round => ({ poses, tries, longShots: true });
   const whole = framed(photo, 1, photo.width > photo.height);
-  const obvious = posesOf(outlines.obvious).slice(0, 1);
-  yield likely(bothWaysUp(obvious), 1);
+  const obvious = posesOf(outlines.obvious);
+  yield { poses: bothWaysUp(obvious), tries: 1 };
 
   const thorough = posesOf(outlines.thorough);
   const best = thorough.slice(0, 1);
-  yield likely(bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), whole]), 3);
-  yield likely(bothWaysUp([...best, ...obvious, whole]).map(mirrored), 1);
-  yield unlikely(
-    [
-      ...bothWaysUp([...thorough.slice(3), ...[...best, ...obvious, whole].map(quarterTurned)]),
-      ...[...obvious, ...thorough.slice(0, 5)].flatMap(completed),
-    ],
-    4,
-  );
+  yield { poses: bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), whole]), tries: 3 };
+  yield { poses: bothWaysUp([...best, whole]).map(mirrored), tries: 1 };
+
+  const outlined = outlines.thorough.some(({ score }) => score >= UNMISTAKABLE);
+  // A card seen from a low angle looks wider than it is high.
+  const foreshortened = [...thorough.slice(0, 2), ...obvious, whole].map(quarterTurned);
+  const others = bothWaysUp([...thorough.slice(3), ...foreshortened]);
+  yield { poses: others, tries: 2, longShots: outlined };
   const coloured = posesOf(outlines.byColour);
-  yield unlikely([...bothWaysUp(coloured), ...coloured.flatMap(completed)], 2);
-  if (!outlines.thorough.some(({ score }) => score >= UNMISTAKABLE))
-    yield unlikely(sweep(photo), 3);
+  const partial = [...obvious, ...thorough.slice(0, 5), ...coloured].flatMap(completed);
+  yield { poses: [...bothWaysUp(coloured), ...partial], tries: 3, longShots: true };
+  if (!outlined) yield { poses: sweep(photo), tries: 3, longShots: true };
 }

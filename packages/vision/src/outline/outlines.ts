@@ -9,7 +9,7 @@ export class Outlines {
   private found: Outline[] | undefined;
 
   constructor(private readonly photo: Layers) {
-    this.obvious = findOutlines(brightnessEdges(photo, 220), 20, 2);
+    this.obvious = findOutlines(brightnessEdges(photo, 220), 20, 1);
   }
 
   get thorough(): Outline[] {
