@@ -1,6 +1,6 @@
 import { describePicture } from './describe';
-import { blankPlane, pyramidOf, sampleCard, workingLayersOf } from './image/layers';
-import { cornersOf, poseOf } from './image/pose';
+import { workingLayersOf } from './image/layers';
+import { cornersOf } from './image/pose';
 import { asPrinted, unpackThumbnail } from './index/thumbnail';
 import { guessPoses } from './match/guesses';
 import { Likeness } from './match/likeness';
@@ -37,22 +37,4 @@ export async function alignToPicture(
     if (best?.fit >= ALIGNED_FIT) return cornersOf(asPrinted(best.pose, likeness.thumbnail));
   }
   return null;
-}
-
-/** The card between the corners, seen straight on at the given size. */
-export function rectify(
-  image: RgbImage,
-  corners: Corners,
-  width: number,
-  height: number,
-): RgbImage {
-  const data = new Uint8ClampedArray(3 * width * height);
-  const source = blankPlane(image.width, image.height, 1);
-  const view = blankPlane(width, height, 1);
-  for (let channel = 0; channel < 3; channel++) {
-    for (let i = 0; i < source.data.length; i++) source.data[i] = image.data[3 * i + channel];
-    sampleCard(pyramidOf(source), poseOf(corners), view);
-    for (let i = 0; i < view.data.length; i++) data[3 * i + channel] = view.data[i];
-  }
-  return { data: new Uint8Array(data.buffer), width, height };
 }

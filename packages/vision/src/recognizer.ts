@@ -49,8 +49,8 @@ export class Recognizer {
       group.length === 1
         ? [{ id: group[0].id, probability: LONE_PRINTING }]
         : await rankTwins({ image, photo, pose: finding.pose, twins: group, loadPicture });
-    const { thumbnail } = this.index.picture(ranked[0].id) ?? finding.picture;
-    const ceiling = confidenceCeiling(photo, outlines, finding, thumbnail);
+    const printing = this.index.picture(ranked[0].id) ?? finding.picture;
+    const ceiling = confidenceCeiling(photo, outlines, finding, printing);
     const share = Math.min(finding.evidence.chance, ceiling / ranked[0].probability);
     const matches = ranked.slice(0, MOST_MATCHES).map(({ id, probability }, place) => ({
       id,

@@ -24,12 +24,7 @@ function spreads(seen: Plane, expected: Plane, weights: Float32Array): number[] 
 }
 
 /** The correlation of the two cards' colours about their means, which a colour cast leaves alone. */
-export function colourAgreement(
-  thumbnail: Thumbnail,
-  photo: Layers,
-  pose: Pose,
-  weightAt: (u: number, v: number) => number,
-): number {
+export function colourAgreement(thumbnail: Thumbnail, photo: Layers, pose: Pose): number {
   const { width, height } = thumbnail.red[0];
   const seen = blankPlane(width, height, 1);
   const weights = new Float32Array(width * height);
@@ -37,7 +32,7 @@ export function colourAgreement(
     for (let x = 1; x < width - 1; x++) {
       const u = (x + 0.5) / width;
       const v = (y + 0.5) / height;
-      if (inView(photo, pose, u, v)) weights[y * width + x] = weightAt(u, v);
+      if (inView(photo, pose, u, v)) weights[y * width + x] = 1;
     }
   }
   const [red, blue] = (['red', 'blue'] as const).map((channel) => {

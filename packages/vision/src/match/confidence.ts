@@ -1,9 +1,11 @@
 import type { Layers } from '../image/layers';
 import { ramp } from '../image/linear';
 import { CARD_ASPECT, contains, sizeOf } from '../image/pose';
+import type { Picture } from '../index/reader';
 import { type Thumbnail, WHOLE_THUMBNAIL } from '../index/thumbnail';
 import type { Outlines } from '../outline/outlines';
 import { borderLightness } from './border';
+import { hasSameFrame, NEAR_BLANK } from './evidence';
 import { type Finding, middleOf, upstages } from './search';
 
 /** From here the user is asked to choose; below it the card is not recognised. */
@@ -14,8 +16,6 @@ const DOUBTFUL = 0.5;
 export const LONE_PRINTING = 0.98;
 
 const OTHER_BORDER = 0.65;
-/** Fewer blocks of its own artwork make a card near-blank, as an energy is. */
-const NEAR_BLANK = 8;
 const NEAR_BLANK_AGREEMENT = 0.75;
 const CARD_OUTLINE_SUPPORT = 0.7;
 
@@ -30,7 +30,7 @@ function hasOtherBorder(photo: Layers, { pose }: Finding, printing: Thumbnail): 
 function isUnclearBlank({ evidence, comparison }: Finding): boolean {
   return (
     evidence.blocks < NEAR_BLANK &&
-    Math.min(evidence.rest, comparison.colour) < NEAR_BLANK_AGREEMENT
+    (2 * evidence.rest + comparison.colour) / 3 < NEAR_BLANK_AGREEMENT
   );
 }
 
@@ -53,11 +53,14 @@ export function confidenceCeiling(
   photo: Layers,
   outlines: Outlines,
   finding: Finding,
-  printing: Thumbnail,
+  printing: Picture,
 ): number {
+  // A twin that won on its own marks need not share the frame of the picture that was matched.
+  const matched = printing.reference.id === finding.picture.reference.id;
   if (
+    (matched && !hasSameFrame(finding.comparison)) ||
     isUnclearBlank(finding) ||
-    hasOtherBorder(photo, finding, printing) ||
+    hasOtherBorder(photo, finding, printing.thumbnail) ||
     isUpstaged(photo, finding, outlines)
   ) {
     return DOUBTFUL;

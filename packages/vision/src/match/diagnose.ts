@@ -4,6 +4,7 @@ import type { Outline } from '../outline/quads';
 import type { FailureReason } from '../types';
 
 const CARD_LIKE_SCORE = 0.45;
+const SMALLEST_PHOTO = 32;
 /** Grey levels. */
 const DIM_HIGHLIGHTS = 60;
 const BURNT_OUT = 248;
@@ -31,6 +32,7 @@ function sharpness({ data, width }: Plane): number {
 
 /** The likeliest reason why no card was recognised, judged inside the best outline. */
 export function diagnose(photo: Layers, outline: Outline | undefined): FailureReason {
+  if (Math.min(photo.width, photo.height) < SMALLEST_PHOTO) return 'no-card';
   const card = outline && outline.score >= CARD_LIKE_SCORE ? outline.pose : null;
   const middle: Pose = scaled(boxPose(0, 0, photo.width, photo.height), 0.7);
   sampleCard(photo.luma, card ?? middle, view);

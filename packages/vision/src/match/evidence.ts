@@ -3,7 +3,7 @@ import { weightedMean } from '../image/linear';
 import type { Pose } from '../image/pose';
 import { inView } from './align';
 import { colourAgreement } from './colour';
-import { inArtwork, type Likeness } from './likeness';
+import type { Likeness } from './likeness';
 import { FINE } from './template';
 
 /** How a photo agrees with the reference that it is aligned to. Agreement runs from -1 to 1. */
@@ -14,7 +14,8 @@ export interface Comparison {
   artwork: Float32Array;
   rest: Float32Array;
   colour: number;
-  artworkColour: number;
+  /** Over everything outside the artwork. */
+  frame: number;
 }
 
 /** What speaks for a reference in the places where it differs from another card. */
@@ -29,10 +30,14 @@ export interface Evidence {
 
 /** Text counts for less than artwork: it changes with the language and stays with a new artwork. */
 const REST_WEIGHT = 0.25;
+/** With fewer blocks of its own artwork a card is near-blank, and the rest must tell it apart. */
+export const NEAR_BLANK = 8;
 /** As if this many more blocks had been seen and said nothing, so that a few cannot convince. */
 const DOUBT_BLOCKS = 4;
 /** A logistic regression on simulated photos, with and without their card in the index. */
 const LOG_ODDS = { base: -12, agreement: 23, colour: 5 };
+/** Low enough for a foil in another language. */
+const SAME_FRAME = 0.5;
 
 export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparison {
   const { thumbnail } = likeness;
@@ -43,14 +48,14 @@ export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparis
     .detail.map((detail, block) =>
       inView(photo, pose, FINE.u[block], FINE.v[block]) ? detail : 0,
     );
+  const agreement = shades.map((shade, block) => (shade + edges[block]) / 2);
+  const rest = seen.map((weight, block) => weight * (1 - share[block]));
   return {
-    agreement: shades.map((shade, block) => (shade + edges[block]) / 2),
+    agreement,
     artwork: seen.map((weight, block) => weight * share[block]),
-    rest: seen.map((weight, block) => weight * (1 - share[block])),
-    colour: colourAgreement(thumbnail, photo, pose, () => 1),
-    artworkColour: colourAgreement(thumbnail, photo, pose, (u, v) =>
-      inArtwork(u, v, thumbnail.turned),
-    ),
+    rest,
+    frame: weightedMean(agreement, rest),
+    colour: colourAgreement(thumbnail, photo, pose),
   };
 }
 
@@ -62,7 +67,7 @@ function evidenceAgainst(comparison: Comparison, difference?: Float32Array): Evi
       blocks: telling.reduce((sum, weight) => sum + weight, 0),
     };
   });
-  const restBlocks = REST_WEIGHT * outside.blocks;
+  const restBlocks = Math.max(REST_WEIGHT, 1 - inside.blocks / NEAR_BLANK) * outside.blocks;
   const agreement =
     (inside.agreement * inside.blocks + outside.agreement * restBlocks) /
     (inside.blocks + restBlocks + DOUBT_BLOCKS);
@@ -81,4 +86,9 @@ export function weigh(comparison: Comparison, differences: Float32Array[] = []):
   return differences
     .map((difference) => evidenceAgainst(comparison, difference))
     .reduce((a, b) => (b.chance < a.chance ? b : a), evidenceAgainst(comparison));
+}
+
+/** False when the artwork may be the same but the card around it is another. */
+export function hasSameFrame({ frame, colour }: Comparison): boolean {
+  return (2 * frame + colour) / 3 >= SAME_FRAME;
 }

@@ -7,7 +7,7 @@ import { compareContours, contoursOf } from './contours';
 import { COARSE, FINE, type Grid, MEDIUM, Template } from './template';
 
 /** How far a point lies in the upper middle of the picture, where every game shows artwork. */
-export function inArtwork(u: number, v: number, turned: boolean): number {
+function inArtwork(u: number, v: number, turned: boolean): number {
   const across = turned ? v : u;
   const down = turned ? 1 - u : v;
   return ramp(Math.abs(across - 0.5), 0.42, 0.3) * ramp(down, 0.1, 0.2) * ramp(down, 0.58, 0.46);

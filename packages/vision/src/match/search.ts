@@ -12,7 +12,7 @@ import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
 import type { Outlines } from '../outline/outlines';
 import type { Corners, SearchScope } from '../types';
-import { compare, type Comparison, type Evidence, weigh } from './evidence';
+import { compare, type Comparison, type Evidence, hasSameFrame, weigh } from './evidence';
 import { type Family, findFamily } from './family';
 import { guessPoses } from './guesses';
 import { Likeness } from './likeness';
@@ -86,7 +86,8 @@ export class Search {
   }
 
   private isCertain(): boolean {
-    return this.best !== null && this.best.evidence.chance >= CERTAIN;
+    const { best } = this;
+    return best !== null && best.evidence.chance >= CERTAIN && hasSameFrame(best.comparison);
   }
 
   /** Once a card is certain, only a more central one is of interest. */
