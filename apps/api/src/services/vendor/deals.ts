@@ -22,7 +22,7 @@ import type { Stock } from './stock';
 type Line = Omit<typeof dealItems.$inferSelect, 'dealId'>;
 type Entry = NewDeal & Denomination & { lotId?: string };
 
-const NOT_IN_STOCK = 'This card is not in stock. Enter what it cost you.';
+const NOT_IN_STOCK = 'Not in stock in this condition. Enter what it cost you.';
 
 /** Cards leave before any arrive, so that a trade cannot sell the copy that it brings in. */
 function moveStock(shelf: Shelf, lines: Line[]): void {

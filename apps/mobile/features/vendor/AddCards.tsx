@@ -1,0 +1,73 @@
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button, Sheet } from '@/components/ui';
+import { CardScanner } from '@/features/scan/CardScanner';
+import { CardSearchSheet } from '@/features/search/CardSearchSheet';
+import { cn } from '@/lib/cn';
+import type { Line } from './lots/lot-edits';
+import { StockList } from './stock/StockList';
+
+const SOURCES = [
+  { label: 'From stock', icon: PackageIcon },
+  { label: 'Scan', icon: ScanIcon },
+  { label: 'Search', icon: MagnifyingGlassIcon },
+] as const;
+
+interface AddCardsProps {
+  /** The scanner's title. */
+  title: string;
+  /** Over the camera: what the cards so far come to. */
+  summary: ReactNode;
+  fromStock?: boolean;
+  /** A scan has a `key`, and comes again with the same one whenever it is corrected. */
+  onCard: (line: Line, key?: string) => void;
+  className?: string;
+}
+
+/** The ways to put a card into a lot or a deal. */
+export function AddCards({
+  title,
+  summary,
+  fromStock,
+  onCard,
+  className,
+}: AddCardsProps): ReactElement {
+  const [source, setSource] = useState<(typeof SOURCES)[number]['label'] | null>(null);
+  const close = (): void => setSource(null);
+  return (
+    <View className={cn('flex-row flex-wrap gap-2', className)}>
+      {SOURCES.slice(fromStock ? 0 : 1).map((button) => (
+        <Button
+          key={button.label}
+          {...button}
+          compact
+          variant="outline"
+          className="grow"
+          onPress={() => setSource(button.label)}
+        />
+      ))}
+      <Sheet open={source === 'From stock'} onClose={close} title="From stock" scroll={false}>
+        <StockList
+          onPick={({ card, prices, condition }) => {
+            close();
+            onCard({ card, prices, condition });
+          }}
+        />
+      </Sheet>
+      <Sheet open={source === 'Scan'} onClose={close} title={title} scroll={false}>
+        <View className="px-4 pb-2">{summary}</View>
+        <CardScanner
+          onCard={({ card, prices }, condition, key) => onCard({ card, prices, condition }, key)}
+        />
+      </Sheet>
+      <CardSearchSheet
+        open={source === 'Search'}
+        onClose={close}
+        onPick={({ card, prices }) => onCard({ card, prices, condition: 'NM' })}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,46 @@
+import { hasAccess } from '@tcscan/contracts/account';
+import { router } from 'expo-router';
+import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/shell/Screen';
+import { Button, EmptyState, Segmented } from '@/components/ui';
+import { useUser } from '@/lib/session/session';
+import { PointOfSale } from './deals/PointOfSale';
+import { LotList } from './lots/LotList';
+import { ShowList } from './shows/ShowList';
+import { StockList } from './stock/StockList';
+
+const TOOLS = [
+  { label: 'Lots', value: <LotList /> },
+  { label: 'POS', value: <PointOfSale /> },
+  { label: 'Stock', value: <StockList /> },
+  { label: 'Shows', value: <ShowList /> },
+];
+
+export function VendorScreen(): ReactElement {
+  const [tool, setTool] = useState(TOOLS[0].value);
+  return (
+    <Screen title="Vendor" scroll={false}>
+      {hasAccess(useUser(), 'pro') ? (
+        <>
+          <Segmented
+            label="Vendor tools"
+            className="mx-4 mb-3"
+            options={TOOLS}
+            value={tool}
+            onChange={setTool}
+          />
+          {tool}
+        </>
+      ) : (
+        <EmptyState
+          icon={StorefrontIcon}
+          title="Vendor tools come with Pro"
+          message="Any lots, deals, stock and shows that you recorded are kept."
+        >
+          <Button label="See plans" onPress={() => router.push('/plans')} />
+        </EmptyState>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { centsIn } from '@tcscan/contracts/books';
+import { DEAL_TYPES, DIRECTIONS_OF, type Direction } from '@tcscan/contracts/deals';
+import { fromCents } from '@tcscan/contracts/money';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Screen } from '@/components/shell/Screen';
+import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
+import { Button, NumberField, Section, Text } from '@/components/ui';
+import { joinFacts } from '@/features/cards/describe';
+import { countOf } from '@/lib/format';
+import { AddCards } from '../AddCards';
+import { formatBooked } from '../amounts';
+import { ShowSelect } from '../shows/ShowSelect';
+import { DEAL_NAMES, SIDE_NAMES } from './deal-parts';
+import { copiesOf, priceOf } from './draft';
+import { DraftRow } from './DraftRow';
+import { useDealDraft, type DealDraft } from './useDealDraft';
+
+const CASH_FIELDS = [
+  ['cashIn', 'Cash in'],
+  ['cashOut', 'Cash out'],
+] as const;
+
+function Side({ draft, direction }: { draft: DealDraft; direction: Direction }): ReactElement {
+  const lines = draft.lines.filter((line) => line.direction === direction);
+  const prices = copiesOf(lines).map((line) => priceOf(line, draft.terms));
+  const total = formatBooked(fromCents(centsIn(prices)), draft.terms);
+  const summary = <Text variant="price">{joinFacts(countOf(prices.length, 'card'), total)}</Text>;
+  return (
+    <View role="group" aria-label={SIDE_NAMES[direction]}>
+      <Section title={SIDE_NAMES[direction]} action={summary}>
+        <AddCards
+          title={SIDE_NAMES[direction]}
+          summary={summary}
+          fromStock={direction === 'out'}
+          onCard={(line, key) => draft.put(direction, line, key)}
+        />
+        {lines.map((line) => (
+          <DraftRow key={line.key} draft={draft} line={line} />
+        ))}
+      </Section>
+    </View>
+  );
+}
+
+export function NewDealScreen(): ReactElement {
+  const params = useLocalSearchParams<{ type?: string }>();
+  const type = DEAL_TYPES.find((known) => known === params.type) ?? 'sell';
+  const draft = useDealDraft(type, ({ id }) => router.replace(`/deals/${id}`));
+  const { verb, noun } = DEAL_NAMES[type];
+  useLeaveGuard(draft.lines.length > 0);
+  return (
+    <Screen
+      title={verb}
+      back="/vendor"
+      footer={
+        <>
+          {draft.faults.deal ? (
+            <Text variant="small" tone="danger" role="alert">
+              {draft.faults.deal}
+            </Text>
+          ) : null}
+          <Button
+            label={`Record ${noun.toLowerCase()}`}
+            disabled={draft.lines.length === 0}
+            loading={draft.recording}
+            onPress={draft.record}
+          />
+        </>
+      }
+    >
+      <ShowSelect />
+      {DIRECTIONS_OF[type].map((direction) => (
+        <Side key={direction} draft={draft} direction={direction} />
+      ))}
+      <View className="flex-row gap-3 pt-2">
+        {CASH_FIELDS.map(([name, label]) => (
+          <NumberField
+            key={name}
+            asMoney
+            selectTextOnFocus
+            label={`${label} (${draft.terms.currency})`}
+            className="flex-1"
+            value={draft.cash[name]}
+            onValue={(typed) => draft.typeCash({ [name]: typed })}
+            error={draft.faults[name]}
+          />
+        ))}
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,8 @@
+export async function shareTextFile(name: string, text: string): Promise<void> {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
+  link.download = name;
+  link.click();
+  // Safari reads the address only after the user has agreed to the download.
+  setTimeout(() => URL.revokeObjectURL(link.href), 60_000);
+}
