@@ -37,6 +37,8 @@ export interface Outbox<Job> {
   flush: () => Promise<void>;
   /** Waiting and refused letters, oldest first. */
   useLetters: () => Letter<Job>[];
+  /** The same, outside a component. */
+  letters: () => Letter<Job>[];
   /** Why the last attempt did not get through, while letters still wait. */
   useDelay: () => string | null;
   /** Letters leave only while this is mounted. Mount it once, behind the sign-in guard. */
@@ -135,6 +137,7 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
     },
     discard,
     flush,
+    letters,
     useLetters: () => useBox((box) => box.letters),
     useDelay: () => useBox((box) => box.delay),
     useDelivery,

@@ -4,6 +4,7 @@ import { useCollectionSync } from '@/features/collection/useCollection';
 import { useCorrectionSync } from '@/features/scan/corrections';
 import { useSittingWarning } from '@/features/scan/sitting/sitting';
 import { useSupportSync } from '@/features/support/unread';
+import { useLotSync } from '@/features/vendor/lots/lot-queue';
 import { useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser } from '@/lib/session/session';
@@ -23,5 +24,6 @@ export function BackgroundWork(): null {
   useCorrectionSync();
   useSittingWarning();
   useSupportSync();
+  useLotSync();
   return null;
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
+import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
 import { useUser } from '@/lib/session/session';
 import { signOut } from '@/lib/session/sign-out';
 
@@ -26,6 +27,7 @@ export function MoreScreen(): ReactElement {
       </Section>
       <Section title="Settings">
         <CurrencySetting />
+        <BuyPercentSetting />
       </Section>
       <Section title="Account">
         <Row

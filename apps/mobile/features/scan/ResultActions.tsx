@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
 import { ReportScanButton } from '@/features/support/ReportButton';
+import { AddToLotButton } from '@/features/vendor/lots/OpenLot';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 import type { ScannedCard } from './scanned-card';
 import { collect, uncollect } from './sitting/collecting';
@@ -16,6 +17,7 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
   const wishlist = useWishlistActions();
   return (
     <>
+      <AddToLotButton scanned={scanned} />
       {line?.entryId ? (
         <Button
           compact

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoMark } from '@/components/shell/DemoMark';
 import { IconButton } from '@/components/ui';
+import { OpenLotBar } from '@/features/vendor/lots/OpenLot';
 import { cn } from '@/lib/cn';
 import { GamePicker } from './GamePicker';
 import { ResultActions } from './ResultActions';
@@ -29,22 +30,25 @@ export function ScanScreen(): ReactElement {
         paused={listOpen}
         aside={<RecentLines />}
         header={
-          <View
-            className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"
-            style={{ paddingTop: top + 6 }}
-          >
-            <View className="flex-1 flex-row">
-              <TallyButton onPress={() => setListOpen(true)} />
+          <>
+            <View
+              className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"
+              style={{ paddingTop: top + 6 }}
+            >
+              <View className="flex-1 flex-row">
+                <TallyButton onPress={() => setListOpen(true)} />
+              </View>
+              <DemoMark />
+              <GamePicker />
+              <IconButton
+                icon={ClockCounterClockwiseIcon}
+                label="Scan history"
+                className="-ml-1"
+                onPress={() => router.push('/scans')}
+              />
             </View>
-            <DemoMark />
-            <GamePicker />
-            <IconButton
-              icon={ClockCounterClockwiseIcon}
-              label="Scan history"
-              className="-ml-1"
-              onPress={() => router.push('/scans')}
-            />
-          </View>
+            <OpenLotBar />
+          </>
         }
         actions={(scanned) => <ResultActions scanned={scanned} />}
       />

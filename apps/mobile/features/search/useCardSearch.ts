@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { usePagedQuery, type PagedQuery } from '@/lib/api';
 
-const TYPING_PAUSE_MS = 150;
+export const TYPING_PAUSE_MS = 150;
 
 export interface CardSearch {
   text: string;

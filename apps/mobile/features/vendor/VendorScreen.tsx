@@ -10,15 +10,13 @@ import { LotList } from './lots/LotList';
 import { ShowList } from './shows/ShowList';
 import { StockList } from './stock/StockList';
 
-const TOOLS = [
-  { label: 'Lots', value: <LotList /> },
-  { label: 'POS', value: <PointOfSale /> },
-  { label: 'Stock', value: <StockList /> },
-  { label: 'Shows', value: <ShowList /> },
-];
+const TOOLS = { Lots: LotList, POS: PointOfSale, Stock: StockList, Shows: ShowList };
+type ToolName = keyof typeof TOOLS;
+const OPTIONS = (Object.keys(TOOLS) as ToolName[]).map((value) => ({ value, label: value }));
 
 export function VendorScreen(): ReactElement {
-  const [tool, setTool] = useState(TOOLS[0].value);
+  const [tool, setTool] = useState<ToolName>('Lots');
+  const Tool = TOOLS[tool];
   return (
     <Screen title="Vendor" scroll={false}>
       {hasAccess(useUser(), 'pro') ? (
@@ -26,11 +24,11 @@ export function VendorScreen(): ReactElement {
           <Segmented
             label="Vendor tools"
             className="mx-4 mb-3"
-            options={TOOLS}
+            options={OPTIONS}
             value={tool}
             onChange={setTool}
           />
-          {tool}
+          <Tool />
         </>
       ) : (
         <EmptyState

@@ -2,6 +2,7 @@ import type { CollectionItem } from '@tcscan/contracts/collection';
 import { showToast } from '@/components/ui';
 import { useDeviceCopy } from '@/features/collection/device-copy';
 import { addEntries, removeEntries, type Addition } from '@/features/collection/edits';
+import { correctInLot } from '@/features/vendor/lots/lot-queue';
 import { useSession } from '@/lib/session/session';
 import type { ScannedCard } from '../scanned-card';
 import { addLine, editLine, lineOf, type Line } from './sitting';
@@ -31,16 +32,19 @@ export function uncollect(line: Line): void {
   editLine(line.key, { entryId: undefined });
 }
 
+function followInLot({ key, chosen, condition }: ScannedCard): void {
+  correctInLot(key, { ...chosen, condition });
+}
+
 /** Edits a line. If it is in the collection already, the entry follows, or it would keep the wrong card. */
 export function reviseLine(line: Line, edit: Partial<Line>): void {
   editLine(line.key, edit);
   const revised = { ...line, ...edit };
   const [entry] = entriesOf(line);
-  const same =
-    revised.chosen.card.id === line.chosen.card.id &&
-    revised.condition === line.condition &&
-    revised.quantity === line.quantity;
-  if (!entry || same) return;
+  const sameCard =
+    revised.chosen.card.id === line.chosen.card.id && revised.condition === line.condition;
+  if (!sameCard) followInLot(revised);
+  if (!entry || (sameCard && revised.quantity === line.quantity)) return;
   removeEntries([entry]);
   const { binderId, purchasePriceTyped: purchasePrice } = entry;
   editLine(line.key, { entryId: addEntry({ ...additionOf(revised), binderId, purchasePrice }) });
@@ -49,6 +53,7 @@ export function reviseLine(line: Line, edit: Partial<Line>): void {
 
 export function putInSitting(scanned: ScannedCard): void {
   const line = lineOf(scanned.key);
-  if (line) reviseLine(line, scanned);
-  else addLine({ ...scanned, quantity: 1 });
+  if (line) return reviseLine(line, scanned);
+  addLine({ ...scanned, quantity: 1 });
+  followInLot(scanned);
 }

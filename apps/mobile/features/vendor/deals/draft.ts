@@ -30,6 +30,6 @@ export function faultsByLine(
   copies: DraftLine[],
 ): Record<string, string> {
   const byKey = (path: string): string =>
-    path.replace(/^items\.(\d+)/, (_, at: string) => copies[Number(at)].key);
+    path.replace(/^items\.(\d+)/, (item, at: string) => copies[Number(at)]?.key ?? item);
   return Object.fromEntries(faults.map(([path, message]) => [byKey(path), message]));
 }

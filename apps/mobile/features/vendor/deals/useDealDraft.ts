@@ -41,8 +41,9 @@ export interface DealDraft {
 export function useDealDraft(type: DealType, onRecorded: (deal: Deal) => void): DealDraft {
   const { currency, perDollar } = useMoney();
   const buyPct = useUser().defaultBuyPct;
-  // A price that is already typed must not change its currency under the vendor's hands.
-  const [terms] = useState({ currency, perDollar, buyPct });
+  // From the first card on, prices must not change their currency under the vendor's hands.
+  const [pinnedTerms, pinTerms] = useState<Terms | null>(null);
+  const terms = pinnedTerms ?? { currency, perDollar, buyPct };
   const { show } = useShowChoice();
   const [lines, setLines] = useState<DraftLine[]>([]);
   const [typedCash, setTypedCash] = useState<TypedCash | null>(null);
@@ -64,6 +65,7 @@ export function useDealDraft(type: DealType, onRecorded: (deal: Deal) => void): 
   const cash = typedCash ?? cashFor(items);
 
   function edit(change: (lines: DraftLine[]) => DraftLine[]): void {
+    pinTerms(terms);
     setLines(change);
     setFaults({});
   }

@@ -15,7 +15,11 @@ interface ItemProps {
   item: LotItem;
 }
 
-export function LotItemRow({ lot, item, onEdit }: ItemProps & { onEdit: () => void }): ReactElement {
+export function LotItemRow({
+  lot,
+  item,
+  onEdit,
+}: ItemProps & { onEdit: () => void }): ReactElement {
   const { card, prices, condition, marketValue, estimated, offer, offerOverride } = item;
   const editable = isUndecided(lot);
   // A frozen value is no longer the price that has this date.

@@ -7,9 +7,7 @@ export type LineChanges = Partial<Line> & { offerOverride?: number | null };
 
 /** Kept on the device until the server has it. */
 export type LotEdit = { lotId: string; itemId: string } & (
-  | { kind: 'add'; line: Line }
-  | { kind: 'change'; line: LineChanges }
-  | { kind: 'remove' }
+  { kind: 'add'; line: Line } | { kind: 'change'; line: LineChanges } | { kind: 'remove' }
 );
 
 function itemsAfter(lot: Lot, items: LotItem[], edit: LotEdit): LotItem[] {

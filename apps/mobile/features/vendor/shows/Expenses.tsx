@@ -34,7 +34,8 @@ import { FormSheet } from '../parts';
 
 const CHANGED = [listExpenses, getShow, listShows];
 
-const nameOf = (category: ExpenseCategory): string => category[0].toUpperCase() + category.slice(1);
+const nameOf = (category: ExpenseCategory): string =>
+  category.charAt(0).toUpperCase() + category.slice(1);
 const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({ value, label: nameOf(value) }));
 
 function ExpenseSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
