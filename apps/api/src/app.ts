@@ -16,6 +16,7 @@ import { mediaRoutes } from './routes/media';
 import { planRoutes } from './routes/plans';
 import { sampleRoutes } from './routes/samples';
 import { scanRoutes } from './routes/scans';
+import { socialRoutes } from './routes/social';
 import { systemRoutes } from './routes/system';
 import { ticketRoutes } from './routes/tickets';
 import { vendorRoutes } from './routes/vendor';
@@ -33,6 +34,7 @@ export function routeTable(services: Services): Route[] {
     planRoutes,
     sampleRoutes,
     scanRoutes,
+    socialRoutes,
     systemRoutes,
     ticketRoutes,
     vendorRoutes,

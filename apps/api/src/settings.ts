@@ -17,6 +17,31 @@ const commaSeparated = z
   .transform((list): string[] => list.toLowerCase().match(/[^,\s]+/g) ?? []);
 const hostSchema = z.string().regex(/^[^/*@]+$/, 'must list host names, like cdn.example.com');
 
+const PROVIDERS_RULE = 'must be a JSON list of { "name", "issuer", "clientId", "clientSecret" }';
+const providerField = z.string({ error: 'is required' }).min(1, 'is required');
+const providersSchema = z
+  .string()
+  .transform((json, context): unknown => {
+    try {
+      return JSON.parse(json);
+    } catch {
+      context.addIssue(PROVIDERS_RULE);
+    }
+  })
+  .pipe(
+    z.array(
+      z.object({
+        name: providerField,
+        issuer: z
+          .url()
+          .regex(/^https:|^http:\/\/(localhost|127\.0\.0\.1)[:/]/, 'must be an https URL'),
+        clientId: providerField,
+        clientSecret: providerField.optional(),
+      }),
+      { error: PROVIDERS_RULE },
+    ),
+  );
+
 /** Every environment variable that the server reads. docs/operations.md describes them. */
 const settingsSchema = z.object({
   PORT: wholeNumber(0, 65535).default(3000),
@@ -33,6 +58,7 @@ const settingsSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
+  OIDC_PROVIDERS: providersSchema.default([]),
   SENTRY_DSN: urlOf(/^https?$/, 'https://key@host/1'),
   TERMS_URL: urlOf(/^https?$/, 'https://example.com/terms'),
   TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).default(false),

@@ -99,3 +99,21 @@ export const updateMe = endpoint({
   body: settingsSchema.partial(),
   reply: userSchema,
 });
+
+export const DELETE_WORD = 'DELETE';
+
+export const deleteAccount = endpoint({
+  method: 'DELETE',
+  path: '/me',
+  summary: 'Delete the account and all that it holds, and sign out everywhere',
+  access: 'user',
+  body: z.object({
+    confirmation: z
+      .string({ error: `Type ${DELETE_WORD} to confirm.` })
+      .refine(
+        (typed) => typed.trim().toUpperCase() === DELETE_WORD,
+        `Type ${DELETE_WORD} to confirm.`,
+      ),
+  }),
+  reply: okSchema,
+});

@@ -16,6 +16,7 @@ export const getServerInfo = endpoint({
   access: 'public',
   reply: z.object({
     demo: z.boolean(),
+    socialProviders: z.array(z.string()),
     /** Where sign-in codes go: `log` when the server has no mail server. */
     codeDelivery: z.enum(['mail', 'log']),
   }),

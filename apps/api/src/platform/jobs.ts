@@ -15,7 +15,7 @@ export interface JobDefinition<Data> {
 }
 
 /** Queues a job as part of the caller's transaction: a rollback takes it back. */
-export type Enqueue<Data> = (data: Data) => Promise<void>;
+export type Enqueue<Data> = (data: Data, options?: { startAfter: number }) => Promise<void>;
 
 export interface Jobs {
   define<Data extends object = object>(definition: JobDefinition<Data>): Enqueue<Data>;
@@ -50,8 +50,8 @@ export function createJobs(connection: Connection, db: Database, reportFault: Re
   return {
     define(definition) {
       definitions.push(definition);
-      return async (data) => {
-        await boss.send(definition.name, data, { db: inCallersTransaction });
+      return async (data, options) => {
+        await boss.send(definition.name, data, { ...options, db: inCallersTransaction });
         db.afterCommit(() => wake(definition.name));
       };
     },

@@ -1,9 +1,16 @@
-import { getMe, requestCode, signOut, updateMe, verifyCode } from '@tcscan/contracts/account';
+import {
+  deleteAccount,
+  getMe,
+  requestCode,
+  signOut,
+  updateMe,
+  verifyCode,
+} from '@tcscan/contracts/account';
 import { OK } from '@tcscan/contracts/endpoint';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
-export function accountRoutes({ signIn, users }: Services): Route[] {
+export function accountRoutes({ accountDeletion, signIn, users }: Services): Route[] {
   return [
     route(requestCode, ({ body, networkAddress }) =>
       signIn.requestCode(body.email, networkAddress).then(() => OK),
@@ -12,5 +19,6 @@ export function accountRoutes({ signIn, users }: Services): Route[] {
     route(signOut, ({ token }) => signIn.signOut(token).then(() => OK)),
     route(getMe, ({ user }) => user),
     route(updateMe, ({ user, body }) => users.updateSettings(user.id, body)),
+    route(deleteAccount, ({ user }) => accountDeletion.delete(user).then(() => OK)),
   ];
 }

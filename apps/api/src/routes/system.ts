@@ -16,6 +16,7 @@ export function systemRoutes({ platform, scanner }: Services): Route[] {
     }),
     route(getServerInfo, () => ({
       demo,
+      socialProviders: settings.OIDC_PROVIDERS.map(({ name }) => name),
       codeDelivery: settings.SMTP_URL ? ('mail' as const) : ('log' as const),
     })),
     route(getRates, () => newestRates(db)),

@@ -1,6 +1,8 @@
 import type { Platform } from '../platform';
+import { AccountDeletion } from './accounts/account-deletion';
 import { createAuth } from './accounts/auth';
 import { SignIn } from './accounts/sign-in';
+import { SocialSignIn } from './accounts/social-sign-in';
 import { Users } from './accounts/users';
 import { Browsing } from './catalog/browsing';
 import { CardReader } from './catalog/card-reader';
@@ -64,6 +66,7 @@ export function createServices(platform: Platform) {
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
 
   return {
+    accountDeletion: new AccountDeletion(platform, users),
     audit,
     binders,
     browsing,
@@ -87,6 +90,7 @@ export function createServices(platform: Platform) {
     scanner,
     scanning,
     signIn,
+    socialSignIn: new SocialSignIn(platform, users, signIn),
     support,
     users,
     vendor: createVendor(db, cards),

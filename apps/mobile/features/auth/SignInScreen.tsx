@@ -12,6 +12,7 @@ import { useSession } from '@/lib/session/session';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { SignInArt } from './SignInArt';
+import { SocialSignIn } from './SocialSignIn';
 
 /** A path inside the app; "//host" would leave it. */
 const OWN_PATH = /^\/\w/;
@@ -63,6 +64,7 @@ export function SignInScreen(): ReactElement {
                 onSent={(email) => setStep({ email, codeSent: true })}
               />
             )}
+            {!step.codeSent && <SocialSignIn />}
           </View>
         </View>
       </View>

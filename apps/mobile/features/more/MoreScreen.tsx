@@ -7,6 +7,7 @@ import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
+import { DeleteAccountRow } from '@/features/account/DeleteAccountRow';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
 import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
@@ -37,6 +38,7 @@ export function MoreScreen(): ReactElement {
           href="/plans"
         />
         <Row icon={SignOutIcon} title="Sign out" onPress={signOut} />
+        <DeleteAccountRow />
       </Section>
     </Screen>
   );

@@ -56,6 +56,10 @@ export class SignIn {
         const fault = error instanceof APIError && CODE_FAULTS[error.body?.code ?? ''];
         throw fault ? invalidField('code', fault) : error;
       });
+    return this.sessionOf(token);
+  }
+
+  async sessionOf(token: string): Promise<Session> {
     return { token, user: found(await this.userOf(token), 'account') };
   }
 
