@@ -12,6 +12,7 @@ import { collectionRoutes } from './routes/collection';
 import { consoleRoutes } from './routes/console';
 import { catalogRoutes } from './routes/catalog';
 import { gradeRoutes } from './routes/grades';
+import { communityRoutes } from './routes/community';
 import { mediaRoutes } from './routes/media';
 import { planRoutes } from './routes/plans';
 import { sampleRoutes } from './routes/samples';
@@ -30,6 +31,7 @@ export function routeTable(services: Services): Route[] {
     consoleRoutes,
     catalogRoutes,
     gradeRoutes,
+    communityRoutes,
     mediaRoutes,
     planRoutes,
     sampleRoutes,

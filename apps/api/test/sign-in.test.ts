@@ -19,7 +19,7 @@ test('a mailed code signs in once, however the address is spelled', async () => 
   const { token, user } = await verify('first@example.com', code);
   expect(user).toMatchObject({ email: 'first@example.com', tier: 'free', defaultBuyPct: 60 });
   expect(user.displayName).not.toContain('first');
-  expect(await server.caller(token).call(getMe)).toEqual(user);
+  expect(await server.caller(token).call(getMe)).toEqual({ ...user, blockedUserIds: [] });
   expect((await refusalOf(verify('first@example.com', code))).fields).toHaveProperty('code');
 });
 

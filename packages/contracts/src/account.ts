@@ -81,7 +81,7 @@ export const getMe = endpoint({
   path: '/me',
   summary: 'The signed-in account',
   access: 'user',
-  reply: userSchema,
+  reply: userSchema.extend({ blockedUserIds: z.array(z.string()) }),
 });
 
 export const settingsSchema = z.object({

@@ -10,6 +10,9 @@ import { Binders } from './collection/binders';
 import { Entries } from './collection/entries';
 import { Portfolio } from './collection/portfolio';
 import { Wishlist } from './collection/wishlist';
+import { Blocks } from './community/blocks';
+import { Feed } from './community/feed';
+import { Moderation } from './community/moderation';
 import { AuditTrail } from './console/audit-trail';
 import { ConsoleOverview } from './console/overview';
 import { SavedReplies } from './console/saved-replies';
@@ -64,20 +67,24 @@ export function createServices(platform: Platform) {
   const overview = new ConsoleOverview(platform, cards);
   const savedReplies = new SavedReplies(db, audit);
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
+  const feed = new Feed(platform, cards, media);
 
   return {
     accountDeletion: new AccountDeletion(platform, users),
     audit,
     binders,
+    blocks: new Blocks(db),
     browsing,
     cardPricing,
     cards,
     catalogWriter,
     entries,
+    feed,
     feedSync,
     importer,
     grades: new Grades(platform, cards, media, new GradingJob(platform, media, scanner)),
     media,
+    moderation: new Moderation(platform, feed, media, audit),
     movers,
     overview,
     pictureIndex,

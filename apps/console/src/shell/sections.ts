@@ -1,6 +1,7 @@
 import {
   ChatTextIcon,
   ClockCounterClockwiseIcon,
+  FlagIcon,
   GaugeIcon,
   TrayIcon,
   type Icon,
@@ -8,6 +9,7 @@ import {
 import type { ComponentType } from 'react';
 import { AuditPage } from '../features/audit/AuditPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
+import { ReportsPage, useOpenReports } from '../features/reports/ReportsPage';
 import { SavedRepliesPage } from '../features/saved-replies/SavedRepliesPage';
 import { InboxPage, useOpenTickets } from '../features/tickets/InboxPage';
 
@@ -29,6 +31,13 @@ export const SECTIONS: ConsoleSection[] = [
     icon: TrayIcon,
     page: InboxPage,
     useWaiting: useOpenTickets,
+  },
+  {
+    path: 'reports',
+    label: 'Reports',
+    icon: FlagIcon,
+    page: ReportsPage,
+    useWaiting: useOpenReports,
   },
   { path: 'overview', label: 'Overview', icon: GaugeIcon, page: OverviewPage },
   { path: 'replies', label: 'Replies', icon: ChatTextIcon, page: SavedRepliesPage },

@@ -3,11 +3,13 @@ import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftR
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
+import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
 import { DeleteAccountRow } from '@/features/account/DeleteAccountRow';
+import { DisplayNameRow } from '@/features/account/DisplayNameRow';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
 import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
@@ -29,6 +31,10 @@ export function MoreScreen(): ReactElement {
       <Section title="Settings">
         <CurrencySetting />
         <BuyPercentSetting />
+      </Section>
+      <Section title="Community">
+        <DisplayNameRow />
+        <Row icon={ProhibitIcon} title="Blocked users" href="/blocked" />
       </Section>
       <Section title="Account">
         <Row

@@ -3,6 +3,7 @@ export * from './audit';
 export * from './catalog';
 export * from './collection';
 export * from './grades';
+export * from './community';
 export * from './media';
 export * from './platform';
 export * from './prices';

@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/components/shell/Screen';
-
-export default function Community(): ReactElement {
-  return <Screen title="Community">{null}</Screen>;
-}
+export { FeedScreen as default } from '@/features/community/FeedScreen';
