@@ -1,6 +1,9 @@
 import sharp, { type Sharp } from 'sharp';
 import type { RgbImage } from './types';
 
+// No photo is decoded twice, so the decoder's cache would only hold memory.
+sharp.cache(false);
+
 export const MAX_PHOTO_PIXELS = 52_000_000;
 
 export type PhotoFault = 'empty' | 'not-an-image' | 'heic' | 'too-many-pixels' | 'damaged';

@@ -18,7 +18,7 @@ import type { Reference } from './types';
 const REFIT_GROWTH = 2;
 const FITTED_PICTURES = 4000;
 /** Up to this many pictures are all read back on opening; more are checked as scans use them. */
-const CHECKED_PICTURES = 20_000;
+const CHECKED_PICTURES = 5000;
 
 function spreadSample<T>(items: T[], most: number): T[] {
   const length = Math.min(most, items.length);

@@ -6,6 +6,8 @@ import { Projection, type Signature } from './projection';
 /** Raise this whenever thumbnails, features or tables change: the index is then built anew. */
 export const FORMAT = 2;
 
+const PAGE = 20_000;
+
 export const SCHEMA = `
   CREATE TABLE pictures (
     id INTEGER PRIMARY KEY, reference TEXT NOT NULL, checksum INTEGER NOT NULL,
@@ -23,7 +25,6 @@ export const SCHEMA = `
   PRAGMA user_version = ${FORMAT};`;
 
 export interface Entry {
-  position: number;
   id: number;
   game: string;
   sample: number;
@@ -103,13 +104,20 @@ export class Store {
   }
 
   *entriesAfter(position: number): Generator<Entry> {
-    const rows = this.db.query<
-      Omit<Entry, 'signature'> & { signature: Uint8Array | null; checksum: number },
+    const page = this.db.query<
+      Omit<Entry, 'signature'> & { position: number; signature: Uint8Array | null; checksum: number },
       [number]
-    >('SELECT * FROM entries WHERE position > ? ORDER BY position');
-    for (const row of rows.iterate(position)) {
-      const bytes = row.signature && checked(row.signature, (row.checksum ^ row.id) >>> 0);
-      yield { ...row, signature: bytes && new Int8Array(bytes) };
+    >(`SELECT * FROM entries WHERE position > ? ORDER BY position LIMIT ${PAGE}`);
+    for (let after = position, read = PAGE; read === PAGE; ) {
+      read = 0;
+      for (const { position, id, game, sample, name, signature, checksum } of page.iterate(after)) {
+        const bytes = signature && checked(signature, (checksum ^ id) >>> 0);
+        yield { id, game, sample, name, signature: bytes && new Int8Array(bytes) };
+        after = position;
+        read++;
+      }
+      // Left to itself, the runtime lets the rows of a large catalog pile up to 150 MB a thread.
+      if (read === PAGE) Bun.gc(true);
     }
   }
 }
