@@ -91,11 +91,16 @@ export function isNear(a: Corners, b: Corners, share: number): boolean {
   return total < 4 * share * distance(a[0], a[3]);
 }
 
+export function encloses(corners: Corners, x: number, y: number): boolean {
+  let turns = 0;
+  for (let i = 0; i < 4; i++) {
+    const from = corners[i];
+    const to = corners[(i + 1) % 4];
+    turns += (to[0] - from[0]) * (y - from[1]) > (to[1] - from[1]) * (x - from[0]) ? 1 : -1;
+  }
+  return Math.abs(turns) === 4;
+}
+
 export function contains(pose: Pose, [x, y]: Point): boolean {
-  const corners = cornersOf(pose);
-  const sides = corners.map(([fromX, fromY], i) => {
-    const [toX, toY] = corners[(i + 1) % 4];
-    return Math.sign((toX - fromX) * (y - fromY) - (toY - fromY) * (x - fromX));
-  });
-  return sides.every((side) => side === sides[0]);
+  return encloses(cornersOf(pose), x, y);
 }

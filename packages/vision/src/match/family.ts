@@ -19,6 +19,8 @@ export interface Family {
 /** Enough other cards to show which parts of the picture are only its frame. */
 const STRANGERS = 5;
 const MOST_RELATIVES = 100;
+/** A basic land has a thousand namesakes. Past this many misses, none could pass for it. */
+const MOST_OTHER_ARTWORKS = 16;
 /** Under another name (a translation, a misspelling), the picture must be all but the same. */
 const RENAMED_ARTWORK = 0.7;
 const RENAMED_COLOUR_GAP = 9;
@@ -105,6 +107,7 @@ export function findFamily(
   const own = artwork.map((share, block) =>
     differences.reduce((weight, difference) => weight * (0.3 + 0.7 * difference[block]), share),
   );
+  let otherArtworks = 0;
   for (const { id, similarity } of namesakes) {
     const other = id === reference.id ? null : index.picture(id);
     if (!other) continue;
@@ -113,7 +116,7 @@ export function findFamily(
       sharesReframedArtwork(likeness, other.thumbnail, own)
     ) {
       twins.push({ reference: other.reference, similarity });
-    }
+    } else if (++otherArtworks === MOST_OTHER_ARTWORKS) break;
   }
   twins.sort((a, b) => b.similarity - a.similarity);
   return { twins: twins.map((twin) => twin.reference), differences };

@@ -17,6 +17,9 @@ import type { Outline } from '../outline/quads';
 const SIZES = [1, 1.09, 0.92];
 /** The score of an outline that leaves no doubt about where the card is. */
 const UNMISTAKABLE = 0.68;
+/** Card sizes for the last resort, where 1 just fits the photo. */
+const OVERFLOWING = [1.3, 1.14, 1];
+const FITTING = [0.88, 0.77, 0.67, 0.59];
 const MISSHAPEN = 0.07;
 
 function bothWaysUp(poses: Pose[]): Pose[] {
@@ -58,9 +61,9 @@ function framed({ width, height }: Layers, size: number, sideways: boolean, x = 
 }
 
 /** Cards around the middle of the photo, as the viewfinder's guide asks for. */
-function sweep(photo: Layers): Pose[] {
+function sweep(photo: Layers, sizes: number[]): Pose[] {
   const poses: Pose[] = [];
-  for (const size of [1.25, 1.1, 0.97, 0.86, 0.76, 0.67, 0.59]) {
+  for (const size of sizes) {
     for (const x of [-0.09, 0, 0.09]) {
       for (const y of [-0.14, -0.07, 0, 0.07, 0.14]) poses.push(framed(photo, size, false, x, y));
     }
@@ -97,8 +100,13 @@ export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round>
   const foreshortened = [...thorough.slice(0, 2), ...obvious, whole].map(quarterTurned);
   const others = bothWaysUp([...thorough.slice(3), ...foreshortened]);
   yield { poses: others, tries: 2, longShots: outlined };
+  const inner = posesOf(outlines.inner);
   const coloured = posesOf(outlines.byColour);
-  const partial = [...obvious, ...thorough.slice(0, 5), ...coloured].flatMap(completed);
-  yield { poses: [...bothWaysUp(coloured), ...partial], tries: 3, longShots: true };
-  if (!outlined) yield { poses: sweep(photo), tries: 3, longShots: true };
+  yield { poses: bothWaysUp(inner.slice(0, 2)), tries: 1 };
+  const partial = [...obvious, ...thorough.slice(0, 4), ...inner, ...coloured].flatMap(completed);
+  yield { poses: [...bothWaysUp([...inner.slice(2), ...coloured]), ...partial], tries: 3, longShots: true };
+
+  const large = best.some((pose) => sizeOf(pose)[1] > 0.8 * sizeOf(whole)[1]);
+  const sizes = outlined ? (large ? OVERFLOWING : []) : [...OVERFLOWING, ...FITTING];
+  yield { poses: sweep(photo, sizes), tries: 2, longShots: true };
 }

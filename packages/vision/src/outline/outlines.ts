@@ -1,22 +1,46 @@
 import type { Layers } from '../image/layers';
-import { brightnessEdges, colourEdges } from './edges';
+import { cornersOf, encloses, scaled } from '../image/pose';
+import { brightnessEdges, colourEdges, type Edges } from './edges';
 import { findOutlines, type Outline } from './quads';
 
-/** A photo's possible card outlines, best first, found in up to three ways as they are needed. */
+/** The longer side of the edge map, how many lines are used, and how many outlines are kept. */
+const QUICK = { side: 220, lines: 20, most: 1 };
+const THOROUGH = { side: 400, lines: 40, most: 8 };
+const INNER = { lines: 26, most: 4 };
+const BY_COLOUR = { side: 220, lines: 24, most: 3 };
+
+/** A photo's possible card outlines, best first, found in several ways as they are needed. */
 export class Outlines {
   /** From a small map and its longest lines, which is enough for most photos. */
   readonly obvious: Outline[];
+  private fine: Edges | undefined;
   private found: Outline[] | undefined;
 
   constructor(private readonly photo: Layers) {
-    this.obvious = findOutlines(brightnessEdges(photo, 220), 20, 1);
+    this.obvious = findOutlines(brightnessEdges(photo, QUICK.side), QUICK);
   }
 
   get thorough(): Outline[] {
-    return (this.found ??= findOutlines(brightnessEdges(this.photo, 400), 40, 10));
+    return (this.found ??= findOutlines(this.edges, THOROUGH));
+  }
+
+  /** Inside the best outline, which may be a sheet of paper or a box that the card lies on. */
+  get inner(): Outline[] {
+    const [outer] = this.thorough;
+    if (!outer) return [];
+    const { width, scale } = this.edges;
+    const corners = cornersOf(scaled(outer.pose, 0.9));
+    const crests = this.edges.crests.filter((at) =>
+      encloses(corners, (at % width) / scale, at / width / scale),
+    );
+    return findOutlines({ ...this.edges, crests }, INNER);
   }
 
   get byColour(): Outline[] {
-    return findOutlines(colourEdges(this.photo, 220), 24, 3);
+    return findOutlines(colourEdges(this.photo, BY_COLOUR.side), BY_COLOUR);
+  }
+
+  private get edges(): Edges {
+    return (this.fine ??= brightnessEdges(this.photo, THOROUGH.side));
   }
 }

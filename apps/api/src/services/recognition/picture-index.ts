@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
+import { damageNotePath } from '@tcscan/vision/index/store';
 import type { Reference } from '@tcscan/vision/types';
 import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
@@ -45,7 +47,8 @@ export class PictureIndex {
   sync(onProgress?: IndexProgress): Promise<void> {
     return this.oneAtATime(async () => {
       const revision = (await readSharedValue(this.platform.db, REVISION)) ?? '';
-      if (revision === this.syncedRevision || this.closed) return;
+      const damaged = existsSync(damageNotePath(this.setup.indexDir));
+      if ((revision === this.syncedRevision && !damaged) || this.closed) return;
       await this.catchUp(onProgress);
       this.syncedRevision = revision;
     });
