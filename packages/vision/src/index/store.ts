@@ -105,10 +105,14 @@ export class Store {
 
   *entriesAfter(position: number): Generator<Entry> {
     const page = this.db.query<
-      Omit<Entry, 'signature'> & { position: number; signature: Uint8Array | null; checksum: number },
+      Omit<Entry, 'signature'> & {
+        position: number;
+        signature: Uint8Array | null;
+        checksum: number;
+      },
       [number]
     >(`SELECT * FROM entries WHERE position > ? ORDER BY position LIMIT ${PAGE}`);
-    for (let after = position, read = PAGE; read === PAGE; ) {
+    for (let after = position, read = PAGE; read === PAGE;) {
       read = 0;
       for (const { position, id, game, sample, name, signature, checksum } of page.iterate(after)) {
         const bytes = signature && checked(signature, (checksum ^ id) >>> 0);

@@ -104,7 +104,11 @@ export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round>
   const coloured = posesOf(outlines.byColour);
   yield { poses: bothWaysUp(inner.slice(0, 2)), tries: 1 };
   const partial = [...obvious, ...thorough.slice(0, 4), ...inner, ...coloured].flatMap(completed);
-  yield { poses: [...bothWaysUp([...inner.slice(2), ...coloured]), ...partial], tries: 3, longShots: true };
+  yield {
+    poses: [...bothWaysUp([...inner.slice(2), ...coloured]), ...partial],
+    tries: 3,
+    longShots: true,
+  };
 
   const large = best.some((pose) => sizeOf(pose)[1] > 0.8 * sizeOf(whole)[1]);
   const sizes = outlined ? (large ? OVERFLOWING : []) : [...OVERFLOWING, ...FITTING];

@@ -17,6 +17,8 @@ function artworkWeights(grid: Grid, turned: boolean): Float32Array {
   return grid.u.map((u, block) => inArtwork(u, grid.v[block], turned));
 }
 
+const FIRM_FIT = 0.55;
+
 const ARTWORK = new Map(
   [COARSE, MEDIUM, FINE].map((grid) => [
     grid,
@@ -43,8 +45,14 @@ export class Likeness {
 
   /** Pulls a rough outline in, from as far as about a tenth of the card's size. */
   approach(photo: Layers, start: Pose): Alignment {
-    const { pose } = align(this.template(COARSE), photo, start, 6);
-    return align(this.template(MEDIUM), photo, pose, 6);
+    const medium = this.template(MEDIUM);
+    const whole = align(medium, photo, align(this.template(COARSE), photo, start, 6).pose, 6);
+    if (whole.fit >= FIRM_FIT) return whole;
+    // A thumb or another border can drag the whole card off, where the artwork alone holds.
+    const { pose, fit } = align(medium, photo, start, 6, this.artwork(MEDIUM));
+    if (fit < FIRM_FIT) return whole;
+    const anchored = align(medium, photo, pose, 6);
+    return anchored.fit > whole.fit ? anchored : whole;
   }
 
   settle(photo: Layers, start: Pose): Alignment {

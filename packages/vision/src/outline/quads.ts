@@ -140,7 +140,10 @@ function alike(a: Corners, b: Corners): boolean {
 }
 
 /** The likeliest distinct outlines in the photo's pixels, best first. */
-export function findOutlines(edges: Edges, { lines, most }: { lines: number; most: number }): Outline[] {
+export function findOutlines(
+  edges: Edges,
+  { lines, most }: { lines: number; most: number },
+): Outline[] {
   const kept: Quad[] = [];
   for (const quad of findQuads(findLines(edges, lines), edges).sort((a, b) => b.score - a.score)) {
     if (kept.length === most) break;
