@@ -1,5 +1,5 @@
 import { subDays } from 'date-fns';
-import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { and, eq, like, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { idempotencyKeys } from '../db/schema';
 import { found, Refusal } from '../errors';
@@ -18,6 +18,8 @@ export interface Idempotency {
   earlierReply(attempt: Attempt): Promise<string | undefined>;
   /** Commits the write and its reply together, unless the key's first use already has. */
   once(attempt: Attempt, write: () => Promise<string>): Promise<string>;
+  /** An agent's stored replies can hold a deleted user's ticket. */
+  forgetRepliesNaming(userId: string): Promise<void>;
 }
 
 export function createIdempotency(db: Database, jobs: Jobs): Idempotency {
@@ -43,6 +45,11 @@ export function createIdempotency(db: Database, jobs: Jobs): Idempotency {
 
   return {
     earlierReply,
+    async forgetRepliesNaming(userId) {
+      await db
+        .delete(idempotencyKeys)
+        .where(like(sql`${idempotencyKeys.call} || ${idempotencyKeys.reply}`, `%${userId}%`));
+    },
     once: (attempt, write) =>
       db.atomically(async () => {
         // A concurrent twin waits here until the first commits or rolls back.

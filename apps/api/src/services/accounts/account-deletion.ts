@@ -20,6 +20,7 @@ export class AccountDeletion {
       async run({ userId }) {
         // Every personal row hangs from this one by a cascading key; a test holds new tables to it.
         await platform.db.delete(users).where(eq(users.id, userId));
+        await platform.idempotency.forgetRepliesNaming(userId);
         await platform.files.removeFolder(mediaFolderOf(userId));
       },
     });

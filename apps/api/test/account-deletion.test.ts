@@ -1,0 +1,73 @@
+import { expect, test } from 'bun:test';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { deleteAccount, getMe } from '@tcscan/contracts/account';
+import { sql } from 'drizzle-orm';
+import { busyAccount } from './support/busy-account';
+import { refusalOf, useTestServer } from './support/server';
+import { until } from './support/until';
+
+/** Every other table counts as personal, so a new one must be listed here or be purged. */
+const IMPERSONAL = [
+  ...['printings', 'product_groups', 'pictures', 'picture_links', 'cards', 'card_aliases'],
+  ...['prices', 'price_months', 'graded_sales', 'exchange_rates', 'sync_runs', 'synced_files'],
+  ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'verifications'],
+];
+
+const server = useTestServer({ scanner: true });
+
+async function rowsByTable() {
+  const tables = await server.db.rows(
+    sql`SELECT schemaname, tablename FROM pg_tables WHERE schemaname IN ('public', 'pgboss')`,
+  );
+  const rows = {};
+  for (const { schemaname, tablename } of tables) {
+    const table = sql`${sql.identifier(schemaname)}.${sql.identifier(tablename)}`;
+    const texts = (await server.db.rows(sql`SELECT t::text AS line FROM ${table} t`)).map(
+      ({ line }) => line,
+    );
+    rows[schemaname === 'public' ? tablename : `jobs.${tablename}`] = texts;
+  }
+  return rows;
+}
+
+const storedFiles = () =>
+  readdirSync(join(server.services.platform.settings.DATA_DIR, 'files'), {
+    recursive: true,
+    withFileTypes: true,
+  }).filter((entry) => entry.isFile());
+
+const leave = (user) => user.call(deleteAccount, { body: { confirmation: 'delete' } });
+
+test('the purge leaves nothing of an account in any table or in the file store', async () => {
+  const { user, words, ids } = await busyAccount(server);
+  const before = await rowsByTable();
+  const personal = Object.keys(before).filter(
+    (table) => !IMPERSONAL.includes(table) && !table.startsWith('jobs.'),
+  );
+  const marks = [user.id, ...Object.values(ids)];
+  const holding = (rows, tables, texts) =>
+    tables.filter((table) => rows[table].some((row) => texts.some((text) => row.includes(text))));
+  expect(holding(before, personal, marks)).toEqual(personal);
+  expect(storedFiles().length).toBeGreaterThan(3);
+
+  await leave(user);
+  await until(() =>
+    Promise.resolve()
+      .then(() => storedFiles().length === 0)
+      .catch(() => false),
+  );
+  const after = await rowsByTable();
+  expect(holding(after, personal, [user.id])).toEqual([]);
+  expect(holding(after, Object.keys(after), [words, user.email])).toEqual([]);
+});
+
+test('deleting signs out every device and frees the address at once', async () => {
+  const user = await server.newUser({ tier: 'pro' });
+  const otherDevice = server.caller(await server.services.signIn.openSession(user.id));
+  await leave(user);
+  for (const device of [user, otherDevice])
+    expect((await refusalOf(device.call(getMe))).code).toBe('unauthenticated');
+  const again = await server.services.users.findOrCreate(user.email);
+  expect([again.id === user.id, again.tier]).toEqual([false, 'free']);
+});
