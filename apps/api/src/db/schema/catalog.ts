@@ -77,6 +77,9 @@ export const productGroups = pgTable('product_groups', {
   modifiedAt: text(),
 });
 
+/** Games whose sets are still to be linked. Stored, so that an interrupted import leaves no debt. */
+export const unlinkedGames = pgTable('unlinked_games', { game: text().$type<Game>().primaryKey() });
+
 export const printingColumn = () =>
   text()
     .notNull()
@@ -105,7 +108,7 @@ export const pictureLinks = pgTable(
     face: smallint().notNull(),
     url: text().notNull(),
     host: text().notNull(),
-    /** When the host last said that it has no such picture. */
+    /** When the host last answered that it has no usable picture. */
     missingOn: date(),
   },
   (table) => [unique().on(table.printingId, table.face)],

@@ -11,8 +11,8 @@ const ABSENT = new Set([403, 404, 410]);
 export class DownloadFailure extends Error {
   constructor(
     message: string,
-    /** `absent` and `refused` will be the same next time; `passing` may not. */
-    readonly kind: 'absent' | 'refused' | 'passing',
+    /** `blocked` lasts until the operator allows a host; `passing` may be over by the next try. */
+    readonly kind: 'absent' | 'refused' | 'blocked' | 'passing',
   ) {
     super(message);
   }
@@ -46,7 +46,7 @@ async function attempt(first: URL, rules: DownloadRules): Promise<Uint8Array> {
     if (!isWebUrl(url.href) || !rules.allows(url))
       throw new DownloadFailure(
         `it leads to ${url.host || url.protocol}, which is not allowed`,
-        'refused',
+        'blocked',
       );
     const response = await fetch(url, {
       redirect: 'manual',

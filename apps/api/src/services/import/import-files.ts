@@ -1,6 +1,9 @@
-import { basename } from 'node:path';
+import { basename, dirname } from 'node:path';
+import { eq } from 'drizzle-orm';
+import { unlinkedGames } from '../../db/schema';
 import { FileDates, type SourceFile } from './find-files';
 import { FORMATS } from './formats';
+import { inLanes } from './in-lanes';
 import type { ImportRun } from './import-run';
 import { joinByNumber } from './matching/join-by-number';
 import { linkSets } from './matching/link-sets';
@@ -14,7 +17,7 @@ const FEED_FILE_NAME = /^(groups|products|prices|ProductsAndPrices)(\.csv|\.json
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
   date?: string;
-  /** Called for each file that needs no second try: it went in, or holds nothing for us. */
+  /** Called for each file that needs no second try: it went in, or is of no kind that we read. */
   onSettled?(file: File): Promise<void>;
 }
 
@@ -55,10 +58,12 @@ async function plan<File extends SourceFile>(
         planned.push({ ...found, file, report });
         continue;
       }
-      if (found.reason === null) run.report.emptyFiles.push(file.name);
-      else if (file.named || FEED_FILE_NAME.test(basename(file.path)))
-        throw new BadFile(found.reason);
-      else run.report.ignored.push(`${file.name}: ${found.reason}`);
+      if (found.reason === null) {
+        run.report.emptyFiles.push(file.name);
+        continue;
+      }
+      if (file.named || FEED_FILE_NAME.test(basename(file.path))) throw new BadFile(found.reason);
+      run.report.ignored.push(`${file.name}: ${found.reason}`);
       await hooks.onSettled?.(file);
     } catch (error) {
       failFile(run, file.name, reasonFor(error));
@@ -87,20 +92,19 @@ async function load(
       report.fail(reasonFor(error));
     }
   }
-  run.report.files.push(report);
   await format.load({ path: file.path, report, rows: rows() }, run);
   if (report.rejected > 0 && report.rejected === report.rows)
     report.fail('none of its rows could be used.');
 }
 
 async function linkChangedGames(run: ImportRun): Promise<void> {
-  for (const game of run.changedGames) {
+  for (const { game } of await run.db.select().from(unlinkedGames).orderBy(unlinkedGames.game)) {
     for (const setKey of await linkSets(run.db, game)) {
       run.signal.throwIfAborted();
       await joinByNumber(game, setKey, run);
     }
+    await run.db.delete(unlinkedGames).where(eq(unlinkedGames.game, game));
   }
-  run.changedGames.clear();
 }
 
 /** Imports files in the order that their formats need, oldest day first. */
@@ -112,15 +116,27 @@ export async function importFiles<File extends SourceFile>(
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
   let done = 0;
-  const showProgress = (read: number): void => {
-    if (done + read < total) run.observer.progress('Importing', done + read, total);
+  const loadFolder = async (folder: Planned<File>[]): Promise<void> => {
+    for (const next of folder) {
+      let counted = 0;
+      const advanceTo = (read: number): void => {
+        done += read - counted;
+        counted = read;
+        if (done < total) run.observer.progress('Importing', done, total);
+      };
+      await load(next, run, advanceTo);
+      advanceTo(next.file.size);
+      if (!next.report.failed && next.report.rows > 0) await hooks.onSettled?.(next.file);
+    }
   };
-  for (const next of planned) {
-    if (!next.format.describesCards) await linkChangedGames(run);
-    showProgress(0);
-    await load(next, run, showProgress);
-    done += next.file.size;
-    if (!next.report.failed) await hooks.onSettled?.(next.file);
+
+  for (const { report } of planned) run.report.files.push(report);
+  for (const [format, ofFormat] of Map.groupBy(planned, (each) => each.format)) {
+    if (!format.describesCards) await linkChangedGames(run);
+    for (const ofDay of Map.groupBy(ofFormat, ({ report }) => report.date).values()) {
+      const folders = Map.groupBy(ofDay, ({ file }) => dirname(file.path));
+      await inLanes(format.feed ? run.lanes : 1, folders.values(), loadFolder);
+    }
   }
   await linkChangedGames(run);
   if (total > 0) run.observer.progress('Importing', total, total);

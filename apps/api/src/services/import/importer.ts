@@ -1,9 +1,11 @@
 import { resolve } from 'node:path';
-import { sql } from 'drizzle-orm';
+import { and, eq, not, notLike } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import { pictures, printings } from '../../db/schema';
 import type { Platform } from '../../platform';
 import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
 import type { CatalogWriter } from '../catalog/write/catalog-writer';
+import { SAMPLE_ID_PREFIX } from '../catalog/write/printings';
 import type { PictureIndex } from '../recognition/picture-index';
 import { findFiles, type SourceFile } from './find-files';
 import { failFile, importFiles } from './import-files';
@@ -51,27 +53,39 @@ export class Importer {
   /** `load` brings the files in; this does what has to follow any import. */
   run(options: ImportOptions, load: (run: ImportRun) => Promise<void>): Promise<ImportReport> {
     const { observer, signal, pictureHosts = [] } = options;
-    const { db, files, settings } = this.platform;
+    const { settings } = this.platform;
     return this.oneAtATime(async () => {
-      const run = new ImportRun(db, files, observer, signal);
+      const run = new ImportRun(this.platform, observer, signal);
       await load(run);
-      await this.rememberNewest(run.report.newestPriceDate);
-      if (run.report.sum((file) => file.imported) >= ROWS_WORTH_TIDYING) await this.writer.tidy();
+      await this.settle(run.report);
       await fetchPictures([...settings.PICTURE_HOSTS, ...pictureHosts], run);
       await this.pictureIndex.sync((done, total) =>
         observer.progress('Indexing pictures', done, total),
       );
-      [run.report.catalog] = await db.rows<ImportReport['catalog']>(sql`
-        SELECT count(*)::int AS printings, (count(*) - count(pictures.id))::int AS "withoutPicture"
-        FROM printings LEFT JOIN pictures ON printing_id = printings.id AND face = 0
-        WHERE NOT sample`);
+      run.report.catalog = await this.catalogSize();
       return run.report;
     });
   }
 
-  private async rememberNewest(date: string | null): Promise<void> {
+  private async settle(report: ImportReport): Promise<void> {
     const { db } = this.platform;
-    if (date && date > ((await readSharedValue(db, NEWEST_PRICE_DATE)) ?? ''))
-      await writeSharedValue(db, NEWEST_PRICE_DATE, date);
+    // Written even when it stays: this commit waits for the disk, on behalf of all before it.
+    const known = (await readSharedValue(db, NEWEST_PRICE_DATE)) ?? '';
+    const brought = report.newestPriceDate ?? '';
+    await writeSharedValue(db, NEWEST_PRICE_DATE, brought > known ? brought : known);
+
+    if (report.sum((file) => file.imported) < ROWS_WORTH_TIDYING) return;
+    const onlyPrices = report.newPrintings + report.changedPrintings < ROWS_WORTH_TIDYING;
+    await this.writer.tidy({ onlyPrices });
+  }
+
+  private async catalogSize(): Promise<ImportReport['catalog']> {
+    const { db } = this.platform;
+    const real = await db.$count(printings, not(printings.sample));
+    const isRealFront = and(
+      eq(pictures.face, 0),
+      notLike(pictures.printingId, `${SAMPLE_ID_PREFIX}%`),
+    );
+    return { printings: real, withoutPicture: real - (await db.$count(pictures, isRealFront)) };
   }
 }

@@ -81,6 +81,8 @@ export class ImportReport {
   undatedPrices = 0;
   /** Prices that did not become current, because a newer or better one is stored. */
   outrankedPrices = 0;
+  /** Rows of files that had no price at all, which erase none. */
+  distrustedGaps = 0;
   newestPriceDate: string | null = null;
 
   storedPictures = 0;

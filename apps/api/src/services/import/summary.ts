@@ -71,6 +71,7 @@ export function summaryOf(report: ImportReport): string[] {
       'price',
       'had no date. Those show as "date unknown", add no history and replace no dated price; --date YYYY-MM-DD dates them.',
     ),
+    ...about(report.distrustedGaps, 'row', 'came in files without any price, and erased none.'),
     ...about(report.failedPictures, 'picture', 'could not be read or fetched.'),
     ...[...report.waitingHosts].flatMap(([host, count]) =>
       about(

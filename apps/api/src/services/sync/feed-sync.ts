@@ -28,9 +28,9 @@ function resultOf(report: ImportReport, unchangedFiles: number): Result {
     const others = failedFiles > 1 ? ` ${failedFiles - 1} more files failed.` : '';
     return failure(`${firstFailed.name}: ${firstFailed.failed}${others}`);
   }
-  const priceless = files.some((file) => file.rows === 0 && file.format?.feed);
-  if (report.prices === 0 && (priceless || report.emptyFiles.length > 0))
-    return failure("The source's new files are empty.");
+  const empty = report.emptyFiles[0] ?? files.find(({ rows }) => rows === 0)?.name;
+  if (report.prices === 0 && empty) return failure(`No new price came, and ${empty} is empty.`);
+  if (report.prices === 0 && report.distrustedGaps > 0) return failure('Every new price is blank.');
   if (report.sum(({ rows }) => rows) > 0) return { outcome: 'imported' };
   return unchangedFiles > 0
     ? { outcome: 'unchanged' }

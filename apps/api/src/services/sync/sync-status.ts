@@ -21,7 +21,7 @@ export interface SyncStatus {
 
 export async function syncStatus({ db, settings }: Platform): Promise<SyncStatus> {
   const recent = await db.select().from(syncRuns).orderBy(desc(syncRuns.id)).limit(2);
-  const newestPriceDate = (await readSharedValue(db, NEWEST_PRICE_DATE)) ?? null;
+  const newestPriceDate = (await readSharedValue(db, NEWEST_PRICE_DATE)) || null;
   const failed = recent.find(({ outcome }) => outcome !== 'running')?.outcome === 'failed';
   const fresh = newestPriceDate && !isStale(newestPriceDate);
   const health = !settings.SYNC_SOURCE ? 'off' : failed ? 'failed' : fresh ? 'ok' : 'stale';

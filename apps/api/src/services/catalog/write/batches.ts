@@ -30,15 +30,39 @@ export const columnOf = (field: string): string => field.replace(/[A-Z]/g, '_$&'
 /** Lets waiting requests use the thread and the database. */
 export const giveWay = (): Promise<void> => pause(1);
 
-/** One step of a catalog change: whole or not at all, and never beside another instance's. */
-export async function writeStep<T>(db: Database, work: () => Promise<T>): Promise<T> {
+const CATALOG_LOCK = sql`hashtext('tcscan catalog')`;
+
+async function step<T>(db: Database, opening: SQL, work: () => Promise<T>): Promise<T> {
   const result = await db.atomically(async () => {
-    await db.rows(sql`SELECT pg_advisory_xact_lock(hashtext('tcscan catalog'))`);
+    await db.rows(sql`SELECT ${opening}`);
+    const done = await work();
+    // Last, since it locks a row that steps running side by side would otherwise queue for.
     await markCatalogChanged(db);
-    return work();
+    return done;
   });
   await giveWay();
   return result;
+}
+
+/** One step of a catalog change: whole or not at all, and never beside another. */
+export function writeStep<T>(db: Database, work: () => Promise<T>): Promise<T> {
+  return step(db, sql`pg_advisory_xact_lock(${CATALOG_LOCK})`, work);
+}
+
+/**
+ * A step that writes only to the sets that it takes with `lockGroups`, so that others of its kind
+ * can run beside it. A day has thousands, and they leave waiting for the disk to the import's end.
+ */
+export function feedStep<T>(db: Database, work: () => Promise<T>): Promise<T> {
+  const noFlush = sql`set_config('synchronous_commit', 'off', true)`;
+  return step(db, sql`pg_advisory_xact_lock_shared(${CATALOG_LOCK}), ${noFlush}`, work);
+}
+
+export async function lockGroups(db: Database, of: { groupId: number | null }[]): Promise<void> {
+  // Always in the same order, which rules out a deadlock.
+  const ids = [...new Set(of.map(({ groupId }) => groupId ?? 0))].sort((a, b) => a - b);
+  await db.rows(sql`
+    SELECT pg_advisory_xact_lock(${CATALOG_LOCK}, id) FROM unnest(${sql.param(ids)}::int[]) id`);
 }
 
 /**
@@ -50,7 +74,7 @@ export function given<Row>(rows: Row[], types: { [Field in keyof Row]?: string }
   const typed = fields.map((field) => `"${field}" ${types[field]}`).join(', ');
   const named = fields.map(columnOf).join(', ');
   return sql`(
-    SELECT * FROM json_to_recordset(${JSON.stringify(rows, fields)}::text::json) AS r(${sql.raw(typed)})
+    SELECT * FROM json_to_recordset(${JSON.stringify(rows)}::text::json) AS r(${sql.raw(typed)})
   ) AS given(${sql.raw(named)})`;
 }
 

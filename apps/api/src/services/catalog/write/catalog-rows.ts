@@ -18,7 +18,10 @@ export interface CatalogRow {
 
 /** The stored printing with a catalog row's word on it, which outranks a feed's. */
 export function withCatalogRow(stored: Printing | undefined, row: CatalogRow): Printing {
-  const old = stored ?? blankPrinting(row.id, row.game);
+  const blank = blankPrinting(row.id, row.game);
+  const old = stored ?? blank;
+  // A product's set name may be a guess, which a catalog row must not adopt as its own.
+  const oldSet = old.catalogSet === null ? blank : old;
   const number = row.number || old.number;
   const catalogSet = catalogSetKey(row.setCode ?? '', row.setName ?? '') || (old.catalogSet ?? '');
   // While the row stays in its set, it keeps the key that linked the set to the feed's.
@@ -32,10 +35,10 @@ export function withCatalogRow(stored: Printing | undefined, row: CatalogRow): P
     numberKey: numberKeyOf(number),
     catalogSet,
     setKey: old.groupId === null ? ownSetKey : groupSetKey(old.groupId),
-    setCode: row.setCode || old.setCode,
-    setName: row.setName || old.setName,
+    setCode: row.setCode || oldSet.setCode,
+    setName: row.setName || oldSet.setName,
     artNote: row.artNote || old.artNote,
-    releaseDate: row.releaseDate ?? old.releaseDate,
+    releaseDate: row.releaseDate ?? oldSet.releaseDate,
     tcgplayerId: row.tcgplayerId ?? old.tcgplayerId,
     // Once a feed has the product, the language is that of its prices.
     language: old.groupId === null ? row.language || old.language : old.language,

@@ -39,7 +39,7 @@ export async function storePicture(files: FileStore, original: Uint8Array): Prom
     if (!kept || !small || orientation !== 1 || pages !== 1)
       return [await picture.jpeg({ quality: 90 }).toBuffer(), 'jpg'] as const;
     // Decoding a thumbnail reads the whole file, which proves it whole.
-    await picture.resize(64, 64, { fit: 'fill', kernel: 'nearest' }).raw().toBuffer();
+    await picture.resize(8, 8, { fit: 'fill' }).raw().toBuffer();
     return [original, kept] as const;
   });
   const key = `${hashOf(bytes)}.${extension}`;

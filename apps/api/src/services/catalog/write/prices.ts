@@ -57,9 +57,13 @@ const UNLESS_BETTER_KNOWN = sql`
   WHERE ${replacesPrice(sql`excluded`, sql`prices`)}`;
 
 /** The SET clause that lays one row of `price_months` over another, day by day. */
-function overlayDays(top: SQL, under: SQL): SQL {
-  const days = (column: SQL): SQL => sql`
-    ${column} = ARRAY(SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
+function overlayDays(top: SQL, under: SQL, onlyDay?: number): SQL {
+  const day = sql.raw(`[${onlyDay}]`);
+  const days = (column: SQL): SQL =>
+    onlyDay
+      ? sql`${column}${day} = coalesce(${top}.${column}${day}, ${under}.${column}${day})`
+      : sql`${column} = ARRAY(
+          SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
   return sql`${days(sql`market`)}, ${days(sql`low`)}`;
 }
 
@@ -82,11 +86,14 @@ async function writeHistory(db: Database, rows: CardPrice[], onlyGaps = false): 
   const months = toMonths(rows);
   if (months.length === 0) return;
   const [next, stored] = [sql`excluded`, sql`price_months`];
+  // A feed brings one day, and setting one element takes half the time of rebuilding the array.
+  const [date, ...otherDates] = new Set(rows.map((row) => row.date));
+  const day = otherDates.length === 0 ? Number(date?.slice(8)) : undefined;
   await db.rows(sql`
     INSERT INTO price_months (card_id, condition, month, market, low)
     SELECT * FROM ${given(months, { ...SERIES, month: 'date', market: 'int[]', low: 'int[]' })}
     ON CONFLICT (card_id, condition, month) DO UPDATE
-    SET ${onlyGaps ? overlayDays(stored, next) : overlayDays(next, stored)}`);
+    SET ${onlyGaps ? overlayDays(stored, next, day) : overlayDays(next, stored, day)}`);
 }
 
 /** Resolves to the series whose current price is now the given one. */

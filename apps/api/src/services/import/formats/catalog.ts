@@ -70,8 +70,8 @@ async function savePrintingsOf(
       );
     }
     run.countPrintings(await savePrintings(db, changes));
+    await run.needsLinking(entries);
   });
-  for (const { game } of entries) run.changedGames.add(game);
 }
 
 export const catalogFormat: Format = {

@@ -35,7 +35,7 @@ export const feedGroupsFormat: Format = {
   dateColumn: 'publishedOn',
   feed: true,
   describesCards: true,
-  async load(file, { db, changedGames }) {
+  async load(file, run) {
     for await (const batch of readBatches(file, readGroup)) {
       const groups = given(
         lastOfEach(batch, ({ id }) => id),
@@ -48,16 +48,16 @@ export const feedGroupsFormat: Format = {
           modifiedAt: 'text',
         },
       );
-      await writeStep(db, () =>
-        db.rows(sql`
+      await writeStep(run.db, async () => {
+        await run.needsLinking(batch);
+        await run.db.rows(sql`
           INSERT INTO product_groups AS stored (id, game, code, name, release_date, modified_at)
           SELECT * FROM ${groups}
           ON CONFLICT (id) DO UPDATE
           SET code = excluded.code, name = excluded.name, modified_at = excluded.modified_at,
             release_date = coalesce(excluded.release_date, stored.release_date)
-          WHERE (excluded.modified_at < stored.modified_at) IS NOT TRUE`),
-      );
-      for (const { game } of batch) changedGames.add(game);
+          WHERE (excluded.modified_at < stored.modified_at) IS NOT TRUE`);
+      });
     }
   },
 };

@@ -1,4 +1,4 @@
-import { writeStep } from '../../catalog/write/batches';
+import { feedStep, lockGroups } from '../../catalog/write/batches';
 import { withCardIds } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
 import { printingsBy, usualLanguage } from '../../catalog/write/printings';
@@ -24,8 +24,9 @@ export function feedPriceWriter(run: ImportRun): (prices: PriceRow[]) => Promise
   let hasPrices = false;
   return async (prices) => {
     hasPrices ||= prices.some(({ market, low }) => market !== null || low !== null);
-    if (hasPrices || prices.length < SUSPICIOUS_GAPS) await run.writePrices(prices, 'feed');
-    else await withCardIds(run.db, prices);
+    if (hasPrices || prices.length < SUSPICIOUS_GAPS) return run.writePrices(prices, 'feed');
+    run.report.distrustedGaps += prices.length;
+    await withCardIds(run.db, prices);
   };
 }
 
@@ -43,9 +44,10 @@ export const feedPricesFormat: Format = {
     };
     const write = feedPriceWriter(run);
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
-      await writeStep(run.db, async () => {
+      await feedStep(run.db, async () => {
         const productIds = batch.map(({ productId }) => productId);
         const printings = await printingsBy(run.db, 'tcgplayerId', productIds);
+        await lockGroups(run.db, [...printings.values()]);
         const prices = batch.flatMap(({ productId, price }) => {
           const printing = printings.get(productId);
           if (printing && printing.language === usualLanguage(printing.game))

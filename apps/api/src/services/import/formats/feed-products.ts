@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import { GAME_NAMES } from '@tcscan/contracts/games';
 import { isAnyOf } from '../../../db/paging';
 import { productGroups } from '../../../db/schema';
-import { lastOfEach, writeStep } from '../../catalog/write/batches';
+import { feedStep, lastOfEach, lockGroups } from '../../catalog/write/batches';
 import { queueLinks, type PictureLink } from '../../catalog/write/pictures';
 import { pricedAmong } from '../../catalog/write/prices';
 import {
@@ -128,7 +128,8 @@ export const feedProductsFormat: Format = {
     const read = (row: Row): Listing | Skip => readListing(row, file, sealed);
 
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
-      await writeStep(db, async () => {
+      await feedStep(db, async () => {
+        await lockGroups(db, batch);
         const productIds = batch.map(({ productId }) => productId);
         const stored = await printingsBy(db, 'tcgplayerId', productIds);
         const listings = await compatible(batch, stored, file, run);
@@ -141,10 +142,8 @@ export const feedProductsFormat: Format = {
         });
         const saved = await savePrintings(db, changes);
         run.countPrintings(saved);
-        for (const { before, after } of saved) {
-          run.changedGames.add(after.game);
+        for (const { before, after } of saved)
           if (before && before.language !== after.language) run.report.relabelled++;
-        }
 
         const links = changes.flatMap(({ listing, after }): PictureLink[] =>
           listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url })),
@@ -157,6 +156,8 @@ export const feedProductsFormat: Format = {
             price ? { ...price, printingId: idOf.get(productId) as string } : [],
           ),
         );
+        // Last, since a step that waits here for another must hold nothing that the other needs.
+        await run.needsLinking(saved.map(({ after }) => after));
       });
     }
   },

@@ -9,7 +9,7 @@ import { BadRow } from '../report';
 import { priceDateOf, readBatches, type Format, type OpenFile } from './format';
 
 function readPrice(row: Row, file: OpenFile): PriceRow {
-  const written = row.has('condition') ? row.required('condition') : 'NM';
+  const written = row.required('condition');
   const condition = conditionNamed(written);
   if (!condition)
     throw new BadRow(`condition: "${written}" is not one of ${CONDITIONS.join(', ')}.`);
@@ -25,7 +25,7 @@ function readPrice(row: Row, file: OpenFile): PriceRow {
 
 export const ownPricesFormat: Format = {
   name: 'prices',
-  columns: ['printingId', 'market'],
+  columns: ['printingId', 'variant', 'condition', 'market'],
   dateColumn: 'date',
   async load(file, run) {
     const { db } = run;

@@ -57,7 +57,7 @@ function readOffer(row: Row, file: OpenFile): Offer | Skip {
 /** Prices the cards that the catalog has, and creates none. Its own id is a SKU, of no use here. */
 export const sellerExportFormat: Format = {
   name: 'seller export',
-  columns: ['Product Line', 'Set Name', 'Product Name', 'Condition', 'TCG Market Price'],
+  columns: ['Product Line', 'Set Name', 'Product Name', 'Number', 'Condition', 'TCG Market Price'],
   dateColumn: 'date',
   async load(file, run) {
     const { report } = file;

@@ -78,20 +78,22 @@ function catalogSetsOf(slices: Slice[]): {
 }
 
 function labelFor(slice: Slice, group: ProductGroup, inCatalog: Slice | undefined): SetLabel {
-  const known = group.name ? undefined : inCatalog;
-  const ofGroup = {
-    setKey: groupSetKey(group.id),
-    setCode: known?.setCode ?? group.code,
-    setName: group.name || known?.setName || group.guessedName,
-    releaseDate: known?.releaseDate ?? group.releaseDate,
-  };
-  if (slice.catalogSet === null) return ofGroup;
-  const ownName = slice.setName === group.guessedName ? '' : slice.setName;
+  const setKey = groupSetKey(group.id);
+  if (slice.catalogSet === null) {
+    // Until a groups file names the set, its products borrow the catalog's name for it.
+    const known = group.name ? undefined : inCatalog;
+    return {
+      setKey,
+      setCode: known?.setCode ?? group.code,
+      setName: group.name || known?.setName || group.guessedName,
+      releaseDate: known?.releaseDate ?? group.releaseDate,
+    };
+  }
   return {
-    setKey: ofGroup.setKey,
-    setCode: slice.setCode || ofGroup.setCode,
-    setName: ownName || ofGroup.setName,
-    releaseDate: slice.releaseDate ?? ofGroup.releaseDate,
+    setKey,
+    setCode: slice.setCode || group.code,
+    setName: slice.setName || group.name,
+    releaseDate: slice.releaseDate ?? group.releaseDate,
   };
 }
 

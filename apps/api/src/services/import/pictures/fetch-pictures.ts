@@ -41,7 +41,7 @@ async function fetchFromHost(
     } catch (error) {
       if (!(error instanceof DownloadFailure || error instanceof UnreadablePhoto)) throw error;
       const unreadable = error instanceof UnreadablePhoto;
-      if (unreadable || error.kind === 'absent') missing.push(link.id);
+      if (unreadable || error.kind === 'absent' || error.kind === 'refused') missing.push(link.id);
       else if (error.kind === 'passing') failuresInARow++;
       const reason = unreadable ? PICTURE_FAULTS[error.fault] : error.message;
       if (++report.failedPictures <= FAILURES_SHOWN)

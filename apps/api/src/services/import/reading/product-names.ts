@@ -35,7 +35,7 @@ export function parseProductName(
       notes.push(inside.replace(/^(\d+) /, (first, digits) => (isOwnNumber(digits) ? '' : first)));
       return '';
     })
-    .replace(/ - (\S*\d\S*)(?= [([]|$)/, (whole, last: string) =>
+    .replace(/ [-–] (\S*\d\S*)(?= [([]|$)/, (whole, last: string) =>
       numberKeyOf(last) === numberKey ? '' : whole,
     );
   return { name: name.trim() || full, artNote: notes.join(', ') };

@@ -71,7 +71,7 @@ export class Row {
 
   /** Null for an empty cell, or one that says so. */
   parsed<Value>(column: string, parse: (text: string) => Value): Value | null {
-    const text = this.text(column);
+    const text = this.text(column).normalize('NFKC');
     if (NOTHING.test(text)) return null;
     try {
       return parse(text);

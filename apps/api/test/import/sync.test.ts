@@ -1,0 +1,188 @@
+import { beforeEach, describe, expect, test } from 'bun:test';
+import { FIXTURES } from '@tcscan/samples/catalog';
+import { drawPicture } from '@tcscan/samples/draw';
+import { sql } from 'drizzle-orm';
+import { syncRuns } from '../../src/db/schema';
+import { readSettings } from '../../src/settings';
+import { NEWEST_PRICE_DATE } from '../../src/services/import/importer';
+import { syncStatus } from '../../src/services/sync/sync-status';
+import { writeSharedValue } from '../../src/platform/shared-values';
+import { useFileServer } from '../support/file-server';
+import {
+  emptyCatalog,
+  envelope,
+  folderOf,
+  groupsCsv,
+  marketOf,
+  productsCsv,
+} from '../support/import';
+import { photoOf } from '../support/samples';
+import { scratchDir } from '../support/scratch';
+import { useTestServer } from '../support/server';
+import { until } from '../support/until';
+
+const source = useFileServer();
+const server = useTestServer({
+  scanner: true,
+  env: { PICTURE_HOSTS: source.host, SYNC_GAMES: 'pokemon, magic' },
+});
+const sync = () => server.services.feedSync.sync();
+const health = async () => (await syncStatus(server.services.platform)).health;
+const setSource = (value) =>
+  Object.assign(server.services.platform.settings, { SYNC_SOURCE: value });
+const market = async () => (await marketOf(server, 'tcgplayer-7')).Normal.NM;
+
+const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);
+const mossling = (dollars) => productsCsv([`7,Mossling,1,Rare,Normal,${dollars}`]);
+
+beforeEach(async () => {
+  await emptyCatalog(server);
+  await writeSharedValue(server.db, NEWEST_PRICE_DATE, '');
+});
+
+test('without a source there is nothing to sync', async () => {
+  setSource(undefined);
+  expect(await health()).toBe('off');
+  expect(await sync().catch(({ message }) => message)).toContain('Set SYNC_SOURCE');
+});
+
+test.each([
+  ['SYNC_SOURCE', 'ftp://example.com'],
+  ['SYNC_SCHEDULE', 'daily'],
+  ['SYNC_GAMES', 'chess'],
+  ['PICTURE_HOSTS', 'https://example.com/'],
+])('a bad %s is refused', (name, value) =>
+  expect(() => readSettings({ [name]: value })).toThrow(name),
+);
+
+describe('from a folder', () => {
+  test('skips what is unchanged, and a feed that has stopped is flagged', async () => {
+    const folder = await folderOf({ [`${daysAgo(9)}/p`]: mossling(1) });
+    setSource(folder);
+    expect(await sync()).toMatchObject({ outcome: 'imported', prices: 1, newPrintings: 1 });
+    expect(await sync()).toMatchObject({ outcome: 'unchanged', prices: 0 });
+    expect(await health()).toBe('stale');
+
+    await folderOf({ [`${daysAgo(0)}/p`]: mossling(2) }, folder);
+    expect(await sync()).toMatchObject({ outcome: 'imported', prices: 1 });
+    expect([await market(), await health()]).toEqual([2, 'ok']);
+  });
+
+  test('a missing, empty or cut-off source fails on record and leaves the old prices', async () => {
+    const folder = await folderOf({ p: mossling(1) });
+    setSource(folder);
+    await sync();
+    for (const [path, files, cause] of [
+      [`${folder}/gone`, {}, 'no such file'],
+      [scratchDir(), {}, 'nothing to import'],
+      [folder, { p: '' }, 'empty'],
+      [folder, { p: productsCsv([]) }, 'empty'],
+      [folder, { p: mossling(25).slice(0, -2) }, 'cut off'],
+    ]) {
+      setSource(await folderOf(files, path));
+      // The second run must not take the bad file for one that it has dealt with.
+      await sync();
+      expect(await sync()).toMatchObject({
+        outcome: 'failed',
+        error: expect.stringContaining(cause),
+      });
+      expect([await market(), await health()]).toEqual([1, 'failed']);
+    }
+  });
+
+  test('runs on its schedule', async () => {
+    setSource(await folderOf({ p: mossling(3) }));
+    const [{ cron }] = await server.db.rows(
+      sql`SELECT cron FROM pgboss.schedule WHERE name = 'feed-sync'`,
+    );
+    expect(cron).toBe('30 21 * * *');
+    // What the scheduler does when that time comes.
+    await server.db.rows(sql`INSERT INTO pgboss.job (name, data) VALUES ('feed-sync', '{}')`);
+    await until(
+      async () => (await server.db.select().from(syncRuns)).some(({ finishedAt }) => finishedAt),
+      60_000,
+    );
+    expect(await market()).toBe(3);
+  });
+});
+
+describe('from a base URL', () => {
+  const group = (groupId) => ({ groupId, name: `Set ${groupId}`, abbreviation: '', categoryId: 3 });
+  const product = {
+    productId: 7,
+    name: 'Mossling',
+    categoryId: 3,
+    groupId: 10,
+    extendedData: [{ name: 'Number', value: '1' }],
+  };
+  const publish = (day, dollars, more = {}) => {
+    source.requests = [];
+    source.files = {
+      'feed/last-updated.txt': `${daysAgo(day)}T00:00:00+0000`,
+      'feed/tcgplayer/3/groups': envelope([group(10), group(11)]),
+      'feed/tcgplayer/3/10/products': envelope([product]),
+      'feed/tcgplayer/3/10/prices': envelope([
+        { productId: 7, marketPrice: dollars, subTypeName: 'Normal' },
+      ]),
+      ...more,
+    };
+  };
+  beforeEach(() => void setSource(`${source.url}/feed`));
+
+  test('an unchanged source costs one request, and a new set becomes scannable by itself', async () => {
+    publish(1, 1);
+    expect(await sync()).toMatchObject({ outcome: 'imported', prices: 1 });
+    publish(1, 1);
+    expect([(await sync()).outcome, source.requests]).toEqual([
+      'unchanged',
+      ['feed/last-updated.txt'],
+    ]);
+
+    publish(0, 2, {
+      'feed/tcgplayer/3/11/ProductsAndPrices.csv': productsCsv(
+        [`8,Reedling,1,Rare,Foil,6.5,,${source.url}/8.jpg`],
+        { group: 11 },
+      ),
+      '8.jpg': await drawPicture(FIXTURES.tenDollar.id),
+    });
+    const { summary } = await sync();
+    expect(summary).not.toContain('10/products');
+    expect(await market()).toBe(2);
+    const { candidates } = await server.services.scanning.identify(
+      await photoOf(FIXTURES.tenDollar, { seed: 1 }),
+    );
+    expect(candidates[0]).toMatchObject({
+      card: { name: 'Reedling', setName: 'Set 11' },
+      prices: [{ market: 6.5, date: daysAgo(0) }],
+    });
+  });
+
+  test('a set that fails keeps its prices, and is fetched again by the next run', async () => {
+    publish(1, 1);
+    await sync();
+    publish(0, 2, { 'feed/tcgplayer/3/10/prices': () => new Response('', { status: 400 }) });
+    expect(await sync()).toMatchObject({
+      outcome: 'failed',
+      error: expect.stringContaining('answered 400'),
+    });
+    expect(await market()).toBe(1);
+    publish(0, 2);
+    expect([(await sync()).outcome, await market()]).toEqual(['imported', 2]);
+  });
+
+  test('a URL that holds no feed fails', async () => {
+    expect(await sync()).toMatchObject({
+      outcome: 'failed',
+      error: 'The source holds nothing to import.',
+    });
+  });
+
+  test('a copy may hold CSV files only', async () => {
+    source.files = {
+      'feed/tcgplayer/3/Groups.csv': groupsCsv('10,Deep Tides,DT,,3'),
+      'feed/tcgplayer/3/10/ProductsAndPrices.csv': mossling(4),
+    };
+    await sync();
+    expect([await market(), (await sync()).outcome]).toEqual([4, 'unchanged']);
+  });
+});
