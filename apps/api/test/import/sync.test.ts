@@ -57,7 +57,7 @@ test.each([
 
 describe('from a folder', () => {
   test('skips what is unchanged, and a feed that has stopped is flagged', async () => {
-    const folder = await folderOf({ [`${daysAgo(9)}/p`]: mossling(1) });
+    const folder = await folderOf({ [`${daysAgo(9)}/p`]: mossling(1), 'unreleased.csv': '' });
     setSource(folder);
     expect(await sync()).toMatchObject({ outcome: 'imported', prices: 1, newPrintings: 1 });
     expect(await sync()).toMatchObject({ outcome: 'unchanged', prices: 0 });

@@ -139,5 +139,10 @@ export async function importFiles<File extends SourceFile>(
     }
   }
   await linkChangedGames(run);
+  // The feed has sets with nothing in them. Beside new prices, an empty file is one of those.
+  const empty = new Set(run.report.emptyFiles);
+  for (const { report } of planned) if (!report.failed && report.rows === 0) empty.add(report.name);
+  if (run.report.prices > 0)
+    for (const file of files) if (empty.has(file.name)) await hooks.onSettled?.(file);
   if (total > 0) run.observer.progress('Importing', total, total);
 }
