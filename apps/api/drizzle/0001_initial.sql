@@ -128,6 +128,10 @@ CREATE TABLE "product_groups" (
 	"modified_at" text
 );
 --> statement-breakpoint
+CREATE TABLE "unlinked_games" (
+	"game" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "binders" (
 	"id" text NOT NULL,
 	"user_id" text NOT NULL,
