@@ -1,3 +1,4 @@
+import { Database } from 'bun:sqlite';
 import { describe, expect, test } from 'bun:test';
 import {
   clearScans,
@@ -9,6 +10,7 @@ import {
   verdictOf,
 } from '@tcscan/contracts/scan';
 import { FIXTURES } from '@tcscan/samples/catalog';
+import { databasePath } from '@tcscan/vision/index/store';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { printings } from '../src/db/schema';
@@ -16,6 +18,7 @@ import { addCard } from './support/catalog';
 import { asFile, plainPicture } from './support/photos';
 import { photoOf } from './support/samples';
 import { refusalOf, useTestServer } from './support/server';
+import { until } from './support/until';
 
 const server = useTestServer({ demo: true, scanner: true });
 
@@ -191,4 +194,16 @@ test('past the queue, scans get 503 with Retry-After', async () => {
     code: 'unavailable',
     details: { retryAfterSeconds: 2 },
   });
+});
+
+test('damage that a scan meets in the index is mended without a restart', async () => {
+  const { pictureIndex, scanner } = server.services;
+  const photo = await photoOf(FIXTURES.tenDollar);
+  const index = new Database(databasePath(pictureIndex.setup.indexDir));
+  index.run('UPDATE pictures SET thumbnail = zeroblob(length(thumbnail))');
+  index.close();
+  const { commit } = pictureIndex;
+  expect((await scanner.recognize(photo)).matches).toEqual([]);
+  await until(() => pictureIndex.commit > commit, 110_000);
+  expect((await scanner.recognize(photo)).matches).toHaveLength(1);
 });
