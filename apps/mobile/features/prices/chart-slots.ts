@@ -1,11 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 export interface ChartPoint {
   /** YYYY-MM-DD */
   date: string;
   /** US dollars */
   value: number;
 }
-
-export const DAY_MS = 86_400_000;
 
 /**
  * Spreads points, oldest first, over evenly spaced slots, so that a gap in time stays a gap. There is
@@ -15,7 +15,7 @@ export function toSlots(points: ChartPoint[], days: number, most: number): (Char
   const [first, last] = [points[0], points.at(-1)];
   if (!first || !last) return [];
   const ageOf = ({ date }: ChartPoint): number =>
-    (Date.parse(last.date) - Date.parse(date)) / DAY_MS;
+    (Date.parse(last.date) - Date.parse(date)) / millisecondsInDay;
   const span = Math.max(days, ageOf(first) + 1);
   const daysPerSlot = Math.ceil(span / most);
   const slots = Array<ChartPoint | null>(Math.ceil(span / daysPerSlot)).fill(null);

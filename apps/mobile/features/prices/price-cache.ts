@@ -1,7 +1,8 @@
 import type { Condition, PricedCard, PricePoint } from '@tcscan/contracts/cards';
 import { RECENT_DAYS } from '@tcscan/contracts/prices';
+import { millisecondsInDay } from 'date-fns/constants';
 import { createAccountStore } from '@/lib/session/account-store';
-import { DAY_MS, type ChartPoint } from './chart-slots';
+import type { ChartPoint } from './chart-slots';
 
 /** Android stores 2 MB an entry and 6 MB in all, and queued edits must always have room. */
 export const MAX_CACHE_CHARACTERS = 500_000;
@@ -21,11 +22,11 @@ const usePriceCache = createAccountStore<{ cards: CachedCard[] }>(
   () => ({ cards: [] }),
 );
 
-const isFresh = ({ loadedAt }: CachedCard): boolean => Date.now() - loadedAt < DAY_MS;
+const isFresh = ({ loadedAt }: CachedCard): boolean => Date.now() - loadedAt < millisecondsInDay;
 
 /** Market prices by condition, over the `days` that end with the newest point. */
 export function historyOf(points: PricePoint[], days = Infinity): History {
-  const start = Date.parse(points.at(-1)?.date ?? '') - days * DAY_MS;
+  const start = Date.parse(points.at(-1)?.date ?? '') - days * millisecondsInDay;
   const history: History = {};
   for (const { condition, date, market } of points) {
     if (date && market !== null && Date.parse(date) > start)

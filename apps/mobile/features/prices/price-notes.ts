@@ -1,7 +1,7 @@
 import { CONDITION_NAMES, valueAt, type Condition, type PricePoint } from '@tcscan/contracts/cards';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatAgo } from '@/lib/format';
 import type { Money } from '@/lib/money';
-import { DAY_MS } from './chart-slots';
 
 const STALE_AFTER_DAYS = 7;
 
@@ -19,7 +19,7 @@ export function missingPriceNote(
 
 /** A date in small print is easily missed, and a stopped feed must not be. */
 export function stalePriceNote(price: PricePoint | undefined): string | null {
-  return price?.date && Date.now() - Date.parse(price.date) > STALE_AFTER_DAYS * DAY_MS
+  return price?.date && Date.now() - Date.parse(price.date) > STALE_AFTER_DAYS * millisecondsInDay
     ? `This price was last updated ${formatAgo(price.date)}.`
     : null;
 }

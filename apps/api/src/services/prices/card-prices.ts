@@ -14,6 +14,7 @@ import {
   type GradedValue,
   type Prediction,
 } from '@tcscan/contracts/prices';
+import { millisecondsInDay } from 'date-fns/constants';
 import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { priceMonths } from '../../db/schema';
@@ -22,12 +23,12 @@ import { gradedValue } from './graded-value';
 import { forecast, HORIZON_DAYS } from './prediction';
 
 const COMPS_PER_GRADE = 20;
-const DAY_MS = 86_400_000;
 
 type Dated = PricePoint & { date: string };
 
-const dayOf = (date: string): number => Date.parse(date) / DAY_MS;
-const dateOf = (day: number): string => new Date(day * DAY_MS).toISOString().slice(0, 10);
+const dayOf = (date: string): number => Date.parse(date) / millisecondsInDay;
+const dateOf = (day: number): string =>
+  new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 
 function predict(cardId: string, history: Dated[]): Prediction | null {
   const series = history.flatMap(({ condition, date, market }) =>

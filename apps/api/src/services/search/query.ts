@@ -15,7 +15,8 @@ export interface Query {
   total?: string;
 }
 
-export const isTotal = (word: string): boolean => word.startsWith('/');
+const TOTAL = /\/\d+/g;
+
 export const isDigits = (word: string): boolean => /^\d/.test(word);
 const isCharacter = (word: string): boolean => word >= '\u3041';
 
@@ -31,9 +32,12 @@ function phrasesOf(words: string[]): Phrase[] {
   return phrases;
 }
 
-/** The words in each line of what `search_words` gives. */
-export const linesOf = (searchText: string): string[][] =>
-  searchText.split('\n').map((line) => line.split(' ').filter(Boolean));
+/** Takes apart what `search_words` gives: the words of each line, and the set total. */
+export function readWords(searchText: string): { lines: string[][]; total?: string } {
+  const totals = searchText.match(TOTAL);
+  const lines = (totals ? searchText.replace(TOTAL, '') : searchText).split('\n');
+  return { lines: lines.map((line) => line.match(/[^ ]+/g) ?? []), total: totals?.[0] };
+}
 
 /** The database spells the query, with the function that spelled the catalog. */
 export async function parseQuery(db: Database, typed: string): Promise<Query> {
@@ -43,11 +47,8 @@ export async function parseQuery(db: Database, typed: string): Promise<Query> {
     .replace(/(?<=\w)-[a-z]{0,2}0+$/i, '')
     .replace(/[\s\p{Cc}]+/gu, '\n');
   const [{ text }] = await db.rows<{ text: string }>(sql`SELECT search_words(${chunks}) AS text`);
-  const lines = linesOf(text);
-  return {
-    phrases: lines.flatMap((words) => phrasesOf(words.filter((word) => !isTotal(word)))),
-    total: lines.flat().find(isTotal),
-  };
+  const { lines, total } = readWords(text);
+  return { phrases: lines.flatMap(phrasesOf), total };
 }
 
 const ASIDES = new Set(

@@ -1,4 +1,4 @@
-import { isDigits, isTotal, linesOf, type Phrase, type Query } from './query';
+import { isDigits, readWords, type Phrase, type Query } from './query';
 
 /** What each way of matching costs. A printing's costs add up, and the cheapest comes first. */
 const COST = {
@@ -97,11 +97,8 @@ export const runTogether = ({ phrases }: Query): string =>
 
 /** How badly a printing fits the query; Infinity when it does not. */
 export function costOf(query: Query, searchText: string): number {
-  const lines = linesOf(searchText);
-  const total = lines.flat().find(isTotal);
-  const [name, setName, setCode, number, artNote] = lines.map((words) =>
-    words.filter((word) => !isTotal(word)),
-  );
+  const { lines, total } = readWords(searchText);
+  const [name, setName, setCode, number, artNote] = lines;
   const [typed, nameKey] = [runTogether(query), name.join('')];
   const cost = Math.min(
     costOfPhrases(query.phrases, { name, setName, setCode, number, artNote }),

@@ -13,7 +13,12 @@ const isRespellable = (word: string): boolean => /^\p{L}{3,}$/u.test(word);
 const typosAllowedIn = (word: string): number => (word.length < 6 ? 1 : word.length < 10 ? 2 : 3);
 const sortedLetters = (word: string): string => [...word].sort().join('');
 
+/** A bit for each letter that the word has. */
+const lettersOf = (word: string): number =>
+  [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 31)), 0);
+
 function typosBetween(typed: string, word: string): number {
+  if (typed.length >= 4 && word.includes(typed)) return INSIDE_WORD;
   const edits = distance(typed, word);
   // Two swapped letters are one slip.
   if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 1;
@@ -25,6 +30,7 @@ function typosBetween(typed: string, word: string): number {
 /** The catalog's distinct words, in memory, to tell what a mistyped one may have meant. */
 export class Vocabulary {
   private readonly words = new Set<string>();
+  private readonly entries: { word: string; letters: number }[] = [];
   private lastOrdinal = 0;
   private reading: Promise<void> = Promise.resolve();
 
@@ -49,18 +55,15 @@ export class Vocabulary {
   private nearest(typed: string): Map<string, number> {
     const allowed = typosAllowedIn(typed);
     const near: [word: string, typos: number][] = [];
-    for (const word of this.words) {
-      if (typed.length >= 4 && word.indexOf(typed) > 0) {
-        near.push([word, INSIDE_WORD]);
-        continue;
-      }
-      // People rarely get both of the first two letters wrong, and this skips most of the work.
-      const opensAlike = word[0] === typed[0] || word[0] === typed[1] || word[1] === typed[1];
-      if (!opensAlike && word[1] !== typed[0]) continue;
-      if (word.length < typed.length - allowed || word.startsWith(typed)) continue;
+    const letters = lettersOf(typed);
+    this.entries.forEach(({ word, letters: held }) => {
+      // Each typed letter that the word lacks is a typo, which rules out most words cheaply.
+      let lacking = letters & ~held;
+      for (let spared = 0; spared < allowed; spared++) lacking &= lacking - 1;
+      if (lacking || word.length < typed.length - allowed || word.startsWith(typed)) return;
       const typos = typosBetween(typed, word);
       if (Math.floor(typos) <= allowed) near.push([word, typos]);
-    }
+    });
     near.sort(([a, typosA], [b, typosB]) => typosA - typosB || (a < b ? -1 : 1));
     return new Map(near.slice(0, RESPELLINGS_PER_WORD));
   }
@@ -74,8 +77,11 @@ export class Vocabulary {
         ) batch`);
       if (last === null) return;
       for (const word of text.split(' ')) {
-        // A copy, because a slice would keep the whole batch in memory.
-        if (!this.words.has(word) && isRespellable(word)) this.words.add([...word].join(''));
+        if (this.words.has(word) || !isRespellable(word)) continue;
+        // A slice would keep the whole batch in memory.
+        const copy = [...word].join('');
+        this.words.add(copy);
+        this.entries.push({ word: copy, letters: lettersOf(copy) });
       }
       this.lastOrdinal = last;
       await new Promise(setImmediate);
