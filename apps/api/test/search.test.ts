@@ -17,6 +17,7 @@ const CATALOG = [
   ['zard-evo', 'pokemon', 'Charizard', 'Evolutions', 'EVO', '11/108', '2016-11-02'],
   ['zard-ex', 'pokemon', 'Charizard ex', 'Obsidian Flames', 'OBF', '125/197', '2023-08-11'],
   ['zard-dark', 'pokemon', 'Dark Charizard', 'Team Rocket', 'TR', '4/82', '2000-04-24'],
+  ['mew-again', 'pokemon', 'Mew', 'Expedition 2', 'E2', '9', '2003-01-01'],
   ['mew', 'pokemon', 'Mew', 'Expedition', 'ecard1', '55/165', '2002-09-15'],
   ['mew-box', 'pokemon', 'Code Card - Expedition Mew Box', 'Promos', 'PR', '', '2020-01-01'],
   ['flareon', 'pokemon', 'Flareon', 'Trainer Gallery', 'BRS', 'TG01/TG30', '2022-02-25'],

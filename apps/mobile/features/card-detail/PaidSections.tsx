@@ -84,7 +84,7 @@ export function PaidSections({
           loading={loading}
         />
       </PaidSection>
-      <PaidSection title="Graded sales" offer="What PSA, BGS, CGC, SGC and TAG slabs sold for">
+      <PaidSection title="Graded sales" offer="Sold prices by company and grade">
         {pricing ? <GradedSales pricing={pricing} /> : notLoaded}
       </PaidSection>
       <PaidSection title="30-day prediction" offer="Where the price is heading, with a range">

@@ -14,6 +14,7 @@ const COST = {
   setAfterWholeName: 0.1,
   typo: 3,
   otherNameWord: 0.1,
+  setNameWord: 0.01,
   midName: 0.25,
   noTotal: 2.5,
   otherTotal: 5,
@@ -84,6 +85,8 @@ function costOfPhrases(phrases: Phrase[], fields: Fields): number {
       opensName ||= fields.name[0].startsWith(phrase.words[0]);
     } else if (outside >= COST.setOrArtNote) setPhrases++;
   }
+  // "Base Set" before "Base Set 2".
+  if (setPhrases > 0) cost += fields.setName.length * COST.setNameWord;
   if (namedWords === 0) return cost;
   const otherWords = Math.min(Math.max(fields.name.length - namedWords, 0), 6);
   // "Charizard Evolutions" means that set's Charizard, not a box with both words in its name.
