@@ -141,7 +141,7 @@ test('history pages, settles a doubtful scan, and clears one or all with their p
   await button(page, `Delete scan of ${nmOnly.name}`).click();
   await expect(button(page, 'Delete scan of')).toHaveCount(2);
   await button(page, '$10.00').click();
-  await expect(page).toHaveURL(`/card/${records[0].cardId}`);
+  await expect(page).toHaveURL(`/card/${records[0].cardId}?scanId=${records[0].id}`);
   await page.goBack();
   await button(page, 'Clear all').click();
   await button(page, 'Delete all').click();

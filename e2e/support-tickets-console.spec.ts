@@ -39,7 +39,8 @@ test('an agent works through the queue by keyboard, with a saved reply', async (
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await page.keyboard.press('/');
-  await page.keyboard.type(user.email);
+  await page.keyboard.insertText(user.email);
+  await expect(page.getByRole('button', { name: 'All', pressed: true })).toBeVisible();
   const queue = page.getByRole('list', { name: 'Queue' }).getByRole('link');
   await expect(queue).toHaveText([/Waited longest/, /Came later/]);
   await page.keyboard.press('Escape');

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
 import { VariantChooser } from '@/features/scan/VariantChooser';
-import { ReportPriceButton } from '@/features/support/ReportButton';
+import { ReportLinks } from '@/features/support/ReportButton';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
 import { ConditionPrices } from './ConditionPrices';
@@ -16,7 +16,7 @@ import { SavedCopyNotice } from './SavedCopyNotice';
 import { useCardDetail } from './useCardDetail';
 
 export function CardDetailScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, scanId } = useLocalSearchParams<{ id: string; scanId?: string }>();
   const query = useCardDetail(id);
   const [condition, setCondition] = useState<Condition>('NM');
   const card = query.data?.card;
@@ -33,7 +33,7 @@ export function CardDetailScreen(): ReactElement {
             />
             <CardActions card={detail.card} prices={detail.prices} condition={condition} />
             <ConditionPrices detail={detail} condition={condition} onChoose={setCondition} />
-            <ReportPriceButton cardId={detail.card.id} condition={condition} />
+            <ReportLinks scanId={scanId} cardId={detail.card.id} condition={condition} />
             <Section title="Last 30 days">
               <PriceChart
                 label="30-day price"

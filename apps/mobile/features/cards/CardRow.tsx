@@ -8,8 +8,9 @@ import { useMoney } from '@/lib/money';
 import { CardArt } from './CardArt';
 import { finishOf, joinFacts, languageOf, placeOf } from './describe';
 
-export function openCard(card: Pick<Card, 'id'>): void {
-  router.push({ pathname: '/card/[id]', params: { id: card.id } });
+/** With `scanId`, Card detail also offers to report that scan. */
+export function openCard(card: Pick<Card, 'id'>, scanId?: string): void {
+  router.push({ pathname: '/card/[id]', params: { id: card.id, scanId } });
 }
 
 interface CardRowProps {

@@ -4,7 +4,6 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
-import { ReportScanButton } from '@/features/support/ReportButton';
 import { AddToLotButton } from '@/features/vendor/lots/OpenLot';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 import type { ScannedCard } from './scanned-card';
@@ -44,14 +43,6 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
         disabled={wishlist.adding}
         onPress={() => wishlist.add(scanned.chosen.card)}
       />
-      {scanned.scanId && (
-        <ReportScanButton
-          variant="outline"
-          scanId={scanned.scanId}
-          cardId={scanned.chosen.card.id}
-          condition={scanned.condition}
-        />
-      )}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { openCard } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { finishOf, joinFacts, placeOf, priceAt, priceBasisOf } from '@/features/cards/describe';
 import { missingPriceNote, stalePriceNote } from '@/features/prices/price-notes';
+import { ReportScanButton } from '@/features/support/ReportButton';
 import { cn } from '@/lib/cn';
 import { useWide } from '@/lib/layout';
 import { useMoney, type Money } from '@/lib/money';
@@ -107,6 +108,14 @@ export function ResultCard({
               Not this card?
             </Text>
           </Tappable>
+          {opensDetail && scanned.scanId && (
+            <ReportScanButton
+              scanId={scanned.scanId}
+              cardId={card.id}
+              condition={condition}
+              className="-mr-2 -ml-3"
+            />
+          )}
         </View>
       </View>
       <ConditionChooser value={condition} onChange={(next) => onRevise({ condition: next })} />

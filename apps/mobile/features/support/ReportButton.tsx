@@ -1,5 +1,6 @@
 import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
 import { startReport, type ReportTarget } from './report';
 
@@ -20,15 +21,19 @@ export function ReportScanButton({
   );
 }
 
-export function ReportPriceButton(target: Omit<ReportTarget, 'scanId'>): ReactElement {
+/** For Card detail, which knows a scan only when it was opened from history. */
+export function ReportLinks({ scanId, ...shown }: ReportTarget): ReactElement {
+  const link = { compact: true, icon: FlagIcon, variant: 'ghost' } as const;
   return (
-    <Button
-      compact
-      icon={FlagIcon}
-      label="Report wrong price"
-      variant="ghost"
-      className="-my-2 -ml-3 self-start"
-      onPress={() => startReport(target)}
-    />
+    <View className="-mx-3 -my-2 flex-row flex-wrap">
+      <Button {...link} label="Report wrong price" onPress={() => startReport(shown)} />
+      {scanId && (
+        <Button
+          {...link}
+          label="Report wrong card"
+          onPress={() => startReport({ scanId, ...shown })}
+        />
+      )}
+    </View>
   );
 }

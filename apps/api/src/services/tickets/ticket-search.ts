@@ -17,9 +17,11 @@ export const wordsWith = (text: string): SQL =>
 export function matching(search: string): SQL | undefined {
   if (/^#\d{1,9}$/.test(search)) return eq(tickets.number, Number(search.slice(1)));
   const words = sql`nullif(plainto_tsquery('english', ${spaced(search)})::text, '')`;
+  // One or two letters begin so many words that reading them all would be slow.
+  const unfinished = /[\p{L}\p{N}]{3}$/u.test(search) ? ':*' : '';
   const ownerOf = sql`(SELECT ${users.id} FROM ${users} WHERE ${users.email} = lower(${search}))`;
   return or(
-    sql`${tickets.words} @@ (${words} || ':*')::tsquery`,
+    sql`${tickets.words} @@ (${words} || ${unfinished})::tsquery`,
     /^\d{1,9}$/.test(search) ? eq(tickets.number, Number(search)) : undefined,
     search.includes('@') ? eq(tickets.userId, ownerOf) : undefined,
   );

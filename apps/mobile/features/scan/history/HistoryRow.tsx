@@ -6,7 +6,6 @@ import { IconButton, Tappable, Text } from '@/components/ui';
 import { CardFrame } from '@/features/cards/CardArt';
 import { CardRow } from '@/features/cards/CardRow';
 import { priceAt, priceDateOf } from '@/features/cards/describe';
-import { ReportScanButton } from '@/features/support/ReportButton';
 import { formatAgo } from '@/lib/format';
 
 interface HistoryRowProps {
@@ -34,12 +33,7 @@ export function HistoryRow({ scan, onOpen, onDelete }: HistoryRowProps): ReactEl
         priceNote={price && priceDateOf(price)}
         detail={when}
         onPress={onOpen}
-        trailing={
-          <>
-            <ReportScanButton scanId={scan.id} className="-mr-1" />
-            {remove}
-          </>
-        }
+        trailing={remove}
       />
     );
   return (

@@ -54,7 +54,7 @@ export function ScanHistoryScreen(): ReactElement {
         renderItem={(scan) => (
           <HistoryRow
             scan={scan}
-            onOpen={() => (scan.card ? openCard(scan.card) : setUnsettled(scan))}
+            onOpen={() => (scan.card ? openCard(scan.card, scan.id) : setUnsettled(scan))}
             onDelete={() => remove.mutate({ params: { id: scan.id } })}
           />
         )}

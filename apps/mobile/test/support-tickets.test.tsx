@@ -1,0 +1,90 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+import { pickPhoto } from '@/lib/photo';
+import { endSession, startSession } from '@/lib/session/session';
+import { candidate, user } from './support/records';
+
+// The file system is the in-memory one that Expo ships for tests.
+jest.mock('@/lib/photo', () => ({ ...jest.requireActual('@/lib/photo'), pickPhoto: jest.fn() }));
+
+const PATIENT = { timeout: 60_000 };
+const at = '2026-01-01T00:00:00.000Z';
+let reachable;
+let sent;
+
+globalThis.FormData = class extends Map {
+  append = this.set;
+};
+
+function ticketOf({ subject, body, clientId }) {
+  return {
+    ...{ id: 't1', userId: user.id, reference: '#1001', subject, body, clientId, createdAt: at },
+    ...{ status: 'open', unread: false, lastMessage: { from: 'user', text: body, at } },
+    ...{ screenshotKey: null, screenshotUrl: null, messages: [], report: null, closedBy: null },
+  };
+}
+
+function answer(path, { method, body }) {
+  const { card, prices } = candidate('c1', 1);
+  if (path === '/cards/c1') return { ...card, prices, variants: [] };
+  if (!reachable || method !== 'POST') throw new Error('Out of reach');
+  sent[path] = path === '/media' ? body.get('photo').textSync() : JSON.parse(body);
+  return path === '/media' ? { key: 'k1', url: '/k1' } : ticketOf(sent[path]);
+}
+
+beforeEach(async () => {
+  sent = {};
+  globalThis.fetch = async (url, request) => {
+    const reply = answer(url.split('/api/v1')[1], request);
+    return { ok: true, json: async () => reply };
+  };
+  pickPhoto.mockImplementation(async () => {
+    const file = new File(Paths.cache, 'picked.jpg');
+    file.write('the picture');
+    return { uri: file.uri, file };
+  });
+  await startSession({ token: 'token-1', user });
+});
+afterEach(() => act(() => endSession('left')));
+
+const shelved = () => new Directory(Paths.document, 'support-pictures').list();
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name }, PATIENT);
+  await act(async () => fireEvent.press(button));
+}
+
+async function reportWithScreenshot() {
+  renderRouter('./app', { initialUrl: '/support/new?cardId=c1' });
+  await press('Add a screenshot');
+  await screen.findByLabelText('Remove picture 1', {}, PATIENT);
+  expect(shelved()).toHaveLength(1);
+}
+
+test('a report waits with its picture, then goes out with the platform and frees the picture', async () => {
+  reachable = false;
+  await reportWithScreenshot();
+  await press('Send');
+  await screen.findByText(/^Saved on this device/, {}, PATIENT);
+  reachable = true;
+  await screen.findByText('#1001 · Open', {}, PATIENT);
+  expect(sent).toMatchObject({
+    '/media': 'the picture',
+    '/tickets': {
+      subject: 'Wrong price: Card c1',
+      screenshotKey: 'k1',
+      report: {
+        price: { condition: 'NM', market: 10 },
+        device: { platform: expect.stringContaining(Platform.OS) },
+      },
+    },
+  });
+  await waitFor(() => expect(shelved()).toEqual([]), PATIENT);
+});
+
+test("signing out removes a draft's picture from the phone", async () => {
+  await reportWithScreenshot();
+  await act(() => endSession('left'));
+  expect(shelved()).toEqual([]);
+});
