@@ -61,6 +61,8 @@ export type PricePoint = z.infer<typeof pricePointSchema>;
 export const pricedCardSchema = z.object({ card: cardSchema, prices: z.array(pricePointSchema) });
 export type PricedCard = z.infer<typeof pricedCardSchema>;
 
+export type MarketPrice = Pick<PricePoint, 'condition' | 'market'>;
+
 export interface Valuation {
   market: number | null;
   /** The condition has no price, so the Near Mint price stands in. */
@@ -68,7 +70,7 @@ export interface Valuation {
 }
 
 /** What a raw card counts for in a lot or a total. */
-export function valueAt(prices: PricePoint[], condition: Condition): Valuation {
+export function valueAt(prices: MarketPrice[], condition: Condition): Valuation {
   const marketAt = (wanted: Condition): number | null =>
     prices.find((price) => price.condition === wanted)?.market ?? null;
   const exact = marketAt(condition);

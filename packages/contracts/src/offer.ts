@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { centsIn, DOLLARS, exchange, smallestCoinOf, type Denomination } from './books';
-import { valueAt, type Condition, type PricePoint } from './cards';
+import { valueAt, type Condition, type MarketPrice } from './cards';
 import { fromCents, percentOf, toCents } from './money';
 
 // The arithmetic of a buy lot, for the app and the server alike.
@@ -31,7 +31,7 @@ export function offerFor(
 
 /** A card at today's prices. */
 export function quote(
-  line: { prices: PricePoint[]; condition: Condition; offerOverride: number | null },
+  line: { prices: MarketPrice[]; condition: Condition; offerOverride: number | null },
   terms: Terms,
 ): Quote {
   const { market, estimated } = valueAt(line.prices, line.condition);

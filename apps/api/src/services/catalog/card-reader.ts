@@ -1,6 +1,11 @@
-import { CONDITIONS, type PricedCard, type PricePoint } from '@tcscan/contracts/cards';
-import { fromCents } from '@tcscan/contracts/money';
-import { and, eq, type SQL } from 'drizzle-orm';
+import {
+  CONDITIONS,
+  type Condition,
+  type PricedCard,
+  type PricePoint,
+} from '@tcscan/contracts/cards';
+import { fromCents, type Cents } from '@tcscan/contracts/money';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
 import { cardAliases, cards, pictures, prices, printings } from '../../db/schema';
@@ -8,8 +13,22 @@ import { found } from '../../errors';
 import { pictureUrl } from './picture-files';
 import { plainestFirst } from './variant-order';
 
-function toPricePoint(row: typeof prices.$inferSelect): PricePoint {
-  const { cardId, condition, market, low, date, importedOn, marketMonthAgo } = row;
+type PriceCells = [
+  condition: Condition,
+  market: Cents | null,
+  low: Cents | null,
+  date: string | null,
+  importedOn: string,
+  marketMonthAgo: Cents | null,
+];
+
+/** A card's prices in one cell: a row for each would repeat the card, and cost far more to read. */
+const priceCells = sql<PriceCells[] | null>`(
+  SELECT json_agg(json_build_array(condition, market, low, date, imported_on, market_month_ago))
+  FROM ${prices} WHERE card_id = cards.id)`;
+
+function toPricePoint(cardId: string, cells: PriceCells): PricePoint {
+  const [condition, market, low, date, importedOn, marketMonthAgo] = cells;
   return {
     cardId,
     condition,
@@ -64,25 +83,24 @@ export class CardReader {
         card: { id: cards.id, printingId: cards.printingId, variant: cards.variant },
         printing: { game, setCode, setName, number, name, artNote, language, releaseDate, sample },
         pictureKey: pictures.key,
-        price: prices,
+        cells: priceCells,
       })
       .from(cards)
       .innerJoin(printings, eq(printings.id, cards.printingId))
       .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
-      .leftJoin(prices, eq(prices.cardId, cards.id))
       .where(condition);
 
-    const result = new Map<string, PricedCard>();
-    for (const { card, printing, pictureKey, price } of rows) {
-      const priced = result.get(card.id) ?? {
-        card: { ...card, ...printing, imageUrl: pictureKey && pictureUrl(pictureKey) },
-        prices: [],
-      };
-      if (price) priced.prices.push(toPricePoint(price));
-      result.set(card.id, priced);
-    }
     const rank = (price: PricePoint): number => CONDITIONS.indexOf(price.condition);
-    for (const priced of result.values()) priced.prices.sort((a, b) => rank(a) - rank(b));
-    return result;
+    return new Map(
+      rows.map(({ card, printing, pictureKey, cells }) => [
+        card.id,
+        {
+          card: { ...card, ...printing, imageUrl: pictureKey && pictureUrl(pictureKey) },
+          prices: (cells ?? [])
+            .map((price) => toPricePoint(card.id, price))
+            .sort((a, b) => rank(a) - rank(b)),
+        },
+      ]),
+    );
   }
 }

@@ -1,4 +1,4 @@
-import type { PricedCard } from '@tcscan/contracts/cards';
+import type { MarketPrice } from '@tcscan/contracts/cards';
 import type { Page } from '@tcscan/contracts/endpoint';
 import {
   UNDECIDED,
@@ -9,7 +9,7 @@ import {
 } from '@tcscan/contracts/lots';
 import { fromCents } from '@tcscan/contracts/money';
 import { offerFor, quote, totalsOf, type Quote } from '@tcscan/contracts/offer';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { isAnyOf, olderThanCursor, toPage } from '../../db/paging';
 import { deals, lotItems, lots } from '../../db/schema';
@@ -19,13 +19,12 @@ import type { CardReader } from '../catalog/card-reader';
 export type LotRow = typeof lots.$inferSelect;
 type ItemRow = typeof lotItems.$inferSelect;
 
-/** Only an open lot needs its cards' prices. */
-function quoteOf(lot: LotRow, item: ItemRow, cards: Map<string, PricedCard>): Quote {
+type QuotedRow = Pick<ItemRow, 'condition' | 'offerOverride' | 'marketValue' | 'estimated'>;
+
+function quoteOf(lot: LotRow, item: QuotedRow, prices: MarketPrice[]): Quote {
   const offerOverride = fromCents(item.offerOverride);
-  if (lot.status === 'open') {
-    const { prices } = found(cards.get(item.cardId), 'card');
+  if (lot.status === 'open')
     return quote({ prices, condition: item.condition, offerOverride }, lot);
-  }
   const marketValue = fromCents(item.marketValue);
   const offer = offerFor(marketValue, offerOverride, lot);
   return { marketValue, estimated: item.estimated, offer };
@@ -52,11 +51,24 @@ export class LotReader {
       .orderBy(desc(lots.id))
       .limit(query.limit + 1);
     const page = toPage(rows, query.limit, ({ id }) => id);
-    const byLot = Map.groupBy(await this.rowsOf(page.items), ({ lotId }) => lotId);
-    const itemsOf = ({ id }: LotRow): ItemRow[] => byLot.get(id) ?? [];
-    const live = page.items.filter(({ status }) => status === 'open').flatMap(itemsOf);
-    const cards = await this.cards.byIds(live.map(({ cardId }) => cardId));
-    const quotesOf = (lot: LotRow): Quote[] => itemsOf(lot).map((row) => quoteOf(lot, row, cards));
+    const ids = page.items.map(({ id }) => id);
+    // Totals need no cards, only the two prices that an item of an open lot can be valued at.
+    const contents = await this.db.rows<{
+      id: string;
+      items: (QuotedRow & { prices: MarketPrice[] | null })[];
+    }>(sql`
+      SELECT lots.id, json_agg(json_build_object(
+        'condition', item.condition, 'offerOverride', offer_override,
+        'marketValue', market_value, 'estimated', estimated,
+        'prices', CASE WHEN status = 'open' THEN (
+          SELECT json_agg(json_build_object('condition', condition, 'market', market / 100::float8))
+          FROM prices WHERE card_id = item.card_id AND condition IN (item.condition, 'NM')) END
+      )) AS items
+      FROM lots JOIN lot_items item ON lot_id = lots.id
+      WHERE ${isAnyOf(lots.id, ids)} GROUP BY lots.id`);
+    const itemsOf = new Map(contents.map(({ id, items }) => [id, items]));
+    const quotesOf = (lot: LotRow): Quote[] =>
+      (itemsOf.get(lot.id) ?? []).map((item) => quoteOf(lot, item, item.prices ?? []));
     return { ...page, items: page.items.map((lot) => summaryOf(lot, quotesOf(lot))) };
   }
 
@@ -73,7 +85,12 @@ export class LotReader {
   }
 
   async present(lot: LotRow): Promise<Lot> {
-    const items = await this.presentItems(lot, await this.rowsOf([lot]));
+    const rows = await this.db
+      .select()
+      .from(lotItems)
+      .where(eq(lotItems.lotId, lot.id))
+      .orderBy(desc(lotItems.position));
+    const items = await this.presentItems(lot, rows);
     const [deal] = await this.db
       .select({ id: deals.id })
       .from(deals)
@@ -83,20 +100,10 @@ export class LotReader {
 
   async presentItems(lot: LotRow, rows: ItemRow[]): Promise<LotItem[]> {
     const cards = await this.cards.byIds(rows.map(({ cardId }) => cardId));
-    return rows.map((row) => ({
-      ...row,
-      ...found(cards.get(row.cardId), 'card'),
-      ...quoteOf(lot, row, cards),
-      offerOverride: fromCents(row.offerOverride),
-    }));
-  }
-
-  private rowsOf(wanted: LotRow[]): Promise<ItemRow[]> {
-    const ids = wanted.map(({ id }) => id);
-    return this.db
-      .select()
-      .from(lotItems)
-      .where(isAnyOf(lotItems.lotId, ids))
-      .orderBy(desc(lotItems.position));
+    return rows.map((row) => {
+      const priced = found(cards.get(row.cardId), 'card');
+      const offerOverride = fromCents(row.offerOverride);
+      return { ...row, ...priced, ...quoteOf(lot, row, priced.prices), offerOverride };
+    });
   }
 }

@@ -7,7 +7,6 @@ import { StackPlusIcon } from 'phosphor-react-native/src/icons/StackPlus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, Tappable, Text } from '@/components/ui';
-import { joinFacts } from '@/features/cards/describe';
 import type { ScannedCard } from '@/features/scan/scanned-card';
 import { useApiQuery } from '@/lib/api';
 import { useUser } from '@/lib/session/session';
@@ -21,7 +20,7 @@ import { TotalsBar } from './TotalsBar';
 const NEWEST_UNDECIDED = { query: { undecided: 'true', limit: 1 } } as const;
 
 /** The lot last opened on this device while it is undecided, or else the newest such lot. */
-function useOpenLot(): Lot | undefined {
+export function useOpenLot(): Lot | undefined {
   const pro = hasAccess(useUser(), 'pro');
   const chosenId = useDesk((desk) => desk.lotId);
   const chosen = useLot(pro ? chosenId : null);
@@ -32,18 +31,27 @@ function useOpenLot(): Lot | undefined {
   return lot && isUndecided(lot) ? lot : undefined;
 }
 
-export function OpenLotBar(): ReactElement | null {
-  const lot = useOpenLot();
-  if (!lot) return null;
+export function OpenLotBar({ lot }: { lot: Lot }): ReactElement {
   return (
     <Tappable
       onPress={() => router.push(`/lots/${lot.id}`)}
       className="flex-row items-center gap-2 border-t border-rule px-4 py-1.5"
     >
       <View className="flex-1 gap-0.5">
-        <Text variant="caption" tone="ink" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-          {joinFacts(`Lot: ${lot.customerLabel}`, contentsOf(lot.totals))}
-        </Text>
+        <View className="flex-row gap-2">
+          <Text
+            variant="caption"
+            tone="ink"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            className="min-w-16 flex-1"
+          >
+            Lot: {lot.customerLabel}
+          </Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.4} className="shrink">
+            {contentsOf(lot.totals)}
+          </Text>
+        </View>
         <TotalsBar lot={lot} />
       </View>
       <Icon icon={CaretRightIcon} size={14} tone="soft" weight="bold" />
