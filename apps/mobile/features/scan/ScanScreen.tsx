@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoMark } from '@/components/shell/DemoMark';
 import { IconButton } from '@/components/ui';
-import { OpenLotBar } from '@/features/vendor/lots/OpenLot';
+import { OpenLotBar, useOpenLot } from '@/features/vendor/lots/OpenLot';
 import { cn } from '@/lib/cn';
 import { GamePicker } from './GamePicker';
 import { ResultActions } from './ResultActions';
@@ -20,6 +20,7 @@ import { useScanner } from './useScanner';
 export function ScanScreen(): ReactElement {
   const scanner = useScanner(putInSitting);
   const [listOpen, setListOpen] = useState(false);
+  const lot = useOpenLot();
   const focused = useIsFocused();
   const { top } = useSafeAreaInsets();
   return (
@@ -29,26 +30,24 @@ export function ScanScreen(): ReactElement {
         scanner={scanner}
         paused={listOpen}
         aside={<RecentLines />}
+        banner={lot && <OpenLotBar lot={lot} />}
         header={
-          <>
-            <View
-              className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"
-              style={{ paddingTop: top + 6 }}
-            >
-              <View className="flex-1 flex-row">
-                <TallyButton onPress={() => setListOpen(true)} />
-              </View>
-              <DemoMark />
-              <GamePicker />
-              <IconButton
-                icon={ClockCounterClockwiseIcon}
-                label="Scan history"
-                className="-ml-1"
-                onPress={() => router.push('/scans')}
-              />
+          <View
+            className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"
+            style={{ paddingTop: top + 6 }}
+          >
+            <View className="flex-1 flex-row">
+              <TallyButton onPress={() => setListOpen(true)} />
             </View>
-            <OpenLotBar />
-          </>
+            <DemoMark />
+            <GamePicker />
+            <IconButton
+              icon={ClockCounterClockwiseIcon}
+              label="Scan history"
+              className="-ml-1"
+              onPress={() => router.push('/scans')}
+            />
+          </View>
         }
         actions={(scanned) => <ResultActions scanned={scanned} />}
       />

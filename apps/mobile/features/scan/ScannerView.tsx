@@ -29,6 +29,8 @@ interface ScannerViewProps {
   scanner: Scanner;
   /** Over the camera, and dark like it. */
   header: ReactNode;
+  /** Under the header. The result gives way to it, so that the camera keeps its least height. */
+  banner?: ReactNode;
   /** The buttons on a result. */
   actions: (scanned: ScannedCard) => ReactNode;
   /** Under the result, where the screen is wide enough. */
@@ -42,6 +44,7 @@ interface ScannerViewProps {
 export function ScannerView({
   scanner,
   header,
+  banner,
   actions,
   aside,
   embedded = false,
@@ -76,8 +79,9 @@ export function ScannerView({
   return (
     <View className={cn('flex-1', sideBySide && 'flex-row')}>
       <ScopedTheme theme="dark">
-        <View className="min-h-52 flex-1 bg-canvas">
+        <View className={cn('flex-1 bg-canvas', banner ? 'min-h-68' : 'min-h-52')}>
           {header}
+          {banner}
           <Viewfinder
             ref={capture.camera}
             onStatus={capture.setStatus}

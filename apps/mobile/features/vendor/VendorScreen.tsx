@@ -4,6 +4,7 @@ import { StorefrontIcon } from 'phosphor-react-native/src/icons/Storefront';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, Segmented } from '@/components/ui';
+import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
 import { PointOfSale } from './deals/PointOfSale';
 import { LotList } from './lots/LotList';
@@ -18,7 +19,7 @@ export function VendorScreen(): ReactElement {
   const [tool, setTool] = useState<ToolName>('Lots');
   const Tool = TOOLS[tool];
   return (
-    <Screen title="Vendor" scroll={false}>
+    <Screen title="Vendor" subtitle={useMoney().note ?? undefined} scroll={false}>
       {hasAccess(useUser(), 'pro') ? (
         <>
           <Segmented

@@ -37,8 +37,7 @@ function share(lot: Lot): void {
 function doubtsAbout({ items, totals: { estimatedCount, unpricedCount } }: Lot): string[] {
   const free = items.filter(({ offer }) => offer === null).length;
   return [
-    estimatedCount > 0 &&
-      `Estimated at the Near Mint price, for want of one in its condition: ${countOf(estimatedCount, 'card')}.`,
+    estimatedCount > 0 && `Estimated from the Near Mint price: ${countOf(estimatedCount, 'card')}.`,
     unpricedCount > 0 && `Unpriced: ${countOf(unpricedCount, 'card')}.`,
     free > 0 && `With no offer, entering stock at no cost: ${countOf(free, 'card')}.`,
   ].filter((doubt) => doubt !== false);

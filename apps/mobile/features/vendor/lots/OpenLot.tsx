@@ -24,7 +24,8 @@ export function useOpenLot(): Lot | undefined {
   const pro = hasAccess(useUser(), 'pro');
   const chosenId = useDesk((desk) => desk.lotId);
   const chosen = useLot(pro ? chosenId : null);
-  const lacksOne = pro && (!chosenId || (chosen.lot !== undefined && !isUndecided(chosen.lot)));
+  const lacksOne =
+    pro && (chosen.lot ? !isUndecided(chosen.lot) : !chosenId || chosen.query.isError);
   const newest = useApiQuery(listLots, NEWEST_UNDECIDED, { enabled: lacksOne });
   const fallback = useLot(lacksOne ? newest.data?.items[0]?.id : null);
   const { lot } = lacksOne ? fallback : chosen;

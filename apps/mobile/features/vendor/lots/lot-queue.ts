@@ -79,13 +79,13 @@ export function removeItem({ lotId, id }: LotItem): void {
 /** A scan's key is its item's id, so a correction of the scan corrects the lot. False if it is in none. */
 export function correctInLot(key: string, line: Line): boolean {
   const edits = outbox.letters().map(({ job }) => job);
-  const item = queryClient
+  const items = queryClient
     .getQueriesData<Lot>({ queryKey: [getLot.path] })
     .flatMap(([, lot]) => (lot && isUndecided(lot) ? withEdits(lot, edits).items : []))
-    .find(({ id }) => id === key);
-  if (item && (item.cardId !== line.card.id || item.condition !== line.condition))
-    changeItem(item, line);
-  return item !== undefined;
+    .filter(({ id }) => id === key);
+  for (const item of items)
+    if (item.cardId !== line.card.id || item.condition !== line.condition) changeItem(item, line);
+  return items.length > 0;
 }
 
 interface LotView {
