@@ -1,6 +1,6 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
@@ -30,7 +30,7 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
         <Button
           compact
           label="Add to collection"
-          icon={PlusIcon}
+
           className="grow"
           onPress={() => collect(line ?? { ...scanned, quantity: 1 })}
         />

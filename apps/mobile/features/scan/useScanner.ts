@@ -8,6 +8,7 @@ import { rememberPrices } from '@/features/prices/price-cache';
 import { api, invalidate } from '@/lib/api';
 import { discardPhoto, type Photo } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
+import { useSession, useUser } from '@/lib/session/session';
 import { correctHistory } from './corrections';
 import type { ScannedCard } from './scanned-card';
 import { createScanner, type Scanner, type Shot } from './scanner-store';
@@ -41,6 +42,7 @@ async function variantsOf({ id }: Card): Promise<PricedCard[]> {
 
 /** `onScanned` hears of each card once it is settled, and again after each correction. */
 export function useScanner(onScanned?: (scanned: ScannedCard) => void): Scanner {
+  const { id: userId } = useUser();
   const listener = useRef(onScanned);
   useEffect(() => {
     listener.current = onScanned;
@@ -52,6 +54,8 @@ export function useScanner(onScanned?: (scanned: ScannedCard) => void): Scanner 
       newKey: randomUUID,
       release: discardPhoto,
       report(scanned, before) {
+        // A slow reply can arrive after someone else has signed in.
+        if (useSession.getState().user?.id !== userId) return;
         correctHistory(scanned, before);
         listener.current?.(scanned);
       },

@@ -14,11 +14,13 @@ const MAX_QUANTITY = 999;
 export function priceNoteOf({ chosen: { prices }, condition, quantity }: Line): string {
   const { estimated } = valueAt(prices, condition);
   const price = priceAt(prices, estimated ? 'NM' : condition);
-  return joinFacts(
+  return [
     quantity > 1 && `${quantity} copies`,
     estimated && 'estimated',
     price && priceDateOf(price),
-  );
+  ]
+    .filter(Boolean)
+    .join('\n');
 }
 
 interface LineRowProps {

@@ -6,8 +6,8 @@ import { createAccountStore } from '@/lib/session/account-store';
 import { useUnsentWork } from '@/lib/session/sign-out';
 import type { ScannedCard } from '../scanned-card';
 
-/** A line takes about 3 KB, and Android's storage refuses an entry over 2 MB. */
-export const MAX_LINES = 500;
+/** A line takes 2 to 5 KB, and Android's storage cannot read an entry over 2 MB. */
+const MAX_LINES = 300;
 
 export interface Line extends ScannedCard {
   quantity: number;
