@@ -14,6 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList } from '@/components/ui';
+import { rememberPrices } from '@/features/prices/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { BindersSheet } from './BindersSheet';
 import { CollectionFilters } from './CollectionFilters';
@@ -37,6 +38,12 @@ export function CollectionScreen(): ReactElement {
   const filter = { ...chosen, binderId: binderOf(chosen.binderId)?.id };
   const view = useCollection(filter);
   const { add } = useCollectionActions();
+
+  function edit(entry: CollectionItem): void {
+    // The sheet leads on to Card detail, which must open offline too.
+    rememberPrices([entry], view.asOf);
+    setEditing(entry);
+  }
 
   const empty = view.filtered ? (
     <EmptyState icon={FunnelIcon} title="No cards match">
@@ -82,7 +89,7 @@ export function CollectionScreen(): ReactElement {
           <EntryRow
             entry={entry}
             binderName={binderOf(entry.binderId)?.name}
-            onPress={() => setEditing(entry)}
+            onPress={() => edit(entry)}
           />
         )}
         empty={empty}

@@ -11,6 +11,7 @@ import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList, Tag, Text } from '@/components/ui';
 import { CardRow, openCard } from '@/features/cards/CardRow';
 import { valuationNoteOf } from '@/features/cards/describe';
+import { rememberPrices } from '@/features/prices/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { usePagedQuery } from '@/lib/api';
 import { formatAmount, useMoney, type Money } from '@/lib/money';
@@ -31,11 +32,12 @@ function isAtTarget(
 
 interface WishRowProps {
   wish: WishlistItem;
+  onOpen: () => void;
   onTarget: () => void;
   onRemove: () => void;
 }
 
-function WishRow({ wish, onTarget, onRemove }: WishRowProps): ReactElement {
+function WishRow({ wish, onOpen, onTarget, onRemove }: WishRowProps): ReactElement {
   const money = useMoney();
   const { card, prices, targetPriceTyped: target } = wish;
   return (
@@ -48,7 +50,7 @@ function WishRow({ wish, onTarget, onRemove }: WishRowProps): ReactElement {
           {valuationNoteOf(prices, 'NM')}
         </Text>
       }
-      onPress={() => openCard(card)}
+      onPress={onOpen}
     >
       <View className="flex-row items-center gap-2">
         <Button
@@ -78,6 +80,11 @@ export function WishlistScreen(): ReactElement {
   const [searching, setSearching] = useState(false);
   const [targeting, setTargeting] = useState<WishlistItem | null>(null);
   const search = (): void => setSearching(true);
+
+  function showDetail(wish: WishlistItem): void {
+    rememberPrices([wish], wishes.dataUpdatedAt);
+    openCard(wish.card);
+  }
   return (
     <Screen
       title="Wishlist"
@@ -90,7 +97,12 @@ export function WishlistScreen(): ReactElement {
         keyExtractor={({ id }) => id}
         header={note ? <Text variant="caption">{note}</Text> : undefined}
         renderItem={(wish) => (
-          <WishRow wish={wish} onTarget={() => setTargeting(wish)} onRemove={() => remove(wish)} />
+          <WishRow
+            wish={wish}
+            onOpen={() => showDetail(wish)}
+            onTarget={() => setTargeting(wish)}
+            onRemove={() => remove(wish)}
+          />
         )}
         empty={
           <EmptyState
