@@ -17,3 +17,9 @@ const child = spawn(bun, [main, ...process.argv.slice(2)], {
 });
 for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
 child.on('exit', (code) => process.exit(code ?? 1));
+
+// npm passes a signal only to the shell that it started us from, which dies and leaves us behind.
+if (process.env.npm_lifecycle_script?.includes('tcscan')) {
+  const shell = process.ppid;
+  setInterval(() => process.ppid !== shell && child.kill(), 200);
+}
