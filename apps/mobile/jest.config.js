@@ -14,6 +14,8 @@ module.exports = {
   // On a cold cache, the first test that renders a route also compiles the whole app.
   testTimeout: 300_000,
   maxWorkers: 2,
+  // The query cache keeps five-minute timers, which would hold a finished run open.
+  forceExit: true,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
