@@ -37,7 +37,7 @@ export interface StoredPicture {
   thumbnail: Uint8Array;
 }
 
-export class DamagedIndex extends Error {}
+class DamagedIndex extends Error {}
 
 export function isDamage(error: unknown): boolean {
   return (
