@@ -4,7 +4,7 @@ import { DIMENSIONS, type Signature } from './projection';
 // word compares 32 rows at once.
 
 /** A query is compared only in its strongest dimensions, whose signs noise rarely flips. */
-const COMPARED = 44;
+const COMPARED = 36;
 /** Enough bits to count up to `COMPARED`. */
 const COUNT_BITS = 6;
 const COUNT_MASK = 2 ** COUNT_BITS - 1;

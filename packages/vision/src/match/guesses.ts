@@ -92,20 +92,27 @@ export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round>
 
   const thorough = posesOf(outlines.thorough);
   const best = thorough.slice(0, 1);
-  yield { poses: bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), whole]), tries: 3 };
-  yield { poses: bothWaysUp([...best, whole]).map(mirrored), tries: 1 };
-
   const outlined = outlines.thorough.some(({ score }) => score >= UNMISTAKABLE);
+  const filling = outlined ? [] : [whole];
+  yield {
+    poses: bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), ...filling]),
+    tries: 3,
+  };
+  yield { poses: bothWaysUp(outlined ? best : [...best, whole]).map(mirrored), tries: 1 };
+
   // A card seen from a low angle looks wider than it is high.
-  const foreshortened = [...thorough.slice(0, 2), ...obvious, whole].map(quarterTurned);
+  const foreshortened = [...best, ...obvious].map(quarterTurned);
   const others = bothWaysUp([...thorough.slice(3), ...foreshortened]);
   yield { poses: others, tries: 2, longShots: outlined };
   const inner = posesOf(outlines.inner);
   const coloured = posesOf(outlines.byColour);
-  yield { poses: bothWaysUp(inner.slice(0, 2)), tries: 1 };
+  yield { poses: bothWaysUp(inner.slice(0, 1)), tries: 1 };
   const partial = [...obvious, ...thorough.slice(0, 4), ...inner, ...coloured].flatMap(completed);
   yield {
-    poses: [...bothWaysUp([...inner.slice(2), ...coloured]), ...partial],
+    poses: [
+      ...bothWaysUp([...inner.slice(1), ...coloured, whole, quarterTurned(whole)]),
+      ...partial,
+    ],
     tries: 3,
     longShots: true,
   };

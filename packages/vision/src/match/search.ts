@@ -36,10 +36,10 @@ const HITS_PER_GUESS = 3;
 const FITS_A_FRAME = 0.22;
 const WORTH_WEIGHING = 0.05;
 /** Shares of the card's height. */
-const SAME_GUESS = 0.015;
+const SAME_GUESS = 0.025;
 const SAME_LEAD = 0.04;
 /** A long shot is looked up in this many pictures; one with its frame will lead to the card. */
-const SCOUTED_PICTURES = 16_000;
+const SCOUTED_PICTURES = 6000;
 
 export function middleOf({ width, height }: Layers): Point {
   return [width / 2, height / 2];
