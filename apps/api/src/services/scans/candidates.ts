@@ -50,6 +50,7 @@ export class Candidates {
   ) {}
 
   async of({ matches, twinCount, failure }: Recognition): Promise<Identification> {
+    if (matches.length === 0) return { candidates: [], twinCount, failure };
     const owners = await this.printingsOf(matches.map(({ id }) => id));
     const ranked: RankedPrinting[] = [];
     let unseenTwins: string[] | undefined;
