@@ -9,7 +9,15 @@ import { until } from './support/until';
 
 /** Every other table counts as personal, so a new one must be listed here or be purged. */
 const IMPERSONAL = [
-  ...['printings', 'product_groups', 'pictures', 'picture_links', 'cards', 'card_aliases'],
+  ...[
+    'printings',
+    'product_groups',
+    'pictures',
+    'picture_links',
+    'cards',
+    'card_aliases',
+    'unlinked_games',
+  ],
   ...['prices', 'price_months', 'graded_sales', 'exchange_rates', 'sync_runs', 'synced_files'],
   ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'verifications'],
 ];
