@@ -6,6 +6,7 @@ import { SocialSignIn } from './accounts/social-sign-in';
 import { Users } from './accounts/users';
 import { Browsing } from './catalog/browsing';
 import { CardReader } from './catalog/card-reader';
+import { CatalogWriter } from './catalog/write/catalog-writer';
 import { Binders } from './collection/binders';
 import { Entries } from './collection/entries';
 import { Portfolio } from './collection/portfolio';
@@ -16,12 +17,11 @@ import { Moderation } from './community/moderation';
 import { AuditTrail } from './console/audit-trail';
 import { ConsoleOverview } from './console/overview';
 import { SavedReplies } from './console/saved-replies';
-import { CatalogWriter } from './catalog/write/catalog-writer';
 import { SampleCatalog } from './demo/sample-catalog';
 import { SamplePictures } from './demo/sample-pictures';
-import { Importer } from './import/importer';
 import { Grades } from './grades/grades';
 import { GradingJob } from './grades/grading-job';
+import { Importer } from './import/importer';
 import { Media } from './media/media';
 import { CardPricing } from './prices/card-prices';
 import { Movers } from './prices/movers';
@@ -30,8 +30,8 @@ import { Scanner } from './recognition/scanner';
 import { Candidates } from './scans/candidates';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
-import { FeedSync } from './sync/feed-sync';
 import { CardSearch } from './search/card-search';
+import { FeedSync } from './sync/feed-sync';
 import { createSupport } from './tickets';
 import { createVendor } from './vendor';
 
@@ -81,17 +81,17 @@ export function createServices(platform: Platform) {
     entries,
     feed,
     feedSync,
-    importer,
     grades: new Grades(platform, cards, media, new GradingJob(platform, media, scanner)),
+    importer,
     media,
     moderation: new Moderation(platform, feed, media, audit),
     movers,
     overview,
     pictureIndex,
     platform,
+    portfolio,
     sampleCatalog: new SampleCatalog(platform, catalogWriter),
     samplePictures: new SamplePictures(platform.demo),
-    portfolio,
     savedReplies,
     scanHistory,
     scanner,

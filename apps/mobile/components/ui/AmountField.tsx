@@ -11,7 +11,7 @@ interface AmountFieldProps extends Omit<NumberFieldProps, 'value' | 'onValue'> {
 }
 
 /** Money in the user's currency at today's rate, or in the currency that the amount already has. */
-export function AmountField({ label, value, onValue, ...field }: AmountFieldProps): ReactElement {
+function AmountField({ label, value, onValue, ...field }: AmountFieldProps): ReactElement {
   const money = useMoney();
   const [saved] = useState(value);
   const { currency, perDollar } = saved && saved.currency !== money.currency ? saved : money;

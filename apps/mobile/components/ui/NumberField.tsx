@@ -6,7 +6,7 @@ import { TextField, type TextFieldProps } from './TextField';
 const localSign = (): DecimalSign => (getLocales()[0].decimalSeparator === ',' ? ',' : '.');
 
 /** Null when empty, NaN when unclear. */
-export function parseTypedNumber(text: string): number | null {
+function parseTypedNumber(text: string): number | null {
   const read = readTypedNumber(text, localSign());
   return 'value' in read ? read.value : NaN;
 }

@@ -1,10 +1,10 @@
-export { AmountField, FormAmountField } from './AmountField';
+export { FormAmountField } from './AmountField';
 export { Button, IconButton } from './Button';
 export { confirm, confirmDiscard } from './confirm';
 export { FormError, FormField, FormNumberField, useZodForm } from './form';
 export { Icon, Spinner, type Glyph } from './Icon';
 export { Badge, Tag, TrendTag } from './marks';
-export { NumberField, parseTypedNumber } from './NumberField';
+export { NumberField } from './NumberField';
 export { List, PagedList } from './PagedList';
 export { Row, Section } from './Row';
 export { Segmented, type Option } from './Segmented';

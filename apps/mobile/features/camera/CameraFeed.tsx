@@ -9,7 +9,7 @@ import { FRAME_ASPECT, type CameraFeedProps } from './feed';
  * expo-camera takes a share of the lens's range and does not tell the range: logarithmic on iOS and
  * linear on Android. These are typical ranges, so a step is near its label rather than exact.
  */
-export function zoomShare(factor: number): number {
+function zoomShare(factor: number): number {
   if (factor === 1) return 0;
   return Platform.OS === 'ios' ? Math.log(factor) / Math.log(120) : factor / 8;
 }

@@ -23,7 +23,7 @@ interface RankedPrinting {
  * A product without a picture that shares the match's set and number could be the card in the
  * photo, and nothing can rule it out. So the match shares its chance, and the picker opens.
  */
-export function withUnseenTwins(ranked: RankedPrinting[], twinIds: string[]): RankedPrinting[] {
+function withUnseenTwins(ranked: RankedPrinting[], twinIds: string[]): RankedPrinting[] {
   const [top, ...others] = ranked;
   if (!top || top.confidence < PICKER_CONFIDENCE || twinIds.length === 0) return ranked;
   const share = top.confidence / (twinIds.length + 1);

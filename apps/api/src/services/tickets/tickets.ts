@@ -23,7 +23,7 @@ import { closed, inboxRankOf, oneLine, opened } from './ticket-state';
 
 export const NEW_TICKETS: RateLimit = { of: 'new tickets', max: 60, windowMinutes: 10 };
 const MESSAGES: RateLimit = { of: 'messages', max: 300, windowMinutes: 10 };
-export const MAX_MESSAGES = 1000;
+const MAX_MESSAGES = 1000;
 
 const positionSchema = z.tuple([z.iso.datetime(), z.string()]);
 

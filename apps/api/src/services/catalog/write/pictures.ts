@@ -25,7 +25,7 @@ export interface StoredPicture extends Face {
   source: string;
 }
 
-export const FACE = { printingId: 'text', face: 'smallint' };
+const FACE = { printingId: 'text', face: 'smallint' };
 export const faceKeyOf = ({ printingId, face }: Face): string => `${face} ${printingId}`;
 
 export const hashOf = (bytes: Uint8Array): string => Bun.SHA256.hash(bytes, 'hex').slice(0, 32);
