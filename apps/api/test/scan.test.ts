@@ -202,8 +202,9 @@ test('damage that a scan meets in the index is mended without a restart', async 
   const index = new Database(databasePath(pictureIndex.setup.indexDir));
   index.run('UPDATE pictures SET thumbnail = zeroblob(length(thumbnail))');
   index.close();
-  const { commit } = pictureIndex;
   expect((await scanner.recognize(photo)).matches).toEqual([]);
-  await until(() => pictureIndex.commit > commit, 110_000);
+  const health = async () => (await server.nobody.fetch('/health')).status;
+  await until(async () => (await health()) === 503);
+  await until(async () => (await health()) === 200, 110_000);
   expect((await scanner.recognize(photo)).matches).toHaveLength(1);
 });

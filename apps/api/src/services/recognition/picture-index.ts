@@ -34,6 +34,8 @@ export class PictureIndex {
   readonly setup: WorkerSetup;
   /** Counts this process's commits, so that scan workers know when to look again. */
   commit = 0;
+  /** False until the first sync ends, and while a damaged index is filled again. */
+  complete = false;
   private syncedRevision?: string;
   private readonly oneAtATime = pLimit(1);
   private watcher?: NodeJS.Timeout;
@@ -48,8 +50,10 @@ export class PictureIndex {
     return this.oneAtATime(async () => {
       const revision = (await readSharedValue(this.platform.db, REVISION)) ?? '';
       const damaged = existsSync(damageNotePath(this.setup.indexDir));
-      if ((revision === this.syncedRevision && !damaged) || this.closed) return;
+      if ((revision === this.syncedRevision && this.complete && !damaged) || this.closed) return;
+      if (damaged) this.complete = false;
       await this.catchUp(onProgress);
+      this.complete = true;
       this.syncedRevision = revision;
     });
   }

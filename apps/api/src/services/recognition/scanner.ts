@@ -18,7 +18,7 @@ const busy = (message: string): Refusal =>
 /** The bounded pool of workers that look at photos. */
 export class Scanner {
   readonly pool: WorkerPool<ScanTasks>;
-  private ready = false;
+  private loaded = false;
 
   constructor(
     private readonly platform: Platform,
@@ -34,12 +34,13 @@ export class Scanner {
     await Promise.all(
       Array.from({ length: workers }, () => this.pool.run('load', this.index.commit)),
     );
-    this.ready = true;
+    this.loaded = true;
   }
 
   /** A half-built index could name a card's twin with confidence, so scans wait for all of it. */
   requireReady(): void {
-    if (!this.ready) throw busy('The scanner is starting. Try again in a moment.');
+    if (!this.loaded || !this.index.complete)
+      throw busy('The scanner is starting. Try again in a moment.');
   }
 
   /** Throws at once, not through its promise, when there is no room for the photo. */
