@@ -1,4 +1,4 @@
-import { answerTicket, getDeskTicket } from '@tcscan/contracts/console';
+import { answerTicket, getAgentTicket } from '@tcscan/contracts/console';
 import { searchCards } from '@tcscan/contracts/catalog';
 import { listScans, scanPhoto } from '@tcscan/contracts/scan';
 import { createTicket, getTicket, listTickets } from '@tcscan/contracts/tickets';
@@ -43,33 +43,33 @@ test('a wrong-card report is fixed in the console, and the reply brings a badge 
   const [reference] = (await page.getByText(/^#\d+ · Open$/).innerText()).split(' ');
   await page.goto('/more');
 
-  const desk = await context.newPage();
-  await desk.setViewportSize(DESKTOP);
-  await desk.goto('/console');
-  await expectAccessible(desk);
-  await signInByMail(desk, (await newAccount({ role: 'agent' })).user.email);
-  await desk.getByRole('link', { name: user.email }).click();
-  const report = desk.getByRole('region', { name: 'Report' });
+  const agentPage = await context.newPage();
+  await agentPage.setViewportSize(DESKTOP);
+  await agentPage.goto('/console');
+  await expectAccessible(agentPage);
+  await signInByMail(agentPage, (await newAccount({ role: 'agent' })).user.email);
+  await agentPage.getByRole('link', { name: user.email }).click();
+  const report = agentPage.getByRole('region', { name: 'Report' });
   await expect(report.getByAltText('The scanned photo')).not.toHaveJSProperty('naturalWidth', 0);
   await expect(report.getByRole('region', { name: 'Candidates' })).toContainText(shown.name);
   await expect(report).toContainText('NM $10.00');
-  await expectAccessible(desk);
+  await expectAccessible(agentPage);
 
-  await button(desk, 'Find the right card').click();
-  await desk.getByLabel('Search cards').fill(`${right.name} ${right.number}`);
-  await desk.getByRole('dialog').getByRole('button', { name: right.name }).first().click();
-  await expect(desk.getByRole('region', { name: 'Corrected to' })).toContainText(right.name);
-  await button(desk, 'Internal note').click();
-  await field(desk, 'Note').fill('Between agents only');
-  await button(desk, 'Add note').click();
-  await expect(field(desk, 'Note')).toHaveValue('');
-  await button(desk, 'Reply to user').click();
+  await button(agentPage, 'Find the right card').click();
+  await agentPage.getByLabel('Search cards').fill(`${right.name} ${right.number}`);
+  await agentPage.getByRole('dialog').getByRole('button', { name: right.name }).first().click();
+  await expect(agentPage.getByRole('region', { name: 'Corrected to' })).toContainText(right.name);
+  await button(agentPage, 'Internal note').click();
+  await field(agentPage, 'Note').fill('Between agents only');
+  await button(agentPage, 'Add note').click();
+  await expect(field(agentPage, 'Note')).toHaveValue('');
+  await button(agentPage, 'Reply to user').click();
   const reply = 'We corrected it. <b>Thanks</b> for telling us!';
-  await field(desk, 'Your reply').fill(reply);
-  await attach(desk, 'Attach pictures');
-  await button(desk, 'Reply').click();
-  await expect(desk.getByRole('article').getByRole('listitem').getByText(reply)).toBeVisible();
-  await expectAccessible(desk);
+  await field(agentPage, 'Your reply').fill(reply);
+  await attach(agentPage, 'Attach pictures');
+  await button(agentPage, 'Reply').click();
+  await expect(agentPage.getByRole('article').getByRole('listitem').getByText(reply)).toBeVisible();
+  await expectAccessible(agentPage);
 
   await page.bringToFront();
   await expect(page.getByRole('tab', { name: 'More, 1 unread' })).toBeVisible();
@@ -137,7 +137,7 @@ test('a wrong price is reported offline, without what the user took off', async 
   expect(items).toHaveLength(1);
   await expect(page).toHaveURL(`/support/${items[0].id}`);
   const agent = await newAccount({ role: 'agent' });
-  expect((await agent.api(getDeskTicket, { params: items[0] })).report).toMatchObject({
+  expect((await agent.api(getAgentTicket, { params: items[0] })).report).toMatchObject({
     kind: 'wrong-price',
     card: { id: card.id },
     price: { condition: 'LP', market: 7 },

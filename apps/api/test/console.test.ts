@@ -8,7 +8,7 @@ import {
   deleteSavedReply,
   listInbox,
   listSavedReplies,
-  reopenDeskTicket,
+  reopenAgentTicket,
   setTicketUserTier,
   UNASSIGNED,
   updateSavedReply,
@@ -125,7 +125,7 @@ test('saved replies are shared, and every action enters the trail', async () => 
   await agent.call(deleteSavedReply, { params: { id } });
   await answer('Note', { internal: true });
   await answer('Reply', { close: true });
-  await agent.call(reopenDeskTicket, { params });
+  await agent.call(reopenAgentTicket, { params });
 
   const { items } = await colleague.call(listAudit);
   expect(items.filter((e) => e.agentEmail === agent.email).map((e) => e.action)).toEqual([

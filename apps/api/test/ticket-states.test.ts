@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'bun:test';
-import { closeDeskTicket, reopenDeskTicket } from '@tcscan/contracts/console';
+import { closeAgentTicket, reopenAgentTicket } from '@tcscan/contracts/console';
 import { closeTicket, countTickets, listTickets, markTicketRead } from '@tcscan/contracts/tickets';
 import { refusalOf, useTestServer } from './support/server';
 import { newConversation } from './support/tickets';
@@ -13,8 +13,8 @@ const ACTS = {
   'an agent replies': (c) => c.answer('New words'),
   'an agent replies and closes': (c) => c.answer('New words', { close: true }),
   'an agent adds a note': (c) => c.answer('New words', { internal: true }),
-  'an agent closes': (c) => c.agent.call(closeDeskTicket, { params: c.params }),
-  'an agent reopens': (c) => c.agent.call(reopenDeskTicket, { params: c.params }),
+  'an agent closes': (c) => c.agent.call(closeAgentTicket, { params: c.params }),
+  'an agent reopens': (c) => c.agent.call(reopenAgentTicket, { params: c.params }),
 };
 
 const ARRIVE = {

@@ -11,13 +11,13 @@ const FIRST_PAUSE_MS = 1000;
 const LONGEST_PAUSE_MS = 30_000;
 
 /** As stored on the device, one entry each, since Android cannot read an entry above 2 MB. */
-export interface Letter<Job> {
+export interface PendingWrite<Job> {
   /** The Idempotency-Key of every attempt, so a lost reply never doubles the job. */
   key: string;
   job: Job;
-  /** Milliseconds since 1970, raised where needed so that each letter's is above the last one's. */
+  /** Milliseconds since 1970, raised where needed so that each write's is above the last one's. */
   queuedAt: number;
-  /** Why the server would not take it. Such a letter is passed over until retried or discarded. */
+  /** Why the server would not take it. Such a write is passed over until retried or discarded. */
   refusal?: string;
 }
 
@@ -36,12 +36,12 @@ export interface Outbox<Job> {
   /** Sends what waits now. Resolves when all is settled or the server is out of reach. */
   flush: () => Promise<void>;
   /** Waiting and refused letters, oldest first. */
-  useLetters: () => Letter<Job>[];
+  usePending: () => PendingWrite<Job>[];
   /** The same, outside a component. */
-  letters: () => Letter<Job>[];
+  letters: () => PendingWrite<Job>[];
   /** Why the last attempt did not get through, while letters still wait. */
   useDelay: () => string | null;
-  /** Letters leave only while this is mounted. Mount it once, behind the sign-in guard. */
+  /** Writes leave only while this is mounted. Mount it once, behind the sign-in guard. */
   useDelivery: () => void;
 }
 
@@ -50,9 +50,12 @@ const mayPassLater = (error: unknown): boolean =>
 
 /** Writes that wait on the device for the signed-in account and reach the server in order, once. */
 export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
-  const useBox = create(() => ({ letters: [] as Letter<Job>[], delay: null as string | null }));
-  const letters = (): Letter<Job>[] => useBox.getState().letters;
-  const folder = openAccountFolder<Letter<Job>>(
+  const useBox = create(() => ({
+    letters: [] as PendingWrite<Job>[],
+    delay: null as string | null,
+  }));
+  const letters = (): PendingWrite<Job>[] => useBox.getState().letters;
+  const folder = openAccountFolder<PendingWrite<Job>>(
     `outbox:${options.name}:${options.version}`,
     (stored) =>
       useBox.setState({ letters: stored.sort((a, b) => a.queuedAt - b.queuedAt), delay: null }),
@@ -62,17 +65,20 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
   let pause = FIRST_PAUSE_MS;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  const next = (): Letter<Job> | undefined =>
+  const next = (): PendingWrite<Job> | undefined =>
     delivering ? letters().find(({ refusal }) => !refusal) : undefined;
 
-  /** False when the letter has gone meanwhile, as it has once its account is closed. */
-  function replace(key: string, change: (letter: Letter<Job>) => Letter<Job> | null): boolean {
-    const letter = letters().find((candidate) => candidate.key === key);
-    if (!letter) return false;
-    const changed = change(letter);
+  /** False when the write has gone meanwhile, as it has once its account is closed. */
+  function replace(
+    key: string,
+    change: (write: PendingWrite<Job>) => PendingWrite<Job> | null,
+  ): boolean {
+    const write = letters().find((candidate) => candidate.key === key);
+    if (!write) return false;
+    const changed = change(write);
     folder.write(key, changed);
     useBox.setState({
-      letters: letters().flatMap((other) => (other === letter ? (changed ?? []) : other)),
+      letters: letters().flatMap((other) => (other === write ? (changed ?? []) : other)),
       delay: null,
     });
     return true;
@@ -81,10 +87,10 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
   const discard = (key: string): void => void replace(key, () => null);
 
   async function sendAll(): Promise<void> {
-    for (let letter = next(); letter; letter = next()) {
+    for (let write = next(); write; write = next()) {
       try {
-        await options.send(letter.job, letter.key);
-        discard(letter.key);
+        await options.send(write.job, write.key);
+        discard(write.key);
         pause = FIRST_PAUSE_MS;
       } catch (error) {
         const reason = messageOf(error);
@@ -94,8 +100,8 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
           pause = Math.min(pause * 2, LONGEST_PAUSE_MS);
           break;
         }
-        if (replace(letter.key, (refused) => ({ ...refused, refusal: reason })))
-          options.onRefused?.(letter.job, reason);
+        if (replace(write.key, (refused) => ({ ...refused, refusal: reason })))
+          options.onRefused?.(write.job, reason);
       }
     }
     running = null;
@@ -126,19 +132,19 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
   return {
     add(job) {
       const queuedAt = Math.max(Date.now(), (letters().at(-1)?.queuedAt ?? 0) + 1);
-      const letter = { key: randomUUID(), job, queuedAt };
-      folder.write(letter.key, letter);
-      useBox.setState({ letters: [...letters(), letter] });
+      const write = { key: randomUUID(), job, queuedAt };
+      folder.write(write.key, write);
+      useBox.setState({ letters: [...letters(), write] });
       void flush();
     },
     retry(key) {
-      replace(key, (letter) => ({ ...letter, refusal: undefined }));
+      replace(key, (write) => ({ ...write, refusal: undefined }));
       void flush();
     },
     discard,
     flush,
     letters,
-    useLetters: () => useBox((box) => box.letters),
+    usePending: () => useBox((box) => box.letters),
     useDelay: () => useBox((box) => box.delay),
     useDelivery,
   };

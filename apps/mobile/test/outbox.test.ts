@@ -9,7 +9,7 @@ const outbox = createOutbox({ name: 'test', version: 1, send });
 const mount = () =>
   renderHook(() => {
     outbox.useDelivery();
-    return outbox.useLetters();
+    return outbox.usePending();
   });
 const sentJobs = () => send.mock.calls.map(([job]) => job);
 
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 test.each(['unreachable', 'unauthenticated', 'internal'])(
-  'after "%s" and a restart, a letter leaves first and with the same key',
+  'after "%s" and a restart, a write leaves first and with the same key',
   async (code) => {
     send.mockRejectedValue(new ApiError(code, 'Not now.'));
     const before = mount();

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderHook } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
-import { toSlots } from '@/features/prices/chart-slots';
-import { MAX_CACHE_CHARACTERS, rememberPrices, useCachedCard } from '@/features/prices/price-cache';
+import { toSlots } from '@/features/cards/chart-slots';
+import { MAX_CACHE_CHARACTERS, rememberPrices, useCachedCard } from '@/features/cards/price-cache';
 import { createOutbox } from '@/lib/outbox';
 import { openAccountStores } from '@/lib/session/account-store';
 import { candidate } from './support/records';
@@ -44,7 +44,7 @@ test('the cache is bounded, the oldest go first, and queued edits stay', async (
   expect(stored.length).toBeLessThan(MAX_CACHE_CHARACTERS + 100);
   expect(cached('19-49').prices[0].market).toBe(10);
   expect(cached('0-0')).toBeUndefined();
-  expect(read(outbox.useLetters).map(({ job }) => job)).toEqual(['an edit']);
+  expect(read(outbox.usePending).map(({ job }) => job)).toEqual(['an edit']);
 });
 
 test('a price is kept for 24 hours, and never replaced by an older one', () => {

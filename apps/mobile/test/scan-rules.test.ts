@@ -1,8 +1,8 @@
 import { ApiError } from '@tcscan/contracts/client';
 import fc from 'fast-check';
-import { afterFrame } from '@/features/scan/hands-free';
-import { createScanner } from '@/features/scan/scanner-store';
-import { addLine, removeLines, tallyOf, useSitting } from '@/features/scan/sitting/sitting';
+import { afterFrame } from '@/features/scanner/hands-free';
+import { createScanner } from '@/features/scanner/scanner-store';
+import { addLine, removeLines, tallyOf, useScanList } from '@/features/scan/list/scan-list';
 import { scrub } from '@/lib/crash-reports';
 import { moneyIn } from '@/lib/money';
 import { candidate, scanReply } from './support/records';
@@ -88,10 +88,10 @@ test('the tally adds whole cents and counts what it leaves out', () => {
 
 test('undoing a removal puts the line back in its place and keeps later scans', () => {
   for (const key of 'abc') addLine(lineOf(key, 1));
-  const undo = removeLines([useSitting.getState().lines[1]]);
+  const undo = removeLines([useScanList.getState().lines[1]]);
   addLine(lineOf('d', 1));
   undo();
-  expect(useSitting.getState().lines.map(({ key }) => key)).toEqual(['d', 'c', 'b', 'a']);
+  expect(useScanList.getState().lines.map(({ key }) => key)).toEqual(['d', 'c', 'b', 'a']);
 });
 
 test('without a rate, money is shown in dollars and says so', () => {

@@ -48,7 +48,7 @@ beforeEach(async () => {
 });
 afterEach(() => act(() => endSession('left')));
 
-const shelved = () => new Directory(Paths.document, 'support-pictures').list();
+const stored = () => new Directory(Paths.document, 'support-pictures').list();
 
 async function press(name) {
   const button = await screen.findByRole('button', { name }, PATIENT);
@@ -59,7 +59,7 @@ async function reportWithScreenshot() {
   renderRouter('./app', { initialUrl: '/support/new?cardId=c1' });
   await press('Add a screenshot');
   await screen.findByLabelText('Remove picture 1', {}, PATIENT);
-  expect(shelved()).toHaveLength(1);
+  expect(stored()).toHaveLength(1);
 }
 
 test('a report waits with its picture, then goes out with the platform and frees the picture', async () => {
@@ -80,11 +80,11 @@ test('a report waits with its picture, then goes out with the platform and frees
       },
     },
   });
-  await waitFor(() => expect(shelved()).toEqual([]), PATIENT);
+  await waitFor(() => expect(stored()).toEqual([]), PATIENT);
 });
 
 test("signing out removes a draft's picture from the phone", async () => {
   await reportWithScreenshot();
   await act(() => endSession('left'));
-  expect(shelved()).toEqual([]);
+  expect(stored()).toEqual([]);
 });

@@ -16,16 +16,16 @@ import { mediaKeySchema } from './media';
 export const memberSchema = z.object({ id: z.string(), displayName: z.string() });
 export type Member = z.infer<typeof memberSchema>;
 
-const writingSchema = z.object({
+const contentSchema = z.object({
   id: z.string(),
   authorId: z.string(),
   authorName: z.string(),
   text: z.string(),
   createdAt: timestampSchema,
 });
-export type Writing = z.infer<typeof writingSchema>;
+export type Content = z.infer<typeof contentSchema>;
 
-export const postSchema = writingSchema.extend({
+export const postSchema = contentSchema.extend({
   cardId: z.string().nullable(),
   card: cardSchema.nullable(),
   photoKey: z.string().nullable(),
@@ -34,7 +34,7 @@ export const postSchema = writingSchema.extend({
 });
 export type Post = z.infer<typeof postSchema>;
 
-export const commentSchema = writingSchema.extend({ postId: z.string() });
+export const commentSchema = contentSchema.extend({ postId: z.string() });
 export type Comment = z.infer<typeof commentSchema>;
 
 export const listPosts = endpoint({

@@ -41,18 +41,18 @@ const inboxRowSchema = ticketSummarySchema.omit({ body: true }).extend({
 });
 export type InboxRow = z.infer<typeof inboxRowSchema>;
 
-const deskMessageSchema = ticketMessageSchema.extend({
+const agentMessageSchema = ticketMessageSchema.extend({
   internal: z.boolean(),
   /** Null for the user, and for an agent whose account is gone. */
   agentEmail: z.string().nullable(),
 });
-export type DeskMessage = z.infer<typeof deskMessageSchema>;
+export type AgentMessage = z.infer<typeof agentMessageSchema>;
 
-export const deskTicketSchema = ticketSchema.extend({
+export const agentTicketSchema = ticketSchema.extend({
   ...queueFields,
   /** Grows with every message, note, close and reopening. */
   revision: z.number(),
-  messages: z.array(deskMessageSchema),
+  messages: z.array(agentMessageSchema),
   events: z.array(auditEntrySchema),
   user: z.object({
     email: z.string(),
@@ -67,7 +67,7 @@ export const deskTicketSchema = ticketSchema.extend({
   /** Today's prices of the reported card. */
   currentPrices: z.array(pricePointSchema),
 });
-export type DeskTicket = z.infer<typeof deskTicketSchema>;
+export type AgentTicket = z.infer<typeof agentTicketSchema>;
 
 const assigneeFilter = z.object({ assignee: idSchema.optional() });
 
@@ -93,9 +93,9 @@ export const countInbox = endpoint({
   reply: z.record(ticketStatusSchema, z.number()),
 });
 
-const onTicket = { access: 'agent', params: idParams, reply: deskTicketSchema } as const;
+const onTicket = { access: 'agent', params: idParams, reply: agentTicketSchema } as const;
 
-export const getDeskTicket = endpoint({
+export const getAgentTicket = endpoint({
   ...onTicket,
   method: 'GET',
   path: '/console/tickets/:id',
@@ -139,14 +139,14 @@ export const assignTicket = endpoint({
   body: z.object({ agentId: idSchema.nullable() }),
 });
 
-export const closeDeskTicket = endpoint({
+export const closeAgentTicket = endpoint({
   ...onTicket,
   method: 'POST',
   path: '/console/tickets/:id/close',
   summary: 'Close a ticket without replying',
 });
 
-export const reopenDeskTicket = endpoint({
+export const reopenAgentTicket = endpoint({
   ...onTicket,
   method: 'POST',
   path: '/console/tickets/:id/reopen',

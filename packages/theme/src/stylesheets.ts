@@ -1,4 +1,4 @@
-import { APP_FONTS, PALETTES, RADII } from './tokens';
+import { TYPEFACES, PALETTES, RADII } from './tokens';
 
 const HEADER = '/* Written from src/tokens.ts by `npm run generate -w packages/theme`. */';
 
@@ -17,7 +17,7 @@ const light = variables('color', PALETTES.light);
 /** The tokens as Tailwind themes: one for the app (Uniwind) and one for plain web pages. */
 export const STYLESHEETS = Object.entries({
   'app.css': [
-    ...block('@theme', [...radii, ...variables('font', APP_FONTS)]),
+    ...block('@theme', [...radii, ...variables('font', TYPEFACES)]),
     ...block(
       '@layer theme',
       block(':root', [...block('@variant dark', dark), ...block('@variant light', light)]),

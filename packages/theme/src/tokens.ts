@@ -34,7 +34,7 @@ export const PALETTES = { dark, light };
 export const RADII = { control: 3, card: 10, sheet: 20 };
 
 /** A phone picks a font file by name alone, so each weight is a family of its own. */
-export const APP_FONTS = {
+export const TYPEFACES = {
   body: 'Lato_400Regular',
   strong: 'Lato_700Bold',
   mono: 'GeistMono_400Regular',

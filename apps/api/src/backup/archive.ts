@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm';
 import * as tar from 'tar';
 import type { Database } from '../db/database';
 import { nullWhen, Refusal } from '../errors';
-import { flushToDisk, flushTree } from '../platform/disk';
+import { flushToDisk, flushTree } from '../disk';
 
 // A backup is a gzipped tar of these folders and a manifest. The index is left out: it is rebuilt.
 const FOLDERS = ['database', 'files'];

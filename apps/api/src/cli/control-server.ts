@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { createServer, type AddressInfo, type Socket } from 'node:net';
 import { createInterface } from 'node:readline';
-import { writeWhole } from '../platform/disk';
+import { writeWhole } from '../disk';
 import type { Services } from '../services';
 import { runCommand } from './commands';
 import {

@@ -1,5 +1,5 @@
 import type { Settings } from '../settings';
-import { withoutParameters, type Log } from './log';
+import { withoutParameters, type Log } from '../log';
 
 export type ReportFault = (error: unknown, during: string) => void;
 

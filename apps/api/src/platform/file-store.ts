@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import pTimeout from 'p-timeout';
 import { nullWhen, Refusal } from '../errors';
 import type { Settings } from '../settings';
-import { writeWhole } from './disk';
+import { writeWhole } from '../disk';
 
 /** Photos and card pictures. Paths are made by our code, never taken from a request unchecked. */
 export interface FileStore {

@@ -7,7 +7,7 @@ import { createFaultReporter, type ReportFault } from './crash-reports';
 import { createFileStore, type FileStore } from './file-store';
 import { createIdempotency, type Idempotency } from './idempotency';
 import { createJobs, type Jobs } from './jobs';
-import { createLog, type Log } from './log';
+import { createLog, type Log } from '../log';
 import { createMailer, type SendMail } from './mailer';
 import { createRateLimits, type SpendRate } from './rate-limits';
 import { loadSecret } from './shared-values';

@@ -1,7 +1,7 @@
 import { ERROR_STATUS, type ErrorReply } from '@tcscan/contracts/errors';
 import { Refusal } from '../errors';
 import type { Platform } from '../platform';
-import { withoutParameters } from '../platform/log';
+import { withoutParameters } from '../log';
 
 // Socket errors, and Postgres's classes for lost connections, shutdown and deadlock.
 const PASSING_CODE = /^(ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH|08|53|57P|40P01)/;

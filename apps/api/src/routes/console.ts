@@ -2,16 +2,16 @@ import { listAudit } from '@tcscan/contracts/audit';
 import {
   answerTicket,
   assignTicket,
-  closeDeskTicket,
+  closeAgentTicket,
   correctReportedScan,
   countInbox,
   createSavedReply,
   deleteSavedReply,
-  getDeskTicket,
+  getAgentTicket,
   listAgents,
   listInbox,
   listSavedReplies,
-  reopenDeskTicket,
+  reopenAgentTicket,
   setTicketUserTier,
   updateSavedReply,
   uploadTicketPicture,
@@ -22,25 +22,29 @@ import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
 export function consoleRoutes({ support, savedReplies, audit, overview }: Services): Route[] {
-  const { inbox, desk } = support;
+  const { inbox, agentTickets } = support;
   return [
     route(listInbox, ({ query }) => inbox.list(query)),
     route(countInbox, ({ query }) => inbox.count(query.assignee)),
     route(listAgents, () => inbox.agents()),
 
-    route(getDeskTicket, ({ params }) => desk.get(params.id)),
-    route(answerTicket, ({ user, params, body }) => desk.answer(user, params.id, body)),
+    route(getAgentTicket, ({ params }) => agentTickets.get(params.id)),
+    route(answerTicket, ({ user, params, body }) => agentTickets.answer(user, params.id, body)),
     route(uploadTicketPicture, {
-      prepare: ({ user, params, body }) => desk.storePicture(user, params.id, body.photo),
-      commit: (photo, { user, params }) => desk.addPicture(user, params.id, photo),
+      prepare: ({ user, params, body }) => agentTickets.storePicture(user, params.id, body.photo),
+      commit: (photo, { user, params }) => agentTickets.addPicture(user, params.id, photo),
     }),
-    route(assignTicket, ({ user, params, body }) => desk.assign(user, params.id, body.agentId)),
-    route(closeDeskTicket, ({ user, params }) => desk.close(user, params.id)),
-    route(reopenDeskTicket, ({ user, params }) => desk.reopen(user, params.id)),
-    route(correctReportedScan, ({ user, params, body }) =>
-      desk.correctScan(user, params.id, body.cardId),
+    route(assignTicket, ({ user, params, body }) =>
+      agentTickets.assign(user, params.id, body.agentId),
     ),
-    route(setTicketUserTier, ({ user, params, body }) => desk.setTier(user, params.id, body.tier)),
+    route(closeAgentTicket, ({ user, params }) => agentTickets.close(user, params.id)),
+    route(reopenAgentTicket, ({ user, params }) => agentTickets.reopen(user, params.id)),
+    route(correctReportedScan, ({ user, params, body }) =>
+      agentTickets.correctScan(user, params.id, body.cardId),
+    ),
+    route(setTicketUserTier, ({ user, params, body }) =>
+      agentTickets.setTier(user, params.id, body.tier),
+    ),
 
     route(listSavedReplies, () => savedReplies.list()),
     route(createSavedReply, ({ user, body }) => savedReplies.create(user, body)),

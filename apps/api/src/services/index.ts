@@ -4,7 +4,7 @@ import { createAuth } from './accounts/auth';
 import { SignIn } from './accounts/sign-in';
 import { SocialSignIn } from './accounts/social-sign-in';
 import { Users } from './accounts/users';
-import { Browsing } from './catalog/browsing';
+import { Browsing } from './search/browsing';
 import { CardReader } from './catalog/card-reader';
 import { CatalogWriter } from './catalog/write/catalog-writer';
 import { Binders } from './collection/binders';

@@ -1,4 +1,4 @@
-import { answerTicket, getDeskTicket } from '@tcscan/contracts/console';
+import { answerTicket, getAgentTicket } from '@tcscan/contracts/console';
 import { createTicket, getTicket, sendTicketMessage } from '@tcscan/contracts/tickets';
 import type { TestServer } from './server';
 
@@ -19,6 +19,6 @@ export async function newConversation(server: TestServer, fields = {}, user?) {
     answer: (text: string, rest = {}, idempotencyKey?: string) =>
       agent.call(answerTicket, { params, body: { text, ...rest }, idempotencyKey }),
     asUser: () => user.call(getTicket, { params }),
-    asAgent: () => agent.call(getDeskTicket, { params }),
+    asAgent: () => agent.call(getAgentTicket, { params }),
   };
 }

@@ -3,7 +3,7 @@ export { Button, IconButton } from './Button';
 export { confirm, confirmDiscard } from './confirm';
 export { FormError, FormField, FormNumberField, useZodForm } from './form';
 export { Icon, Spinner, type Glyph } from './Icon';
-export { Badge, Tag, TrendTag } from './marks';
+export { Badge, Tag, PriceChange } from './marks';
 export { NumberField } from './NumberField';
 export { List, PagedList } from './PagedList';
 export { Row, Section } from './Row';

@@ -6,7 +6,7 @@ import { Text, type Tone } from './Text';
 /** A change smaller than this many percent is shown without colour. */
 const FLAT_WITHIN = 5;
 
-export function TrendTag({
+export function PriceChange({
   percent,
   suffix,
 }: {

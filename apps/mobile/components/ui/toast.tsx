@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { toast, Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { messageOf } from '@/lib/errors';
+import { onFailure } from '@/lib/failures';
 import { TAB_BAR } from '@/lib/layout';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -53,6 +54,8 @@ export function showToast(message: string, { undo, failed }: ToastOptions = {}):
 export function showError(error: unknown): void {
   showToast(messageOf(error), { failed: true });
 }
+
+onFailure(showError);
 
 const useOnTopRequests = create<number>(() => 0);
 const HEADER_HEIGHT = 60;

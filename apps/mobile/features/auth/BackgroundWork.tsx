@@ -1,8 +1,8 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
 import { useCollectionSync } from '@/features/collection/useCollection';
-import { useCorrectionSync } from '@/features/scan/corrections';
-import { useSittingWarning } from '@/features/scan/sitting/sitting';
+import { useCorrectionSync } from '@/features/scanner/corrections';
+import { useScanListWarning } from '@/features/scan/list/scan-list';
 import { useSupportSync } from '@/features/support/unread';
 import { useLotSync } from '@/features/vendor/lots/lot-queue';
 import { useApiQuery } from '@/lib/api';
@@ -22,7 +22,7 @@ export function BackgroundWork(): null {
   useRatesRefresh();
   useCollectionSync();
   useCorrectionSync();
-  useSittingWarning();
+  useScanListWarning();
   useSupportSync();
   useLotSync();
   return null;

@@ -4,7 +4,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
-import { VariantChooser } from '@/features/scan/VariantChooser';
+import { VariantChooser } from '@/features/cards/VariantChooser';
 import { ReportLinks } from '@/features/support/ReportButton';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
@@ -13,11 +13,11 @@ import { OtherPrintings } from './OtherPrintings';
 import { PaidSections } from './PaidSections';
 import { PriceChart } from './PriceChart';
 import { SavedCopyNotice } from './SavedCopyNotice';
-import { useCardDetail } from './useCardDetail';
+import { usePricedCard } from './usePricedCard';
 
 export function CardDetailScreen(): ReactElement {
   const { id, scanId } = useLocalSearchParams<{ id: string; scanId?: string }>();
-  const query = useCardDetail(id);
+  const query = usePricedCard(id);
   const [condition, setCondition] = useState<Condition>('NM');
   const card = query.data?.card;
   return (

@@ -1,14 +1,14 @@
 import { CONDITION_NAMES, type Condition } from '@tcscan/contracts/cards';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { Sheet, Tag, Tappable, Text, TrendTag } from '@/components/ui';
+import { Sheet, Tag, Tappable, Text, PriceChange } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
 import { finishOf, languageOf, placeOf, priceAt } from '@/features/cards/describe';
-import { missingPriceNote, stalePriceNote } from '@/features/prices/price-notes';
+import { missingPriceNote, stalePriceNote } from '@/features/cards/price-notes';
 import { formatDate } from '@/lib/format';
 import { useWide } from '@/lib/layout';
 import { useMoney } from '@/lib/money';
-import type { CardDetail } from './useCardDetail';
+import type { CardDetail } from './usePricedCard';
 
 export function CardHeader({
   detail: { card, prices },
@@ -44,7 +44,7 @@ export function CardHeader({
         >
           {amount}
         </Text>
-        <TrendTag percent={price?.trendPct} suffix="30d" />
+        <PriceChange percent={price?.trendPct} suffix="30d" />
         {note && (
           <Text variant="small" tone="loss">
             {note}

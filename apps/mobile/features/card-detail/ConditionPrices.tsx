@@ -6,7 +6,7 @@ import { joinFacts, priceAt, priceDateOf } from '@/features/cards/describe';
 import { cn } from '@/lib/cn';
 import { formatDateTime } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import type { CardDetail } from './useCardDetail';
+import type { CardDetail } from './usePricedCard';
 
 const COLUMN = 'min-w-20 text-right';
 

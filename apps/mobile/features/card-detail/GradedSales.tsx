@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Icon, Row, Segmented, Sheet, Text } from '@/components/ui';
 import { countOf, formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import { SectionNote } from './SectionNote';
+import { SectionNote } from '@/features/cards/SectionNote';
 
 const COMPANIES = GRADING_COMPANIES.map((value) => ({ value, label: value }));
 

@@ -2,7 +2,7 @@ import type { Card } from '@tcscan/contracts/cards';
 import { listPrintings } from '@tcscan/contracts/catalog';
 import { useState, type ReactElement } from 'react';
 import { Button, Section } from '@/components/ui';
-import { openCard } from '@/features/cards/CardRow';
+import { showCardDetail } from '@/features/cards/CardRow';
 import { ListedCardRow } from '@/features/search/CardList';
 import { PrintingsSheet } from '@/features/search/PrintingsSheet';
 import { usePagedQuery } from '@/lib/api';
@@ -26,7 +26,7 @@ export function OtherPrintings({ card }: { card: Card }): ReactElement | null {
         cardId={card.id}
         open={open}
         onClose={() => setOpen(false)}
-        onPick={(picked) => openCard(picked.card)}
+        onPick={(picked) => showCardDetail(picked.card)}
       />
     </Section>
   );

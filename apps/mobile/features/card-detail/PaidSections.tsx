@@ -6,14 +6,14 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Section, Text } from '@/components/ui';
 import { LatestCrossGrades } from '@/features/grading/LatestCrossGrades';
-import { historyOf } from '@/features/prices/price-cache';
+import { historyOf } from '@/features/cards/price-cache';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
 import { GradedSales } from './GradedSales';
 import { PriceChart } from './PriceChart';
-import { NotLoaded, SectionNote } from './SectionNote';
-import type { CardDetail } from './useCardDetail';
+import { NotLoaded, SectionNote } from '@/features/cards/SectionNote';
+import type { CardDetail } from './usePricedCard';
 
 interface PaidSectionProps {
   title: string;

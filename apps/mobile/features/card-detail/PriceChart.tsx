@@ -1,8 +1,8 @@
 import { CONDITION_NAMES, type Condition } from '@tcscan/contracts/cards';
 import type { ReactElement } from 'react';
-import type { History } from '@/features/prices/price-cache';
+import type { History } from '@/features/cards/price-cache';
 import { ValueChart } from '@/features/prices/ValueChart';
-import { NotLoaded, SectionNote } from './SectionNote';
+import { NotLoaded, SectionNote } from '@/features/cards/SectionNote';
 
 interface PriceChartProps {
   label: string;

@@ -4,7 +4,7 @@ import { Button, Text } from '@/components/ui';
 import { messageOf } from '@/lib/errors';
 import { formatDateTime } from '@/lib/format';
 import { useOnline } from '@/lib/online';
-import type { CardDetailQuery } from './useCardDetail';
+import type { CardDetailQuery } from './usePricedCard';
 
 /** Says how old the prices on screen are, whenever newer ones cannot be had. */
 export function SavedCopyNotice({

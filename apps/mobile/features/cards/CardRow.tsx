@@ -9,7 +9,7 @@ import { CardArt } from './CardArt';
 import { finishOf, joinFacts, languageOf, placeOf } from './describe';
 
 /** With `scanId`, Card detail also offers to report that scan. */
-export function openCard(card: Pick<Card, 'id'>, scanId?: string): void {
+export function showCardDetail(card: Pick<Card, 'id'>, scanId?: string): void {
   router.push({ pathname: '/card/[id]', params: { id: card.id, scanId } });
 }
 
@@ -17,7 +17,7 @@ interface CardRowProps {
   card: Card;
   /** US dollars. Null shows a dash; leave it out to show no price. */
   price?: number | null;
-  /** Under the price: a word such as "estimated", or a TrendTag. */
+  /** Under the price: a word such as "estimated", or a PriceChange. */
   priceNote?: ReactNode;
   /** Follows the variant: a condition, a quantity, a time. */
   detail?: string;

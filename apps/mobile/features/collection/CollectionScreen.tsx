@@ -14,7 +14,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList } from '@/components/ui';
-import { rememberPrices } from '@/features/prices/price-cache';
+import { rememberPrices } from '@/features/cards/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { BindersSheet } from './BindersSheet';
 import { CollectionFilters } from './CollectionFilters';

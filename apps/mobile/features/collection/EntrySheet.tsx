@@ -20,7 +20,7 @@ import {
   Text,
   useZodForm,
 } from '@/components/ui';
-import { CardRow, openCard } from '@/features/cards/CardRow';
+import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
@@ -86,7 +86,7 @@ export function EntrySheet({
   async function showCard(): Promise<void> {
     if (isDirty && !(await confirmDiscard())) return;
     onClose();
-    openCard(card);
+    showCardDetail(card);
   }
 
   return (

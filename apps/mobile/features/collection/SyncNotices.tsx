@@ -18,7 +18,7 @@ function Notice({ children }: { children: ReactNode }): ReactElement {
 export function SyncNotices({ view }: { view: CollectionView }): ReactElement {
   const online = useOnline();
   const waiting = useWaitingEditCount();
-  const refused = editQueue.useLetters().filter(({ refusal }) => refusal);
+  const refused = editQueue.usePending().filter(({ refusal }) => refusal);
   const lines = [
     waiting > 0 && `${countOf(waiting, 'edit')} waiting to be sent`,
     view.asOf > 0 && `Prices as of ${formatDateTime(view.asOf)}`,

@@ -57,5 +57,5 @@ export function queueEdit(edit: Edit): void {
 }
 
 export function useWaitingEditCount(): number {
-  return editQueue.useLetters().filter(({ refusal }) => !refusal).length;
+  return editQueue.usePending().filter(({ refusal }) => !refusal).length;
 }

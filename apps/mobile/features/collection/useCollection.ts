@@ -13,7 +13,7 @@ import { useState } from 'react';
 import { useApiQuery, usePagedQuery, type PagedQuery } from '@/lib/api';
 import { countOf } from '@/lib/format';
 import { useOnline } from '@/lib/online';
-import { useUnsentWork } from '@/lib/session/sign-out';
+import { useUnsentWork } from '@/lib/session/unsent-work';
 import { pageRequest, useDeviceCopy } from './device-copy';
 import { editQueue, useWaitingEditCount } from './edit-queue';
 import { matching, NO_TOTALS, totalsAfter } from './entry-changes';

@@ -8,8 +8,8 @@ import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, PagedList } from '@/components/ui';
 import { usePagedQuery } from '@/lib/api';
 import { countOf } from '@/lib/format';
-import { WritingMenu, type MenuSubject } from './WritingMenu';
-import { PostView } from './Writings';
+import { ContentMenu, type MenuSubject } from './ContentMenu';
+import { PostView } from './ContentView';
 
 export function FeedScreen(): ReactElement {
   const [menu, setMenu] = useState<MenuSubject>();
@@ -38,7 +38,7 @@ export function FeedScreen(): ReactElement {
           />
         }
         renderItem={(post) => (
-          <PostView writing={post} onMenu={() => setMenu({ kind: 'post', writing: post })}>
+          <PostView content={post} onMenu={() => setMenu({ kind: 'post', content: post })}>
             <Button
               compact
               variant="ghost"
@@ -50,7 +50,7 @@ export function FeedScreen(): ReactElement {
           </PostView>
         )}
       />
-      {menu && <WritingMenu {...menu} onClose={() => setMenu(undefined)} />}
+      {menu && <ContentMenu {...menu} onClose={() => setMenu(undefined)} />}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { useApiMutation } from '@/lib/api';
 import { pickPhoto, uploadPhoto, type Photo } from '@/lib/photo';
 import { useUser } from '@/lib/session/session';
 import { COMMUNITY_READS } from './reads';
-import { PostPhoto } from './Writings';
+import { PostPhoto } from './ContentView';
 
 export function NewPostScreen(): ReactElement {
   const { displayName } = useUser();

@@ -16,8 +16,8 @@ import {
 } from '@/components/ui';
 import { useApiMutation, useApiQuery, usePagedQuery } from '@/lib/api';
 import { COMMUNITY_READS } from './reads';
-import { WritingMenu, type MenuSubject } from './WritingMenu';
-import { PostView, WritingView } from './Writings';
+import { ContentMenu, type MenuSubject } from './ContentMenu';
+import { PostView, ContentView } from './ContentView';
 
 function CommentForm({ postId }: { postId: string }): ReactElement {
   const form = useZodForm(createComment.body, { text: '' });
@@ -69,13 +69,13 @@ export function PostScreen(): ReactElement {
       footer={post.data && <CommentForm postId={id} />}
     >
       <QueryView query={post}>
-        {(writing) => (
+        {(content) => (
           <PagedList
             query={comments}
             keyExtractor={(comment) => comment.id}
             header={
               <>
-                <PostView writing={writing} onMenu={() => setMenu({ kind: 'post', writing })} />
+                <PostView content={content} onMenu={() => setMenu({ kind: 'post', content })} />
                 <Text variant="label" role="heading" aria-level={2} className="pt-4">
                   Comments, newest first
                 </Text>
@@ -87,16 +87,16 @@ export function PostScreen(): ReactElement {
               </Text>
             }
             renderItem={(comment) => (
-              <WritingView
-                writing={comment}
-                onMenu={() => setMenu({ kind: 'comment', writing: comment })}
+              <ContentView
+                content={comment}
+                onMenu={() => setMenu({ kind: 'comment', content: comment })}
               />
             )}
           />
         )}
       </QueryView>
       {menu && (
-        <WritingMenu
+        <ContentMenu
           {...menu}
           onClose={() => setMenu(undefined)}
           onGone={hidesPost ? () => goBack('/community') : undefined}

@@ -6,7 +6,7 @@ import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import type { CameraHandle, CameraStatus } from '@/features/camera/feed';
 import { Shutter } from '@/features/camera/Shutter';
 import { Viewfinder } from '@/features/camera/Viewfinder';
-import { samplePhoto } from '@/features/scan/sample-photo';
+import { samplePhoto } from '@/features/camera/sample-photo';
 import { pickPhoto, type Photo, type PhotoSize } from '@/lib/photo';
 
 /** Larger and finer than a scan's, because a chipped edge is a few pixels deep. */

@@ -4,7 +4,7 @@ import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row, Section, Text } from '@/components/ui';
-import { NotLoaded } from '@/features/card-detail/SectionNote';
+import { NotLoaded } from '@/features/cards/SectionNote';
 import { CardFrame } from '@/features/cards/CardArt';
 import { useApiQuery } from '@/lib/api';
 import { useMoney } from '@/lib/money';

@@ -2,7 +2,7 @@ import { listGrades } from '@tcscan/contracts/grades';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Row } from '@/components/ui';
-import { NotLoaded, SectionNote } from '@/features/card-detail/SectionNote';
+import { NotLoaded, SectionNote } from '@/features/cards/SectionNote';
 import { useApiQuery } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { CrossGrades, DISCLAIMER } from './Scores';

@@ -14,7 +14,7 @@ import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
 import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
 import { useUser } from '@/lib/session/session';
-import { signOut } from '@/lib/session/sign-out';
+import { signOut } from '@/features/account/sign-out';
 
 export function MoreScreen(): ReactElement {
   const user = useUser();

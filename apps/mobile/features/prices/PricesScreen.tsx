@@ -8,7 +8,7 @@ import { Button, EmptyState, Icon, List, PagedList, Row, Section } from '@/compo
 import { joinFacts } from '@/features/cards/describe';
 import { SearchBar } from '@/features/search/SearchBar';
 import { SearchResults } from '@/features/search/SearchResults';
-import { useCardSearch } from '@/features/search/useCardSearch';
+import { useSearchBox } from '@/features/search/useSearchBox';
 import { usePagedQuery } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
@@ -76,7 +76,7 @@ function Sets({ game, onLeave }: { game: Game; onLeave: () => void }): ReactElem
 }
 
 export function PricesScreen(): ReactElement {
-  const search = useCardSearch();
+  const search = useSearchBox();
   const { game, setGame } = search;
   return (
     <Screen title="Prices" subtitle={useMoney().note ?? 'Near Mint market'} scroll={false}>

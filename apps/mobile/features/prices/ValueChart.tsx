@@ -7,7 +7,7 @@ import { IconButton, Text } from '@/components/ui';
 import { useColors } from '@/lib/colors';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import { toSlots, type ChartPoint } from './chart-slots';
+import { toSlots, type ChartPoint } from '@/features/cards/chart-slots';
 
 const HEIGHT = 96;
 const MOST_BARS = 62;

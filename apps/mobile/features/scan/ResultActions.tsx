@@ -6,13 +6,13 @@ import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
 import { AddToLotButton } from '@/features/vendor/lots/OpenLot';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
-import type { ScannedCard } from './scanned-card';
-import { collect, uncollect } from './sitting/collecting';
-import { useSitting } from './sitting/sitting';
+import type { ScannedCard } from '@/features/cards/scanned-card';
+import { collect, uncollect } from './list/collecting';
+import { useScanList } from './list/scan-list';
 
 /** The buttons on the Scan tab's result. They wrap, so keep each compact. */
 export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactElement {
-  const line = useSitting(({ lines }) => lines.find(({ key }) => key === scanned.key));
+  const line = useScanList(({ lines }) => lines.find(({ key }) => key === scanned.key));
   const wishlist = useWishlistActions();
   return (
     <>

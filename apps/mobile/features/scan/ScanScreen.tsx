@@ -8,17 +8,17 @@ import { DemoMark } from '@/components/shell/DemoMark';
 import { IconButton } from '@/components/ui';
 import { OpenLotBar, useOpenLot } from '@/features/vendor/lots/OpenLot';
 import { cn } from '@/lib/cn';
-import { GamePicker } from './GamePicker';
+import { GamePicker } from '@/features/scanner/GamePicker';
 import { ResultActions } from './ResultActions';
-import { ScannerView } from './ScannerView';
-import { putInSitting } from './sitting/collecting';
-import { RecentLines } from './sitting/RecentLines';
-import { SittingSheet } from './sitting/SittingSheet';
-import { TallyButton } from './sitting/TallyButton';
-import { useScanner } from './useScanner';
+import { ScannerView } from '@/features/scanner/ScannerView';
+import { putInScanList } from './list/collecting';
+import { RecentScans } from './list/RecentScans';
+import { ScanListSheet } from './list/ScanListSheet';
+import { TallyButton } from './list/TallyButton';
+import { useScanner } from '@/features/scanner/useScanner';
 
 export function ScanScreen(): ReactElement {
-  const scanner = useScanner(putInSitting);
+  const scanner = useScanner(putInScanList);
   const [listOpen, setListOpen] = useState(false);
   const lot = useOpenLot();
   const focused = useIsFocused();
@@ -29,7 +29,7 @@ export function ScanScreen(): ReactElement {
       <ScannerView
         scanner={scanner}
         paused={listOpen}
-        aside={<RecentLines />}
+        aside={<RecentScans />}
         banner={lot && <OpenLotBar lot={lot} />}
         header={
           <View
@@ -51,7 +51,7 @@ export function ScanScreen(): ReactElement {
         }
         actions={(scanned) => <ResultActions scanned={scanned} />}
       />
-      {listOpen && <SittingSheet scanner={scanner} onClose={() => setListOpen(false)} />}
+      {listOpen && <ScanListSheet scanner={scanner} onClose={() => setListOpen(false)} />}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { PricedCard } from '@tcscan/contracts/cards';
 import { toPriced, type ListedCard } from '@tcscan/contracts/catalog';
 import type { ReactElement } from 'react';
-import { PagedList, TrendTag } from '@/components/ui';
-import { CardRow, openCard } from '@/features/cards/CardRow';
+import { PagedList, PriceChange } from '@/components/ui';
+import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { priceAt, priceDateOf } from '@/features/cards/describe';
-import { rememberPrices } from '@/features/prices/price-cache';
+import { rememberPrices } from '@/features/cards/price-cache';
 import type { PagedQuery } from '@/lib/api';
 
 export type PickCard = (picked: PricedCard) => void;
@@ -25,12 +25,12 @@ export function ListedCardRow({ listed, loadedAt, onPick }: ListedCardRowProps):
     <CardRow
       card={card}
       price={nearMint?.market ?? null}
-      priceNote={<TrendTag percent={nearMint?.trendPct} />}
+      priceNote={<PriceChange percent={nearMint?.trendPct} />}
       detail={nearMint?.market == null ? undefined : priceDateOf(nearMint)}
       onPress={() => {
         rememberPrices([priced], loadedAt);
         if (onPick) onPick(priced);
-        else openCard(card);
+        else showCardDetail(card);
       }}
     />
   );

@@ -4,7 +4,7 @@ import { Sheet } from '@/components/ui';
 import type { PickCard } from './CardList';
 import { SearchBar } from './SearchBar';
 import { SearchResults } from './SearchResults';
-import { useCardSearch } from './useCardSearch';
+import { useSearchBox } from './useSearchBox';
 
 interface PickerProps {
   onPick: PickCard;
@@ -40,7 +40,7 @@ export function CardSearchSheet({
 }
 
 function Picker({ onPick, initialQuery, game }: PickerProps): ReactElement {
-  const search = useCardSearch(initialQuery, game);
+  const search = useSearchBox(initialQuery, game);
   return (
     <>
       <SearchBar search={search} autoFocus />

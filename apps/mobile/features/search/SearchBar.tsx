@@ -5,7 +5,7 @@ import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { Icon, IconButton, Spinner, TextField } from '@/components/ui';
 import { GameFilter } from '@/features/cards/GameFilter';
-import type { CardSearch } from './useCardSearch';
+import type { CardSearch } from './useSearchBox';
 
 export function SearchBar({
   search,

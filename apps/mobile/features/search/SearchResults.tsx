@@ -3,7 +3,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import type { ReactElement } from 'react';
 import { Button, EmptyState, SkeletonRows } from '@/components/ui';
 import { CardList, type PickCard } from './CardList';
-import type { CardSearch } from './useCardSearch';
+import type { CardSearch } from './useSearchBox';
 
 export function SearchResults({
   search: { asked, game, setGame, results },

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton, Text, TextField } from '@/components/ui';
 import { threadPath, useDraft } from './drafts';
-import { ShelvedPictures } from './Pictures';
+import { StoredPictures } from './Pictures';
 import { sendDraft } from './support-outbox';
 
 export function Composer({
@@ -27,7 +27,7 @@ export function Composer({
 
   return (
     <>
-      <ShelvedPictures names={draft.pictures} onRemove={removePicture} />
+      <StoredPictures names={draft.pictures} onRemove={removePicture} />
       <View className="flex-row items-end gap-2">
         <IconButton
           icon={ImageIcon}

@@ -25,16 +25,16 @@ export function evidenceOf({ card, price, photoUrl, candidates, device }: Ticket
   };
 }
 
-interface Line {
+interface EvidenceRow {
   part: ReportPart;
   title: string;
   detail: string;
   picture: ReactElement;
 }
 
-function linesOf({ card, photo, candidates, device }: Evidence, money: Money): Line[] {
+function linesOf({ card, photo, candidates, device }: Evidence, money: Money): EvidenceRow[] {
   const price = card?.price;
-  const lines: (Line | undefined)[] = [
+  const lines: (EvidenceRow | undefined)[] = [
     photo && {
       part: 'photo',
       title: 'Your photo',

@@ -6,9 +6,9 @@ import { Button, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { formatDateTime } from '@/lib/format';
 import { useOnline } from '@/lib/online';
-import type { Letter } from '@/lib/outbox';
-import { Picture, ShelvedPictures } from './Pictures';
-import { stateOfLetter, Status } from './Status';
+import type { PendingWrite } from '@/lib/outbox';
+import { Picture, StoredPictures } from './Pictures';
+import { stateOfWrite, Status } from './Status';
 import { supportOutbox, takeBack, type Outgoing } from './support-outbox';
 
 interface FrameProps extends Pick<TicketMessage, 'from' | 'text'> {
@@ -62,24 +62,24 @@ export function Message({
 }
 
 /** A message that is still on the device. */
-export function UnsentMessage({ letter }: { letter: Letter<Outgoing> }): ReactElement {
-  const { draft, draftPath, ticketId } = letter.job;
+export function UnsentMessage({ write }: { write: PendingWrite<Outgoing> }): ReactElement {
+  const { draft, draftPath, ticketId } = write.job;
   const delay = supportOutbox.useDelay();
   const online = useOnline();
   const outlook = online ? 'We keep trying to send it.' : 'It goes out when you are back online.';
 
   function edit(): void {
-    takeBack(letter);
+    takeBack(write);
     if (!ticketId) router.replace(draftPath);
   }
 
   return (
-    <Frame from="user" text={draft.text.trim()} corner={<Status state={stateOfLetter(letter)} />}>
-      <ShelvedPictures names={draft.pictures} />
-      {letter.refusal ? (
+    <Frame from="user" text={draft.text.trim()} corner={<Status state={stateOfWrite(write)} />}>
+      <StoredPictures names={draft.pictures} />
+      {write.refusal ? (
         <>
           <Text variant="small" tone="danger" role="alert">
-            {letter.refusal}
+            {write.refusal}
           </Text>
           <View className="flex-row gap-2">
             <Button compact label="Edit" variant="outline" onPress={edit} />
@@ -87,7 +87,7 @@ export function UnsentMessage({ letter }: { letter: Letter<Outgoing> }): ReactEl
               compact
               label="Try again"
               variant="outline"
-              onPress={() => supportOutbox.retry(letter.key)}
+              onPress={() => supportOutbox.retry(write.key)}
             />
           </View>
         </>

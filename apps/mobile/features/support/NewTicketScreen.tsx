@@ -16,7 +16,7 @@ import {
   type Draft,
 } from './drafts';
 import { EvidenceList } from './EvidenceList';
-import { ShelvedPictures } from './Pictures';
+import { StoredPictures } from './Pictures';
 import { draftOf, requestOf, useReport, type Report, type ReportTarget } from './report';
 import { sendDraft } from './support-outbox';
 
@@ -90,7 +90,7 @@ function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
           />
         </Section>
       )}
-      <ShelvedPictures names={draft.pictures} onRemove={removePicture} />
+      <StoredPictures names={draft.pictures} onRemove={removePicture} />
       {draft.pictures.length === 0 && (
         <Button
           compact

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton, Sheet, Tappable } from '@/components/ui';
 import { CardFrame } from '@/features/cards/CardArt';
 import { serverUrl } from '@/lib/server';
-import { takeDown } from './picture-shelf';
+import { loadPicture } from './stored-pictures';
 
 interface PictureProps {
   uri: string | null;
@@ -34,27 +34,27 @@ export function Picture({ uri, label, width = 72 }: PictureProps): ReactElement 
   );
 }
 
-function ShelvedPicture({
+function StoredPicture({
   name,
   ...picture
 }: Omit<PictureProps, 'uri'> & { name: string }): ReactElement {
-  const { data } = useQuery({ queryKey: ['shelved', name], queryFn: () => takeDown(name) });
+  const { data } = useQuery({ queryKey: ['stored', name], queryFn: () => loadPicture(name) });
   return <Picture uri={data?.uri ?? null} {...picture} />;
 }
 
-interface ShelvedPicturesProps {
+interface StoredPicturesProps {
   names: string[];
   onRemove?: (name: string) => void;
 }
 
 /** Pictures that have not been sent yet. */
-export function ShelvedPictures({ names, onRemove }: ShelvedPicturesProps): ReactElement | null {
+export function StoredPictures({ names, onRemove }: StoredPicturesProps): ReactElement | null {
   if (names.length === 0) return null;
   return (
     <View className="flex-row flex-wrap gap-y-2">
       {names.map((name, index) => (
         <View key={name} className="flex-row items-start">
-          <ShelvedPicture name={name} label={`Picture ${index + 1}`} width={44} />
+          <StoredPicture name={name} label={`Picture ${index + 1}`} width={44} />
           {onRemove ? (
             <IconButton
               icon={XIcon}

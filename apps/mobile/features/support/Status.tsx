@@ -15,7 +15,7 @@ const STATES = {
 
 export type State = keyof typeof STATES;
 
-export const stateOfLetter = ({ refusal }: { refusal?: string }): State =>
+export const stateOfWrite = ({ refusal }: { refusal?: string }): State =>
   refusal ? 'refused' : 'waiting';
 
 export function Status({ state }: { state: State }): ReactElement {

@@ -10,7 +10,7 @@ import { joinFacts } from '@/features/cards/describe';
 import { useApiQuery, usePagedQuery } from '@/lib/api';
 import { formatAgo } from '@/lib/format';
 import { NEW_TICKET, threadPath, useDrafts } from './drafts';
-import { stateOfLetter, Status, type State } from './Status';
+import { stateOfWrite, Status, type State } from './Status';
 import { supportOutbox } from './support-outbox';
 import { OPEN_POLL_MS } from './unread';
 
@@ -59,13 +59,13 @@ export function SupportScreen(): ReactElement {
     {},
     { ...live, refetchInterval: reachable ? OPEN_POLL_MS : 0 },
   );
-  const letters = supportOutbox.useLetters();
+  const letters = supportOutbox.usePending();
   const { drafts } = useDrafts();
 
   function rowOf({ id, subject, status, reference, unread, lastMessage }: TicketSummary): RowProps {
     const path = threadPath(id);
-    const letter = letters.findLast(({ job }) => job.ticketId === id);
-    const unsent = letter ? stateOfLetter(letter) : drafts[path] && 'draft';
+    const write = letters.findLast(({ job }) => job.ticketId === id);
+    const unsent = write ? stateOfWrite(write) : drafts[path] && 'draft';
     return {
       path,
       subject,
@@ -84,10 +84,10 @@ export function SupportScreen(): ReactElement {
       .map(([path, draft]) => ({ path, draft, state: 'draft' as State })),
     ...letters
       .filter(({ job }) => !job.ticketId && !stored.has(job.clientId))
-      .map(({ job, ...letter }) => ({
+      .map(({ job, ...write }) => ({
         path: threadPath(job.clientId),
         draft: job.draft,
-        state: stateOfLetter(letter),
+        state: stateOfWrite(write),
       })),
   ];
 

@@ -12,7 +12,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, QueryView, Section, SkeletonRows, Text } from '@/components/ui';
-import { CardRow, openCard } from '@/features/cards/CardRow';
+import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { joinFacts } from '@/features/cards/describe';
 import { useApiMutation, useApiQuery } from '@/lib/api';
 import { Composer } from './Composer';
@@ -40,7 +40,7 @@ const Conversation = memo(function Conversation({ ticket }: { ticket: Ticket }):
             <CardRow
               card={corrected}
               className="border-b-0 py-0"
-              onPress={() => openCard(corrected)}
+              onPress={() => showCardDetail(corrected)}
             />
           </Section>
         )}
@@ -72,7 +72,7 @@ function Thread({ id }: { id: string }): ReactElement {
   // A message whose reply was lost is in the thread and still in the outbox.
   const stored = new Set(ticket?.messages.map(({ clientId }) => clientId));
   const unsent = supportOutbox
-    .useLetters()
+    .usePending()
     .filter(({ job }) => job.ticketId === id && !stored.has(job.clientId));
 
   const scroller = useRef<ScrollView>(null);
@@ -134,8 +134,8 @@ function Thread({ id }: { id: string }): ReactElement {
         >
           {(loaded) => <Conversation ticket={loaded} />}
         </QueryView>
-        {unsent.map((letter) => (
-          <UnsentMessage key={letter.key} letter={letter} />
+        {unsent.map((write) => (
+          <UnsentMessage key={write.key} write={write} />
         ))}
         {ticket && unsent.length === 0 && (
           <Text variant="caption" className="p-4 text-center">
@@ -151,17 +151,17 @@ function Thread({ id }: { id: string }): ReactElement {
 export function ThreadScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const arrivedAs = useArrivals((arrivals) => arrivals[id]);
-  const letter = supportOutbox.useLetters().find(({ job }) => job.clientId === id);
+  const write = supportOutbox.usePending().find(({ job }) => job.clientId === id);
   const focused = useIsFocused();
   useEffect(() => {
     if (arrivedAs && focused) router.setParams({ id: arrivedAs });
   }, [arrivedAs, focused]);
 
-  if (!letter || arrivedAs) return <Thread id={arrivedAs ?? id} />;
+  if (!write || arrivedAs) return <Thread id={arrivedAs ?? id} />;
   return (
-    <Screen title={letter.job.draft.subject} back="/support">
+    <Screen title={write.job.draft.subject} back="/support">
       <View className="-mx-4 border-t border-rule">
-        <UnsentMessage letter={letter} />
+        <UnsentMessage write={write} />
       </View>
     </Screen>
   );

@@ -3,7 +3,7 @@ import { showError } from '@/components/ui';
 import { discardPhoto, pickPhoto } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
 import { useSession } from '@/lib/session/session';
-import { clearShelf, shelve } from './picture-shelf';
+import { deletePictures, storePicture } from './stored-pictures';
 
 export type ReportPart = 'card' | 'photo' | 'candidates' | 'device';
 
@@ -31,7 +31,7 @@ export function saveDraft(path: string, draft: Draft | null): void {
 }
 
 export function forgetPictures(names: string[]): void {
-  for (const name of names) clearShelf(name).catch(showError);
+  for (const name of names) deletePictures(name).catch(showError);
 }
 
 // Signing out erases the drafts and the outbox, but knows nothing of the shelf.
@@ -61,7 +61,7 @@ export function useDraft(path: string, start = BLANK): DraftEditor {
     const photo = await pickPhoto();
     if (!photo) return;
     const name = `${useSession.getState().user?.id}-${randomUUID()}.jpg`;
-    await shelve(name, photo);
+    await storePicture(name, photo);
     discardPhoto(photo);
     change({ pictures: [...latest().pictures, name] });
   }

@@ -14,7 +14,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { finishOf, joinFacts, placeOf, priceAt } from '@/features/cards/describe';
-import { useCachedCard } from '@/features/prices/price-cache';
+import { useCachedCard } from '@/features/cards/price-cache';
 import { useApiQuery } from '@/lib/api';
 import { BLANK, NEW_TICKET, type Draft, type ReportPart } from './drafts';
 

@@ -13,9 +13,9 @@ import { create } from 'zustand';
 import { showError } from '@/components/ui';
 import { api, invalidate, keyOf, queryClient } from '@/lib/api';
 import { UserError } from '@/lib/errors';
-import { createOutbox, type Letter } from '@/lib/outbox';
+import { createOutbox, type PendingWrite } from '@/lib/outbox';
 import { forgetPictures, saveDraft, useDrafts, type Draft } from './drafts';
-import { takeDown } from './picture-shelf';
+import { loadPicture } from './stored-pictures';
 
 export interface Outgoing {
   clientId: string;
@@ -39,7 +39,7 @@ export async function showTicket(ticket: Ticket): Promise<void> {
 }
 
 async function upload(name: string): Promise<string> {
-  const picture = await takeDown(name);
+  const picture = await loadPicture(name);
   if (!picture) throw new UserError('A picture is no longer on this device. Attach it again.');
   // The name is unique, so every retry gets the same key from a single upload.
   return (await api(uploadMedia, { body: { photo: picture.file }, idempotencyKey: name })).key;
@@ -63,7 +63,7 @@ export const supportOutbox = createOutbox<Outgoing>({
         }));
     await showTicket(ticket);
     if (!ticketId) useArrivals.setState({ [clientId]: ticket.id });
-    // After the letter has left the device: until then a restart would need its pictures.
+    // After the write has left the device: until then a restart would need its pictures.
     setTimeout(() => forgetPictures(pictures));
   },
   onRefused: (_, reason) => showError(`Your message to support was not sent. ${reason}`),
@@ -78,7 +78,7 @@ export function sendDraft(outgoing: Omit<Outgoing, 'clientId'>): string {
 }
 
 /** Makes a refused message a draft again, ahead of whatever was typed there since. */
-export function takeBack({ key, job: { draft, draftPath } }: Letter<Outgoing>): void {
+export function takeBack({ key, job: { draft, draftPath } }: PendingWrite<Outgoing>): void {
   const since = useDrafts.getState().drafts[draftPath];
   saveDraft(draftPath, {
     ...draft,

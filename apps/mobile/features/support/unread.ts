@@ -4,7 +4,7 @@ import { countTickets, listTickets, markTicketRead, type Ticket } from '@tcscan/
 import { useEffect } from 'react';
 import { useTabBadge } from '@/components/shell/tabs';
 import { api, invalidate, useApiQuery } from '@/lib/api';
-import { useUnsentWork } from '@/lib/session/sign-out';
+import { useUnsentWork } from '@/lib/session/unsent-work';
 import { useDrafts } from './drafts';
 import { supportOutbox } from './support-outbox';
 
@@ -22,7 +22,7 @@ export function useSupportSync(): void {
   useTabBadge('more', unread);
   useEffect(() => void invalidate(listTickets), [unread]);
 
-  const waiting = supportOutbox.useLetters().length;
+  const waiting = supportOutbox.usePending().length;
   const drafts = useDrafts((state) => Object.keys(state.drafts).length);
   useUnsentWork(waiting + drafts > 0 ? 'A message to support has not been sent.' : null);
 }

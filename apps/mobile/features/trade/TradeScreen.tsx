@@ -7,7 +7,7 @@ import { Screen } from '@/components/shell/Screen';
 import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
 import { Button, Sheet, showToast, Text } from '@/components/ui';
 import { describeCounts } from '@/features/collection/describe-totals';
-import { CardScanner } from '@/features/scan/CardScanner';
+import { CardScanner } from '@/features/scanner/CardScanner';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { countOf } from '@/lib/format';
 import { formatAmount, useMoney } from '@/lib/money';

@@ -4,10 +4,10 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components/ui';
-import { CardScanner } from '@/features/scan/CardScanner';
+import { CardScanner } from '@/features/scanner/CardScanner';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { cn } from '@/lib/cn';
-import type { Line } from './lots/lot-edits';
+import type { CardCopy } from './lots/lot-edits';
 import { StockList } from './stock/StockList';
 
 const SOURCES = [
@@ -23,7 +23,7 @@ interface AddCardsProps {
   summary: ReactNode;
   fromStock?: boolean;
   /** A scan has a `key`, and comes again with the same one whenever it is corrected. */
-  onCard: (line: Line, key?: string) => void;
+  onCard: (line: CardCopy, key?: string) => void;
   className?: string;
 }
 

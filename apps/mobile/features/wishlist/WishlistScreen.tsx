@@ -9,9 +9,9 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList, Tag, Text } from '@/components/ui';
-import { CardRow, openCard } from '@/features/cards/CardRow';
+import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { valuationNoteOf } from '@/features/cards/describe';
-import { rememberPrices } from '@/features/prices/price-cache';
+import { rememberPrices } from '@/features/cards/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { usePagedQuery } from '@/lib/api';
 import { formatAmount, useMoney, type Money } from '@/lib/money';
@@ -83,7 +83,7 @@ export function WishlistScreen(): ReactElement {
 
   function showDetail(wish: WishlistItem): void {
     rememberPrices([wish], wishes.dataUpdatedAt);
-    openCard(wish.card);
+    showCardDetail(wish.card);
   }
   return (
     <Screen

@@ -12,7 +12,7 @@ import type { Endpoint, ReplyOf, RequestOf } from '@tcscan/contracts/endpoint';
 import { createWriter, pagedOptions, readOptions, type ItemOf } from '@tcscan/contracts/queries';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { showError } from '@/components/ui/toast';
+import { announceFailure } from '@/lib/failures';
 import { api } from './client';
 import { invalidate } from './query-client';
 
@@ -67,6 +67,6 @@ export function useApiMutation<E extends Endpoint>(
       void invalidate(...invalidates);
       return onSuccess?.(reply, request);
     },
-    onError: quiet ? undefined : showError,
+    onError: quiet ? undefined : announceFailure,
   });
 }

@@ -6,7 +6,7 @@ import {
   type PersistOptions,
   type StateStorage,
 } from 'zustand/middleware';
-import { showError } from '@/components/ui/toast';
+import { announceFailure } from '@/lib/failures';
 
 // The account's entries are read once, before any screen shows. Stores then load synchronously, so
 // none can be written to before it has been read.
@@ -24,7 +24,7 @@ function write(name: string, value: string | null): void {
   if (!open || open.entries.get(key) === value) return;
   open.entries.set(key, value);
   (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value)).catch(() =>
-    showError("Couldn't save on this device. Free some storage space."),
+    announceFailure("Couldn't save on this device. Free some storage space."),
   );
 }
 

@@ -39,7 +39,7 @@ const PHOTO_MAX_SIDE = 1800;
 const TABLE_IN_VIEW = 0.05;
 const LEAST_OUTLINE_SUPPORT = 0.6;
 
-interface Sighting {
+interface LocatedCard {
   pose: Pose;
   /** The catalog picture's brightness, when the pose is that of its print. */
   picture: Plane | null;
@@ -54,7 +54,7 @@ interface Inspection {
   rim: RimWear;
 }
 
-async function sightPicture(image: RgbImage, picture: Uint8Array): Promise<Sighting | null> {
+async function sightPicture(image: RgbImage, picture: Uint8Array): Promise<LocatedCard | null> {
   const { width, height } = await sharp(picture).metadata();
   const upright = sharp(picture)
     .rotate(width > height ? 90 : 0)
@@ -70,10 +70,10 @@ async function sightPicture(image: RgbImage, picture: Uint8Array): Promise<Sight
   };
 }
 
-async function sight(image: RgbImage, pictures: Uint8Array[]): Promise<Sighting | null> {
+async function sight(image: RgbImage, pictures: Uint8Array[]): Promise<LocatedCard | null> {
   for (const picture of pictures) {
-    const sighting = await sightPicture(image, picture);
-    if (sighting) return sighting;
+    const located = await sightPicture(image, picture);
+    if (located) return located;
   }
   const outline = findCard(image).find(({ support }) => support >= LEAST_OUTLINE_SUPPORT);
   return outline ? { pose: poseOf(outline.corners), picture: null } : null;
@@ -84,11 +84,11 @@ async function inspect(
   pictures: Uint8Array[],
 ): Promise<Inspection | GradeFault> {
   const image = await decodePhoto(photo, PHOTO_MAX_SIDE);
-  const sighting = await sight(image, pictures);
-  if (!sighting) return 'no-card';
-  const { picture } = sighting;
+  const located = await sight(image, pictures);
+  if (!located) return 'no-card';
+  const { picture } = located;
   const tones = tonesOf(image);
-  const pose = picture ? registerPrint(tones.luma, picture, sighting.pose) : sighting.pose;
+  const pose = picture ? registerPrint(tones.luma, picture, located.pose) : located.pose;
   const face = faceOf(tones.luma, pose);
   const white = whiteOf(face);
   const fault = framingFault(image, pose) ?? lightFault(face, white, picture);

@@ -11,7 +11,7 @@ export interface Hit {
 }
 
 /** The pictures of one game, either real or sample. */
-interface Shelf {
+interface Partition {
   game: string;
   sample: number;
 }
@@ -36,10 +36,10 @@ export class SignatureTable {
   size = 0;
   private ids = new Int32Array(0);
   private names = new Int32Array(0);
-  private shelfOfRow = new Int16Array(0);
+  private partitionOfRow = new Int16Array(0);
   private signatures = new Int8Array(0);
   private signs = new Int32Array(0);
-  private readonly shelves: Shelf[] = [];
+  private readonly partitions: Partition[] = [];
   /** For each scope searched so far, a bit for each row in it. */
   private readonly scopes = new Map<string, Int32Array>();
   private highestId = 0;
@@ -49,7 +49,7 @@ export class SignatureTable {
     const capacity = Math.ceil((this.size + more) * 1.1);
     this.ids = grown(this.ids, capacity);
     this.names = grown(this.names, capacity);
-    this.shelfOfRow = grown(this.shelfOfRow, capacity);
+    this.partitionOfRow = grown(this.partitionOfRow, capacity);
     this.signatures = grown(this.signatures, capacity * ROW_BYTES);
     this.signs = grown(this.signs, signWords(capacity));
   }
@@ -66,7 +66,7 @@ export class SignatureTable {
       const row = this.size++;
       this.ids[row] = id;
       this.names[row] = name;
-      this.shelfOfRow[row] = this.shelfOf(game, sample);
+      this.partitionOfRow[row] = this.partitionOf(game, sample);
       for (let i = 0, at = row * ROW_BYTES; i < DIMENSIONS; i += 2, at++) {
         this.signatures[at] = (coarsened(signature[i]) << 4) | (coarsened(signature[i + 1]) & 15);
       }
@@ -74,7 +74,7 @@ export class SignatureTable {
       this.highestId = Math.max(this.highestId, id);
     }
     for (let row = 0; replaced.size > 0 && row < size; row++) {
-      if (replaced.has(this.ids[row])) this.shelfOfRow[row] = REMOVED;
+      if (replaced.has(this.ids[row])) this.partitionOfRow[row] = REMOVED;
     }
   }
 
@@ -95,20 +95,22 @@ export class SignatureTable {
     return this.rank(Int32Array.from(rows), signature, scope, count);
   }
 
-  private shelfOf(game: string, sample: number): number {
-    const known = this.shelves.findIndex((shelf) => shelf.game === game && shelf.sample === sample);
-    return known >= 0 ? known : this.shelves.push({ game, sample }) - 1;
+  private partitionOf(game: string, sample: number): number {
+    const known = this.partitions.findIndex(
+      (partition) => partition.game === game && partition.sample === sample,
+    );
+    return known >= 0 ? known : this.partitions.push({ game, sample }) - 1;
   }
 
   private rowsIn(scope: SearchScope): Int32Array {
-    const open = this.shelves.map(
+    const open = this.partitions.map(
       ({ game, sample }) => (scope.includeSamples || !sample) && (scope.game ?? game) === game,
     );
     const known = this.scopes.get(open.join());
     if (known) return known;
     const rows = new Int32Array(Math.ceil(this.size / 32));
     for (let row = 0; row < this.size; row++) {
-      if (open[this.shelfOfRow[row]]) rows[row >> 5] |= 1 << row;
+      if (open[this.partitionOfRow[row]]) rows[row >> 5] |= 1 << row;
     }
     this.scopes.set(open.join(), rows);
     return rows;

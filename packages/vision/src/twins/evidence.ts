@@ -1,6 +1,6 @@
 import { ramp } from '../image/linear';
 import type { Mark } from './marks';
-import { cutPatch, type Patch, settle, type Sighting, sliceFits } from './patch';
+import { cutPatch, type Patch, settle, type PatchMatch, sliceFits } from './patch';
 import { NUMBER_PLACES, type Place } from './places';
 import type { CardView } from './view';
 
@@ -30,7 +30,12 @@ const SLICE_GAP = 0.2;
  * The lead in the one slice where it is largest, less any slice that speaks for the rival.
  * Numbers may differ in a single digit, which hardly shows in the mark as a whole.
  */
-function sliceLead(mark: Mark, seen: Sighting, counterpart: Patch, rivalSeen: Sighting): number {
+function sliceLead(
+  mark: Mark,
+  seen: PatchMatch,
+  counterpart: Patch,
+  rivalSeen: PatchMatch,
+): number {
   const twinFits = sliceFits(mark.patch, seen.patch, SLICE_WIDTH);
   const rivalFits = sliceFits(counterpart, rivalSeen.patch, SLICE_WIDTH);
   const shared = sliceFits(mark.patch, counterpart, SLICE_WIDTH);
@@ -44,7 +49,7 @@ function sliceLead(mark: Mark, seen: Sighting, counterpart: Patch, rivalSeen: Si
 }
 
 /** How much more the photo looks like the mark than like `counterpart`, a piece of the rival. */
-function leadOf(mark: Mark, counterpart: Sighting, photo: CardView): number {
+function leadOf(mark: Mark, counterpart: PatchMatch, photo: CardView): number {
   const seen = photo.sight(mark);
   const holdsDigits = NUMBER_PLACES.includes(mark.place);
   if (seen.fit - counterpart.fit <= (holdsDigits ? 0 : QUALITY_GAP)) return 0;
@@ -61,7 +66,7 @@ export function cluesAt(place: Place, { photo, twin, rival }: Comparison): Clue[
   for (const mark of twin.marks(place)) {
     const seen = photo.sight(mark);
     if (seen.fit <= CHANCE_FIT) continue;
-    // The rival gets two chances to explain the sighting: at that very spot, and anywhere near.
+    // The rival gets two chances to explain the patchMatch: at that very spot, and anywhere near.
     const onTheSpot = leadOf(mark, settle(mark.patch, rival.ink(place), seen.x, seen.y), photo);
     const lead = onTheSpot && Math.min(onTheSpot, leadOf(mark, rival.sight(mark), photo));
     if (lead <= 0) continue;

@@ -9,7 +9,7 @@ export interface Patch {
   contrast: number;
 }
 
-export interface Sighting {
+export interface PatchMatch {
   x: number;
   y: number;
   /** The correlation, from -1 to 1. */
@@ -79,7 +79,7 @@ function peakOffset(before: number, peak: number, after: number): number {
 }
 
 /** The nearest peak of the fit uphill from a point, to a fraction of a pixel. */
-export function settle(patch: Patch, plane: Plane, startX: number, startY: number): Sighting {
+export function settle(patch: Patch, plane: Plane, startX: number, startY: number): PatchMatch {
   let x = Math.max(1, Math.min(plane.width - patch.width - 2, Math.round(startX)));
   let y = Math.max(1, Math.min(plane.height - patch.height - 2, Math.round(startY)));
   let peak = fitAt(patch, plane, x, y, 1);
@@ -105,7 +105,13 @@ export function settle(patch: Patch, plane: Plane, startX: number, startY: numbe
 }
 
 /** The best fit within `reach` pixels of a point. */
-export function locate(patch: Patch, plane: Plane, x: number, y: number, reach: number): Sighting {
+export function locate(
+  patch: Patch,
+  plane: Plane,
+  x: number,
+  y: number,
+  reach: number,
+): PatchMatch {
   let best = -Infinity;
   let bestX = x;
   let bestY = y;

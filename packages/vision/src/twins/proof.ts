@@ -1,6 +1,6 @@
-import { imprintSupport, shareImprint, sidesOf } from './duel';
+import { imprintSupport, shareImprint, sidesOf } from './pairwise';
 import { type Clue, cluesAt, type Comparison, weigh, worstFit } from './evidence';
-import type { Suspect } from './lineup';
+import type { AlignedTwin } from './aligned-twins';
 import type { Mark } from './marks';
 import { sliceFits } from './patch';
 import { NUMBER_PLACES, SYMBOL_PLACE, WHOLE_CARD } from './places';
@@ -71,7 +71,7 @@ function stampProves(side: Comparison, otherSide: Comparison): boolean {
 }
 
 /** Whether the photo shows a number, symbol or stamp that is the twin's and not the rival's. */
-export function isProven(photo: CardView, twin: Suspect, rival: Suspect): boolean {
+export function isProven(photo: CardView, twin: AlignedTwin, rival: AlignedTwin): boolean {
   const [forTwin, forRival] = sidesOf(photo, twin, rival);
   if (shareImprint(twin, rival)) return stampProves(forTwin, forRival);
   return imprintProves(forTwin) && imprintSupport(forRival) <= imprintSupport(forTwin) * MOST_DOUBT;

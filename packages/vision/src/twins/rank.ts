@@ -1,10 +1,10 @@
 import { type Layers, lumaOf } from '../image/layers';
 import type { Pose } from '../image/pose';
 import type { PictureLoader, Reference, RgbImage } from '../types';
-import { type Lineup, lineUp } from './lineup';
+import { type AlignedTwins, alignTwins } from './aligned-twins';
 import { openPicture } from './pictures';
 import { isProven } from './proof';
-import { standingsOf } from './standings';
+import { probabilitiesOf } from './probabilities';
 
 export interface TwinQuestion {
   image: RgbImage;
@@ -30,7 +30,7 @@ const MOST_UNPROVEN = 0.55;
 /** The lead that makes one twin e times as likely as another. */
 const LEAD_SCALE = 0.15;
 
-async function lineUpTwins(question: TwinQuestion): Promise<Lineup | null> {
+async function openAndAlign(question: TwinQuestion): Promise<AlignedTwins | null> {
   const { image, photo, pose, twins, loadPicture } = question;
   const pictures = await Promise.all(
     twins.slice(0, MOST_EXAMINED).map((twin) => openPicture(twin, loadPicture)),
@@ -40,16 +40,16 @@ async function lineUpTwins(question: TwinQuestion): Promise<Lineup | null> {
   );
   if (opened.length === 0) return null;
   const luma = photo.luma[0].scale === 1 ? photo.luma : [lumaOf(image), ...photo.luma];
-  return lineUp({ ...photo, luma }, pose, opened);
+  return alignTwins({ ...photo, luma }, pose, opened);
 }
 
 /** The twins, likeliest first, each with its odds against the first. */
 function oddsOf(
   twins: Reference[],
-  lineup: Lineup | null,
+  aligned: AlignedTwins | null,
 ): { odds: Map<Reference, number>; proven: boolean } {
-  if (!lineup) return { odds: new Map(twins.map((twin) => [twin, 1])), proven: false };
-  const { winner, deficits } = standingsOf(lineup);
+  if (!aligned) return { odds: new Map(twins.map((twin) => [twin, 1])), proven: false };
+  const { winner, deficits } = probabilitiesOf(aligned);
   const odds = new Map([[winner.reference, 1]]);
   let leastOdds = 1;
   for (const [{ reference }, deficit] of [...deficits].sort((a, b) => a[1] - b[1])) {
@@ -58,14 +58,14 @@ function oddsOf(
   }
   for (const twin of twins) odds.getOrInsert(twin, leastOdds);
   const proven =
-    lineup.suspects.length === twins.length &&
-    lineup.suspects.every((rival) => rival === winner || isProven(lineup.photo, winner, rival));
+    aligned.candidates.length === twins.length &&
+    aligned.candidates.every((rival) => rival === winner || isProven(aligned.photo, winner, rival));
   return { odds, proven };
 }
 
 /** Orders printings that share an artwork, likeliest first. The first reaches 0.6 only on proof. */
 export async function rankTwins(question: TwinQuestion): Promise<RankedTwin[]> {
-  const { odds, proven } = oddsOf(question.twins, await lineUpTwins(question));
+  const { odds, proven } = oddsOf(question.twins, await openAndAlign(question));
   const [[winner], ...others] = odds;
   const oddsAgainst = others.reduce((sum, [, each]) => sum + each, 0);
   const top = proven ? PROVEN : Math.min(MOST_UNPROVEN, 1 / (1 + oddsAgainst));

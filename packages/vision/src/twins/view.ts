@@ -2,7 +2,7 @@ import { blankPlane, type Plane, type Pyramid, sampleCard } from '../image/layer
 import { boxPose, CARD_ASPECT, compose, type Pose, quarterTurned } from '../image/pose';
 import { inkOf } from './ink';
 import { findMarks, type Mark } from './marks';
-import { locate, settle, type Sighting } from './patch';
+import { locate, settle, type PatchMatch } from './patch';
 import type { Place } from './places';
 
 /** A fit that chance does not give, so that looking further is a waste. */
@@ -13,7 +13,7 @@ export class CardView {
   private readonly pose: Pose;
   private readonly inks = new Map<Place, Plane>();
   private readonly marksByPlace = new Map<Place, Mark[]>();
-  private readonly sightings = new Map<Mark, Sighting>();
+  private readonly patchMatches = new Map<Mark, PatchMatch>();
   private readonly shifts = new Map<Plane, [across: number, down: number]>();
 
   constructor(
@@ -51,8 +51,8 @@ export class CardView {
   }
 
   /** Where this view looks most like another view's mark. */
-  sight(mark: Mark): Sighting {
-    return this.sightings.getOrInsertComputed(mark, () => {
+  sight(mark: Mark): PatchMatch {
+    return this.patchMatches.getOrInsertComputed(mark, () => {
       const { patch, place, x, y, source } = mark;
       const ink = this.ink(place);
       // Neighbouring marks mostly move together, which spares the search.

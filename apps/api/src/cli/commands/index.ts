@@ -1,5 +1,5 @@
 import { Refusal } from '../../errors';
-import { withoutParameters } from '../../platform/log';
+import { withoutParameters } from '../../log';
 import type { Services } from '../../services';
 import type { Terminal } from '../terminal';
 import { backupCommand } from './backup';

@@ -5,7 +5,7 @@ import { ownerColumn } from './accounts';
 import { cardColumn } from './catalog';
 import { createdAtColumn, idColumn } from './columns';
 
-const writingColumns = () => ({
+const contentColumns = () => ({
   id: idColumn(),
   authorId: ownerColumn(),
   text: text().notNull(),
@@ -14,14 +14,14 @@ const writingColumns = () => ({
 
 export const posts = pgTable(
   'posts',
-  { ...writingColumns(), cardId: cardColumn(), photoKey: text() },
+  { ...contentColumns(), cardId: cardColumn(), photoKey: text() },
   (table) => [index().on(table.authorId), index().on(table.cardId)],
 );
 
 export const comments = pgTable(
   'comments',
   {
-    ...writingColumns(),
+    ...contentColumns(),
     postId: text()
       .notNull()
       .references(() => posts.id, { onDelete: 'cascade' }),

@@ -11,3 +11,10 @@ export const catalogRevision = sql`coalesce((SELECT value FROM shared_values WHE
 export function markCatalogChanged(db: Database): Promise<void> {
   return writeSharedValue(db, NAME, crypto.randomUUID());
 }
+
+export const PICTURES_REVISION = 'pictures revision';
+
+/** Tells every instance that rows of `pictures` were added or deleted. */
+export function announcePictureChange(db: Database): Promise<void> {
+  return writeSharedValue(db, PICTURES_REVISION, crypto.randomUUID());
+}

@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Database } from '../../db/database';
-import { writeWhole } from '../../platform/disk';
+import { writeWhole } from '../../disk';
 import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
 
 interface Mark {

@@ -5,17 +5,16 @@ import { damageNotePath } from '@tcscan/vision/index/store';
 import type { Reference } from '@tcscan/vision/types';
 import { eq, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
 import { pictures, printings } from '../../db/schema';
 import { PATHS } from '../../paths';
 import type { Platform } from '../../platform';
-import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
+import { readSharedValue } from '../../platform/shared-values';
+import { PICTURES_REVISION } from '../catalog/revision';
 import { IndexLineage } from './index-lineage';
 import type { DescribedReference, IndexTasks } from './index-worker';
 import { WorkerPool, type WorkerSetup } from './worker-pool';
 
-const REVISION = 'pictures revision';
 const BATCH = 250;
 const BATCHES_PER_COMMIT = 40;
 const WATCH_EVERY_MS = 3000;
@@ -23,11 +22,6 @@ const DESCRIBE_TIMEOUT_MS = 60_000;
 const WRITE_TIMEOUT_MS = 3_600_000;
 
 export type IndexProgress = (done: number, total: number) => void;
-
-/** Tells every instance that rows of `pictures` were added or deleted. */
-export function announcePictureChange(db: Database): Promise<void> {
-  return writeSharedValue(db, REVISION, crypto.randomUUID());
-}
 
 /** Keeps this instance's recognition index equal to the `pictures` table, which is the truth. */
 export class PictureIndex {
@@ -48,7 +42,7 @@ export class PictureIndex {
   /** Resolves once every picture stored before the call can be scanned. */
   sync(onProgress?: IndexProgress): Promise<void> {
     return this.oneAtATime(async () => {
-      const revision = (await readSharedValue(this.platform.db, REVISION)) ?? '';
+      const revision = (await readSharedValue(this.platform.db, PICTURES_REVISION)) ?? '';
       const damaged = existsSync(damageNotePath(this.setup.indexDir));
       if ((revision === this.syncedRevision && this.complete && !damaged) || this.closed) return;
       if (damaged) this.complete = false;

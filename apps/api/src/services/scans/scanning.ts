@@ -17,7 +17,7 @@ const KEPT_PHOTO_MAX_SIDE = 1600;
 
 type ScanRequest = ParsedRequestOf<typeof scanPhoto>['body'];
 
-interface Sighting {
+interface IdentifiedPhoto {
   identification: Identification;
   /** Absent when the frame leaves no record. */
   photo?: StoredPhoto;
@@ -43,7 +43,10 @@ export class Scanning {
   }
 
   /** The slow half of a scan, which runs outside any transaction. */
-  async look(userId: string, { photo, game, handsFree, inView }: ScanRequest): Promise<Sighting> {
+  async look(
+    userId: string,
+    { photo, game, handsFree, inView }: ScanRequest,
+  ): Promise<IdentifiedPhoto> {
     const bytes = await photoBytes(photo);
     const identifying = this.identify(bytes, game);
     if (handsFree && !showsNewCard(await identifying, inView)) {
@@ -56,7 +59,7 @@ export class Scanning {
     return { identification, photo: await this.media.store(userId, cleaned) };
   }
 
-  async record({ identification, photo }: Sighting): Promise<ScanReply> {
+  async record({ identification, photo }: IdentifiedPhoto): Promise<ScanReply> {
     const scanId = photo ? await this.history.add(photo, identification.candidates) : null;
     return { ...identification, scanId };
   }

@@ -14,7 +14,7 @@ const typosAllowedIn = (word: string): number => (word.length < 6 ? 1 : word.len
 const sortedLetters = (word: string): string => [...word].sort().join('');
 
 /** A bit for each letter that the word has. */
-const lettersOf = (word: string): number =>
+const pendingOf = (word: string): number =>
   [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 31)), 0);
 
 function typosBetween(typed: string, word: string): number {
@@ -55,7 +55,7 @@ export class Vocabulary {
   private nearest(typed: string): Map<string, number> {
     const allowed = typosAllowedIn(typed);
     const near: [word: string, typos: number][] = [];
-    const letters = lettersOf(typed);
+    const letters = pendingOf(typed);
     this.entries.forEach(({ word, letters: held }) => {
       // Each typed letter that the word lacks is a typo, which rules out most words cheaply.
       let lacking = letters & ~held;
@@ -81,7 +81,7 @@ export class Vocabulary {
         // A slice would keep the whole batch in memory.
         const copy = [...word].join('');
         this.words.add(copy);
-        this.entries.push({ word: copy, letters: lettersOf(copy) });
+        this.entries.push({ word: copy, letters: pendingOf(copy) });
       }
       this.lastOrdinal = last;
       await new Promise(setImmediate);

@@ -4,7 +4,7 @@ import pLimit from 'p-limit';
 import { syncRuns } from '../../db/schema';
 import { Refusal } from '../../errors';
 import type { Platform } from '../../platform';
-import { withoutParameters } from '../../platform/log';
+import { withoutParameters } from '../../log';
 import { isWebUrl } from '../import/download';
 import type { ImportRun } from '../import/import-run';
 import type { Importer } from '../import/importer';

@@ -4,7 +4,7 @@ import type { CardReader } from '../catalog/card-reader';
 import type { AuditTrail } from '../console/audit-trail';
 import type { Media } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';
-import { Desk } from './desk';
+import { AgentTickets } from './agent-tickets';
 import { Inbox } from './inbox';
 import { defineReplyMail } from './reply-mail';
 import { Threads } from './threads';
@@ -22,7 +22,7 @@ interface Needs {
 export interface Support {
   tickets: Tickets;
   inbox: Inbox;
-  desk: Desk;
+  agentTickets: AgentTickets;
 }
 
 export function createSupport(platform: Platform, needs: Needs): Support {
@@ -32,5 +32,9 @@ export function createSupport(platform: Platform, needs: Needs): Support {
   const tickets = new Tickets(platform, threads, reports, needs.media);
   const inbox = new Inbox(db);
   const mailReply = defineReplyMail(platform);
-  return { tickets, inbox, desk: new Desk({ ...needs, db, threads, tickets, inbox, mailReply }) };
+  return {
+    tickets,
+    inbox,
+    agentTickets: new AgentTickets({ ...needs, db, threads, tickets, inbox, mailReply }),
+  };
 }

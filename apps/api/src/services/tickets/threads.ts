@@ -1,4 +1,4 @@
-import type { DeskMessage } from '@tcscan/contracts/console';
+import type { AgentMessage } from '@tcscan/contracts/console';
 import type { Side, Ticket } from '@tcscan/contracts/tickets';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
@@ -60,7 +60,7 @@ export class Threads {
   }
 
   /** For a user, notes are not even read from the database. */
-  async present(row: TicketRow, reader: Side): Promise<Ticket & { messages: DeskMessage[] }> {
+  async present(row: TicketRow, reader: Side): Promise<Ticket & { messages: AgentMessage[] }> {
     const readable =
       reader === 'agent' ? eq(ticketMessages.ticketId, row.id) : visibleToUser(row.id);
     const messages = await this.db

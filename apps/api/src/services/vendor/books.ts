@@ -8,7 +8,7 @@ import { newestRates } from '../catalog/exchange-rates';
  * Makes one vendor's writes take turns until the caller's transaction ends. What a write has read
  * after this (stock, a lot's status, a show's) therefore still holds when it commits.
  */
-export async function lockBooks(db: Database, userId: string): Promise<void> {
+export async function lockVendorRecords(db: Database, userId: string): Promise<void> {
   await db.rows(sql`SELECT pg_advisory_xact_lock(hashtext(${`books ${userId}`}))`);
 }
 

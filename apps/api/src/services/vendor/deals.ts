@@ -14,20 +14,20 @@ import { isAnyOf, olderThanCursor, toPage } from '../../db/paging';
 import { dealItems, deals, shows } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
-import { denominationToday, lockBooks } from './books';
-import type { Shelf } from './shelf';
+import { denominationToday, lockVendorRecords } from './books';
+import type { StockBatches } from './stock-batches';
 import type { Shows } from './shows';
 import type { Stock } from './stock';
 
-type Line = Omit<typeof dealItems.$inferSelect, 'dealId'>;
+type DealItem = Omit<typeof dealItems.$inferSelect, 'dealId'>;
 type Entry = NewDeal & Denomination & { lotId?: string };
 
 const NOT_IN_STOCK = 'Not in stock in this condition. Enter what it cost you.';
 
 /** Cards leave before any arrive, so that a trade cannot sell the copy that it brings in. */
-function moveStock(shelf: Shelf, lines: Line[]): void {
+function moveStock(inventory: StockBatches, lines: DealItem[]): void {
   const outgoing = lines.filter(({ direction }) => direction === 'out');
-  for (const line of outgoing) line.cost = shelf.take(line) ?? line.cost;
+  for (const line of outgoing) line.cost = inventory.take(line) ?? line.cost;
   const missing = outgoing.filter(({ cost }) => cost === null);
   if (missing.length > 0) {
     const fields = missing.map(({ line }) => [`items.${line}.cost`, NOT_IN_STOCK]);
@@ -35,7 +35,7 @@ function moveStock(shelf: Shelf, lines: Line[]): void {
       fields: Object.fromEntries(fields),
     });
   }
-  for (const line of lines) if (line.direction === 'in') shelf.put(line, line.price);
+  for (const line of lines) if (line.direction === 'in') inventory.put(line, line.price);
 }
 
 export class Deals {
@@ -61,7 +61,7 @@ export class Deals {
   }
 
   async record(userId: string, deal: NewDeal): Promise<Deal> {
-    await lockBooks(this.db, userId);
+    await lockVendorRecords(this.db, userId);
     const cards = await this.cards.byIds(deal.items.map(({ cardId }) => cardId));
     const items = deal.items.map((item) => ({
       ...item,
@@ -82,9 +82,9 @@ export class Deals {
       cost: item.direction === 'out' && item.cost != null ? toCents(item.cost) : null,
     }));
     const cardIds = lines.map(({ cardId }) => cardId);
-    const shelf = await this.stock.shelfOf(userId, cardIds, deal);
-    moveStock(shelf, lines);
-    await this.stock.save(shelf);
+    const inventory = await this.stock.shelfOf(userId, cardIds, deal);
+    moveStock(inventory, lines);
+    await this.stock.save(inventory);
 
     const cash = (cashIn ?? cashOut) === undefined ? cashFor(items) : { cashIn, cashOut };
     const sold = lines.filter(({ direction }) => direction === 'out');

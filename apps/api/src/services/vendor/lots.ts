@@ -18,7 +18,7 @@ import { lotItems, lots } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
 import { given } from '../catalog/write/batches';
-import { denominationToday, lockBooks } from './books';
+import { denominationToday, lockVendorRecords } from './books';
 import type { Deals } from './deals';
 import type { LotReader, LotRow } from './lot-reader';
 
@@ -127,7 +127,7 @@ export class Lots {
 
   /** Every edit starts here: it voids an offer that was made, and is refused after a decision. */
   private async reopen(userId: string, id: string, changes?: Partial<LotForm>): Promise<LotRow> {
-    await lockBooks(this.db, userId);
+    await lockVendorRecords(this.db, userId);
     const lot = await this.reader.owned(userId, id);
     requireUndecided(lot);
     if (lot.status === 'open' && !changes) return lot;
@@ -141,7 +141,7 @@ export class Lots {
 
   /** Moves a lot on, at the prices that it shows now. One that is there already stays as it is. */
   private async settle(userId: string, id: string, status: LotStatus): Promise<Lot> {
-    await lockBooks(this.db, userId);
+    await lockVendorRecords(this.db, userId);
     const lot = await this.reader.get(userId, id);
     if (lot.status === status) return lot;
     requireUndecided(lot);

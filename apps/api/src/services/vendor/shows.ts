@@ -14,7 +14,7 @@ import type { Database } from '../../db/database';
 import { isAnyOf, olderThanCursor, toPage } from '../../db/paging';
 import { deals, expenses, shows } from '../../db/schema';
 import { found, Refusal } from '../../errors';
-import { denominationToday, lockBooks } from './books';
+import { denominationToday, lockVendorRecords } from './books';
 
 type ShowRow = typeof shows.$inferSelect;
 
@@ -53,7 +53,7 @@ export class Shows {
   }
 
   async close(userId: string, id: string): Promise<Show> {
-    await lockBooks(this.db, userId);
+    await lockVendorRecords(this.db, userId);
     await this.db
       .update(shows)
       .set({ closedAt: new Date() })
@@ -63,7 +63,7 @@ export class Shows {
 
   /** It then stays active until the caller's transaction ends. */
   async requireActive(userId: string, id: string): Promise<void> {
-    await lockBooks(this.db, userId);
+    await lockVendorRecords(this.db, userId);
     if ((await this.owned(userId, id)).closedAt) {
       throw new Refusal('conflict', 'That show is closed, so its deals and expenses are final.');
     }

@@ -9,7 +9,7 @@ import { decodeCursor, encodeCursor, isAnyOf, toPage } from '../../db/paging';
 import { cards, printings, stockItems as stock } from '../../db/schema';
 import { found } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
-import { Shelf } from './shelf';
+import { StockBatches } from './stock-batches';
 
 /** The set total of "44/167" is passed over, since a catalog may list the card as 44. */
 const hasEveryWordOf = (text: string): SQL => sql`NOT EXISTS (
@@ -41,17 +41,17 @@ export class Stock {
     return toPage(items, limit, ({ position }) => encodeCursor(position));
   }
 
-  /** The caller holds the lock on the books until it has saved the shelf. */
-  async shelfOf(userId: string, cardIds: string[], money: Denomination): Promise<Shelf> {
+  /** The caller holds the lock on the books until it has saved the inventory. */
+  async shelfOf(userId: string, cardIds: string[], money: Denomination): Promise<StockBatches> {
     const batches = await this.db
       .select()
       .from(stock)
       .where(and(eq(stock.userId, userId), isAnyOf(stock.cardId, cardIds)))
       .orderBy(stock.position);
-    return new Shelf(userId, money, batches);
+    return new StockBatches(userId, money, batches);
   }
 
-  async save({ changed }: Shelf): Promise<void> {
+  async save({ changed }: StockBatches): Promise<void> {
     const soldOut = [...changed].filter(({ quantity }) => quantity === 0).map(({ id }) => id);
     const left = [...changed].filter(({ quantity }) => quantity > 0);
     if (soldOut.length > 0) await this.db.delete(stock).where(isAnyOf(stock.id, soldOut));

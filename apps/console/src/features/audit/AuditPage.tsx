@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { usePages } from '../../lib/api';
 import { dayAndTime } from '../../lib/format';
-import { Page } from '../../shell/layouts';
+import { Page } from '../../ui/layouts';
 import { Empty, Paged } from '../../ui/states';
 import { Table } from '../../ui/Table';
 

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useRead } from '../../lib/api';
 import { dayAndTime, lengthOfTime, since } from '../../lib/format';
-import { Page } from '../../shell/layouts';
+import { Page } from '../../ui/layouts';
 import { CardLine, Section, Tag } from '../../ui/parts';
 import { Loaded, Notice } from '../../ui/states';
 import { Table } from '../../ui/Table';

@@ -10,7 +10,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { usePages, useRead, useWrite } from '../../lib/api';
 import { dayAndTime } from '../../lib/format';
-import { Page } from '../../shell/layouts';
+import { Page } from '../../ui/layouts';
 import { Button } from '../../ui/Button';
 import { Picture, Tag } from '../../ui/parts';
 import { Segments } from '../../ui/Segments';

@@ -9,7 +9,7 @@ import {
 } from '@tcscan/contracts/console';
 import { useState, type ReactElement } from 'react';
 import { usePages, useWrite } from '../../lib/api';
-import { Page } from '../../shell/layouts';
+import { Page } from '../../ui/layouts';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Problem, TextArea, TextField } from '../../ui/fields';

@@ -1,6 +1,6 @@
 import { ChatTextIcon, PaperclipIcon, XIcon } from '@phosphor-icons/react';
 import { ApiError } from '@tcscan/contracts/client';
-import { answerTicket, uploadTicketPicture, type DeskTicket } from '@tcscan/contracts/console';
+import { answerTicket, uploadTicketPicture, type AgentTicket } from '@tcscan/contracts/console';
 import { MAX_ATTACHMENTS, messageTextSchema } from '@tcscan/contracts/tickets';
 import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement } from 'react';
@@ -12,11 +12,11 @@ import { Picture } from '../../ui/parts';
 import { Segments } from '../../ui/Segments';
 import { Notice } from '../../ui/states';
 import { SavedReplyPicker } from '../saved-replies/SavedReplyPicker';
-import { BLANK, isBlank, useDraft, type Mode, type Writing } from './drafts';
+import { BLANK, isBlank, useDraft, type Mode, type DraftText } from './drafts';
 import { useShortcut } from './shortcuts';
 import { useTicketWrite } from './ticket-write';
 
-export function Composer({ ticket }: { ticket: DeskTicket }): ReactElement {
+export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
   const params = { id: ticket.id };
   const [draft, changeDraft] = useDraft(ticket);
   const onlyNote = isBlank(draft.reply) && !isBlank(draft.note);
@@ -37,7 +37,7 @@ export function Composer({ ticket }: { ticket: DeskTicket }): ReactElement {
   const overtaken = ticket.revision > draft.revision && !answer.isPending;
   const held = overtaken || answer.isPending || upload.isPending;
 
-  function edit(change: (writing: Writing) => Partial<Writing>): void {
+  function edit(change: (writing: DraftText) => Partial<DraftText>): void {
     setError(undefined);
     changeDraft((now) => ({ [mode]: { ...now[mode], ...change(now[mode]) } }));
   }

@@ -4,13 +4,13 @@ import {
   MagnifyingGlassIcon,
   TrayIcon,
 } from '@phosphor-icons/react';
-import { countInbox, getDeskTicket, listInbox, type InboxRow } from '@tcscan/contracts/console';
+import { countInbox, getAgentTicket, listInbox, type InboxRow } from '@tcscan/contracts/console';
 import { REPORT_NAMES } from '@tcscan/contracts/tickets';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { NavLink, useLocation, useNavigate, useParams } from 'react-router';
 import { usePages, useRead, type Pages } from '../../lib/api';
 import { since } from '../../lib/format';
-import { QueueLayout } from '../../shell/layouts';
+import { QueueLayout } from '../../ui/layouts';
 import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/fields';
 import { Tag } from '../../ui/parts';
@@ -80,7 +80,7 @@ function useQueueKeys(queue: Pages<InboxRow>, id?: string): void {
 }
 
 function ChosenTicket({ id }: { id: string }): ReactElement {
-  const ticket = useRead(getDeskTicket, { params: { id } });
+  const ticket = useRead(getAgentTicket, { params: { id } });
   return <Loaded query={ticket}>{(loaded) => <TicketView ticket={loaded} />}</Loaded>;
 }
 

@@ -1,5 +1,5 @@
 import type { Card } from '@tcscan/contracts/cards';
-import { correctReportedScan, type DeskTicket } from '@tcscan/contracts/console';
+import { correctReportedScan, type AgentTicket } from '@tcscan/contracts/console';
 import { REPORT_NAMES, type ShownPrice, type TicketReport } from '@tcscan/contracts/tickets';
 import { useState, type ReactElement } from 'react';
 import { day, dollars } from '../../lib/format';
@@ -11,7 +11,7 @@ import { useTicketWrite } from './ticket-write';
 const describePrice = ({ condition, market, date }: ShownPrice): string =>
   `${condition} ${market === null ? 'no price' : dollars(market)}${date ? `, ${day(date)}` : ''}`;
 
-function Prices({ ticket, shown }: { ticket: DeskTicket; shown: ShownPrice }): ReactElement {
+function Prices({ ticket, shown }: { ticket: AgentTicket; shown: ShownPrice }): ReactElement {
   const now = ticket.currentPrices.find(({ condition }) => condition === shown.condition);
   return (
     <dl className="grid shrink-0 grid-cols-[auto_auto] gap-x-3 font-mono text-xs leading-5">
@@ -24,7 +24,7 @@ function Prices({ ticket, shown }: { ticket: DeskTicket; shown: ShownPrice }): R
 }
 
 interface ReportPanelProps {
-  ticket: DeskTicket;
+  ticket: AgentTicket;
   report: TicketReport;
 }
 

@@ -1,5 +1,5 @@
 import { TIER_NAMES, TIERS, tierSchema } from '@tcscan/contracts/account';
-import { assignTicket, setTicketUserTier, type DeskTicket } from '@tcscan/contracts/console';
+import { assignTicket, setTicketUserTier, type AgentTicket } from '@tcscan/contracts/console';
 import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
@@ -14,7 +14,7 @@ import { useShortcut } from './shortcuts';
 import { StatusMark } from './StatusMark';
 import { useTicketWrite } from './ticket-write';
 
-function Assignee({ ticket: { id, assignee } }: { ticket: DeskTicket }): ReactElement {
+function Assignee({ ticket: { id, assignee } }: { ticket: AgentTicket }): ReactElement {
   const me = useAgent();
   const assign = useTicketWrite(assignTicket);
   const assignTo = (agentId: string | null): void =>
@@ -34,7 +34,7 @@ function Assignee({ ticket: { id, assignee } }: { ticket: DeskTicket }): ReactEl
 }
 
 /** Choosing is not yet setting, because a stray key must not change someone's plan. */
-function TierForm({ ticket: { id, user } }: { ticket: DeskTicket }): ReactElement {
+function TierForm({ ticket: { id, user } }: { ticket: AgentTicket }): ReactElement {
   const [tier, setTier] = useState(user.tier);
   const save = useTicketWrite(setTicketUserTier, {
     onSuccess: () => toast.success(`${user.email} is now on ${TIER_NAMES[tier]}`),
@@ -62,7 +62,7 @@ function TierForm({ ticket: { id, user } }: { ticket: DeskTicket }): ReactElemen
   );
 }
 
-function OtherTickets({ ticket }: { ticket: DeskTicket }): ReactElement {
+function OtherTickets({ ticket }: { ticket: AgentTicket }): ReactElement {
   const { search } = useLocation();
   if (ticket.otherTickets.length === 0) return <p className="text-ink-soft">None.</p>;
   return (
@@ -86,7 +86,7 @@ function OtherTickets({ ticket }: { ticket: DeskTicket }): ReactElement {
 }
 
 /** Beside the thread; where that has no room, folded above it. */
-export function TicketFacts({ ticket }: { ticket: DeskTicket }): ReactElement {
+export function TicketFacts({ ticket }: { ticket: AgentTicket }): ReactElement {
   const { user } = ticket;
   const [unfolded, setUnfolded] = useState(false);
   return (

@@ -1,5 +1,5 @@
 import { ArrowLeftIcon } from '@phosphor-icons/react';
-import { closeDeskTicket, reopenDeskTicket, type DeskTicket } from '@tcscan/contracts/console';
+import { closeAgentTicket, reopenAgentTicket, type AgentTicket } from '@tcscan/contracts/console';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Link, useLocation } from 'react-router';
 import { toast } from 'sonner';
@@ -13,10 +13,10 @@ import { useTicketWrite } from './ticket-write';
 import { TicketFacts } from './TicketFacts';
 import { Timeline } from './Timeline';
 
-function CloseButton({ ticket }: { ticket: DeskTicket }): ReactElement {
+function CloseButton({ ticket }: { ticket: AgentTicket }): ReactElement {
   const request = { params: { id: ticket.id } };
-  const reopen = useTicketWrite(reopenDeskTicket);
-  const close = useTicketWrite(closeDeskTicket, {
+  const reopen = useTicketWrite(reopenAgentTicket);
+  const close = useTicketWrite(closeAgentTicket, {
     onSuccess: () =>
       toast.success(`Closed ${ticket.reference}`, {
         action: { label: 'Undo', onClick: () => reopen.mutate(request) },
@@ -34,7 +34,7 @@ function CloseButton({ ticket }: { ticket: DeskTicket }): ReactElement {
   );
 }
 
-export function TicketView({ ticket }: { ticket: DeskTicket }): ReactElement {
+export function TicketView({ ticket }: { ticket: AgentTicket }): ReactElement {
   const { search } = useLocation();
   const end = useRef<HTMLDivElement>(null);
   const messages = ticket.messages.length;

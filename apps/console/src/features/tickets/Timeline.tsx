@@ -1,5 +1,5 @@
 import { LockSimpleIcon } from '@phosphor-icons/react';
-import type { DeskMessage, DeskTicket } from '@tcscan/contracts/console';
+import type { AgentMessage, AgentTicket } from '@tcscan/contracts/console';
 import { openingOf } from '@tcscan/contracts/tickets';
 import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
@@ -11,7 +11,7 @@ function Message({
   message,
   userEmail,
 }: {
-  message: DeskMessage;
+  message: AgentMessage;
   userEmail: string;
 }): ReactElement {
   const { from, internal, agentEmail, at, text, attachments } = message;
@@ -47,7 +47,7 @@ function Message({
 }
 
 /** Messages, notes and what agents did, in the order in which they happened. */
-export function Timeline({ ticket }: { ticket: DeskTicket }): ReactElement {
+export function Timeline({ ticket }: { ticket: AgentTicket }): ReactElement {
   const opening = { ...openingOf(ticket), internal: false, agentEmail: null };
   const entries = [opening, ...ticket.messages, ...ticket.events].sort((a, b) =>
     a.at.localeCompare(b.at),

@@ -4,19 +4,19 @@ import { useAgent } from '../../lib/session';
 
 export type Mode = 'reply' | 'note';
 
-export interface Writing {
+export interface DraftText {
   text: string;
   pictures: { key: string; url: string }[];
 }
 
 /** A reply and a note never share their text, so that switching cannot send one as the other. */
-interface Draft extends Record<Mode, Writing> {
+interface Draft extends Record<Mode, DraftText> {
   /** The ticket's revision when the writing began, or when a later change was acknowledged. */
   revision: number;
 }
 
-export const BLANK: Writing = { text: '', pictures: [] };
-export const isBlank = ({ text, pictures }: Writing): boolean => !text && pictures.length === 0;
+export const BLANK: DraftText = { text: '', pictures: [] };
+export const isBlank = ({ text, pictures }: DraftText): boolean => !text && pictures.length === 0;
 
 const useDrafts = create<Record<string, Draft>>()(
   persist(() => ({}), {

@@ -4,7 +4,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button, confirm, EmptyState, PagedList } from '@/components/ui';
-import { openCard } from '@/features/cards/CardRow';
+import { showCardDetail } from '@/features/cards/CardRow';
 import { useApiMutation, usePagedQuery } from '@/lib/api';
 import { useMoney } from '@/lib/money';
 import { HistoryRow } from './HistoryRow';
@@ -54,7 +54,7 @@ export function ScanHistoryScreen(): ReactElement {
         renderItem={(scan) => (
           <HistoryRow
             scan={scan}
-            onOpen={() => (scan.card ? openCard(scan.card, scan.id) : setUnsettled(scan))}
+            onOpen={() => (scan.card ? showCardDetail(scan.card, scan.id) : setUnsettled(scan))}
             onDelete={() => remove.mutate({ params: { id: scan.id } })}
           />
         )}

@@ -7,7 +7,7 @@ import {
 } from '@tcscan/contracts/scan';
 import type { ReactElement } from 'react';
 import { useApiMutation, useApiQuery } from '@/lib/api';
-import { CardChooser } from '../CardChooser';
+import { CardChooser } from '@/features/scanner/CardChooser';
 
 /** Lets the user name the card of a scan that was left without one. */
 export function SettleScan({

@@ -1,9 +1,9 @@
 import type { Direction } from '@tcscan/contracts/deals';
 import { quote, type Terms } from '@tcscan/contracts/offer';
-import type { Line } from '../lots/lot-edits';
+import type { CardCopy } from '../lots/lot-edits';
 
 /** Copies of a card in a deal that is not recorded yet. */
-export interface DraftLine extends Line {
+export interface DraftLine extends CardCopy {
   key: string;
   direction: Direction;
   quantity: number;

@@ -16,7 +16,7 @@ import { invalidate, useApiMutation } from '@/lib/api';
 import { messageOf } from '@/lib/errors';
 import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
-import type { Line } from '../lots/lot-edits';
+import type { CardCopy } from '../lots/lot-edits';
 import { useShowChoice } from '../shows/ShowSelect';
 import { CHANGED_BY_A_DEAL } from './deal-parts';
 import { copiesOf, faultsByLine, priceOf, type DraftLine } from './draft';
@@ -31,7 +31,7 @@ export interface DealDraft {
   /** By "cashIn", "cashOut", "<line's key>.price" and ".cost"; "deal" sums them up. */
   faults: Record<string, string | undefined>;
   recording: boolean;
-  put: (direction: Direction, line: Line, key?: string) => void;
+  put: (direction: Direction, line: CardCopy, key?: string) => void;
   change: (key: string, changes: Partial<DraftLine>) => void;
   remove: (key: string) => void;
   typeCash: (changes: Partial<TypedCash>) => void;

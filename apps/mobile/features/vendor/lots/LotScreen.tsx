@@ -10,7 +10,7 @@ import { EmptyState, IconButton, List, QueryView, Text } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
 import { countOf, formatDate } from '@/lib/format';
 import { AddCards } from '../AddCards';
-import { useDesk } from '../desk';
+import { useVendorSelection } from '../selection';
 import { ShowSelect } from '../shows/ShowSelect';
 import { contentsOf, STATUS_NAMES } from './describe-lot';
 import { addToLot, correctInLot, useLot } from './lot-queue';
@@ -49,7 +49,7 @@ function LotBody({ lot }: { lot: Lot }): ReactElement {
   const edited = lot.items.find(({ id }) => id === editedId);
   const editable = isUndecided(lot);
   useEffect(() => {
-    if (editable) useDesk.setState({ lotId: lot.id });
+    if (editable) useVendorSelection.setState({ lotId: lot.id });
   }, [editable, lot.id]);
 
   return (

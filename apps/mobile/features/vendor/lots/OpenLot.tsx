@@ -7,10 +7,10 @@ import { StackPlusIcon } from 'phosphor-react-native/src/icons/StackPlus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Icon, Tappable, Text } from '@/components/ui';
-import type { ScannedCard } from '@/features/scan/scanned-card';
+import type { ScannedCard } from '@/features/cards/scanned-card';
 import { useApiQuery } from '@/lib/api';
 import { useUser } from '@/lib/session/session';
-import { useDesk } from '../desk';
+import { useVendorSelection } from '../selection';
 import { contentsOf } from './describe-lot';
 import { addToLot, removeItem, useLot } from './lot-queue';
 import { TotalsBar } from './TotalsBar';
@@ -22,7 +22,7 @@ const NEWEST_UNDECIDED = { query: { undecided: 'true', limit: 1 } } as const;
 /** The lot last opened on this device while it is undecided, or else the newest such lot. */
 export function useOpenLot(): Lot | undefined {
   const pro = hasAccess(useUser(), 'pro');
-  const chosenId = useDesk((desk) => desk.lotId);
+  const chosenId = useVendorSelection((selection) => selection.lotId);
   const chosen = useLot(pro ? chosenId : null);
   const lacksOne =
     pro && (chosen.lot ? !isUndecided(chosen.lot) : !chosenId || chosen.query.isError);

@@ -2,18 +2,18 @@ import type { Condition, PricedCard } from '@tcscan/contracts/cards';
 import { isUndecided, type Lot, type LotItem } from '@tcscan/contracts/lots';
 import { quote, totalsOf } from '@tcscan/contracts/offer';
 
-export type Line = PricedCard & { condition: Condition };
-export type LineChanges = Partial<Line> & { offerOverride?: number | null };
+export type CardCopy = PricedCard & { condition: Condition };
+export type LineChanges = Partial<CardCopy> & { offerOverride?: number | null };
 
 /** Kept on the device until the server has it. */
 export type LotEdit = { lotId: string; itemId: string } & (
-  { kind: 'add'; line: Line } | { kind: 'change'; line: LineChanges } | { kind: 'remove' }
+  { kind: 'add'; line: CardCopy } | { kind: 'change'; line: LineChanges } | { kind: 'remove' }
 );
 
 function itemsAfter(lot: Lot, items: LotItem[], edit: LotEdit): LotItem[] {
   const { lotId, itemId: id } = edit;
   if (edit.kind === 'remove') return items.filter((item) => item.id !== id);
-  const priced = (line: Line & Pick<LotItem, 'offerOverride'>): LotItem => ({
+  const priced = (line: CardCopy & Pick<LotItem, 'offerOverride'>): LotItem => ({
     ...line,
     ...quote(line, lot),
     id,

@@ -14,8 +14,8 @@ import { showError } from '@/components/ui';
 import { api, invalidate, keyOf, queryClient, useApiQuery } from '@/lib/api';
 import { countOf } from '@/lib/format';
 import { createOutbox } from '@/lib/outbox';
-import { useUnsentWork } from '@/lib/session/sign-out';
-import { withEdits, type Line, type LineChanges, type LotEdit } from './lot-edits';
+import { useUnsentWork } from '@/lib/session/unsent-work';
+import { withEdits, type CardCopy, type LineChanges, type LotEdit } from './lot-edits';
 
 // Edits of a lot's items show at once and reach the server in order, so a weak connection at a
 // show neither slows the counting nor drops a card.
@@ -64,7 +64,7 @@ const outbox = createOutbox<LotEdit>({
   },
 });
 
-export function addToLot(lotId: string, itemId: string, line: Line): void {
+export function addToLot(lotId: string, itemId: string, line: CardCopy): void {
   outbox.add({ kind: 'add', lotId, itemId, line });
 }
 
@@ -77,7 +77,7 @@ export function removeItem({ lotId, id }: LotItem): void {
 }
 
 /** A scan's key is its item's id, so a correction of the scan corrects the lot. False if it is in none. */
-export function correctInLot(key: string, line: Line): boolean {
+export function correctInLot(key: string, line: CardCopy): boolean {
   const edits = outbox.letters().map(({ job }) => job);
   const items = queryClient
     .getQueriesData<Lot>({ queryKey: [getLot.path] })
@@ -99,7 +99,7 @@ interface LotView {
 
 export function useLot(id: string | null | undefined): LotView {
   const query = useApiQuery(getLot, { params: { id: id ?? '' } }, { enabled: Boolean(id) });
-  const letters = outbox.useLetters();
+  const letters = outbox.usePending();
   const { data } = query;
   const view = useMemo(() => {
     const edits = letters.map(({ job }) => job).filter(({ lotId }) => lotId === id);
@@ -110,6 +110,6 @@ export function useLot(id: string | null | undefined): LotView {
 
 export function useLotSync(): void {
   outbox.useDelivery();
-  const waiting = outbox.useLetters().length;
+  const waiting = outbox.usePending().length;
   useUnsentWork(waiting > 0 ? `${countOf(waiting, 'change')} to a lot would be lost.` : null);
 }

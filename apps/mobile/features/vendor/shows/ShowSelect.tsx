@@ -2,17 +2,17 @@ import { listShows } from '@tcscan/contracts/shows';
 import type { ReactElement } from 'react';
 import { Select } from '@/components/ui';
 import { useApiQuery } from '@/lib/api';
-import { useDesk, type NamedShow } from '../desk';
+import { useVendorSelection, type NamedShow } from '../selection';
 
 const ACTIVE = { query: { status: 'active', limit: 200 } } as const;
 
 export function selectShow(show: NamedShow | undefined): void {
-  useDesk.setState({ show: show ? { id: show.id, name: show.name } : null });
+  useVendorSelection.setState({ show: show ? { id: show.id, name: show.name } : null });
 }
 
 /** The show that new deals belong to, and those that it could be. A closed one drops out. */
 export function useShowChoice(): { show: NamedShow | undefined; choices: NamedShow[] } {
-  const selected = useDesk((desk) => desk.show);
+  const selected = useVendorSelection((selection) => selection.show);
   const { data, isSuccess, isFetching } = useApiQuery(listShows, ACTIVE);
   const active = data?.items ?? [];
   const listed = active.find(({ id }) => id === selected?.id);

@@ -4,9 +4,9 @@ import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EmptyState, PagedList, TextField } from '@/components/ui';
-import { CardRow, openCard } from '@/features/cards/CardRow';
-import { rememberPrices } from '@/features/prices/price-cache';
-import { TYPING_PAUSE_MS } from '@/features/search/useCardSearch';
+import { CardRow, showCardDetail } from '@/features/cards/CardRow';
+import { rememberPrices } from '@/features/cards/price-cache';
+import { TYPING_PAUSE_MS } from '@/features/search/useSearchBox';
 import { usePagedQuery } from '@/lib/api';
 import { formatBooked } from '../amounts';
 import { RowAmount } from '../parts';
@@ -19,7 +19,7 @@ export function StockList({ onPick }: { onPick?: (item: StockItem) => void }): R
 
   function showDetail({ card, prices }: StockItem): void {
     rememberPrices([{ card, prices }], stock.dataUpdatedAt);
-    openCard(card);
+    showCardDetail(card);
   }
 
   return (

@@ -3,7 +3,7 @@ import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
 import { cardAliases, cards, printings } from '../../../db/schema';
 import { newId } from '../../../db/schema/columns';
-import { announcePictureChange } from '../../recognition/picture-index';
+import { announcePictureChange } from '../revision';
 import { textKeyOf } from '../keys';
 import { plainestFirst } from '../variant-order';
 import { given, writeStep } from './batches';

@@ -2,7 +2,7 @@ import { readPhoto } from '@tcscan/vision/decode';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import type { FileStore } from '../../../platform/file-store';
-import { announcePictureChange } from '../../recognition/picture-index';
+import { announcePictureChange } from '../revision';
 import { picturePath } from '../picture-files';
 import { given, lastOfEach } from './batches';
 

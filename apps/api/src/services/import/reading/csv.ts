@@ -38,7 +38,7 @@ export function* possibleHeaders(head: Buffer): Generator<CsvLayout> {
   }
 }
 
-interface Line {
+interface CsvRecord {
   cells: string[];
   line: number;
   spansLines: boolean;
@@ -52,7 +52,7 @@ async function* linesOf(
   path: string,
   { delimiter, headerAt }: CsvLayout,
   onBytes?: (read: number) => void,
-): AsyncGenerator<Line> {
+): AsyncGenerator<CsvRecord> {
   let wholeRows = Infinity;
   const parser = parse({ ...LENIENT, delimiter });
   parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
@@ -106,7 +106,7 @@ export async function* csvRows(
   const dialect: Dialect = { decimalPoint: delimiter === ',' };
   let dateAt = positions.get(columnKeyOf(report.format?.dateColumn ?? '?') || '?');
 
-  async function* toRow({ cells, line, spansLines }: Line): AsyncGenerator<Row> {
+  async function* toRow({ cells, line, spansLines }: CsvRecord): AsyncGenerator<Row> {
     if (cells.length >= width && cells.every((cell, at) => columnKeyOf(cell) === columns[at]))
       return;
     report.rows++;
@@ -128,7 +128,7 @@ export async function* csvRows(
 
   // Spreadsheets drop empty cells from the ends of rows, so a short row is fine, unless the file
   // stops in it: then its last value may be a part of one, such as 12 of 125.00.
-  let short: Line | undefined;
+  let short: CsvRecord | undefined;
   try {
     for await (const line of linesOf(path, layout, onBytes)) {
       if (short) yield* toRow(short);

@@ -1,0 +1,5 @@
+/** The row of a statement that always returns one, such as an insert or an aggregate. */
+export function onlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('The statement returned no row');
+  return row;
+}
