@@ -1,3 +1,4 @@
+import { jobTable } from './jobs';
 import { openPlatform, type Instance } from './platform';
 import { createServices, type Services } from './services';
 
@@ -10,7 +11,7 @@ export interface Runtime {
 export async function openRuntime(instance: Instance): Promise<Runtime> {
   const platform = await openPlatform(instance);
   const services = createServices(platform);
-  await platform.jobs.open();
+  await platform.jobs.open(jobTable(services));
   return {
     services,
     async close() {

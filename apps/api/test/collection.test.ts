@@ -113,7 +113,7 @@ test('a new price counts at once, and still does when the stored values have cau
   ]);
   const repriced = { totalValue: 1100, estimatedCount: 0 };
   expect(await call(getCollectionTotals)).toMatchObject(repriced);
-  await server.services.portfolio.queueRevaluation({});
+  await server.services.platform.jobs.enqueue('revalue-collections', {});
   const renewed = and(eq(collectionItems.userId, id), eq(collectionItems.value, 50));
   await until(async () => (await server.db.$count(collectionItems, renewed)) === 2200);
   expect(await call(getCollectionTotals)).toMatchObject(repriced);
@@ -229,7 +229,7 @@ test('the daily job keeps one value a day, and 0 once the collection is emptied'
   const cardId = (await addCard(server, { prices: { NM: 2.5 } })).id;
   const { id } = await call(addEntry, { body: { cardId, quantity: 2 } });
   async function snapshot(date, totalValue) {
-    await server.services.portfolio.queueSnapshots({ date });
+    await server.services.platform.jobs.enqueue('snapshot-portfolios', { date });
     await until(async () => {
       const [newest] = (await call(listSnapshots)).items;
       return newest?.date === date && newest.totalValue === totalValue;

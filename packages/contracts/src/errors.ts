@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const ERROR_STATUS = {
   bad_request: 400,
   unauthenticated: 401,
+  account_deleted: 401,
   forbidden: 403,
   tier_required: 403,
   not_found: 404,

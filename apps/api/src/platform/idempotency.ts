@@ -3,7 +3,6 @@ import { and, eq, like, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { idempotencyKeys } from '../db/schema';
 import { found, Refusal } from '../errors';
-import type { Jobs } from './jobs';
 
 /** Long enough for a phone that sent an edit, lost the reply and then stayed offline. */
 const KEPT_DAYS = 90;
@@ -20,18 +19,10 @@ export interface Idempotency {
   once(attempt: Attempt, write: () => Promise<string>): Promise<string>;
   /** An agent's stored replies can hold a deleted user's ticket. */
   forgetRepliesNaming(userId: string): Promise<void>;
+  forgetOld(): Promise<void>;
 }
 
-export function createIdempotency(db: Database, jobs: Jobs): Idempotency {
-  jobs.define({
-    name: 'forget-idempotency-keys',
-    schedule: '17 3 * * *',
-    run: () =>
-      db
-        .delete(idempotencyKeys)
-        .where(lt(idempotencyKeys.createdAt, subDays(new Date(), KEPT_DAYS))),
-  });
-
+export function createIdempotency(db: Database): Idempotency {
   const rowOf = ({ userId, key }: Attempt): SQL | undefined =>
     and(eq(idempotencyKeys.userId, userId), eq(idempotencyKeys.key, key));
 
@@ -45,6 +36,11 @@ export function createIdempotency(db: Database, jobs: Jobs): Idempotency {
 
   return {
     earlierReply,
+    async forgetOld() {
+      await db
+        .delete(idempotencyKeys)
+        .where(lt(idempotencyKeys.createdAt, subDays(new Date(), KEPT_DAYS)));
+    },
     async forgetRepliesNaming(userId) {
       await db
         .delete(idempotencyKeys)

@@ -52,10 +52,10 @@ export async function openPlatform(instance: Instance): Promise<Platform> {
     reportFault,
     files: createFileStore(settings),
     secret: await loadSecret(db),
-    idempotency: createIdempotency(db, jobs),
+    idempotency: createIdempotency(db),
     publicUrl: () => settings.PUBLIC_URL?.replace(/\/$/, '') ?? `http://127.0.0.1:${settings.PORT}`,
     sendMail: createMailer(settings),
-    spendRate: createRateLimits(db, jobs),
+    spendRate: createRateLimits(db),
     async close() {
       await jobs.close();
       await connection.close();

@@ -3,8 +3,23 @@ import { fromDrizzle, PgBoss, type Queue } from 'pg-boss';
 import type { Connection, Database } from '../db/database';
 import type { ReportFault } from './crash-reports';
 
-export interface JobDefinition<Data> {
-  name: string;
+/** What each job is given. src/jobs.ts says when it runs and what it does. */
+export interface JobData {
+  'feed-sync': object;
+  'forget-expired-sign-ins': object;
+  'forget-idempotency-keys': object;
+  'forget-rate-windows': object;
+  grade: { id: string };
+  'mail-ticket-reply': { ticketId: string; revision: number };
+  'purge-account': { userId: string };
+  'remove-photos': { paths: string[] };
+  /** Empty for the scheduled job that begins a round. */
+  'revalue-collections': { revision?: string; after?: [userId: string, id: string] };
+  'snapshot-portfolios': { date?: string; afterUserId?: string };
+  'top-up-samples': object;
+}
+
+interface JobDefinition<Data> {
   /** A UTC cron line. One instance runs each occurrence. */
   schedule?: string;
   /** By default a failure is retried for about two days, at most an hour apart. */
@@ -14,17 +29,24 @@ export interface JobDefinition<Data> {
   run(data: Data): Promise<unknown>;
 }
 
-/** Queues a job as part of the caller's transaction: a rollback takes it back. */
-export type Enqueue<Data> = (data: Data, options?: { startAfter: number }) => Promise<void>;
+export type JobTable = { [Name in keyof JobData]: JobDefinition<JobData[Name]> };
 
 export interface Jobs {
-  define<Data extends object = object>(definition: JobDefinition<Data>): Enqueue<Data>;
-  /** Creates the queues. Call it once every job is defined. */
-  open(): Promise<void>;
+  /** Queues a job as part of the caller's transaction: a rollback takes it back. */
+  enqueue<Name extends keyof JobData>(
+    name: Name,
+    data: JobData[Name],
+    options?: { startAfter: number },
+  ): Promise<void>;
+  /** Creates the queues. */
+  open(table: JobTable): Promise<void>;
   /** Starts running jobs in this process. */
   work(): Promise<void>;
   close(): Promise<void>;
 }
+
+/** A job that takes longer to notice a stop runs again after the next start. */
+const STOP_TIMEOUT_MS = 4000;
 
 const RETRY_PATIENTLY = {
   retryLimit: 60,
@@ -39,7 +61,7 @@ export function createJobs(connection: Connection, db: Database, reportFault: Re
   const boss = new PgBoss(connection.jobOptions);
   boss.on('error', (error) => reportFault(error, 'job queue'));
   const inCallersTransaction = fromDrizzle({ execute: (query) => db.rows(query as SQL) }, sql);
-  const definitions: JobDefinition<never>[] = [];
+  let definitions: [string, JobDefinition<never>][] = [];
   const workerIds = new Map<string, string>();
 
   const wake = (name: string): void => {
@@ -48,23 +70,21 @@ export function createJobs(connection: Connection, db: Database, reportFault: Re
   };
 
   return {
-    define(definition) {
-      definitions.push(definition);
-      return async (data, options) => {
-        await boss.send(definition.name, data, { ...options, db: inCallersTransaction });
-        db.afterCommit(() => wake(definition.name));
-      };
+    async enqueue(name, data, options) {
+      await boss.send(name, data, { ...options, db: inCallersTransaction });
+      db.afterCommit(() => wake(name));
     },
-    async open() {
+    async open(table) {
+      definitions = Object.entries(table);
       await boss.start();
-      for (const { name, queue } of definitions) {
+      for (const [name, { queue }] of definitions) {
         await boss.createQueue(name, { ...RETRY_PATIENTLY, ...queue });
         // Fills the library's queue cache, which `send` would otherwise do outside our transaction.
         await boss.findJobs(name, { id: crypto.randomUUID() });
       }
     },
     async work() {
-      for (const { name, schedule, concurrency = 1, run } of definitions) {
+      for (const [name, { schedule, concurrency = 1, run }] of definitions) {
         if (schedule) await boss.schedule(name, schedule, {}, { missed: 'once' });
         const options = { localConcurrency: concurrency, pollingIntervalSeconds: 5 };
         const workerId = await boss.work<never>(name, options, async ([job]) => {
@@ -81,6 +101,6 @@ export function createJobs(connection: Connection, db: Database, reportFault: Re
         workerIds.set(name, workerId);
       }
     },
-    close: () => boss.stop({ graceful: true, timeout: 10_000 }),
+    close: () => boss.stop({ graceful: true, timeout: STOP_TIMEOUT_MS }),
   };
 }

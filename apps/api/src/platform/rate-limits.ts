@@ -3,7 +3,6 @@ import { lt, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { rateWindows } from '../db/schema';
 import { Refusal } from '../errors';
-import type { Jobs } from './jobs';
 
 export interface RateLimit {
   /** A plural that fits "Too many …". */
@@ -15,13 +14,11 @@ export interface RateLimit {
 /** Counts one use by `who`, and refuses it past the limit. All instances share the count. */
 export type SpendRate = (limit: RateLimit, who: string) => Promise<void>;
 
-export function createRateLimits(db: Database, jobs: Jobs): SpendRate {
-  jobs.define({
-    name: 'forget-rate-windows',
-    schedule: '7 * * * *',
-    run: () => db.delete(rateWindows).where(lt(rateWindows.endsAt, new Date())),
-  });
+export async function forgetEndedRateWindows(db: Database): Promise<void> {
+  await db.delete(rateWindows).where(lt(rateWindows.endsAt, new Date()));
+}
 
+export function createRateLimits(db: Database): SpendRate {
   return async ({ of, max, windowMinutes }, who) => {
     // Hashed, because `who` can be an e-mail or network address.
     const key = createHash('sha256').update(`${of} ${who}`).digest('base64url');

@@ -25,16 +25,12 @@ export class SignIn {
     private readonly platform: Platform,
     private readonly auth: Auth,
     private readonly users: Users,
-  ) {
-    platform.jobs.define({
-      name: 'forget-expired-sign-ins',
-      schedule: '27 3 * * *',
-      run: async () => {
-        for (const table of [sessions, verifications]) {
-          await platform.db.delete(table).where(lt(table.expiresAt, new Date()));
-        }
-      },
-    });
+  ) {}
+
+  async forgetExpired(): Promise<void> {
+    for (const table of [sessions, verifications]) {
+      await this.platform.db.delete(table).where(lt(table.expiresAt, new Date()));
+    }
   }
 
   async requestCode(email: string, networkAddress: string): Promise<void> {

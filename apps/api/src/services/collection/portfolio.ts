@@ -11,33 +11,18 @@ import type { Database } from '../../db/database';
 import { toPage } from '../../db/paging';
 import { collectionItems, portfolioSnapshots as snapshots, users } from '../../db/schema';
 import type { Platform } from '../../platform';
-import type { Enqueue } from '../../platform/jobs';
-import { defineRevaluation } from './revaluation';
+import type { JobData } from '../../platform/jobs';
 import { entriesMatching, sumEntries } from './valuation';
 
 /** Accounts valued by one job, which queues the next, so that none nears the job time limit. */
 const ACCOUNTS_PER_JOB = 200;
 
-interface Round {
-  date?: string;
-  afterUserId?: string;
-}
-
 /** What a collection is worth, now and on each past day. */
 export class Portfolio {
   private readonly db: Database;
-  /** Values every collection. Running it again on the same day replaces that day's values. */
-  readonly queueSnapshots: Enqueue<Round>;
-  readonly queueRevaluation: Enqueue<object>;
 
-  constructor(platform: Platform) {
+  constructor(private readonly platform: Platform) {
     this.db = platform.db;
-    this.queueRevaluation = defineRevaluation(platform);
-    this.queueSnapshots = platform.jobs.define<Round>({
-      name: 'snapshot-portfolios',
-      schedule: '30 23 * * *',
-      run: (round) => this.takeSnapshots(round),
-    });
   }
 
   async totals(userId: string, filter: CollectionFilter): Promise<CollectionTotals> {
@@ -56,10 +41,11 @@ export class Portfolio {
     return toPage(inDollars, limit, ({ date }) => date);
   }
 
-  private async takeSnapshots({
+  /** Values every collection. Running it again on the same day replaces that day's values. */
+  async takeSnapshots({
     date = new Date().toISOString().slice(0, 10),
     afterUserId = '',
-  }: Round): Promise<void> {
+  }: JobData['snapshot-portfolios']): Promise<void> {
     const { db } = this;
     const hasEntries = db
       .select()
@@ -95,6 +81,9 @@ export class Portfolio {
       await pause();
     }
     if (owners.length === ACCOUNTS_PER_JOB)
-      await this.queueSnapshots({ date, afterUserId: owners.at(-1)?.id });
+      await this.platform.jobs.enqueue('snapshot-portfolios', {
+        date,
+        afterUserId: owners.at(-1)?.id,
+      });
   }
 }

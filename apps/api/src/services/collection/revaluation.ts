@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { collectionItems as items } from '../../db/schema';
 import type { Platform } from '../../platform';
-import type { Enqueue } from '../../platform/jobs';
+import type { JobData } from '../../platform/jobs';
 import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
 import { catalogRevision } from '../catalog/revision';
 import { storeValues } from './valuation';
@@ -9,45 +9,33 @@ import { storeValues } from './valuation';
 const ENTRIES_PER_JOB = 2000;
 const LAST_BEGUN = 'revaluation-revision';
 
-/** Empty for the scheduled job that begins a round. */
-interface Progress {
-  revision?: string;
-  after?: [userId: string, id: string];
-}
-
 /** Renews the stored values after the catalog has changed, a batch in each job. */
-export function defineRevaluation({ db, jobs }: Platform): Enqueue<Progress> {
-  async function run({ revision, after = ['', ''] }: Progress): Promise<void> {
-    const [{ current }] = await db.rows<{ current: string }>(
-      sql`SELECT ${catalogRevision} AS current`,
-    );
-    // An import is under way; a later round takes over.
-    if (revision !== undefined && revision !== current) return;
-    if (revision === undefined) {
-      if ((await readSharedValue(db, LAST_BEGUN)) === current) return;
-      await writeSharedValue(db, LAST_BEGUN, current);
-    }
-
-    const rest = sql`(${items.userId}, ${items.id}) > (${after[0]}, ${after[1]})`;
-    const [last] = await db
-      .select({ userId: items.userId, id: items.id })
-      .from(items)
-      .where(rest)
-      .orderBy(items.userId, items.id)
-      .offset(ENTRIES_PER_JOB - 1)
-      .limit(1);
-    if (!last) return storeValues(db, rest);
-    await storeValues(
-      db,
-      sql`${rest} AND (${items.userId}, ${items.id}) <= (${last.userId}, ${last.id})`,
-    );
-    await enqueue({ revision: current, after: [last.userId, last.id] });
+export async function revalueCollections(
+  { db, jobs }: Platform,
+  { revision, after = ['', ''] }: JobData['revalue-collections'],
+): Promise<void> {
+  const [{ current }] = await db.rows<{ current: string }>(
+    sql`SELECT ${catalogRevision} AS current`,
+  );
+  // An import is under way; a later round takes over.
+  if (revision !== undefined && revision !== current) return;
+  if (revision === undefined) {
+    if ((await readSharedValue(db, LAST_BEGUN)) === current) return;
+    await writeSharedValue(db, LAST_BEGUN, current);
   }
 
-  const enqueue = jobs.define<Progress>({
-    name: 'revalue-collections',
-    schedule: '*/5 * * * *',
-    run: (progress) => db.atomically(() => run(progress)),
-  });
-  return enqueue;
+  const rest = sql`(${items.userId}, ${items.id}) > (${after[0]}, ${after[1]})`;
+  const [last] = await db
+    .select({ userId: items.userId, id: items.id })
+    .from(items)
+    .where(rest)
+    .orderBy(items.userId, items.id)
+    .offset(ENTRIES_PER_JOB - 1)
+    .limit(1);
+  if (!last) return storeValues(db, rest);
+  await storeValues(
+    db,
+    sql`${rest} AND (${items.userId}, ${items.id}) <= (${last.userId}, ${last.id})`,
+  );
+  await jobs.enqueue('revalue-collections', { revision: current, after: [last.userId, last.id] });
 }

@@ -51,7 +51,7 @@ export class Grades {
       .insert(grades)
       .values({ userId: user.id, cardId: await this.currentId(cardId), frontKey, backKey, free })
       .returning();
-    await this.job.enqueue({ id: row.id });
+    await this.platform.jobs.enqueue('grade', { id: row.id });
     return this.present(user, row);
   }
 

@@ -3,7 +3,6 @@ import type { Grade } from '@tcscan/vision/grading/grade';
 import { and, eq, sql } from 'drizzle-orm';
 import { cards, grades, pictures, users } from '../../db/schema';
 import type { Platform } from '../../platform';
-import type { Enqueue } from '../../platform/jobs';
 import { readPicture } from '../catalog/picture-files';
 import type { Media } from '../media/media';
 import type { Scanner } from '../recognition/scanner';
@@ -14,20 +13,11 @@ type Outcome = { status: 'done'; measured: Grade } | { status: 'failed'; failure
 
 /** Measures queued grades one at a time, so that they never hold more than one of the scan workers. */
 export class GradingJob {
-  readonly enqueue: Enqueue<{ id: string }>;
-
   constructor(
     private readonly platform: Platform,
     private readonly media: Media,
     private readonly scanner: Scanner,
-  ) {
-    this.enqueue = platform.jobs.define({
-      name: 'grade',
-      // Someone is waiting, so a grade that a crash cut short is taken up again soon.
-      queue: { expireInSeconds: 60 },
-      run: ({ id }) => this.run(id),
-    });
-  }
+  ) {}
 
   async run(id: string): Promise<void> {
     const { db, reportFault } = this.platform;

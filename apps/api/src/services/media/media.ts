@@ -6,7 +6,6 @@ import { isAnyOf } from '../../db/paging';
 import { media } from '../../db/schema';
 import { found, invalidField, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
-import type { Enqueue } from '../../platform/jobs';
 import type { RateLimit } from '../../platform/rate-limits';
 import { photoBytes, refuseUnreadable } from './photo-faults';
 
@@ -26,15 +25,10 @@ const pathOf = ({ userId, key }: StoredPhoto): string => `${mediaFolderOf(userId
 
 /** Users' photos: checked by content, stripped of metadata, and reached by signed URL alone. */
 export class Media {
-  private readonly removeFiles: Enqueue<{ paths: string[] }>;
+  constructor(private readonly platform: Platform) {}
 
-  constructor(private readonly platform: Platform) {
-    this.removeFiles = platform.jobs.define({
-      name: 'remove-photos',
-      run: async ({ paths }) => {
-        for (const path of paths) await platform.files.remove(path);
-      },
-    });
+  async removeFiles(paths: string[]): Promise<void> {
+    for (const path of paths) await this.platform.files.remove(path);
   }
 
   clean(bytes: Uint8Array, maxSide: number): Promise<Uint8Array> {
@@ -78,7 +72,8 @@ export class Media {
       .delete(media)
       .where(isAnyOf(media.key, keys))
       .returning();
-    if (removed.length > 0) await this.removeFiles({ paths: removed.map(pathOf) });
+    if (removed.length > 0)
+      await this.platform.jobs.enqueue('remove-photos', { paths: removed.map(pathOf) });
   }
 
   /** Works for one to two hours, and stays the same within an hour so that clients can cache. */

@@ -14,7 +14,6 @@ import { syncFolder } from './folder-source';
 import { UrlSource } from './url-source';
 
 const PROBLEMS_KEPT = 50;
-const HOUR_S = 3600;
 
 export type SyncRun = typeof syncRuns.$inferSelect;
 type Result = Partial<SyncRun> & Pick<SyncRun, 'outcome'>;
@@ -45,19 +44,13 @@ export class FeedSync {
   constructor(
     private readonly platform: Platform,
     private readonly importer: Importer,
-  ) {
-    const { jobs, settings } = platform;
-    jobs.define({
-      name: 'feed-sync',
-      schedule: settings.SYNC_SCHEDULE,
-      // The first sync, with every picture, takes hours.
-      queue: { expireInSeconds: 23 * HOUR_S, retryLimit: 2, retryDelay: HOUR_S },
-      run: async () => {
-        if (!settings.SYNC_SOURCE) return;
-        const { outcome, error } = await this.sync();
-        if (outcome === 'failed') throw new Error(`The catalog sync failed. ${error}`);
-      },
-    });
+  ) {}
+
+  /** Throws on a failure, so that the job is tried again. */
+  async runScheduled(): Promise<void> {
+    if (!this.platform.settings.SYNC_SOURCE) return;
+    const { outcome, error } = await this.sync();
+    if (outcome === 'failed') throw new Error(`The catalog sync failed. ${error}`);
   }
 
   async sync(watcher?: ImportObserver, signal?: AbortSignal): Promise<SyncRun> {

@@ -5,11 +5,11 @@ import type { ParsedRequestOf } from '@tcscan/contracts/endpoint';
 import { and, eq } from 'drizzle-orm';
 import { users } from '../../db/schema';
 import { invalidField, Refusal } from '../../errors';
+import type { Jobs } from '../../platform/jobs';
 import type { Media, StoredPhoto } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';
 import { agentViewOf, type AgentViewParts } from './agent-view';
 import { isAgent, type Inbox } from './inbox';
-import type { MailReply } from './reply-mail';
 import { describeCard } from './ticket-reports';
 import { referenceOf, type TicketRow } from './ticket-row';
 import { closed, reopened } from './ticket-state';
@@ -18,7 +18,7 @@ type Answer = ParsedRequestOf<typeof answerTicket>['body'];
 
 interface AgentTicketsParts extends AgentViewParts {
   inbox: Inbox;
-  mailReply: MailReply;
+  jobs: Jobs;
   media: Media;
   scanHistory: ScanHistory;
 }
@@ -32,7 +32,7 @@ export class AgentTickets {
   }
 
   async answer(agent: Agent, id: string, answer: Answer): Promise<AgentTicket> {
-    const { threads, mailReply } = this.parts;
+    const { threads, jobs } = this.parts;
     const { close, revision, ...message } = answer;
     const before = await threads.lock(id);
     if (revision !== undefined && revision !== before.revision) {
@@ -43,7 +43,7 @@ export class AgentTickets {
     }
     const row = await threads.append(before, { ...message, from: 'agent', agentId: agent.id });
     if (message.internal) return this.done(agent, 'ticket.note', row);
-    await mailReply({ ticketId: id, revision: row.revision });
+    await jobs.enqueue('mail-ticket-reply', { ticketId: id, revision: row.revision });
     await this.record(agent, 'ticket.reply', row);
     return close ? this.close(agent, id) : agentViewOf(this.parts, row);
   }

@@ -6,7 +6,6 @@ import type { Media } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';
 import { AgentTickets } from './agent-tickets';
 import { Inbox } from './inbox';
-import { defineReplyMail } from './reply-mail';
 import { Threads } from './threads';
 import { TicketReports } from './ticket-reports';
 import { Tickets } from './tickets';
@@ -26,15 +25,14 @@ export interface Support {
 }
 
 export function createSupport(platform: Platform, needs: Needs): Support {
-  const { db } = platform;
+  const { db, jobs } = platform;
   const reports = new TicketReports(needs.cards, needs.media, needs.scanHistory);
   const threads = new Threads(db, needs.media, reports);
   const tickets = new Tickets(platform, threads, reports, needs.media);
   const inbox = new Inbox(db);
-  const mailReply = defineReplyMail(platform);
   return {
     tickets,
     inbox,
-    agentTickets: new AgentTickets({ ...needs, db, threads, tickets, inbox, mailReply }),
+    agentTickets: new AgentTickets({ ...needs, db, threads, tickets, inbox, jobs }),
   };
 }

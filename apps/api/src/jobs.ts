@@ -1,0 +1,59 @@
+import type { JobTable } from './platform/jobs';
+import { forgetEndedRateWindows } from './platform/rate-limits';
+import type { Services } from './services';
+import { revalueCollections } from './services/collection/revaluation';
+import { mailTicketReply } from './services/tickets/reply-mail';
+
+const HOUR_S = 3600;
+
+/** Everything that the server does outside a request. */
+export function jobTable(services: Services): JobTable {
+  const { platform } = services;
+  return {
+    'feed-sync': {
+      schedule: platform.settings.SYNC_SCHEDULE,
+      // The first sync, with every picture, takes hours.
+      queue: { expireInSeconds: 23 * HOUR_S, retryLimit: 2, retryDelay: HOUR_S },
+      run: () => services.feedSync.runScheduled(),
+    },
+    'forget-expired-sign-ins': {
+      schedule: '27 3 * * *',
+      run: () => services.signIn.forgetExpired(),
+    },
+    'forget-idempotency-keys': {
+      schedule: '17 3 * * *',
+      run: () => platform.idempotency.forgetOld(),
+    },
+    'forget-rate-windows': {
+      schedule: '7 * * * *',
+      run: () => forgetEndedRateWindows(platform.db),
+    },
+    grade: {
+      // Someone is waiting, so a grade that a crash cut short is taken up again soon.
+      queue: { expireInSeconds: 60 },
+      run: ({ id }) => services.grades.job.run(id),
+    },
+    'mail-ticket-reply': {
+      concurrency: 4,
+      run: (reply) => mailTicketReply(platform, reply),
+    },
+    'purge-account': {
+      run: ({ userId }) => services.accountDeletion.purge(userId),
+    },
+    'remove-photos': {
+      run: ({ paths }) => services.media.removeFiles(paths),
+    },
+    'revalue-collections': {
+      schedule: '*/5 * * * *',
+      run: (progress) => platform.db.atomically(() => revalueCollections(platform, progress)),
+    },
+    'snapshot-portfolios': {
+      schedule: '30 23 * * *',
+      run: (round) => services.portfolio.takeSnapshots(round),
+    },
+    'top-up-samples': {
+      schedule: platform.demo ? '1 0 * * *' : undefined,
+      run: () => services.sampleCatalog.load(),
+    },
+  };
+}
