@@ -10,6 +10,10 @@ const HOUR_S = 3600;
 export function jobTable(services: Services): JobTable {
   const { platform } = services;
   return {
+    'erase-deleted-scans': {
+      schedule: '37 * * * *',
+      run: () => services.scanHistory.eraseHidden(),
+    },
     'feed-sync': {
       schedule: platform.settings.SYNC_SCHEDULE,
       // The first sync, with every picture, takes hours.

@@ -5,6 +5,7 @@ import type { ReportFault } from './crash-reports';
 
 /** What each job is given. src/jobs.ts says when it runs and what it does. */
 export interface JobData {
+  'erase-deleted-scans': object;
   'feed-sync': object;
   'forget-expired-sign-ins': object;
   'forget-idempotency-keys': object;

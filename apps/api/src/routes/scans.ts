@@ -5,24 +5,34 @@ import {
   deleteScan,
   getScan,
   listScans,
+  restoreScan,
   scanPhoto,
 } from '@tcscan/contracts/scan';
+import { getSlabValue } from '@tcscan/contracts/slab-value';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
+import { slabValuesOf } from '../services/scans/slab-values';
 
-export function scanRoutes({ scanning, scanHistory }: Services): Route[] {
+export function scanRoutes({ cards, platform, scanning, scanHistory }: Services): Route[] {
   return [
     route(scanPhoto, {
       prepare: ({ user, body }) => scanning.look(user.id, body),
-      isReadOnly: (sighting) => !sighting.photo,
-      commit: (sighting) => scanning.record(sighting),
+      isReadOnly: (looked) => !looked.photo,
+      commit: (looked, { user, body }) => scanning.record(user.id, looked, body.scanId),
     }),
     route(listScans, ({ user, query }) => scanHistory.list(user.id, query)),
     route(getScan, ({ user, params }) => scanHistory.get(user.id, params.id)),
-    route(correctScan, ({ user, params, body }) =>
-      scanHistory.correct(user.id, params.id, body.cardId),
-    ),
-    route(deleteScan, ({ user, params }) => scanHistory.remove(user.id, params.id).then(() => OK)),
+    route(correctScan, ({ user, params, body }) => scanHistory.correct(user.id, params.id, body)),
+    route(deleteScan, async ({ user, params, query }) => {
+      await scanHistory[query.undoable ? 'hide' : 'remove'](user.id, params.id);
+      return OK;
+    }),
+    route(restoreScan, ({ user, params }) => scanHistory.restore(user.id, params.id)),
     route(clearScans, ({ user }) => scanHistory.clear(user.id).then(() => OK)),
+    route(getSlabValue, async ({ params, query: slab }) => {
+      const { card } = await cards.require(params.id);
+      const [slabValue = null] = await slabValuesOf(platform.db, [{ cardId: card.id, slab }]);
+      return { slabValue };
+    }),
   ];
 }

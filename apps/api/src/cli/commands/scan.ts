@@ -56,7 +56,7 @@ export async function scanCommand(
     try {
       const photo = await readPhotoFile(resolve(cwd, file));
       const started = performance.now();
-      const result = await scanning.identify(photo, game);
+      const result = await scanning.identify(photo, { game });
       const ms = Math.round((performance.now() - started) * 10) / 10;
       terminal.print(json ? JSON.stringify({ file, ms, ...result }) : describe(file, result));
     } catch (error) {

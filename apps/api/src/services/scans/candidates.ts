@@ -6,6 +6,7 @@ import {
   type Candidate,
   type Identification,
 } from '@tcscan/contracts/scan';
+import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import type { Recognition } from '@tcscan/vision/types';
 import { and, eq, ne, notExists, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
@@ -50,7 +51,7 @@ export class Candidates {
   ) {}
 
   async of({ matches, twinCount, failure }: Recognition): Promise<Identification> {
-    if (matches.length === 0) return { candidates: [], twinCount, failure };
+    if (matches.length === 0) return { candidates: [], twinCount, failure, seen: NOTHING_SEEN };
     const owners = await this.printingsOf(matches.map(({ id }) => id));
     const ranked: RankedPrinting[] = [];
     let unseenTwins: string[] | undefined;
@@ -71,6 +72,7 @@ export class Candidates {
       candidates,
       twinCount: recognized ? twinCount + (unseenTwins?.length ?? 0) : 0,
       failure: recognized ? null : (failure ?? 'unknown-card'),
+      seen: NOTHING_SEEN,
     };
   }
 

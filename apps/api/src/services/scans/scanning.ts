@@ -1,24 +1,29 @@
 import type { ParsedRequestOf } from '@tcscan/contracts/endpoint';
-import type { Game } from '@tcscan/contracts/games';
 import {
   verdictOf,
   type Identification,
+  type ScanAnswer,
+  type ScanHints,
   type scanPhoto,
   type ScanReply,
 } from '@tcscan/contracts/scan';
+import type { Recognition } from '@tcscan/vision/types';
+import type { Database } from '../../db/database';
+import { newId } from '../../db/schema/columns';
 import type { Media, StoredPhoto } from '../media/media';
 import { photoBytes } from '../media/photo-faults';
 import type { Scanner } from '../recognition/scanner';
 import type { Candidates } from './candidates';
 import type { ScanHistory } from './scan-history';
+import { withSlabValues } from './slab-values';
 
 /** Enough for an agent to read the collector number. */
-const KEPT_PHOTO_MAX_SIDE = 1600;
+const KEPT_PHOTO_MAX_SIDE = 1024;
 
 type ScanRequest = ParsedRequestOf<typeof scanPhoto>['body'];
 
 interface IdentifiedPhoto {
-  identification: Identification;
+  answer: ScanAnswer;
   /** Absent when the frame leaves no record. */
   photo?: StoredPhoto;
 }
@@ -32,35 +37,51 @@ function showsNewCard({ candidates, twinCount }: Identification, inView?: string
 
 export class Scanning {
   constructor(
+    private readonly db: Database,
     private readonly scanner: Scanner,
     private readonly candidates: Candidates,
     private readonly media: Media,
     private readonly history: ScanHistory,
   ) {}
 
-  identify(photo: Uint8Array, game?: Game): Promise<Identification> {
-    return this.scanner.recognize(photo, game).then((seen) => this.candidates.of(seen));
+  identify(photo: Uint8Array, hints: ScanHints = {}): Promise<ScanAnswer> {
+    return this.scanner.recognize(photo, hints.game).then((found) => this.answerTo(found));
   }
 
   /** The slow half of a scan, which runs outside any transaction. */
   async look(
     userId: string,
-    { photo, game, handsFree, inView }: ScanRequest,
+    { photo, handsFree, inView, ...hints }: ScanRequest,
   ): Promise<IdentifiedPhoto> {
     const bytes = await photoBytes(photo);
-    const identifying = this.identify(bytes, game);
-    if (handsFree && !showsNewCard(await identifying, inView)) {
-      return { identification: await identifying };
-    }
-    const [identification, cleaned] = await Promise.all([
+    const identifying = this.identify(bytes, hints);
+    if (handsFree && !showsNewCard(await identifying, inView)) return { answer: await identifying };
+    const [answer, cleaned] = await Promise.all([
       identifying,
       this.media.clean(bytes, KEPT_PHOTO_MAX_SIDE),
     ]);
-    return { identification, photo: await this.media.store(userId, cleaned) };
+    return { answer, photo: await this.media.store(userId, cleaned) };
   }
 
-  async record({ identification, photo }: IdentifiedPhoto): Promise<ScanReply> {
-    const scanId = photo ? await this.history.add(photo, identification.candidates) : null;
-    return { ...identification, scanId };
+  async record(
+    userId: string,
+    { answer, photo }: IdentifiedPhoto,
+    id = newId(),
+  ): Promise<ScanReply> {
+    if (photo) {
+      await this.media.register(photo);
+      await this.history.save({ id, userId, photoKey: photo.key, answer });
+    }
+    return { ...answer, scanId: photo ? id : null, certHeldIn: [] };
+  }
+
+  private async answerTo(recognition: Recognition): Promise<ScanAnswer> {
+    const identified = await this.candidates.of(recognition);
+    return {
+      ...identified,
+      candidates: await withSlabValues(this.db, identified.candidates, identified.seen.slab),
+      corners: null,
+      severalCards: false,
+    };
   }
 }

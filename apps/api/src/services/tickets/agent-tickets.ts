@@ -89,7 +89,7 @@ export class AgentTickets {
     if (!scanId) throw new Refusal('conflict', "The user's history has no scan for this ticket.");
     const { card } = await cards.require(cardId);
     // Scan first, ticket second: the order in which deleting a scan takes its locks.
-    await scanHistory.correct(userId, scanId, card.id);
+    await scanHistory.correct(userId, scanId, { cardId: card.id });
     const row = await threads.update(await threads.lock(id), { correctedCardId: card.id });
     return this.done(agent, 'ticket.correct-card', row, describeCard(card));
   }
