@@ -15,6 +15,7 @@ const PUBLIC = [
   'GET /info',
   'GET /media/:key',
   'GET /pictures/:key',
+  'GET /samples/page',
   'GET /samples/photo',
   'GET /samples/sheet',
   'GET /terms',

@@ -78,8 +78,8 @@ const stablemates = PRINTINGS.filter(
 
 describe('twins that differ in symbol and number', () => {
   const reprints = PRINTINGS.filter((printing) => {
-    const [original, reprint] = twinsOf(printing);
-    return printing === reprint && reprint.imprint.number !== original.imprint.number;
+    const [, reprint] = twinsOf(printing);
+    return printing === reprint && reprint.numbered && reprint.pictured;
   });
 
   test.each(reprints.map((each) => [each.game, each]))('are decided in %s', async (_, printing) => {

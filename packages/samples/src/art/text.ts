@@ -7,8 +7,14 @@ const require = createRequire(import.meta.url);
 // The package's two builds export differently; `require` gives Node and Bun the same one.
 const { parse } = require('opentype.js') as typeof OpenType;
 
-const FILES = { regular: '400Regular', italic: '400Regular_Italic', black: '900Black' };
+const FILES = {
+  regular: 'lato/400Regular/Lato_400Regular',
+  italic: 'lato/400Regular_Italic/Lato_400Regular_Italic',
+  black: 'lato/900Black/Lato_900Black',
+  japanese: 'kosugi/Kosugi_400Regular',
+};
 type Weight = keyof typeof FILES;
+const JAPANESE = /[\u3000-\u9fff]/;
 
 interface Letter {
   outline: string;
@@ -20,11 +26,12 @@ const fonts: Partial<Record<Weight, OpenType.Font>> = {};
 const letters: Record<string, Letter> = {};
 
 function loadFont(weight: Weight): OpenType.Font {
-  const file = `@expo-google-fonts/lato/${FILES[weight]}/Lato_${FILES[weight]}.ttf`;
-  return parse(new Uint8Array(readFileSync(require.resolve(file))).buffer);
+  const file = `@expo-google-fonts/${FILES[weight]}.ttf`;
+  return parse(new Uint8Array(readFileSync(require.resolve(file))).buffer, { lowMemory: true });
 }
 
-function traceLetter(character: string, weight: Weight): Letter {
+function traceLetter(character: string, latinWeight: Weight): Letter {
+  const weight = JAPANESE.test(character) ? 'japanese' : latinWeight;
   const font = (fonts[weight] ??= loadFont(weight));
   const glyph = font.charToGlyph(character);
   return {

@@ -8,54 +8,25 @@ import {
   mix,
   moved,
   panel,
-  ring,
   shape,
   star,
   svgDocument,
   translucent,
   type Box,
+  type Drawing,
 } from '../art/svg';
 import { text } from '../art/text';
 import type { SampleFace } from '../data/printings';
-import { cycle, seededRandom, times, type Random } from '../random';
+import { cycle, seededRandom, times } from '../random';
+import type { CopyLooks, Design } from './design';
+import { drawFoil } from './finish';
+import { drawImprint } from './imprint';
 import { cardSize, FRAME_STYLES, type FrameStyle } from './styles';
+import { WORDINGS } from './wording';
 
 const PIXELS_PER_MM = 10;
 const BAR_HEIGHT = 60;
 const FOOTER_HEIGHT = 52;
-
-const MOVES =
-  'Awaken,Keen Watch,Sudden Gale,Last Light,Undertow,Old Promise,Starfall,Long Road'.split(',');
-const TRIGGERS = [
-  'When this enters play,',
-  'At the start of your turn,',
-  'Once each round,',
-  'When an ally retreats,',
-];
-const EFFECTS = [
-  'draw two cards.',
-  'ready another ally.',
-  'gain three spark.',
-  'look at the top card.',
-  'shield your leader.',
-];
-const LORE = [
-  'It was here before the maps were.',
-  'Few have seen it twice.',
-  'The night keeps its own counsel.',
-  'Every road home passes beneath it.',
-  'Sailors still set a place for it.',
-];
-
-interface Design {
-  face: SampleFace;
-  style: FrameStyle;
-  /** Everything inside the border. */
-  inner: Box;
-  paper: string;
-  ink: string;
-  random: Random;
-}
 
 function plate({ style, paper }: Design, box: Box): string {
   return panel(box, style.radius, paper, {
@@ -102,8 +73,8 @@ function titleBar(design: Design, y: number): string[] {
 }
 
 function rulesBox(design: Design, top: number): string[] {
-  const { face, inner, ink, random } = design;
-  const { palette, terrain, subject } = face.artwork;
+  const { face, wording, inner, ink, random } = design;
+  const { palette } = face.artwork;
   const box = {
     x: inner.x + 14,
     y: top,
@@ -112,12 +83,12 @@ function rulesBox(design: Design, top: number): string[] {
   };
   const [left, right] = [box.x + 20, box.x + box.width - 20];
   const pips = random.integer(1, 3);
-  const firstMove = random.integer(0, MOVES.length);
+  const firstMove = random.integer(0, wording.moves.length);
   const move = (y: number, index: number): string[] => [
     ...times(pips, (pip) =>
       disc(left + 10 + pip * 25, y - 9, 10, palette.body, { stroke: ink, 'stroke-width': 1.5 }),
     ),
-    text(cycle(MOVES, firstMove + index * 3), left + pips * 25 + 8, y, {
+    text(cycle(wording.moves, firstMove + index * 3), left + pips * 25 + 8, y, {
       size: 26,
       fill: ink,
       weight: 'black',
@@ -128,10 +99,14 @@ function rulesBox(design: Design, top: number): string[] {
       weight: 'black',
       anchor: 1,
     }),
-    text(`${random.pick(TRIGGERS)} ${random.pick(EFFECTS)}`, left, y + 32, { size: 21, fill: ink }),
+    text(`${random.pick(wording.triggers)} ${random.pick(wording.effects)}`, left, y + 32, {
+      size: 24,
+      fill: ink,
+      maxWidth: right - left,
+    }),
   ];
   const bottom = box.y + box.height;
-  const lore = `${subject} of the ${terrain}. ${random.pick(LORE)}`;
+  const lore = random.pick(wording.lore);
   return [
     plate(design, box),
     ...times(box.height > 215 ? 2 : 1, (index) => move(top + 42 + index * 82, index)).flat(),
@@ -139,7 +114,7 @@ function rulesBox(design: Design, top: number): string[] {
       ? [
           line(`M${left} ${bottom - 46}H${right}`, ink, 1, translucent(0.3)),
           text(lore, left, bottom - 17, {
-            size: 19,
+            size: 21,
             fill: ink,
             weight: 'italic',
             maxWidth: right - left,
@@ -149,39 +124,10 @@ function rulesBox(design: Design, top: number): string[] {
   ];
 }
 
-/** Sets are numbered within their game, and the number picks the symbol, so twins never share one. */
-function setSymbol(setCode: string): string {
-  const random = seededRandom(setCode);
-  return Number(setCode.at(-1)) % 2
-    ? shape(star(random.integer(4, 6), 20, 10), '#ffffff')
-    : ring(0, 0, 16, '#ffffff', 5) + shape(star(random.integer(3, 4), 9, 9), '#ffffff');
-}
-
-function footer({ face, inner }: Design): string[] {
-  const { setCode, number } = face.printing.imprint;
-  const y = inner.y + inner.height - 17;
-  const [left, right] = [inner.x + 20, inner.x + inner.width - 20];
-  return [
-    text(`${setCode}  ${number}`, left, y, {
-      size: 25,
-      fill: '#ffffff',
-      weight: 'black',
-      tracking: 3,
-    }),
-    text('SAMPLE', inner.x + inner.width / 2, y - 2, {
-      size: 16,
-      fill: '#d5d5d5',
-      anchor: 0.5,
-      tracking: 28,
-    }),
-    moved(`translate(${right - 20} ${y - 8})`, setSymbol(setCode)),
-  ];
-}
-
-function framedArt({ face, style, inner }: Design, focus: Box): string[] {
+function framedArt({ face, copy, style, inner, art }: Design): Drawing {
   const { artwork } = face;
-  const { body, sky, land } = artwork.palette;
-  const window = { ...focus, x: inner.x + 16, width: inner.width - 32 };
+  const { body, sky, horizon, land } = artwork.palette;
+  const window = { ...art, x: inner.x + 16, width: inner.width - 32 };
   const { x, y, width, height } = window;
   const outline = (fill: string): string =>
     style.layout === 'arch'
@@ -196,25 +142,26 @@ function framedArt({ face, style, inner }: Design, focus: Box): string[] {
       'down',
       [
         [0, mix(body, sky, 0.35)],
+        // Light enough for the black stamp that a 1st Edition copy carries.
+        [0.55, face.printing.vintage ? mix(horizon, '#ffffff', 0.3) : mix(sky, land, 0.25)],
         [0.7, mix(sky, land, 0.35)],
         [1, mix(sky, land, 0.75)],
       ],
       (fill) => panel(inner, 0, fill),
     ),
-    ...times(24, (step) =>
-      line(`M${step * 56 - 700} 900l700 -900`, style.trim, 1, translucent(0.18)),
-    ),
+    times(24, (step) => line(`M${step * 56 - 700} 900l700 -900`, style.trim, 1, translucent(0.18))),
     clipped('window', outline('#000000'), drawScene(artwork, window, window)),
+    copy.finish === 'foil' ? drawFoil(window, 0.15) : [],
     outline('none'),
   ];
 }
 
 /** One face of a sample card as SVG, at 10 pixels a millimetre. */
-export function faceSvg(face: SampleFace): Buffer {
+export function faceSvg(face: SampleFace, copy: CopyLooks): Buffer {
   const { artwork, printing } = face;
   const usual = FRAME_STYLES[printing.game];
   const style: FrameStyle = artwork.fullArt
-    ? { ...usual, layout: 'full', title: 'top', paper: 'dark', split: 0.76 }
+    ? { ...usual, layout: 'full', title: 'top', paper: 'dark', split: 0.76, gap: 10 }
     : usual;
   const size = cardSize(printing.game);
   const [short, long] = [size.width * PIXELS_PER_MM, size.height * PIXELS_PER_MM];
@@ -223,12 +170,22 @@ export function faceSvg(face: SampleFace): Buffer {
   const inner = inset(card, style.borderWidth);
   const { pale, horizon, land } = artwork.palette;
   const [paper, ink] = style.paper === 'light' ? [mix(pale, horizon, 0.15), land] : [land, pale];
-  const design = { face, style, inner, paper, ink, random: seededRandom(`text ${artwork.key}`) };
-
   const split = height * style.split;
   const titleOnTop = style.title === 'top';
   const artTop = inner.y + 16 + (titleOnTop ? BAR_HEIGHT + 8 : 0);
-  const focus = { ...inner, y: artTop, height: split - artTop - 10 };
+  const art = { ...inner, y: artTop, height: split - artTop - style.gap };
+  const wording = WORDINGS[copy.language ?? printing.language];
+  const random = seededRandom(`text ${artwork.key}`);
+  const design = { face, copy, wording, style, card, inner, art, paper, ink, random };
+  const underArt = art.y + art.height + 2;
+  const body = [
+    { ...inner, height: artTop - 2 - inner.y },
+    { ...inner, y: underArt, height: inner.y + inner.height - FOOTER_HEIGHT - underArt },
+  ];
+  const fullArt = (): Drawing => [
+    drawScene(artwork, inner, art),
+    copy.finish === 'foil' ? drawFoil(inner, 0.15) : [],
+  ];
   return svgDocument(
     width,
     height,
@@ -236,10 +193,11 @@ export function faceSvg(face: SampleFace): Buffer {
     clipped(
       'inner',
       panel(inner, 12, '#000000'),
-      style.layout === 'full' ? drawScene(artwork, inner, focus) : framedArt(design, focus),
+      style.layout === 'full' ? fullArt() : framedArt(design),
     ),
     titleBar(design, titleOnTop ? inner.y + 14 : split),
     rulesBox(design, titleOnTop ? split : split + BAR_HEIGHT + 8),
-    footer(design),
+    copy.finish === 'reverse' ? body.map((part) => drawFoil(part, 0.45)) : [],
+    drawImprint(design),
   );
 }

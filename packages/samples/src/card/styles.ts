@@ -15,6 +15,8 @@ export interface FrameStyle {
   title: 'top' | 'middle';
   /** Where the art ends and the text begins, as a share of the height. */
   split: number;
+  /** Pixels between the art and the text, where the game prints a stamp or a code. */
+  gap: number;
 }
 
 function style(
@@ -23,15 +25,16 @@ function style(
   paper: FrameStyle['paper'],
   [border, trim]: [string, string],
   [borderWidth, radius, badge, split]: [number, number, number, number],
+  gap = 10,
 ): FrameStyle {
-  return { layout, title, paper, border, trim, borderWidth, radius, badge, split };
+  return { layout, title, paper, border, trim, borderWidth, radius, badge, split, gap };
 }
 
 export const FRAME_STYLES: Record<Game, FrameStyle> = {
-  pokemon: style('window', 'top', 'light', ['#e9c75a', '#fff3c9'], [24, 8, 20, 0.62]),
-  'pokemon-japan': style('window', 'top', 'light', ['#c3c8d0', '#ffffff'], [24, 20, 20, 0.6]),
+  pokemon: style('window', 'top', 'light', ['#e9c75a', '#fff3c9'], [24, 8, 20, 0.585], 62),
+  'pokemon-japan': style('window', 'top', 'light', ['#c3c8d0', '#ffffff'], [24, 20, 20, 0.56], 40),
   'one-piece': style('full', 'middle', 'light', ['#ece6d8', '#ffffff'], [20, 14, 20, 0.69]),
-  yugioh: style('window', 'top', 'light', ['#3b3d4d', '#d9b877'], [22, 0, 8, 0.68]),
+  yugioh: style('window', 'top', 'light', ['#3b3d4d', '#d9b877'], [22, 0, 8, 0.75], 34),
   magic: style('window', 'top', 'dark', ['#141414', '#d7c9a3'], [26, 14, 20, 0.6]),
   lorcana: style('arch', 'middle', 'light', ['#17151c', '#d8b96a'], [22, 4, 6, 0.61]),
   'star-wars-unlimited': style('full', 'top', 'dark', ['#101216', '#dfe6ee'], [22, 2, 4, 0.7]),

@@ -10,15 +10,19 @@ export interface SamplePrinting {
   number: string;
   name: string;
   artNote: string;
-  language: string;
+  language: 'en' | 'ja';
   releaseDate: string;
   /** Plainest first. */
   variants: string[];
   artwork: Artwork;
   /** The second face of a double-faced card. Its picture's id is the printing's plus `-back`. */
   backArtwork?: Artwork;
-  /** The set and number that the picture shows. Identical twins show another printing's. */
-  imprint: { setCode: string; number: string };
+  /** False for cards that show no number or set, as the earliest ones do not. */
+  numbered: boolean;
+  /** In the layout of the Pokemon sets that had a 1st Edition. */
+  vintage: boolean;
+  /** False when the demo's catalog lacks its picture. It can still be drawn, to photograph. */
+  pictured: boolean;
 }
 
 const ARTWORKS_PER_GAME = 7;
@@ -29,11 +33,14 @@ const SET_STARTS =
 const SET_ENDS = 'Horizons Tides Crowns Echoes Legends Skies Relics'.split(' ');
 
 const VARIANTS: Partial<Record<Game, string[][]>> = {
-  pokemon: [['Normal'], ['Normal', 'Holofoil', 'Reverse Holofoil'], ['Normal', '1st Edition']],
+  pokemon: [['Normal'], ['Normal', 'Holofoil', 'Reverse Holofoil'], ['Normal', 'Reverse Holofoil']],
   'pokemon-japan': [['Normal'], ['Holofoil']],
   yugioh: [['Normal', '1st Edition'], ['Normal']],
   magic: [['Normal'], ['Normal', 'Holofoil']],
 };
+
+/** Each one's first card has reprints that nothing tells apart. */
+const STARTS_UNNUMBERED: Game[] = ['lorcana', 'magic'];
 
 /** The list lengths are coprime, so no two serial numbers give the same subject and palette. */
 function artwork(serial: number, overrides: Partial<Artwork> = {}): Artwork {
@@ -77,7 +84,9 @@ function printing(
     releaseDate: `${2019 + setIndex}-${String((gameIndex % 12) + 1).padStart(2, '0')}-15`,
     variants: ['Normal'],
     artwork: art,
-    imprint: { setCode, number },
+    numbered: true,
+    vintage: false,
+    pictured: true,
     ...overrides,
   };
 }
@@ -90,7 +99,10 @@ function regularPrintings(game: Game, gameIndex: number): SamplePrinting[] {
       slot < 4 ? 0 : 1,
       slot * 14 + random.integer(1, 14),
       artwork(gameIndex * ARTWORKS_PER_GAME + slot),
-      { variants: cycle(VARIANTS[game] ?? [['Normal']], slot) },
+      {
+        variants: cycle(VARIANTS[game] ?? [['Normal']], slot),
+        numbered: slot > 0 || !STARTS_UNNUMBERED.includes(game),
+      },
     ),
   );
   const reprint = printing(game, 1, random.integer(100, 140), cycle(originals, 3).artwork);
@@ -99,7 +111,7 @@ function regularPrintings(game: Game, gameIndex: number): SamplePrinting[] {
 
 const regular = GAMES.flatMap(regularPrintings);
 
-function regularOf(game: Game, slot: number): SamplePrinting {
+export function regularOf(game: Game, slot: number): SamplePrinting {
   return cycle(
     regular.filter((candidate) => candidate.game === game),
     slot,
@@ -137,12 +149,26 @@ export const FIXTURES = {
     backArtwork: back,
   }),
   japanese: regularOf('pokemon-japan', 0),
+  /** A Pokemon card in Unlimited and 1st Edition, whose copies show the stamp. No twin. */
+  stamped: printing('pokemon', 2, 53, artwork(spare + 4), {
+    vintage: true,
+    releaseDate: '1999-10-10',
+    variants: ['Unlimited', '1st Edition'],
+  }),
+  /** A Yu-Gi-Oh! card in Normal and 1st Edition, whose copies show the line. No twin. */
+  editionLine: regularOf('yugioh', 0),
+  /** A Magic card in Normal and Holofoil, whose foil copies show the star. No twin. */
+  foilStar: regularOf('magic', 1),
+  /** Has no picture, but shares its artwork with a printing that has. */
+  unpicturedReprint: printing('magic', 2, 19, regularOf('magic', 2).artwork, { pictured: false }),
+  /** Has no picture, and no other printing has its artwork. */
+  unpictured: printing('pokemon', 3, 88, artwork(spare + 5), { pictured: false }),
 };
 
 function identicalReprints(original: SamplePrinting, count: number): SamplePrinting[] {
   return times(count, (index) =>
     printing(original.game, index + 1, 150 + index, original.artwork, {
-      imprint: original.imprint,
+      numbered: false,
     }),
   );
 }
@@ -152,23 +178,33 @@ export const PRINTINGS: SamplePrinting[] = [
   FIXTURES.alternateArt,
   FIXTURES.landscape,
   FIXTURES.doubleFaced,
+  FIXTURES.stamped,
+  FIXTURES.unpicturedReprint,
+  FIXTURES.unpictured,
   ...identicalReprints(identicalTwin, 1),
   ...identicalReprints(manyTwins, 6),
 ];
 
-/** One picture of the catalog: a printing's front, or its second face. */
+/** A printing's front, or its second face. */
 export interface SampleFace {
   id: string;
   printing: SamplePrinting;
   artwork: Artwork;
 }
 
-export const FACES: SampleFace[] = PRINTINGS.flatMap((each) => [
+const ALL_FACES: SampleFace[] = PRINTINGS.flatMap((each) => [
   { id: each.id, printing: each, artwork: each.artwork },
   ...(each.backArtwork
     ? [{ id: `${each.id}-back`, printing: each, artwork: each.backArtwork }]
     : []),
 ]);
+
+/** The pictures of the demo's catalog. */
+export const FACES: SampleFace[] = ALL_FACES.filter((face) => face.printing.pictured);
+
+export function findFace(id: string): SampleFace | undefined {
+  return ALL_FACES.find((face) => face.id === id);
+}
 
 /** Every printing with this one's artwork, itself included. */
 export function twinsOf(original: SamplePrinting): SamplePrinting[] {

@@ -1,4 +1,5 @@
 import { seededRandom } from '../random';
+import type { SlabLabel } from './label';
 
 export const HOLDERS = ['none', 'sleeve', 'top-loader', 'binder', 'slab'] as const;
 export type Holder = (typeof HOLDERS)[number];
@@ -25,6 +26,8 @@ export interface Effects {
   /** Tinted and uneven light. */
   cast: number;
   holder: Holder;
+  /** A slab's label. Null gives one of an unknown company. */
+  label: SlabLabel | null;
   /** How many fingers reach over the card's edge. */
   fingers: number;
   table: Table;
@@ -46,6 +49,7 @@ export const CLEAR: Effects = {
   darkness: 0,
   cast: 0.15,
   holder: 'none',
+  label: null,
   fingers: 0,
   table: 'wood',
   otherCards: [],

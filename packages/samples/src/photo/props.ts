@@ -15,7 +15,7 @@ import {
   type Box,
   type Stop,
 } from '../art/svg';
-import { text } from '../art/text';
+import { RAINBOW } from '../card/finish';
 import { PALETTES } from '../data/themes';
 import { times, type Random } from '../random';
 import type { Effects, Holder } from './effects';
@@ -23,7 +23,6 @@ import type { Effects, Holder } from './effects';
 const CLOTHS = ['#e6e3dc', '#c9c4ba', '#55585e', '#27443a', '#2e3b5c', '#7d7f84', '#5c2a2e'];
 const WOODS = ['#b98a57', '#8a5a34', '#a06c42', '#6b4630'];
 const SKINS = ['#e8b79a', '#c98f6b', '#8d5a3c', '#f0c8b0'];
-const RAINBOW = ['#ff5a7a', '#ffd84d', '#58f0a0', '#4fc3ff', '#b67aff'];
 const WHITE = '#ffffff';
 
 /** The table top in the photo's own frame. */
@@ -101,7 +100,7 @@ export function drawUnderCard(holder: Holder, card: Box, random: Random): string
   return shadow;
 }
 
-function plastic(holder: Holder, card: Box): string[] {
+export function drawPlastic(holder: Holder, card: Box): string[] {
   if (holder === 'none') return [];
   const box = holderBox(holder, card);
   const edge = {
@@ -115,20 +114,7 @@ function plastic(holder: Holder, card: Box): string[] {
     'stroke-dasharray': holder === 'binder' ? '0.8 0.8' : 'none',
   });
   if (holder === 'top-loader') return [film, panel(inset(box, 3), 1, 'none', edge)];
-  if (holder !== 'slab') return [film];
-  const label = { x: box.x + 5, y: box.y + 5, width: box.width - 10, height: 22 };
-  return [
-    film,
-    panel(inset(card, -1.6), 2, 'none', edge),
-    panel(label, 1, '#f4f4f0', { stroke: '#b8262c', 'stroke-width': 1.6 }),
-    text('GRADED TRADING CARD', label.x + 4, label.y + 9, { size: 4, fill: '#1a1a1a' }),
-    text('MINT 9', label.x + label.width - 4, label.y + 18, {
-      size: 6,
-      fill: '#1a1a1a',
-      weight: 'black',
-      anchor: 1,
-    }),
-  ];
+  return holder === 'slab' ? [film, panel(inset(card, -1.6), 2, 'none', edge)] : [film];
 }
 
 function foilSheen(card: Box, strength: number, random: Random): string {
@@ -158,7 +144,7 @@ function foilSheen(card: Box, strength: number, random: Random): string {
   );
 }
 
-function glareSpot(surface: Box, strength: number, random: Random): string {
+export function drawGlare(surface: Box, strength: number, random: Random): string {
   const [x, y] = [random.around(surface.width * 0.33), random.around(surface.height * 0.33)];
   const spot = moved(
     `translate(${x} ${y}) rotate(${random.around(90)}) scale(1 ${random.between(0.45, 0.9)})`,
@@ -210,8 +196,8 @@ export function drawOverCard(
   const held = holderBox(holder, card);
   return [
     ...(foil ? [foilSheen(card, foil, random)] : []),
-    ...plastic(holder, card),
-    ...(glare ? [glareSpot(held, glare, random)] : []),
+    ...drawPlastic(holder, card),
+    ...(glare ? [drawGlare(held, glare, random)] : []),
     ...hand(fingers, held, random),
   ];
 }
