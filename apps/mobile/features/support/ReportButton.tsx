@@ -2,7 +2,7 @@ import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
-import { startReport, type ReportTarget } from './report';
+import { startReport, type OnScreen, type ReportTarget } from './report';
 
 type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'className'>;
 
@@ -10,7 +10,7 @@ export function ReportScanButton({
   variant,
   className,
   ...target
-}: ReportTarget & Look): ReactElement {
+}: ReportTarget & OnScreen & Look): ReactElement {
   return (
     <IconButton
       icon={FlagIcon}
@@ -22,7 +22,7 @@ export function ReportScanButton({
 }
 
 /** For Card detail, which knows a scan only when it was opened from history. */
-export function ReportLinks({ scanId, ...shown }: ReportTarget): ReactElement {
+export function ReportLinks({ scanId, ...shown }: ReportTarget & OnScreen): ReactElement {
   const link = { compact: true, icon: FlagIcon, variant: 'ghost' } as const;
   return (
     <View className="-mx-3 -my-2 flex-row flex-wrap">

@@ -1,4 +1,11 @@
-import { conditionSchema, type Card, type Condition } from '@tcscan/contracts/cards';
+import {
+  conditionSchema,
+  type Card,
+  type Condition,
+  type PricedCard,
+} from '@tcscan/contracts/cards';
+import type { Copy } from '@tcscan/contracts/copy';
+import type { Pricing } from '@tcscan/contracts/valuation';
 import { getCard } from '@tcscan/contracts/catalog';
 import { ApiError } from '@tcscan/contracts/client';
 import { getScan } from '@tcscan/contracts/scan';
@@ -21,8 +28,17 @@ import { BLANK, NEW_TICKET, type Draft, type ReportPart } from './drafts';
 /** A scan makes it a wrong-card report, and a card alone a wrong-price report. */
 export type ReportTarget = { scanId?: string; cardId?: string; condition?: Condition };
 
-export const startReport = (params: ReportTarget): void =>
+/** What is on screen. The picker and "not recognized" have a scan alone. */
+export interface OnScreen {
+  scanId?: string;
+  shown?: PricedCard & Pricing;
+  copy?: Partial<Copy>;
+}
+
+export function startReport({ shown, copy, ...target }: ReportTarget & OnScreen): void {
+  const params = { cardId: shown?.card.id, condition: copy?.condition, ...target };
   router.push({ pathname: NEW_TICKET, params });
+}
 
 /** What goes, or went, with a report. A part that is absent is not attached. */
 export interface Evidence {
