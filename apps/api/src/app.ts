@@ -45,6 +45,8 @@ export function routeTable(services: Services): Route[] {
 
 export function createApp(services: Services): AnyElysia {
   const routes = routeTable(services);
+  const consoleSite = staticSite('/console', PATHS.console);
+  const appSite = staticSite('', PATHS.webApp);
   return (
     new Elysia()
       .onError(({ code, error }) =>
@@ -58,7 +60,8 @@ export function createApp(services: Services): AnyElysia {
       .use(mountRoutes(routes, services))
       .get(`${API_PREFIX}/openapi.json`, () => describeRoutes(routes))
       .get('/api/*', answerUnknownPath)
-      .use(staticSite('/console', PATHS.console))
-      .use(staticSite('', PATHS.webApp))
+      .get('/console', ({ request }) => consoleSite(request))
+      .get('/console/*', ({ request }) => consoleSite(request))
+      .get('/*', ({ request }) => appSite(request))
   );
 }

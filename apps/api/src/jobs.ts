@@ -1,7 +1,9 @@
+import { vacuumTables } from './db/vacuum';
 import type { JobTable } from './platform/jobs';
 import { forgetEndedRateWindows } from './platform/rate-limits';
 import type { Services } from './services';
 import { revalueCollections } from './services/collection/revaluation';
+import { sweepExpiredPhotos, sweepStrayFiles } from './services/media/retention';
 import { mailTicketReply } from './services/tickets/reply-mail';
 
 const HOUR_S = 3600;
@@ -22,7 +24,8 @@ export function jobTable(services: Services): JobTable {
     },
     'forget-expired-sign-ins': {
       schedule: '27 3 * * *',
-      run: () => services.signIn.forgetExpired(),
+      run: () =>
+        Promise.all([services.sessions.forgetExpired(), services.codeSignIn.forgetExpired()]),
     },
     'forget-idempotency-keys': {
       schedule: '17 3 * * *',
@@ -55,9 +58,22 @@ export function jobTable(services: Services): JobTable {
       schedule: '30 23 * * *',
       run: (round) => services.portfolio.takeSnapshots(round),
     },
+    'sweep-expired-photos': {
+      schedule: '37 * * * *',
+      run: () => sweepExpiredPhotos(platform),
+    },
+    'sweep-stray-files': {
+      schedule: '47 3 * * *',
+      queue: { expireInSeconds: 4 * HOUR_S },
+      run: () => sweepStrayFiles(platform),
+    },
     'top-up-samples': {
       schedule: platform.demo ? '1 0 * * *' : undefined,
       run: () => services.sampleCatalog.load(),
+    },
+    vacuum: {
+      schedule: platform.settings.DATABASE_URL ? undefined : '*/10 * * * *',
+      run: () => vacuumTables(platform.db),
     },
   };
 }

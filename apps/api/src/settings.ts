@@ -61,7 +61,9 @@ const settingsSchema = z.object({
   OIDC_PROVIDERS: providersSchema.default([]),
   SENTRY_DSN: urlOf(/^https?$/, 'https://key@host/1'),
   TERMS_URL: urlOf(/^https?$/, 'https://example.com/terms'),
-  TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).default(false),
+  TRUST_PROXY: z.stringbool({ error: 'must be true or false' }).optional(),
+  PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000).default(2048),
+  MIN_FREE_DISK_MB: wholeNumber(48, 1_000_000_000).optional(),
   PICTURE_HOSTS: commaSeparated.pipe(z.array(hostSchema)).default([]),
   SYNC_SOURCE: z
     .string()

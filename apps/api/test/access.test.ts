@@ -16,6 +16,7 @@ const PUBLIC = [
   'GET /media/:key',
   'GET /pictures/:key',
   'GET /samples/page',
+  'GET /privacy',
   'GET /samples/photo',
   'GET /samples/sheet',
   'GET /terms',

@@ -19,7 +19,8 @@ const IMPERSONAL = [
     'unlinked_games',
   ],
   ...['prices', 'price_months', 'graded_sales', 'exchange_rates', 'sync_runs', 'synced_files'],
-  ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'verifications'],
+  ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'sign_in_codes'],
+  ...['deleted_sessions', 'suspended_addresses'],
 ];
 
 const server = useTestServer({ scanner: true });
@@ -72,10 +73,10 @@ test('the purge leaves nothing of an account in any table or in the file store',
 
 test('deleting signs out every device and frees the address at once', async () => {
   const user = await server.newUser({ tier: 'pro' });
-  const otherDevice = server.caller(await server.services.signIn.openSession(user.id));
+  const otherDevice = server.caller((await server.services.sessions.open(user.id)).token);
   await leave(user);
   for (const device of [user, otherDevice])
-    expect((await refusalOf(device.call(getMe))).code).toBe('unauthenticated');
+    expect((await refusalOf(device.call(getMe))).code).toBe('account_deleted');
   const again = await server.services.users.findOrCreate(user.email);
   expect([again.id === user.id, again.tier]).toEqual([false, 'free']);
 });

@@ -9,7 +9,7 @@ import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import fc from 'fast-check';
 import { crossGradesOf } from '../src/services/grades/cross-grades';
-import { mediaFolderOf } from '../src/services/media/media';
+import { mediaFolderOf } from '../src/services/media/retention';
 import { addCard } from './support/catalog';
 import { refusalOf, useTestServer } from './support/server';
 import { until } from './support/until';

@@ -1,6 +1,6 @@
 import { expect, test } from 'bun:test';
 import { uploadMedia } from '@tcscan/contracts/media';
-import { mediaFolderOf } from '../src/services/media/media';
+import { mediaFolderOf } from '../src/services/media/retention';
 import { photoWithMetadata } from './support/photos';
 import { useTestServer } from './support/server';
 import { until } from './support/until';

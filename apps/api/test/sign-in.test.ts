@@ -1,7 +1,7 @@
 import { expect, test } from 'bun:test';
 import { getMe, requestCode, signOut, updateMe, verifyCode } from '@tcscan/contracts/account';
 import { eq } from 'drizzle-orm';
-import { sessions, verifications } from '../src/db/schema';
+import { sessions, signInCodes } from '../src/db/schema';
 import { refusalOf, useTestServer } from './support/server';
 
 const server = useTestServer();
@@ -39,7 +39,7 @@ test('the newest of two codes works', async () => {
 
 test('a code expires', async () => {
   const code = await mailedCode('late@example.com');
-  await server.db.update(verifications).set({ expiresAt: new Date(Date.now() - 1000) });
+  await server.db.update(signInCodes).set({ expiresAt: new Date(Date.now() - 1000) });
   expect((await refusalOf(verify('late@example.com', code))).code).toBe('invalid');
 });
 

@@ -15,7 +15,7 @@ import {
 } from '@tcscan/contracts/tickets';
 import { eq } from 'drizzle-orm';
 import { users } from '../src/db/schema';
-import { mediaFolderOf } from '../src/services/media/media';
+import { mediaFolderOf } from '../src/services/media/retention';
 import { NEW_TICKETS } from '../src/services/tickets/tickets';
 import { addCard } from './support/catalog';
 import { asFile, photoWithMetadata, plainPicture } from './support/photos';

@@ -44,6 +44,10 @@ export const emailSchema = z
 export const sessionSchema = z.object({ token: z.string(), user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const SHORT_CODE_DIGITS = 6;
+/** For when wrong tries, perhaps a stranger's, have used up the short code. */
+export const LONG_CODE_DIGITS = 16;
+
 export const requestCode = endpoint({
   method: 'POST',
   path: '/auth/code',
@@ -62,8 +66,8 @@ export const verifyCode = endpoint({
     email: emailSchema,
     code: z
       .string()
-      .trim()
-      .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.'),
+      .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+      .regex(/^(\d{6}|\d{16})$/, 'Enter the six digits from the e-mail, or its long code.'),
   }),
   reply: sessionSchema,
 });

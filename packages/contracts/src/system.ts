@@ -16,8 +16,17 @@ export const getServerInfo = endpoint({
   access: 'public',
   reply: z.object({
     demo: z.boolean(),
+    /** Writes are refused until the operator makes room. */
+    diskFull: z.boolean(),
     socialProviders: z.array(z.string()),
     /** Where sign-in codes go: `log` when the server has no mail server. */
     codeDelivery: z.enum(['mail', 'log']),
   }),
+});
+
+export const getPrivacy = endpoint({
+  method: 'GET',
+  path: '/privacy',
+  summary: 'A page on what is kept about users, and for how long',
+  access: 'public',
 });

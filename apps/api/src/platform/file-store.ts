@@ -1,9 +1,15 @@
-import { readFile, rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { readdir, readFile, rm, stat } from 'node:fs/promises';
+import { join, relative, sep } from 'node:path';
 import pTimeout from 'p-timeout';
+import { writeWhole } from '../disk';
 import { nullWhen, Refusal } from '../errors';
 import type { Settings } from '../settings';
-import { writeWhole } from '../disk';
+import { createDiskSpace, type DiskSpace } from './disk-space';
+
+interface StoredFile {
+  path: string;
+  modifiedAt: Date;
+}
 
 /** Photos and card pictures. Paths are made by our code, never taken from a request unchecked. */
 export interface FileStore {
@@ -11,13 +17,36 @@ export interface FileStore {
   get(path: string): Promise<Uint8Array<ArrayBuffer> | null>;
   remove(path: string): Promise<void>;
   removeFolder(path: string): Promise<void>;
+  /** Everything under a folder, a page at a time. */
+  list(folder: string): AsyncIterable<StoredFile[]>;
 }
 
-function folderStore(root: string): FileStore {
+const PAGE = 1000;
+
+function folderStore(root: string, disk: DiskSpace): FileStore {
+  async function* list(folder: string): AsyncIterable<StoredFile[]> {
+    const entries = await readdir(join(root, folder), {
+      recursive: true,
+      withFileTypes: true,
+    }).catch(nullWhen('ENOENT'));
+    const page: StoredFile[] = [];
+    for (const entry of entries?.filter((found) => found.isFile()) ?? []) {
+      const path = join(entry.parentPath, entry.name);
+      const facts = await stat(path).catch(nullWhen('ENOENT'));
+      if (facts)
+        page.push({ path: relative(root, path).replaceAll(sep, '/'), modifiedAt: facts.mtime });
+      if (page.length === PAGE) yield page.splice(0);
+    }
+    yield page;
+  }
   const remove = (path: string): Promise<void> =>
     rm(join(root, path), { recursive: true, force: true });
   return {
-    put: (path, bytes) => writeWhole(join(root, path), bytes),
+    list,
+    async put(path, bytes) {
+      disk.requireRoom();
+      await writeWhole(join(root, path), bytes);
+    },
     get: (path) => readFile(join(root, path)).catch(nullWhen('ENOENT')),
     remove,
     removeFolder: remove,
@@ -44,23 +73,31 @@ function bucketStore(settings: Settings): FileStore {
     accessKeyId: settings.S3_ACCESS_KEY_ID,
     secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
   });
+  async function* list(folder: string): AsyncIterable<StoredFile[]> {
+    for (let startAfter: string | undefined, more = true; more;) {
+      const page = await fromBucket(bucket.list({ prefix: `${folder}/`, startAfter }));
+      const { contents = [], isTruncated = false } = page;
+      yield contents.map(({ key, lastModified }) => ({
+        path: key,
+        modifiedAt: new Date(lastModified ?? Date.now()),
+      }));
+      [startAfter, more] = [contents.at(-1)?.key, isTruncated];
+    }
+  }
   const remove = (path: string): Promise<void> => fromBucket(bucket.delete(path));
   return {
     put: async (path, bytes) => void (await fromBucket(bucket.write(path, bytes))),
     get: (path) => fromBucket(bucket.file(path).bytes().catch(nullWhen('NoSuchKey'))),
     remove,
-    async removeFolder(path) {
-      for (let more = true; more;) {
-        const { contents = [], isTruncated } = await fromBucket(
-          bucket.list({ prefix: `${path}/` }),
-        );
-        for (const { key } of contents) await remove(key);
-        more = isTruncated === true;
-      }
+    list,
+    async removeFolder(folder) {
+      for await (const page of list(folder)) for (const { path } of page) await remove(path);
     },
   };
 }
 
 export function createFileStore(settings: Settings): FileStore {
-  return settings.S3_BUCKET ? bucketStore(settings) : folderStore(join(settings.DATA_DIR, 'files'));
+  return settings.S3_BUCKET
+    ? bucketStore(settings)
+    : folderStore(join(settings.DATA_DIR, 'files'), createDiskSpace(settings));
 }

@@ -2,12 +2,13 @@ import { join } from 'node:path';
 import { createDatabase, type Database } from '../db/database';
 import { connectEmbedded } from '../db/embedded';
 import { connectPostgres } from '../db/postgres';
+import { createLog, type Log } from '../log';
 import type { Settings } from '../settings';
 import { createFaultReporter, type ReportFault } from './crash-reports';
+import { createDiskSpace, type DiskSpace } from './disk-space';
 import { createFileStore, type FileStore } from './file-store';
 import { createIdempotency, type Idempotency } from './idempotency';
 import { createJobs, type Jobs } from './jobs';
-import { createLog, type Log } from '../log';
 import { createMailer, type SendMail } from './mailer';
 import { createRateLimits, type SpendRate } from './rate-limits';
 import { loadSecret } from './shared-values';
@@ -22,6 +23,7 @@ export interface Instance {
 /** What services are built on: everything that reaches outside the process. */
 export interface Platform extends Instance {
   db: Database;
+  disk: DiskSpace;
   files: FileStore;
   jobs: Jobs;
   log: Log;
@@ -42,20 +44,23 @@ export async function openPlatform(instance: Instance): Promise<Platform> {
   const connection = settings.DATABASE_URL
     ? await connectPostgres(settings.DATABASE_URL, log)
     : await connectEmbedded(join(settings.DATA_DIR, 'database'));
-  const db = createDatabase(connection.drizzle);
-  const jobs = createJobs(connection, db, reportFault);
+  const disk = createDiskSpace(settings);
+  const db = createDatabase(connection.drizzle, disk.requireRoom);
+  const secret = await loadSecret(db);
+  const jobs = createJobs(connection, db, disk, reportFault);
   return {
     ...instance,
     db,
+    disk,
     jobs,
     log,
     reportFault,
     files: createFileStore(settings),
-    secret: await loadSecret(db),
+    secret,
     idempotency: createIdempotency(db),
     publicUrl: () => settings.PUBLIC_URL?.replace(/\/$/, '') ?? `http://127.0.0.1:${settings.PORT}`,
     sendMail: createMailer(settings),
-    spendRate: createRateLimits(db),
+    spendRate: createRateLimits(db, secret),
     async close() {
       await jobs.close();
       await connection.close();

@@ -2,6 +2,7 @@ import { sql, type SQL } from 'drizzle-orm';
 import { fromDrizzle, PgBoss, type Queue } from 'pg-boss';
 import type { Connection, Database } from '../db/database';
 import type { ReportFault } from './crash-reports';
+import type { DiskSpace } from './disk-space';
 
 /** What each job is given. src/jobs.ts says when it runs and what it does. */
 export interface JobData {
@@ -17,7 +18,10 @@ export interface JobData {
   /** Empty for the scheduled job that begins a round. */
   'revalue-collections': { revision?: string; after?: [userId: string, id: string] };
   'snapshot-portfolios': { date?: string; afterUserId?: string };
+  'sweep-expired-photos': object;
+  'sweep-stray-files': object;
   'top-up-samples': object;
+  vacuum: object;
 }
 
 interface JobDefinition<Data> {
@@ -32,17 +36,25 @@ interface JobDefinition<Data> {
 
 export type JobTable = { [Name in keyof JobData]: JobDefinition<JobData[Name]> };
 
+export interface UnfinishedJob {
+  name: keyof JobData;
+  data: object;
+  startAfter: string;
+}
+
 export interface Jobs {
   /** Queues a job as part of the caller's transaction: a rollback takes it back. */
   enqueue<Name extends keyof JobData>(
     name: Name,
     data: JobData[Name],
-    options?: { startAfter: number },
+    options?: { startAfter: number | string },
   ): Promise<void>;
   /** Creates the queues. */
   open(table: JobTable): Promise<void>;
   /** Starts running jobs in this process. */
   work(): Promise<void>;
+  /** To queue them again in another database. */
+  unfinished(): Promise<UnfinishedJob[]>;
   close(): Promise<void>;
 }
 
@@ -58,8 +70,25 @@ const RETRY_PATIENTLY = {
   deleteAfterSeconds: 86_400,
 };
 
-export function createJobs(connection: Connection, db: Database, reportFault: ReportFault): Jobs {
-  const boss = new PgBoss(connection.jobOptions);
+export function createJobs(
+  connection: Connection,
+  db: Database,
+  disk: DiskSpace,
+  reportFault: ReportFault,
+): Jobs {
+  let working = false;
+  const embedded = connection.jobOptions.db;
+  const waitingForRoom = embedded && {
+    ...embedded,
+    async executeSql(text: string, values?: unknown[]) {
+      while (working && disk.isFull()) await Bun.sleep(1000);
+      return embedded.executeSql(text, values);
+    },
+  };
+  const boss = new PgBoss({
+    ...connection.jobOptions,
+    ...(waitingForRoom && { db: waitingForRoom }),
+  });
   boss.on('error', (error) => reportFault(error, 'job queue'));
   const inCallersTransaction = fromDrizzle({ execute: (query) => db.rows(query as SQL) }, sql);
   let definitions: [string, JobDefinition<never>][] = [];
@@ -101,7 +130,18 @@ export function createJobs(connection: Connection, db: Database, reportFault: Re
         });
         workerIds.set(name, workerId);
       }
+      working = true;
     },
-    close: () => boss.stop({ graceful: true, timeout: STOP_TIMEOUT_MS }),
+    async unfinished() {
+      const rows = await db.rows<{ name: string; data: object; startAfter: string }>(sql`
+        SELECT name, data, to_json(start_after) AS "startAfter" FROM pgboss.job WHERE state < 'completed'`);
+      return rows.filter((job): job is UnfinishedJob =>
+        definitions.some(([name]) => name === job.name),
+      );
+    },
+    close() {
+      working = false;
+      return boss.stop({ graceful: true, timeout: STOP_TIMEOUT_MS });
+    },
   };
 }

@@ -1,10 +1,13 @@
+import type { Session } from '@tcscan/contracts/account';
 import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { Elysia, type AnyElysia, type Context } from 'elysia';
 import { Refusal } from '../errors';
+import { onBehalfOf } from '../platform/fair-queue';
 import type { Attempt } from '../platform/idempotency';
 import type { Services } from '../services';
 import { errorReply } from './error-reply';
 import { admit } from './guard';
+import { networkAddressOf } from './network-address';
 import { readRequest } from './read-request';
 import type { Route } from './route';
 
@@ -21,23 +24,32 @@ function attemptOf({ request, path }: Context, userId: string): Attempt | undefi
   return key ? { userId, key, call: `${request.method} ${path}` } : undefined;
 }
 
-function networkAddressOf({ request, server }: Context, trustProxy: boolean): string {
-  // The proxy appends the address that it saw; anything before that is the client's own claim.
-  const forwarded = trustProxy && request.headers.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return forwarded || (server?.requestIP(request)?.address ?? '');
-}
-
 const jsonReply = (json: string): Response =>
   new Response(json, {
     headers: { 'content-type': 'application/json; charset=utf-8', 'cache-control': 'no-store' },
   });
 
-async function answer(route: Route, context: Context, services: Services): Promise<Response> {
-  const { db, idempotency, settings } = services.platform;
+async function admitAndAnswer(
+  route: Route,
+  context: Context,
+  services: Services,
+): Promise<Response> {
+  const session = await admit(context.request, route.endpoint.access, services.sessions);
+  return onBehalfOf(session?.user.id ?? 'guest', () => answer(route, context, session, services));
+}
+
+async function answer(
+  route: Route,
+  context: Context,
+  session: Session | undefined,
+  services: Services,
+): Promise<Response> {
+  const { db, disk, idempotency, settings } = services.platform;
   const { endpoint } = route;
-  const { request, params } = context;
-  const networkAddress = networkAddressOf(context, settings.TRUST_PROXY);
-  const session = await admit(request, endpoint.access, services.signIn);
+  const { request, params, server } = context;
+  if (endpoint.method !== 'GET') disk.requireRoom();
+  const peer = server?.requestIP(request)?.address ?? '';
+  const networkAddress = networkAddressOf(request, peer, settings.TRUST_PROXY);
   const input = await readRequest(endpoint, request, params);
   const call = { ...input, ...session, request, networkAddress } as never;
 
@@ -65,7 +77,7 @@ export function mountRoutes(routes: Route[], services: Services): AnyElysia {
     const call = `${method} ${path}`;
     const handle = async (context: Context): Promise<Response> => {
       const started = performance.now();
-      const response = await answer(route, context, services).catch((error: unknown) =>
+      const response = await admitAndAnswer(route, context, services).catch((error: unknown) =>
         errorReply(error, call, platform),
       );
       // The pattern, not the URL: paths and queries carry signatures and search text.

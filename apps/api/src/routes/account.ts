@@ -10,13 +10,21 @@ import { OK } from '@tcscan/contracts/endpoint';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
-export function accountRoutes({ accountDeletion, blocks, signIn, users }: Services): Route[] {
+export function accountRoutes({
+  accountDeletion,
+  blocks,
+  codeSignIn,
+  sessions,
+  users,
+}: Services): Route[] {
   return [
     route(requestCode, ({ body, networkAddress }) =>
-      signIn.requestCode(body.email, networkAddress).then(() => OK),
+      codeSignIn.request(body.email, networkAddress).then(() => OK),
     ),
-    route(verifyCode, ({ body }) => signIn.verifyCode(body.email, body.code)),
-    route(signOut, ({ token }) => signIn.signOut(token).then(() => OK)),
+    route(verifyCode, ({ body, networkAddress }) =>
+      codeSignIn.verify(body.email, body.code, networkAddress),
+    ),
+    route(signOut, ({ token }) => sessions.close(token).then(() => OK)),
     route(getMe, async ({ user }) => ({ ...user, blockedUserIds: await blocks.idsOf(user.id) })),
     route(updateMe, ({ user, body }) => users.updateSettings(user.id, body)),
     route(deleteAccount, ({ user }) => accountDeletion.delete(user).then(() => OK)),

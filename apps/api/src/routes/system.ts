@@ -1,9 +1,10 @@
 import { OK } from '@tcscan/contracts/endpoint';
 import { getRates } from '@tcscan/contracts/rates';
-import { getHealth, getServerInfo } from '@tcscan/contracts/system';
+import { getHealth, getPrivacy, getServerInfo } from '@tcscan/contracts/system';
 import { sql } from 'drizzle-orm';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
+import { privacyPage } from '../services/accounts/privacy';
 import { newestRates } from '../services/catalog/exchange-rates';
 
 export function systemRoutes({ platform, scanner }: Services): Route[] {
@@ -16,9 +17,11 @@ export function systemRoutes({ platform, scanner }: Services): Route[] {
     }),
     route(getServerInfo, () => ({
       demo,
+      diskFull: platform.disk.isFull(),
       socialProviders: settings.OIDC_PROVIDERS.map(({ name }) => name),
       codeDelivery: settings.SMTP_URL ? ('mail' as const) : ('log' as const),
     })),
+    route(getPrivacy, () => privacyPage(settings)),
     route(getRates, () => newestRates(db)),
   ];
 }

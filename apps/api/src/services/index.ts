@@ -1,7 +1,7 @@
 import type { Platform } from '../platform';
 import { AccountDeletion } from './accounts/account-deletion';
-import { createAuth } from './accounts/auth';
-import { SignIn } from './accounts/sign-in';
+import { CodeSignIn } from './accounts/code-sign-in';
+import { Sessions } from './accounts/sessions';
 import { SocialSignIn } from './accounts/social-sign-in';
 import { Users } from './accounts/users';
 import { Browsing } from './search/browsing';
@@ -42,7 +42,8 @@ export function createServices(platform: Platform) {
   const { db } = platform;
 
   const users = new Users(platform);
-  const signIn = new SignIn(platform, createAuth(platform), users);
+  const sessions = new Sessions(platform, users);
+  const codeSignIn = new CodeSignIn(platform, users, sessions);
   const media = new Media(platform);
 
   const cards = new CardReader(db);
@@ -70,7 +71,7 @@ export function createServices(platform: Platform) {
   const feed = new Feed(platform, cards, media);
 
   return {
-    accountDeletion: new AccountDeletion(platform, users),
+    accountDeletion: new AccountDeletion(platform, users, sessions, codeSignIn),
     audit,
     binders,
     blocks: new Blocks(db),
@@ -78,6 +79,7 @@ export function createServices(platform: Platform) {
     cardPricing,
     cards,
     catalogWriter,
+    codeSignIn,
     entries,
     feed,
     feedSync,
@@ -96,8 +98,8 @@ export function createServices(platform: Platform) {
     scanHistory,
     scanner,
     scanning,
-    signIn,
-    socialSignIn: new SocialSignIn(platform, users, signIn),
+    sessions,
+    socialSignIn: new SocialSignIn(platform, users, sessions),
     support,
     users,
     vendor: createVendor(db, cards),

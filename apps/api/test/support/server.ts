@@ -46,7 +46,7 @@ export async function startTestServer({ demo = false, scanner = false, env }: Op
     nobody: caller(null),
     async newUser(grants: { tier?: Tier; role?: Role } = {}) {
       const { id } = await services.users.findOrCreate(`${crypto.randomUUID()}@example.com`);
-      const token = await services.signIn.openSession(id);
+      const { token } = await services.sessions.open(id);
       return { ...(await services.users.grant(id, grants)), token, ...caller(token) };
     },
     async stop() {

@@ -11,11 +11,11 @@ export interface UserOptions {
 
 export async function userCommand(
   { email, tier, role, printToken }: UserOptions,
-  { services: { users, signIn }, terminal }: CommandContext,
+  { services: { users, sessions }, terminal }: CommandContext,
 ): Promise<boolean> {
   const { id } = await users.findOrCreate(parseOrRefuse(emailSchema, email));
   const user = await users.grant(id, { tier, role });
   terminal[printToken ? 'note' : 'print'](`${user.email}: tier ${user.tier}, role ${user.role}`);
-  if (printToken) terminal.print(await signIn.openSession(id));
+  if (printToken) terminal.print((await sessions.open(id)).token);
   return true;
 }

@@ -1,16 +1,12 @@
 import type { Role, Tier } from '@tcscan/contracts/account';
-import { boolean, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, moment } from './columns';
-
-// Better Auth writes these four tables, so its own fields keep the names that it expects.
 
 export const users = pgTable('users', {
   id: idColumn(),
   email: text().notNull().unique(),
-  emailVerified: boolean().notNull().default(false),
   /** The display name. */
   name: text().notNull(),
-  image: text(),
   role: text().$type<Role>().notNull().default('user'),
   tier: text().$type<Tier>().notNull().default('free'),
   /** A tier bought under --demo. It counts only while the server runs as a demo. */
@@ -18,6 +14,8 @@ export const users = pgTable('users', {
   freeGradesUsed: integer().notNull().default(0),
   currency: text().notNull().default('USD'),
   defaultBuyPct: doublePrecision().notNull().default(60),
+  /** The sum of its photos' sizes, for the quota. */
+  photoBytes: bigint({ mode: 'number' }).notNull().default(0),
   createdAt: createdAtColumn(),
   updatedAt: createdAtColumn(),
   deletedAt: moment(),
@@ -34,15 +32,23 @@ export const sessions = pgTable(
   {
     id: idColumn(),
     userId: ownerColumn(),
-    token: text().notNull().unique(),
-    ipAddress: text(),
-    userAgent: text(),
+    tokenHash: text().notNull().unique(),
     expiresAt: moment().notNull(),
     createdAt: createdAtColumn(),
-    updatedAt: createdAtColumn(),
   },
   (table) => [index().on(table.userId)],
 );
+
+/** Lets a deleted account's other devices learn that it is gone. It names no account. */
+export const deletedSessions = pgTable('deleted_sessions', {
+  tokenHash: text().primaryKey(),
+  expiresAt: moment().notNull(),
+});
+
+/** Suspensions that outlast their account, by a keyed hash of its address. */
+export const suspendedAddresses = pgTable('suspended_addresses', {
+  addressHash: text().primaryKey(),
+});
 
 export const identities = pgTable(
   'identities',
@@ -51,28 +57,21 @@ export const identities = pgTable(
     userId: ownerColumn(),
     accountId: text().notNull(),
     providerId: text().notNull(),
-    accessToken: text(),
-    refreshToken: text(),
-    idToken: text(),
-    accessTokenExpiresAt: moment(),
-    refreshTokenExpiresAt: moment(),
-    scope: text(),
-    password: text(),
     createdAt: createdAtColumn(),
-    updatedAt: createdAtColumn(),
   },
   (table) => [index().on(table.userId), index().on(table.providerId, table.accountId)],
 );
 
-export const verifications = pgTable(
-  'verifications',
+/** One row for each sign-in mail. Every hash is keyed with the server's secret. */
+export const signInCodes = pgTable(
+  'sign_in_codes',
   {
     id: idColumn(),
-    identifier: text().notNull(),
-    value: text().notNull(),
+    addressHash: text().notNull(),
+    networkHash: text().notNull(),
+    shortCodeHash: text().notNull(),
+    longCodeHash: text().notNull(),
     expiresAt: moment().notNull(),
-    createdAt: createdAtColumn(),
-    updatedAt: createdAtColumn(),
   },
-  (table) => [index().on(table.identifier)],
+  (table) => [index().on(table.addressHash)],
 );

@@ -10,7 +10,7 @@ import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
 import type { RateLimit } from '../../platform/rate-limits';
 import type { Settings } from '../../settings';
-import type { SignIn } from './sign-in';
+import type { Sessions } from './sessions';
 import type { Users } from './users';
 
 type Provider = Settings['OIDC_PROVIDERS'][number];
@@ -52,7 +52,7 @@ export class SocialSignIn {
   constructor(
     private readonly platform: Platform,
     private readonly users: Users,
-    private readonly signIn: SignIn,
+    private readonly sessions: Sessions,
   ) {}
 
   async start(
@@ -88,7 +88,7 @@ export class SocialSignIn {
       },
     );
     const userId = await this.platform.db.atomically(() => this.accountOf(provider, claims));
-    return this.signIn.sessionOf(await this.signIn.openSession(userId));
+    return this.sessions.open(userId);
   }
 
   private async claimsOf(

@@ -1,14 +1,7 @@
 import type { Settings } from '../../settings';
+import { plainPage } from './plain-page';
 
-const PAGE = `<!doctype html>
-<html lang="en">
-<meta charset="utf-8">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<meta name="color-scheme" content="dark light">
-<title>Subscription terms</title>
-<main style="font: 16px/1.5 system-ui; max-width: 36rem; margin: auto; padding: 1rem">
-<h1>Subscription terms</h1>
-<h2>Price and renewal</h2>
+const TERMS = `<h2>Price and renewal</h2>
 <p>Free has no charge and no end. Collector and Pro run for one month at the price shown in Plans,
 and renew each month until you cancel.</p>
 <h2>Starting and cancelling</h2>
@@ -19,12 +12,8 @@ and lasts only as long as the demo.</p>
 <p>Your account returns to Free. Your collection and vendor records are kept.</p>
 <h2>Estimates</h2>
 <p>Prices, predictions and photo grades are estimates. They are not offers, financial advice or
-professional certification.</p>
-</main>
-</html>`;
+professional certification.</p>`;
 
 export function termsPage({ TERMS_URL }: Settings): Response {
-  return TERMS_URL
-    ? Response.redirect(TERMS_URL)
-    : new Response(PAGE, { headers: { 'content-type': 'text/html; charset=utf-8' } });
+  return TERMS_URL ? Response.redirect(TERMS_URL) : plainPage('Subscription terms', TERMS);
 }

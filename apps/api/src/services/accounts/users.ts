@@ -1,14 +1,16 @@
 import { randomInt } from 'node:crypto';
 import type { Role, Settings, Tier, User } from '@tcscan/contracts/account';
 import { eq } from 'drizzle-orm';
+import { onlyRow } from '../../db/rows';
 import { users } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
+import { resumeSuspension } from './lasting-suspension';
 
 export type UserRow = typeof users.$inferSelect;
 
 /** Others see the display name, so it starts as nothing that hints at the e-mail address. */
-export const startingDisplayName = (): string => `Collector ${randomInt(1000, 10_000)}`;
+const startingDisplayName = (): string => `Collector ${randomInt(1000, 10_000)}`;
 
 export class Users {
   constructor(private readonly platform: Platform) {}
@@ -27,13 +29,18 @@ export class Users {
     };
   }
 
-  async findOrCreate(email: string): Promise<User> {
-    const [row] = await this.platform.db
-      .insert(users)
-      .values({ email, emailVerified: true, name: startingDisplayName() })
-      .onConflictDoUpdate({ target: users.email, set: { email } })
-      .returning();
-    return this.present(found(row, 'account'));
+  findOrCreate(email: string): Promise<User> {
+    const { db } = this.platform;
+    return db.atomically(async () => {
+      const rows = await db
+        .insert(users)
+        .values({ email, name: startingDisplayName() })
+        .onConflictDoUpdate({ target: users.email, set: { email } })
+        .returning();
+      const user = this.present(onlyRow(rows));
+      await resumeSuspension(this.platform, user);
+      return user;
+    });
   }
 
   updateSettings(userId: string, { displayName, ...rest }: Partial<Settings>): Promise<User> {

@@ -1,54 +1,75 @@
-import { createHmac, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { cleanPhoto } from '@tcscan/vision/decode';
-import { and, eq } from 'drizzle-orm';
+import { addDays } from 'date-fns';
+import { and, eq, isNotNull, not } from 'drizzle-orm';
 import { isAnyOf } from '../../db/paging';
-import { media } from '../../db/schema';
+import { media, type PhotoKind } from '../../db/schema';
 import { found, invalidField, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
+import { FairQueue } from '../../platform/fair-queue';
+import { keyedHash } from '../../platform/keyed-hash';
 import type { RateLimit } from '../../platform/rate-limits';
 import { photoBytes, refuseUnreadable } from './photo-faults';
+import { isAttached, isScanned } from './references';
+import { countBytes, deletePhotos, expireOldest, KEPT_DAYS, pathOf } from './retention';
 
 /** Enough for grading to see an edge's wear. */
 const UPLOAD_MAX_SIDE = 2560;
 const UPLOADS: RateLimit = { of: 'uploads', max: 300, windowMinutes: 60 };
 const HOUR = 3600;
+/** The oldest scan photos that go at a time to make room under the quota. */
+const GIVE_WAY = 20;
 
 /** A file in the store that no row names yet. */
 export interface StoredPhoto {
   userId: string;
   key: string;
+  kind: PhotoKind;
+  bytes: number;
 }
-
-export const mediaFolderOf = (userId: string): string => `media/${userId}`;
-const pathOf = ({ userId, key }: StoredPhoto): string => `${mediaFolderOf(userId)}/${key}`;
 
 /** Users' photos: checked by content, stripped of metadata, and reached by signed URL alone. */
 export class Media {
-  constructor(private readonly platform: Platform) {}
+  private readonly decoding: FairQueue;
+
+  constructor(private readonly platform: Platform) {
+    this.decoding = new FairQueue(platform.settings.SCAN_WORKERS);
+  }
 
   async removeFiles(paths: string[]): Promise<void> {
     for (const path of paths) await this.platform.files.remove(path);
   }
 
   clean(bytes: Uint8Array, maxSide: number): Promise<Uint8Array> {
-    return cleanPhoto(bytes, maxSide).catch(refuseUnreadable);
+    return this.decoding.run(() => cleanPhoto(bytes, maxSide)).catch(refuseUnreadable);
   }
 
   /** Slow, so call it outside a transaction and `register` the result inside one. */
-  async store(userId: string, cleanedPhoto: Uint8Array): Promise<StoredPhoto> {
-    const stored = { userId, key: `${crypto.randomUUID()}.jpg` };
+  async store(
+    userId: string,
+    cleanedPhoto: Uint8Array,
+    kind: PhotoKind = 'scan',
+  ): Promise<StoredPhoto> {
+    const stored = { userId, key: `${crypto.randomUUID()}.jpg`, kind, bytes: cleanedPhoto.length };
     await this.platform.files.put(pathOf(stored), cleanedPhoto);
     return stored;
   }
 
   async storeUpload(userId: string, photo: Blob, ownerId = userId): Promise<StoredPhoto> {
+    this.decoding.requireRoom();
     await this.platform.spendRate(UPLOADS, userId);
-    return this.store(ownerId, await this.clean(await photoBytes(photo), UPLOAD_MAX_SIDE));
+    return this.store(
+      ownerId,
+      await this.clean(await photoBytes(photo), UPLOAD_MAX_SIDE),
+      'upload',
+    );
   }
 
   async register(stored: StoredPhoto): Promise<{ key: string; url: string }> {
-    await this.platform.db.insert(media).values(stored);
+    await this.makeRoomFor(stored);
+    const expiresAt = addDays(new Date(), KEPT_DAYS[stored.kind]);
+    await this.platform.db.insert(media).values({ ...stored, expiresAt });
     return { key: stored.key, url: this.urlOf(stored.key) };
   }
 
@@ -66,14 +87,12 @@ export class Media {
     return found(await this.platform.files.get(pathOf(found(row, 'photo'))), 'photo');
   }
 
-  /** Their URLs stop working with the caller's commit; a job then removes the files. */
-  async remove(keys: string[]): Promise<void> {
-    const removed = await this.platform.db
-      .delete(media)
-      .where(isAnyOf(media.key, keys))
-      .returning();
-    if (removed.length > 0)
-      await this.platform.jobs.enqueue('remove-photos', { paths: removed.map(pathOf) });
+  /** Call it after deleting the records that named them. Those that others still name stay. */
+  remove(keys: string[]): Promise<void> {
+    return deletePhotos(
+      this.platform,
+      and(isAnyOf(media.key, keys), not(isAttached), not(isScanned)),
+    );
   }
 
   /** Works for one to two hours, and stays the same within an hour so that clients can cache. */
@@ -92,9 +111,25 @@ export class Media {
     return this.read(key);
   }
 
+  private async makeRoomFor({ userId, kind, bytes }: StoredPhoto): Promise<void> {
+    const { PHOTO_QUOTA_MB } = this.platform.settings;
+    const quota = PHOTO_QUOTA_MB * 2 ** 20;
+    const scanPhotos = and(
+      eq(media.userId, userId),
+      eq(media.kind, 'scan'),
+      isNotNull(media.expiresAt),
+    );
+    let used = await countBytes(this.platform, userId, bytes);
+    while (used > quota && (await expireOldest(this.platform, scanPhotos, GIVE_WAY)) > 0)
+      used = await countBytes(this.platform, userId, 0);
+    // Scanning goes on regardless: the next scan's photo takes this one's place.
+    if (used > quota && kind === 'upload') {
+      const advice = 'Delete some posts with photos, or write to support.';
+      throw new Refusal('too_large', `Your photos fill your ${PHOTO_QUOTA_MB} MB. ${advice}`);
+    }
+  }
+
   private sign(key: string, expires: number): string {
-    return createHmac('sha256', this.platform.secret)
-      .update(`media ${key} ${expires}`)
-      .digest('base64url');
+    return keyedHash(this.platform.secret, 'media', `${key} ${expires}`);
   }
 }

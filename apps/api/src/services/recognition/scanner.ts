@@ -8,8 +8,6 @@ import type { IndexProgress, PictureIndex } from './picture-index';
 import type { ScanTasks } from './scan-worker';
 import { WorkerPool } from './worker-pool';
 
-/** About a second of work: past it, a quick refusal serves people better than a long wait. */
-const WAITING_PER_WORKER = 16;
 const TASK_TIMEOUT_MS = 30_000;
 
 const busy = (message: string): Refusal =>
@@ -46,9 +44,7 @@ export class Scanner {
   /** Throws at once, not through its promise, when there is no room for the photo. */
   recognize(photo: Uint8Array, game?: Game): Promise<Recognition> {
     this.requireReady();
-    if (this.pool.waiting >= this.pool.size * WAITING_PER_WORKER) {
-      throw busy('The scanner is busy. Try again in a moment.');
-    }
+    this.pool.requireRoom();
     const scope = { game, includeSamples: this.platform.demo };
     return this.pool.run('recognize', this.index.commit, photo, scope).catch(refuseUnreadable);
   }

@@ -1,6 +1,6 @@
 import { parentPort, Worker } from 'node:worker_threads';
-import pLimit, { type LimitFunction } from 'p-limit';
 import pTimeout from 'p-timeout';
+import { FairQueue } from '../../platform/fair-queue';
 import type { Settings } from '../../settings';
 
 export interface WorkerSetup {
@@ -40,7 +40,7 @@ function ask(worker: Worker, request: Request): Promise<Outcome> {
  * task and is replaced. (The workerpool package takes Bun for a browser and misses crashes.)
  */
 export class WorkerPool<T extends Tasks> {
-  private readonly limit: LimitFunction;
+  private readonly queue: FairQueue;
   private idle: Worker[] = [];
 
   constructor(
@@ -49,18 +49,18 @@ export class WorkerPool<T extends Tasks> {
     readonly size: number,
     private readonly timeoutMs: number,
   ) {
-    this.limit = pLimit(size);
+    this.queue = new FairQueue(size);
   }
 
-  get waiting(): number {
-    return this.limit.pendingCount;
+  requireRoom(tasks?: number): void {
+    this.queue.requireRoom(tasks);
   }
 
   run<Name extends keyof T & string>(
     name: Name,
     ...input: Parameters<T[Name]>
   ): Promise<Awaited<ReturnType<T[Name]>>> {
-    return this.limit(async (): Promise<Awaited<ReturnType<T[Name]>>> => {
+    return this.queue.run(async (): Promise<Awaited<ReturnType<T[Name]>>> => {
       // The worker used last has the warmest caches.
       const worker = this.idle.pop() ?? this.spawn();
       const outcome = await pTimeout(ask(worker, { name, input }), {
@@ -77,7 +77,7 @@ export class WorkerPool<T extends Tasks> {
 
   /** Lets the tasks already given finish. */
   async close(): Promise<void> {
-    while (this.limit.activeCount > 0) await Bun.sleep(5);
+    while (this.queue.running > 0) await Bun.sleep(5);
     await Promise.all(this.idle.splice(0).map((worker) => worker.terminate()));
   }
 
