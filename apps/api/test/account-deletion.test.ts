@@ -19,6 +19,8 @@ const IMPERSONAL = [
     'unlinked_games',
   ],
   ...['prices', 'price_months', 'graded_sales', 'exchange_rates', 'sync_runs', 'synced_files'],
+  ...['imports', 'source_files', 'held_files', 'removed_sales'],
+  ...['placeholder_pictures', 'replaced_pictures'],
   ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'sign_in_codes'],
   ...['deleted_sessions', 'suspended_addresses'],
 ];

@@ -23,7 +23,7 @@ import { newVendor, setRates } from './support/vendor';
 const server = useTestServer();
 const tenDollar = () => addCard(server, { prices: { NM: 10, LP: 7 } });
 const reprice = (card, market) =>
-  server.db.update(prices).set({ market }).where(eq(prices.cardId, card.id));
+  server.db.update(prices).set({ importedMarket: market }).where(eq(prices.cardId, card.id));
 
 test('a condition change reprices an item, and an override outlasts it', async () => {
   const { call, newLot } = await newVendor(server);

@@ -41,8 +41,14 @@ export const cardSchema = z.object({
   imageUrl: z.string().nullable(),
   releaseDate: dateSchema.nullable(),
   sample: z.boolean(),
+  /** The feed has dropped this variant or product, so its price no longer follows the market. */
+  delisted: z.literal(true).optional(),
 });
 export type Card = z.infer<typeof cardSchema>;
+
+/** The marketplace's product feed, a seller's export, the operator's own file, or a support agent. */
+export const priceSourceSchema = z.enum(['feed', 'seller', 'own', 'support']);
+export type PriceSource = z.infer<typeof priceSourceSchema>;
 
 /** US dollars. A missing price is null, never 0. */
 export const pricePointSchema = z.object({
@@ -55,10 +61,23 @@ export const pricePointSchema = z.object({
   importedOn: dateSchema.optional(),
   /** The market price's change over 30 days, in percent, where history reaches back that far. */
   trendPct: z.number().optional(),
+  /** Given for current prices, and not in history. */
+  source: priceSourceSchema.optional(),
+  /** The marketplace's page for the product, where the price is the marketplace's. */
+  url: z.string().optional(),
 });
 export type PricePoint = z.infer<typeof pricePointSchema>;
 
-export const pricedCardSchema = z.object({ card: cardSchema, prices: z.array(pricePointSchema) });
+/** US dollars, for a condition without a market price: a usual share of the Near Mint price. */
+export const conditionEstimateSchema = z.object({ condition: conditionSchema, market: z.number() });
+export type ConditionEstimate = z.infer<typeof conditionEstimateSchema>;
+
+export const currentPricesShape = {
+  prices: z.array(pricePointSchema),
+  estimates: z.array(conditionEstimateSchema).optional(),
+};
+
+export const pricedCardSchema = z.object({ card: cardSchema, ...currentPricesShape });
 export type PricedCard = z.infer<typeof pricedCardSchema>;
 
 export type MarketPrice = Pick<PricePoint, 'condition' | 'market'>;

@@ -1,16 +1,24 @@
 import { z } from 'zod';
-import { cardSchema, pricePointSchema, type PricedCard } from './cards';
+import { cardSchema, currentPricesShape, type PricedCard } from './cards';
 import { dateSchema, endpoint, idParams, pageOf, pageQuery } from './endpoint';
 import { gameSchema } from './games';
 
 export const MAX_SEARCH_LENGTH = 200;
 
 /** A card's own fields, with its current prices beside them. */
-export const listedCardSchema = cardSchema.extend({ prices: z.array(pricePointSchema) });
+export const listedCardSchema = cardSchema.extend(currentPricesShape);
 export type ListedCard = z.infer<typeof listedCardSchema>;
 
-export const toListed = ({ card, prices }: PricedCard): ListedCard => ({ ...card, prices });
-export const toPriced = ({ prices, ...card }: ListedCard): PricedCard => ({ card, prices });
+export const toListed = ({ card, prices, estimates }: PricedCard): ListedCard => ({
+  ...card,
+  prices,
+  estimates,
+});
+export const toPriced = ({ prices, estimates, ...card }: ListedCard): PricedCard => ({
+  card,
+  prices,
+  estimates,
+});
 
 const cardPage = pageOf(listedCardSchema);
 const gameFilter = z.preprocess((game) => game || undefined, gameSchema.optional()).optional();

@@ -1,9 +1,12 @@
 import { z } from 'zod';
-import { companySchema, pricePointSchema } from './cards';
+import { companySchema, currentPricesShape, pricePointSchema } from './cards';
 import { dateSchema, endpoint, idParams, timestampSchema } from './endpoint';
 
 /** How far back the history of a Free account reaches, counted from the card's newest price. */
 export const RECENT_DAYS = 30;
+
+/** A price older than this is called old, and nothing is predicted from it. */
+export const FRESH_DAYS = 7;
 
 export const gradedCompSchema = z.object({
   cardId: z.string(),
@@ -40,13 +43,13 @@ export const predictionSchema = z.object({
 export type Prediction = z.infer<typeof predictionSchema>;
 
 export const cardPricesSchema = z.object({
-  prices: z.array(pricePointSchema),
+  ...currentPricesShape,
   /** Oldest first. */
   history: z.array(pricePointSchema),
   // The rest is for paid tiers only.
   comps: z.array(gradedCompSchema).optional(),
   gradedValues: z.array(gradedValueSchema).optional(),
-  /** Null with too little history. */
+  /** Null with too little history, or when the newest price is old. */
   prediction: predictionSchema.nullable().optional(),
 });
 export type CardPrices = z.infer<typeof cardPricesSchema>;

@@ -28,7 +28,13 @@ export async function addCard({ db, services }: TestServer, fixed: Fixed = {}) {
   for (const [condition, market] of Object.entries(dollars)) {
     await db
       .insert(prices)
-      .values({ cardId, condition, market: toCents(market), date: today, importedOn: today });
+      .values({
+        cardId,
+        condition,
+        importedMarket: toCents(market),
+        date: today,
+        importedOn: today,
+      });
   }
   return (await services.cards.require(cardId)).card;
 }

@@ -12,7 +12,17 @@ import {
 } from 'drizzle-orm/pg-core';
 import { idColumn } from './columns';
 
-const SEARCHED = ['name', 'set_name', 'set_code', 'number', 'art_note'];
+const otherWording = (shown: string, ...others: string[]): string =>
+  `coalesce(${others.map((other) => `nullif(nullif(${other}, ''), ${shown})`).join(', ')}, '')`;
+
+/** `readFields` in services/search names these lines, in this order. */
+const SEARCHED = [
+  ...['name', 'set_name', 'set_code', 'number', 'art_note'],
+  otherWording('name', 'product_name'),
+  otherWording('set_name', 'feed_set_name', 'catalog_set_name'),
+  otherWording('set_code', 'feed_set_code', 'catalog_set_code'),
+  otherWording('number', 'product_number'),
+];
 
 // Queries must spell these as the indexes of `printings` do.
 /** The name's words run together, so that "Ho-Oh" and "hooh" are the same. */
@@ -40,7 +50,7 @@ export const printings = pgTable(
     sample: boolean().notNull().default(false),
     /** Rises with each new printing, so a reader can pick up where it left off. */
     ordinal: integer().generatedAlwaysAsIdentity(),
-    /** The words of five fields, a line each. The first migration defines `search_words`. */
+    /** The words of the searched fields, a line each. A migration defines `search_words`. */
     searchText: text()
       .notNull()
       .generatedAlwaysAs(
@@ -48,17 +58,33 @@ export const printings = pgTable(
           `search_words(${SEARCHED.map((field) => `replace(${field}, chr(10), ' ')`).join(' || chr(10) || ')})`,
         ),
       ),
+    /** Equal for printings of one card, whatever a feed appends. A migration defines the function. */
+    namesakeKey: text()
+      .notNull()
+      .generatedAlwaysAs(sql`namesake_key(name, game)`),
     /** The set as a catalog file names it (empty if it names none). Null without a catalog row. */
     catalogSet: text(),
+    /** A set shows under one code and name; these keep what each source calls it. */
+    catalogSetCode: text().notNull().default(''),
+    catalogSetName: text().notNull().default(''),
+    feedSetCode: text().notNull().default(''),
+    feedSetName: text().notNull().default(''),
     /** The product's set in the feed. Null until a feed has listed the product. */
     groupId: integer(),
     /** The product's name and art note as the marketplace has them, for matching seller exports. */
     productKey: text(),
+    /** The product's own name and number, which a catalog row's may hide. */
+    productName: text(),
+    productNumber: text(),
+    productUrl: text(),
     productModifiedAt: text(),
+    /** The feed's newest list of this set no longer has the product. */
+    delisted: boolean().notNull().default(false),
   },
   (table) => [
     index().on(table.game, table.setKey, table.numberKey),
     index().on(table.ordinal),
+    index().on(table.game, table.namesakeKey),
     index('printings_by_name').on(nameKey, table.releaseDate.desc(), table.game),
     index('printings_by_word').using('gin', searchTerms).with({ gin_pending_list_limit: 512 }),
   ],
@@ -75,6 +101,8 @@ export const productGroups = pgTable('product_groups', {
   guessedName: text().notNull().default(''),
   releaseDate: date(),
   modifiedAt: text(),
+  /** The day of the newest list of its products. */
+  listedOn: date(),
 });
 
 /** Games whose sets are still to be linked. Stored, so that an interrupted import leaves no debt. */
@@ -84,6 +112,12 @@ export const printingColumn = () =>
   text()
     .notNull()
     .references(() => printings.id, { onUpdate: 'cascade', onDelete: 'cascade' });
+
+/** Weakest first: a picture is replaced only from its own origin or a later one. */
+export const PICTURE_ORIGINS = ['feed', 'catalog', 'support'] as const;
+export type PictureOrigin = (typeof PICTURE_ORIGINS)[number];
+
+const originColumn = () => text().$type<PictureOrigin>().notNull().default('catalog');
 
 /** A row never changes its picture: a new picture is a new row, which the index then picks up. */
 export const pictures = pgTable(
@@ -95,9 +129,16 @@ export const pictures = pgTable(
     key: text().notNull(),
     /** The URL, or the original file's hash, so that the same picture is never processed twice. */
     source: text(),
+    origin: originColumn(),
   },
-  (table) => [unique().on(table.printingId, table.face)],
+  (table) => [unique().on(table.printingId, table.face), index().on(table.key)],
 );
+
+/** Pictures that a host gave for several unrelated cards: a card back, or "image coming soon". */
+export const placeholderPictures = pgTable('placeholder_pictures', { key: text().primaryKey() });
+
+/** Files that lost a use, to be deleted unless another printing has them too. */
+export const replacedPictures = pgTable('replaced_pictures', { key: text().primaryKey() });
 
 /** Pictures still to be fetched. A row goes once its picture is stored, so fetching resumes. */
 export const pictureLinks = pgTable(
@@ -108,6 +149,7 @@ export const pictureLinks = pgTable(
     face: smallint().notNull(),
     url: text().notNull(),
     host: text().notNull(),
+    origin: originColumn(),
     /** When the host last answered that it has no usable picture. */
     missingOn: date(),
   },
@@ -123,6 +165,8 @@ export const cards = pgTable(
     variant: text().notNull(),
     /** No price has named a variant yet. The first to do so renames this card, keeping its id. */
     provisional: boolean().notNull().default(false),
+    /** The feed prices other variants of the printing, and no longer this one. */
+    delisted: boolean().notNull().default(false),
   },
   (table) => [unique().on(table.printingId, table.variant)],
 );

@@ -1,6 +1,7 @@
-import type { Condition, GradingCompany } from '@tcscan/contracts/cards';
+import type { Condition, GradingCompany, PriceSource } from '@tcscan/contracts/cards';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   doublePrecision,
   index,
@@ -11,15 +12,25 @@ import {
   unique,
 } from 'drizzle-orm/pg-core';
 import { cardColumn, printingColumn } from './catalog';
-import { cents, idColumn } from './columns';
+import { cents, createdAtColumn, idColumn, moment } from './columns';
 
-/** Our own price file, a product feed, or a seller's export. */
-export type PriceSource = 'own' | 'feed' | 'seller';
+export type ImportedSource = Exclude<PriceSource, 'support'>;
 
-// Queries must spell these as the index of `prices` does.
-/** A few cents on a bulk card is a huge percentage, so a mover costs, and moves by, a dollar or more. */
-export const isMover = sql`condition = 'NM' AND market >= 100 AND market_month_ago >= 100 AND abs(market - market_month_ago) >= 100`;
-export const monthlyRatio = sql`(market::float8 / market_month_ago)`;
+/** Each run of `tcscan import` or of the sync. */
+export const imports = pgTable('imports', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  kind: text().$type<'import' | 'sync'>().notNull(),
+  startedAt: createdAtColumn(),
+});
+
+/** The path or URL of each file that has brought prices or sales. */
+export const sourceFiles = pgTable('source_files', {
+  id: integer().primaryKey().generatedAlwaysAsIdentity(),
+  name: text().notNull().unique(),
+});
+
+/** Null for samples and for the oldest rows. Neither table loses rows, so no foreign key slows a day's prices. */
+const originColumns = () => ({ importId: integer(), fileId: integer() });
 
 /** The newest known price of each card and condition, in US cents. */
 export const prices = pgTable(
@@ -27,20 +38,35 @@ export const prices = pgTable(
   {
     cardId: cardColumn().notNull(),
     condition: text().$type<Condition>().notNull(),
-    market: integer(),
+    /** The price that counts everywhere. */
+    market: integer().generatedAlwaysAs(sql`coalesce(pinned_market, imported_market)`),
+    importedMarket: integer(),
     low: integer(),
     date: date(),
     importedOn: date().notNull(),
-    source: text().$type<PriceSource>().notNull().default('own'),
+    source: text().$type<ImportedSource>().notNull().default('own'),
+    ...originColumns(),
     /**
      * The market price 30 days before `date`, or up to six days earlier where that day has none.
      * Kept here so that trends need no history scan.
      */
     marketMonthAgo: integer(),
+    /** A few cents on a bulk card is a huge percentage, so a mover costs, and moves by, a dollar or more. */
+    mover: boolean().generatedAlwaysAs(
+      sql`(condition = 'NM' AND pinned_market IS NULL AND imported_market >= 100 AND market_month_ago >= 100 AND abs(imported_market - market_month_ago) >= 100) IS TRUE`,
+    ),
+    /** A support agent's price, which imports leave alone. */
+    pinnedMarket: integer(),
+    pinnedOn: date(),
+    pinnedUntil: moment(),
+    pinReason: text(),
   },
   (table) => [
     primaryKey({ columns: [table.cardId, table.condition] }),
-    index('prices_movers').on(monthlyRatio).where(isMover),
+    // No index holds a column that changes daily, so a new day rewrites each row within its page.
+    index('prices_of_movers')
+      .on(table.cardId)
+      .where(sql`mover`),
   ],
 );
 
@@ -70,11 +96,19 @@ export const gradedSales = pgTable(
     soldAt: date().notNull(),
     /** Equal when the same sale is imported again. */
     fingerprint: text(),
+    ...originColumns(),
   },
   (table) => [
     index().on(table.printingId, table.company, table.grade, table.soldAt),
     unique().on(table.printingId, table.fingerprint),
   ],
+);
+
+/** Sales that an agent removed as wrong, so that importing their file again does not bring them back. */
+export const removedSales = pgTable(
+  'removed_sales',
+  { printingId: printingColumn(), fingerprint: text().notNull() },
+  (table) => [primaryKey({ columns: [table.printingId, table.fingerprint] })],
 );
 
 export const exchangeRates = pgTable(

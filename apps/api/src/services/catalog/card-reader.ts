@@ -1,8 +1,10 @@
 import {
   CONDITIONS,
   type Condition,
+  type ConditionEstimate,
   type PricedCard,
   type PricePoint,
+  type PriceSource,
 } from '@tcscan/contracts/cards';
 import { fromCents, type Cents } from '@tcscan/contracts/money';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
@@ -10,6 +12,7 @@ import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
 import { cardAliases, cards, pictures, prices, printings } from '../../db/schema';
 import { found } from '../../errors';
+import { estimateFrom, WORN_CONDITIONS } from './estimates';
 import { pictureUrl } from './picture-files';
 import { plainestFirst } from './variant-order';
 
@@ -20,25 +23,42 @@ type PriceCells = [
   date: string | null,
   importedOn: string,
   marketMonthAgo: Cents | null,
+  source: PriceSource,
+  /** On the Near Mint price: one for each worn condition. */
+  estimates: Cents[] | null,
 ];
+
+const estimateCells = sql`CASE WHEN condition = 'NM' AND market IS NOT NULL THEN ARRAY(
+  SELECT ${estimateFrom(sql`market`, sql`worn`)}
+  FROM unnest(${sql.raw(`'{${WORN_CONDITIONS.join()}}'`)}::text[]) worn) END`;
 
 /** A card's prices in one cell: a row for each would repeat the card, and cost far more to read. */
 const priceCells = sql<PriceCells[] | null>`(
-  SELECT json_agg(json_build_array(condition, market, low, date, imported_on, market_month_ago))
+  SELECT json_agg(json_build_array(condition, market, low,
+    CASE WHEN pinned_market IS NULL THEN date ELSE pinned_on END, imported_on, market_month_ago,
+    CASE WHEN pinned_market IS NULL THEN source ELSE 'support' END, ${estimateCells}))
   FROM ${prices} WHERE card_id = cards.id)`;
 
-function toPricePoint(cardId: string, cells: PriceCells): PricePoint {
-  const [condition, market, low, date, importedOn, marketMonthAgo] = cells;
+function toPricePoint(cardId: string, cells: PriceCells, productUrl: string | null): PricePoint {
+  const [condition, market, low, date, importedOn, monthAgo, source] = cells;
+  const price = { cardId, condition, market: fromCents(market), date, source };
+  if (source === 'support') return { ...price, low: null };
   return {
-    cardId,
-    condition,
-    market: fromCents(market),
+    ...price,
     low: fromCents(low),
-    date,
     importedOn: date ? undefined : importedOn,
-    trendPct:
-      market && marketMonthAgo ? Math.round((market / marketMonthAgo - 1) * 1000) / 10 : undefined,
+    trendPct: market && monthAgo ? Math.round((market / monthAgo - 1) * 1000) / 10 : undefined,
+    url: source === 'own' ? undefined : (productUrl ?? undefined),
   };
+}
+
+function estimatesAmong(stored: PriceCells[]): ConditionEstimate[] {
+  const estimated = stored.find(([condition]) => condition === 'NM')?.[7] ?? [];
+  return WORN_CONDITIONS.flatMap((worn, at) => {
+    const cents = estimated[at];
+    const priced = stored.some(([condition, market]) => condition === worn && market !== null);
+    return cents === undefined || priced ? [] : { condition: worn, market: fromCents(cents) };
+  });
 }
 
 /** Cards with their current prices: the one way that every feature reads the catalog. */
@@ -68,10 +88,13 @@ export class CardReader {
     return found((await this.byIds([id])).get(id), 'card');
   }
 
-  /** Each printing's cards, plainest variant first. */
+  /** Each printing's cards, plainest variant first, and those that the feed dropped last. */
   async variantsOf(printingIds: string[]): Promise<Map<string, PricedCard[]>> {
     const all = [...(await this.where(isAnyOf(cards.printingId, printingIds))).values()];
-    all.sort((a, b) => plainestFirst(a.card.variant, b.card.variant));
+    all.sort(
+      ({ card: a }, { card: b }) =>
+        +!!a.delisted - +!!b.delisted || plainestFirst(a.variant, b.variant),
+    );
     return Map.groupBy(all, ({ card }) => card.printingId);
   }
 
@@ -82,6 +105,8 @@ export class CardReader {
       .select({
         card: { id: cards.id, printingId: cards.printingId, variant: cards.variant },
         printing: { game, setCode, setName, number, name, artNote, language, releaseDate, sample },
+        delisted: sql<boolean>`${cards.delisted} OR ${printings.delisted}`,
+        url: printings.productUrl,
         pictureKey: pictures.key,
         cells: priceCells,
       })
@@ -92,13 +117,19 @@ export class CardReader {
 
     const rank = (price: PricePoint): number => CONDITIONS.indexOf(price.condition);
     return new Map(
-      rows.map(({ card, printing, pictureKey, cells }) => [
+      rows.map(({ card, printing, delisted, url, pictureKey, cells }) => [
         card.id,
         {
-          card: { ...card, ...printing, imageUrl: pictureKey && pictureUrl(pictureKey) },
+          card: {
+            ...card,
+            ...printing,
+            imageUrl: pictureKey && pictureUrl(pictureKey),
+            ...(delisted && { delisted }),
+          },
           prices: (cells ?? [])
-            .map((price) => toPricePoint(card.id, price))
+            .map((price) => toPricePoint(card.id, price, url))
             .sort((a, b) => rank(a) - rank(b)),
+          estimates: estimatesAmong(cells ?? []),
         },
       ]),
     );

@@ -38,7 +38,7 @@ export function catalogSetKey(setCode: string, setName: string): string {
 }
 
 /** Of a two-faced card's name, the front's: files differ in whether they name both. */
-export const frontNameOf = (name: string): string => name.split(' // ')[0];
+export const frontNameOf = (name: string): string => name.replace(/ \/\/ .*/, '');
 
 export const productKeyOf = (name: string, artNote: string): string =>
   `${textKeyOf(name)}|${textKeyOf(artNote)}`;

@@ -8,10 +8,11 @@ export interface Place {
   setKey: string;
   number: string;
   releaseDate: string | null;
+  delisted: boolean;
 }
 
 /** Selects a Place from `printings`. */
-export const PLACE = sql`id, set_key AS "setKey", number, release_date::text AS "releaseDate"`;
+export const PLACE = sql`id, set_key AS "setKey", number, delisted, release_date::text AS "releaseDate"`;
 
 /** The condition on `printings` for any list: sample cards show only in a demo. */
 export function visibleIn(demo: boolean, game?: Game): SQL {
@@ -29,9 +30,12 @@ const ascending = (a: string, b: string): number => +(a > b) - +(a < b);
 export const newestFirst = (a: Pick<Place, 'releaseDate'>, b: Pick<Place, 'releaseDate'>): number =>
   ascending(b.releaseDate ?? '', a.releaseDate ?? '');
 
-/** 2 before 10, and cards without a number last. */
+/** 2 before 10, cards without a number last, and a listed product before one that is gone. */
 export const byNumber = (a: Place, b: Place): number =>
-  +!a.number - +!b.number || naturally(a.number, b.number) || naturally(a.id, b.id);
+  +!a.number - +!b.number ||
+  naturally(a.number, b.number) ||
+  +a.delisted - +b.delisted ||
+  naturally(a.id, b.id);
 
 export const inCatalogOrder = (a: Place, b: Place): number =>
-  newestFirst(a, b) || ascending(a.setKey, b.setKey) || byNumber(a, b);
+  +a.delisted - +b.delisted || newestFirst(a, b) || ascending(a.setKey, b.setKey) || byNumber(a, b);

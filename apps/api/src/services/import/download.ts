@@ -85,18 +85,16 @@ export function download(url: string, rules: DownloadRules): Promise<Uint8Array>
   });
 }
 
-/** The first of these URLs that exists, with its position. */
+/** The first of these URLs that exists. */
 export async function downloadFirst(
-  urls: string[],
+  [url, ...others]: string[],
   rules: DownloadRules,
-): Promise<{ at: number; bytes: Uint8Array }> {
-  for (let at = 0; ; at++) {
-    try {
-      return { at, bytes: await download(urls[at], rules) };
-    } catch (error) {
-      if (!isAbsent(error) || at === urls.length - 1) throw error;
-    }
-  }
+): Promise<Uint8Array> {
+  if (url === undefined) throw new DownloadFailure('there is no such file', 'absent');
+  return download(url, rules).catch((error: unknown) => {
+    if (!isAbsent(error) || others.length === 0) throw error;
+    return downloadFirst(others, rules);
+  });
 }
 
 export const isAbsent = (error: unknown): boolean =>

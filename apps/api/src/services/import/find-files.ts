@@ -16,6 +16,8 @@ export interface SourceFile {
   path: string;
   /** What messages call it. */
   name: string;
+  /** Where it came from, when `path` is only a copy. */
+  address?: string;
   size: number;
   modifiedMs: number;
   /** Asked for by name rather than found in a folder, so it must be of a kind that we read. */

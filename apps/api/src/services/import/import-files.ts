@@ -52,7 +52,7 @@ async function plan<File extends SourceFile>(
     try {
       const found = await recognise(file.path);
       if ('format' in found) {
-        const report = new FileReport(file.name, run.observer);
+        const report = new FileReport(file.name, run.observer, file.address ?? file.path);
         report.format = found.format;
         report.date = (await dates.of(file.path, !!found.format.feed)) ?? hooks.date ?? null;
         planned.push({ ...found, file, report });

@@ -1,11 +1,12 @@
 import type { Game } from '@tcscan/contracts/games';
 import type { Database } from '../../db/database';
-import { unlinkedGames, type PriceSource } from '../../db/schema';
+import { unlinkedGames, type ImportedSource } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { FileStore } from '../../platform/file-store';
+import { sourceFileId, type Origin } from '../catalog/write/origin';
 import { writePrices, type PriceRow } from '../catalog/write/prices';
 import type { PrintingChange } from '../catalog/write/printings';
-import { ImportReport, type ImportObserver } from './report';
+import { ImportReport, type FileReport, type ImportObserver } from './report';
 
 /** What the files of one import share. */
 export class ImportRun {
@@ -18,6 +19,7 @@ export class ImportRun {
 
   constructor(
     { db, files, settings }: Platform,
+    readonly id: number,
     readonly observer: ImportObserver,
     readonly signal: AbortSignal,
   ) {
@@ -36,9 +38,15 @@ export class ImportRun {
     for (const { before } of saved) this.report[before ? 'changedPrintings' : 'newPrintings']++;
   }
 
-  async writePrices(rows: PriceRow[], source: PriceSource): Promise<void> {
+  async originOf(file: FileReport): Promise<Origin> {
+    file.id ??= await sourceFileId(this.db, file.address);
+    return { importId: this.id, fileId: file.id };
+  }
+
+  async writePrices(rows: PriceRow[], source: ImportedSource, file: FileReport): Promise<void> {
+    if (rows.length === 0) return;
     const { report } = this;
-    const outranked = await writePrices(this.db, rows, source);
+    const outranked = await writePrices(this.db, rows, { source, ...(await this.originOf(file)) });
     report.outrankedPrices += outranked;
     for (const { date, market, low } of rows) {
       if (market === null && low === null) continue;

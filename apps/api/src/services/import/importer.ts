@@ -1,7 +1,8 @@
 import { resolve } from 'node:path';
 import { and, eq, not, notLike } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { pictures, printings } from '../../db/schema';
+import { onlyRow } from '../../db/rows';
+import { imports, pictures, printings } from '../../db/schema';
 import type { Platform } from '../../platform';
 import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
 import type { CatalogWriter } from '../catalog/write/catalog-writer';
@@ -40,7 +41,7 @@ export class Importer {
     paths: string[],
     options: ImportOptions & { cwd: string; date?: string },
   ): Promise<ImportReport> {
-    return this.run(options, async (run) => {
+    return this.run('import', options, async (run) => {
       const files = new Map<string, SourceFile>();
       const onUnreadable = (name: string, reason: string): void => failFile(run, name, reason);
       for (const path of paths)
@@ -51,11 +52,16 @@ export class Importer {
   }
 
   /** `load` brings the files in; this does what has to follow any import. */
-  run(options: ImportOptions, load: (run: ImportRun) => Promise<void>): Promise<ImportReport> {
+  run(
+    kind: 'import' | 'sync',
+    options: ImportOptions,
+    load: (run: ImportRun) => Promise<void>,
+  ): Promise<ImportReport> {
     const { observer, signal, pictureHosts = [] } = options;
-    const { settings } = this.platform;
+    const { db, settings } = this.platform;
     return this.oneAtATime(async () => {
-      const run = new ImportRun(this.platform, observer, signal);
+      const { id } = onlyRow(await db.insert(imports).values({ kind }).returning());
+      const run = new ImportRun(this.platform, id, observer, signal);
       await load(run);
       await this.settle(run.report);
       await fetchPictures([...settings.PICTURE_HOSTS, ...pictureHosts], run);

@@ -27,6 +27,8 @@ export class Tally extends Map<string, number> {
 /** What became of one file. Each row is imported, skipped for a reason, or rejected. */
 export class FileReport {
   format?: Format;
+  /** Its row in `source_files`, once it has brought a price or a sale. */
+  id?: number;
   /** The day of prices whose rows name none. */
   date: string | null = null;
   rows = 0;
@@ -39,6 +41,8 @@ export class FileReport {
   constructor(
     readonly name: string,
     private readonly observer: ImportObserver,
+    /** Its URL or whole path. */
+    readonly address: string = name,
   ) {}
 
   get imported(): number {

@@ -1,13 +1,8 @@
 import { hasAccess, type User } from '@tcscan/contracts/account';
-import {
-  CONDITIONS,
-  GRADING_COMPANIES,
-  type Card,
-  type GradingCompany,
-  type PricePoint,
-} from '@tcscan/contracts/cards';
+import { GRADING_COMPANIES, type Card, type GradingCompany } from '@tcscan/contracts/cards';
 import { fromCents, toCents } from '@tcscan/contracts/money';
 import {
+  FRESH_DAYS,
   RECENT_DAYS,
   type CardPrices,
   type GradedComp,
@@ -15,37 +10,38 @@ import {
   type Prediction,
 } from '@tcscan/contracts/prices';
 import { millisecondsInDay } from 'date-fns/constants';
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { priceMonths } from '../../db/schema';
+import { onlyRow } from '../../db/rows';
 import type { CardReader } from '../catalog/card-reader';
 import { gradedValue } from './graded-value';
 import { forecast, HORIZON_DAYS } from './prediction';
+import { priceHistory, type DatedPrice } from './price-history';
 
 const COMPS_PER_GRADE = 20;
-
-type Dated = PricePoint & { date: string };
 
 const dayOf = (date: string): number => Date.parse(date) / millisecondsInDay;
 const dateOf = (day: number): string =>
   new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 
-function predict(cardId: string, history: Dated[]): Prediction | null {
+const today = (): string => new Date().toISOString().slice(0, 10);
+
+function predict(cardId: string, history: DatedPrice[]): Prediction | null {
   const series = history.flatMap(({ condition, date, market }) =>
     condition === 'NM' && market ? [{ day: dayOf(date), market: toCents(market) }] : [],
   );
-  const expected = forecast(series);
-  return (
-    expected && {
-      cardId,
-      horizonDays: HORIZON_DAYS,
-      date: dateOf(series[series.length - 1].day + HORIZON_DAYS),
-      predictedMarket: fromCents(expected.market),
-      low: fromCents(expected.low),
-      high: fromCents(expected.high),
-      generatedAt: new Date().toISOString(),
-    }
-  );
+  const [newest, expected] = [series.at(-1), forecast(series)];
+  // A forecast from old prices would be for a day that is near, or past.
+  if (!newest || !expected || dayOf(today()) - newest.day > FRESH_DAYS) return null;
+  return {
+    cardId,
+    horizonDays: HORIZON_DAYS,
+    date: dateOf(newest.day + HORIZON_DAYS),
+    predictedMarket: fromCents(expected.market),
+    low: fromCents(expected.low),
+    high: fromCents(expected.high),
+    generatedAt: new Date().toISOString(),
+  };
 }
 
 /** Everything known about one card's prices, as far as the user's tier may see it. */
@@ -56,41 +52,30 @@ export class CardPricing {
   ) {}
 
   async of(user: User, cardId: string): Promise<CardPrices> {
-    const { card, prices } = await this.cards.require(cardId);
+    const { card, prices, estimates } = await this.cards.require(cardId);
     if (!hasAccess(user, 'collector')) {
-      const dates = prices.flatMap(({ date }) => date ?? []).sort();
-      const newest = dates.at(-1);
-      const since = newest && dateOf(dayOf(newest) - RECENT_DAYS + 1);
-      return { prices, history: since ? await this.history(card.id, since) : [] };
-    }
-    const [history, comps] = await Promise.all([this.history(card.id), this.comps(card)]);
-    const gradedValues = comps.length > 0 ? await this.gradedValues(card) : [];
-    return { prices, history, comps, gradedValues, prediction: predict(card.id, history) };
-  }
-
-  private async history(cardId: string, since?: string): Promise<Dated[]> {
-    const months = await this.db
-      .select()
-      .from(priceMonths)
-      .where(
-        and(
-          eq(priceMonths.cardId, cardId),
-          since ? gte(priceMonths.month, `${since.slice(0, 8)}01`) : undefined,
+      const { newest } = onlyRow(
+        await this.db.rows<{ newest: string | null }>(
+          sql`SELECT max(date)::text AS newest FROM prices WHERE card_id = ${card.id}`,
         ),
       );
-    const points = months.flatMap(({ condition, month, market, low }) =>
-      Array.from({ length: Math.max(market.length, low.length) }, (_, day) => ({
-        cardId,
-        condition,
-        market: fromCents(market[day] ?? null),
-        low: fromCents(low[day] ?? null),
-        date: month.slice(0, 8) + String(day + 1).padStart(2, '0'),
-      })),
-    );
-    const order = ({ date, condition }: Dated): string => date + CONDITIONS.indexOf(condition);
-    return points
-      .filter(({ market, low, date }) => (market ?? low) !== null && date >= (since ?? ''))
-      .sort((a, b) => (order(a) < order(b) ? -1 : 1));
+      const since = newest && dateOf(dayOf(newest) - RECENT_DAYS + 1);
+      return {
+        prices,
+        estimates,
+        history: since ? await priceHistory(this.db, card.id, since) : [],
+      };
+    }
+    const [history, comps] = await Promise.all([priceHistory(this.db, card.id), this.comps(card)]);
+    const gradedValues = comps.length > 0 ? await this.gradedValues(card) : [];
+    return {
+      prices,
+      estimates,
+      history,
+      comps,
+      gradedValues,
+      prediction: predict(card.id, history),
+    };
   }
 
   /** The newest sales at each company and grade. */

@@ -1,15 +1,15 @@
 import { toListed, type ListedCard } from '@tcscan/contracts/catalog';
 import type { Page } from '@tcscan/contracts/endpoint';
 import type { Game } from '@tcscan/contracts/games';
+import { FRESH_DAYS } from '@tcscan/contracts/prices';
 import { sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import { isMover, monthlyRatio } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { CardReader } from '../catalog/card-reader';
 import { visibleIn } from '../catalog/listing';
 
 const SHOWN = 25;
-const FRESH_DAYS = 7;
+const monthlyRatio = sql`(market::float8 / market_month_ago)`;
 
 interface Ranking {
   direction: 'up' | 'down';
@@ -44,14 +44,17 @@ export class Movers {
     const { db, demo } = this.platform;
     const [side, order] = direction === 'up' ? [sql`>`, sql`DESC`] : [sql`<`, sql`ASC`];
     const rows = await db.rows<{ id: string }>(sql`
-      SELECT card_id AS id FROM prices
-      WHERE ${isMover} AND ${monthlyRatio} ${side} 1
-        AND (NOT ${freshOnly} OR date >= current_date - ${FRESH_DAYS}::int)
-        AND (
-          SELECT ${visibleIn(demo, game)} FROM cards JOIN printings ON printings.id = printing_id
-          WHERE cards.id = card_id
-        )
-      ORDER BY ${monthlyRatio} ${order} LIMIT ${SHOWN}`);
+      SELECT card_id AS id FROM (
+        SELECT card_id, ${monthlyRatio} AS ratio FROM prices
+        WHERE mover AND ${monthlyRatio} ${side} 1
+          AND (NOT ${freshOnly} OR date >= current_date - ${FRESH_DAYS}::int)
+        ORDER BY ratio ${order} OFFSET 0
+      ) ranked
+      WHERE (
+        SELECT ${visibleIn(demo, game)} FROM cards JOIN printings ON printings.id = printing_id
+        WHERE cards.id = card_id
+      )
+      ORDER BY ratio ${order} LIMIT ${SHOWN}`);
     return rows.map(({ id }) => id);
   }
 }

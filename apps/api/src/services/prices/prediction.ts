@@ -29,8 +29,8 @@ export interface Forecast {
  * month's swing, and a little more.
  */
 export function forecast(series: DailyPrice[]): Forecast | null {
-  const latest = series.at(-1);
-  if (!latest || series[0].day > latest.day - LOOK_BACK_DAYS) return null;
+  const [first, latest] = [series[0], series.at(-1)];
+  if (!first || !latest || first.day > latest.day - LOOK_BACK_DAYS) return null;
   const month = series.filter(({ day }) => day >= latest.day - LOOK_BACK_DAYS);
   const weekAgo = month.findLast(({ day }) => day <= latest.day - MOMENTUM_DAYS);
   if (!weekAgo || month.length < LEAST_PRICED_DAYS) return null;

@@ -10,7 +10,6 @@ import type { CardReader } from '../catalog/card-reader';
 import {
   byNumber,
   inCatalogOrder,
-  nameStartsWith,
   naturally,
   newestFirst,
   PLACE,
@@ -22,11 +21,6 @@ import {
 const startSchema = z.tuple([z.string(), z.int().min(0)]);
 const startOf = ({ cursor }: PageQuery): z.infer<typeof startSchema> | undefined =>
   cursor ? decodeCursor(cursor, startSchema) : undefined;
-
-// Flesh and Blood's (Red), (Yellow) and (Blue) are different cards.
-const TRAILING_NOTES = /(\s+(\((?!(red|yellow|blue)\))[^()]*\)|- \S*\d\S*))+$/i;
-const loosely = new Intl.Collator('en', { sensitivity: 'base', ignorePunctuation: true });
-const sameName = (a: string, b: string): boolean => loosely.compare(a, b) === 0;
 
 const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
@@ -56,17 +50,10 @@ export class Browsing {
   }
 
   async printingsOf(cardId: string, page: PageQuery): Promise<Page<ListedCard>> {
-    const { printingId, game, name, sample } = (await this.cards.require(cardId)).card;
-    // "Nami (Parallel)" and "Nami - OP01-016" are both printings of "Nami".
-    const plainName = name.replace(TRAILING_NOTES, '') || name;
-    const start = sql`replace(search_words(${plainName}), ' ', '')`;
-    const candidates = await this.platform.db.rows<Place & { name: string }>(sql`
-      SELECT ${PLACE}, name FROM printings
-      WHERE ${nameStartsWith(start)} AND game = ${game} AND sample = ${sample}`);
-    const namesakes = candidates.filter(
-      (other) =>
-        other.id === printingId || sameName(other.name.replace(TRAILING_NOTES, ''), plainName),
-    );
+    const { printingId } = (await this.cards.require(cardId)).card;
+    const namesakes = await this.platform.db.rows<Place>(sql`
+      SELECT ${PLACE} FROM printings WHERE (game, namesake_key, sample) =
+        (SELECT game, namesake_key, sample FROM printings WHERE id = ${printingId})`);
     const ownSet = namesakes.find(({ id }) => id === printingId)?.setKey;
     const distance = ({ id, setKey }: Place): number => +(id !== printingId) + +(setKey !== ownSet);
     namesakes.sort((a, b) => distance(a) - distance(b) || inCatalogOrder(a, b));
@@ -100,7 +87,7 @@ export class Browsing {
   }
 
   private async pageOf(printingIds: string[], page: PageQuery): Promise<Page<ListedCard>> {
-    const [firstId, skipped] = startOf(page) ?? [printingIds[0], 0];
+    const [firstId, skipped] = startOf(page) ?? [printingIds[0] ?? '', 0];
     const from = printingIds.indexOf(firstId);
     if (from < 0) return { items: [], nextCursor: null };
     const wanted = printingIds.slice(from, from + page.limit + 1);

@@ -25,10 +25,11 @@ function termsOf({ phrases }: Query, { nameOnly, unfinished }: Reach): string[] 
   const term = (word: string): string => `'${nameOnly ? '^' : ''}${word}'`;
   return phrases.slice(0, MOST_LOOKUP_PHRASES).map(({ words, respellings }, at) => {
     if (words.length > 1) return [...new Set(words)].map(term).join(' & ');
+    const [word = ''] = words;
     // A lone letter begins too many words to look up, unless it is the one being typed.
-    const worthExpanding = words[0].length > 1 || at === phrases.length - 1;
+    const worthExpanding = word.length > 1 || at === phrases.length - 1;
     const ending = unfinished && worthExpanding && mayBeUnfinished(words) ? ':*' : '';
-    return `(${[term(words[0]) + ending, ...[...(respellings?.keys() ?? [])].map(term)].join(' | ')})`;
+    return `(${[term(word) + ending, ...[...(respellings?.keys() ?? [])].map(term)].join(' | ')})`;
   });
 }
 

@@ -1,6 +1,7 @@
 import { GAME_NAMES } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { onlyRow } from '../../db/rows';
 
 /** Words that must stand together: one word, a run of Japanese, or a code such as OP01-001. */
 export interface Phrase {
@@ -26,7 +27,8 @@ function phrasesOf(words: string[]): Phrase[] {
     isCharacter(a) === isCharacter(b) && (isCharacter(a) || hasDigits);
   const phrases: Phrase[] = [];
   words.forEach((word, at) => {
-    if (at > 0 && belongTogether(words[at - 1], word)) phrases.at(-1)?.words.push(word);
+    const previous = words[at - 1];
+    if (previous && belongTogether(previous, word)) phrases.at(-1)?.words.push(word);
     else phrases.push({ words: [word] });
   });
   return phrases;
@@ -46,7 +48,9 @@ export async function parseQuery(db: Database, typed: string): Promise<Query> {
     // "OP01-0" is on its way to a number.
     .replace(/(?<=\w)-[a-z]{0,2}0+$/i, '')
     .replace(/[\s\p{Cc}]+/gu, '\n');
-  const [{ text }] = await db.rows<{ text: string }>(sql`SELECT search_words(${chunks}) AS text`);
+  const { text } = onlyRow(
+    await db.rows<{ text: string }>(sql`SELECT search_words(${chunks}) AS text`),
+  );
   const { lines, total } = readWords(text);
   return { phrases: lines.flatMap(phrasesOf), total };
 }
@@ -64,7 +68,7 @@ const ASIDES = new Set(
  */
 export function loosened(query: Query): Query {
   const phrases = query.phrases.flatMap((phrase) => {
-    const [first, ...rest] = phrase.words;
+    const [first = '', ...rest] = phrase.words;
     if (ASIDES.has(phrase.words.join(''))) return [];
     return /^\D{3}/.test(first) && rest.some(isDigits)
       ? [{ words: [first] }, { words: rest }]

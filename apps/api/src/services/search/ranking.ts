@@ -38,7 +38,7 @@ function costInText(words: string[], text: string[]): number {
   let cost = Infinity;
   for (let start = 0; start + words.length <= text.length; start++) {
     if (words.every((word, at) => text[start + at] === word)) return 0;
-    if (words.length === 1 && mayBeUnfinished(words) && text[start].startsWith(words[0]))
+    if (words.length === 1 && mayBeUnfinished(words) && text[start]?.startsWith(words.join()))
       cost = COST.unfinishedWord;
   }
   return cost;
@@ -82,7 +82,7 @@ function costOfPhrases(phrases: Phrase[], fields: Fields): number {
     cost += Math.min(inName, outside);
     if (inName < outside) {
       namedWords += phrase.words.length;
-      opensName ||= fields.name[0].startsWith(phrase.words[0]);
+      opensName ||= !!fields.name[0]?.startsWith(phrase.words[0] ?? '');
     } else if (outside >= COST.setOrArtNote) setPhrases++;
   }
   // "Base Set" before "Base Set 2".
@@ -101,7 +101,7 @@ export const runTogether = ({ phrases }: Query): string =>
 /** How badly a printing fits the query; Infinity when it does not. */
 export function costOf(query: Query, searchText: string): number {
   const { lines, total } = readWords(searchText);
-  const [name, setName, setCode, number, artNote] = lines;
+  const [name = [], setName = [], setCode = [], number = [], artNote = []] = lines;
   const [typed, nameKey] = [runTogether(query), name.join('')];
   const cost = Math.min(
     costOfPhrases(query.phrases, { name, setName, setCode, number, artNote }),

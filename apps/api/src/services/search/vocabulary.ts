@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { distance } from 'fastest-levenshtein';
 import type { Database } from '../../db/database';
+import { onlyRow } from '../../db/rows';
 import type { Query } from './query';
 
 const PRINTINGS_PER_READ = 4000;
@@ -14,7 +15,7 @@ const typosAllowedIn = (word: string): number => (word.length < 6 ? 1 : word.len
 const sortedLetters = (word: string): string => [...word].sort().join('');
 
 /** A bit for each letter that the word has. */
-const pendingOf = (word: string): number =>
+const lettersOf = (word: string): number =>
   [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 31)), 0);
 
 function typosBetween(typed: string, word: string): number {
@@ -45,8 +46,8 @@ export class Vocabulary {
   async respell(query: Query): Promise<Query> {
     await this.catchUp();
     const phrases = query.phrases.map(({ words }, at) =>
-      at < RESPELLED_WORDS && words.length === 1 && isRespellable(words[0])
-        ? { words, respellings: this.nearest(words[0]) }
+      at < RESPELLED_WORDS && words.length === 1 && isRespellable(words.join())
+        ? { words, respellings: this.nearest(words.join()) }
         : { words },
     );
     return { ...query, phrases };
@@ -55,7 +56,7 @@ export class Vocabulary {
   private nearest(typed: string): Map<string, number> {
     const allowed = typosAllowedIn(typed);
     const near: [word: string, typos: number][] = [];
-    const letters = pendingOf(typed);
+    const letters = lettersOf(typed);
     this.entries.forEach(({ word, letters: held }) => {
       // Each typed letter that the word lacks is a typo, which rules out most words cheaply.
       let lacking = letters & ~held;
@@ -70,18 +71,20 @@ export class Vocabulary {
 
   private async readNewPrintings(): Promise<void> {
     for (;;) {
-      const [{ text, last }] = await this.db.rows<{ text: string; last: number | null }>(sql`
+      const { text, last } = onlyRow(
+        await this.db.rows<{ text: string; last: number | null }>(sql`
         SELECT string_agg(search_text, ' ') AS text, max(ordinal) AS last FROM (
           SELECT search_text, ordinal FROM printings
           WHERE ordinal > ${this.lastOrdinal} ORDER BY ordinal LIMIT ${PRINTINGS_PER_READ}
-        ) batch`);
+        ) batch`),
+      );
       if (last === null) return;
       for (const word of text.split(' ')) {
         if (this.words.has(word) || !isRespellable(word)) continue;
         // A slice would keep the whole batch in memory.
         const copy = [...word].join('');
         this.words.add(copy);
-        this.entries.push({ word: copy, letters: pendingOf(copy) });
+        this.entries.push({ word: copy, letters: lettersOf(copy) });
       }
       this.lastOrdinal = last;
       await new Promise(setImmediate);

@@ -1,6 +1,7 @@
 import { join, resolve } from 'node:path';
 import { eq, lt, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import { onlyRow } from '../../db/rows';
 import { syncRuns } from '../../db/schema';
 import { Refusal } from '../../errors';
 import type { Platform } from '../../platform';
@@ -73,14 +74,14 @@ export class FeedSync {
       .update(syncRuns)
       .set(failure('The process ended before the sync did.'))
       .where(eq(syncRuns.outcome, 'running'));
-    const [{ id }] = await db.insert(syncRuns).values({}).returning();
+    const { id } = onlyRow(await db.insert(syncRuns).values({}).returning());
     const result = await attempt();
-    const [run] = await db
+    const finished = await db
       .update(syncRuns)
       .set({ error: '', ...result, finishedAt: new Date() })
       .where(eq(syncRuns.id, id))
       .returning();
-    return run;
+    return onlyRow(finished);
   }
 
   private async attempt(
@@ -98,7 +99,7 @@ export class FeedSync {
     };
     let unchangedFiles = 0;
     try {
-      const report = await this.importer.run({ observer, signal }, async (run) => {
+      const report = await this.importer.run('sync', { observer, signal }, async (run) => {
         unchangedFiles = await this.load(source, run);
       });
       const { prices, newPrintings } = report;

@@ -107,7 +107,15 @@ export class UrlSource {
       const path = join(this.scratch, relative);
       await Bun.write(path, bytes);
       const fingerprint = [hashOf(bytes), priced ? this.date : ''].join(' ');
-      return { path, name, size: bytes.length, modifiedMs: 0, named: true, fingerprint };
+      return {
+        path,
+        name,
+        address: name,
+        size: bytes.length,
+        modifiedMs: 0,
+        named: true,
+        fingerprint,
+      };
     } catch (error) {
       if (isAbsent(error)) return undefined;
       if (!(error instanceof DownloadFailure)) throw error;

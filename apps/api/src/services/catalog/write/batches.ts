@@ -13,8 +13,9 @@ export async function* inBatches<Row>(
 ): AsyncGenerator<Row[]> {
   let batch: Row[] = [];
   for await (const row of rows) {
-    if (batch.length >= BATCH_ROWS) {
-      const continues = unitOf && unitOf(row) === unitOf(batch[batch.length - 1]);
+    const last = batch.at(-1);
+    if (last !== undefined && batch.length >= BATCH_ROWS) {
+      const continues = unitOf && unitOf(row) === unitOf(last);
       if (!continues || batch.length >= BATCH_ROWS * 10) {
         yield batch;
         batch = [];

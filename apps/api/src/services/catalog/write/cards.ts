@@ -21,7 +21,7 @@ export async function cardsOf(
   printingIds: string[],
 ): Promise<Map<string, StoredCard[]>> {
   const rows = await db.rows<StoredCard>(sql`
-    SELECT id, printing_id AS "printingId", variant, provisional
+    SELECT id, printing_id AS "printingId", variant, provisional, delisted
     FROM cards WHERE ${isAnyOf(cards.printingId, [...new Set(printingIds)])}`);
   return Map.groupBy(rows, ({ printingId }) => printingId);
 }
@@ -36,7 +36,7 @@ export function findVariant<Card extends { variant: string }>(
   );
 }
 
-export async function saveCards(db: Database, rows: StoredCard[]): Promise<void> {
+export async function saveCards(db: Database, rows: Omit<StoredCard, 'delisted'>[]): Promise<void> {
   if (rows.length === 0) return;
   await db.rows(sql`
     INSERT INTO cards (id, printing_id, variant, provisional)
@@ -58,23 +58,32 @@ export function addProvisionalCards(db: Database, printingIds: string[]): Promis
 export async function withCardIds<Row extends VariantRef>(
   db: Database,
   rows: Row[],
+  stored?: Map<string, StoredCard[]>,
 ): Promise<(Row & { cardId: string })[]> {
-  const known = await cardsOf(
-    db,
-    rows.map(({ printingId }) => printingId),
-  );
+  const known =
+    stored ??
+    (await cardsOf(
+      db,
+      rows.map(({ printingId }) => printingId),
+    ));
   const changed: StoredCard[] = [];
   const result: (Row & { cardId: string })[] = [];
   for (const [printingId, wanted] of Map.groupBy(rows, (row) => row.printingId)) {
-    const stored = known.get(printingId) ?? [];
-    const named = stored.filter((card) => !card.provisional);
-    let spareId = stored.find((card) => card.provisional)?.id;
+    const own = known.get(printingId) ?? [];
+    const named = own.filter((card) => !card.provisional);
+    let spareId = own.find((card) => card.provisional)?.id;
     // Scans showed the provisional card as the plainest variant, so that is the one it becomes.
     if (spareId) wanted.sort((a, b) => plainestFirst(a.variant, b.variant));
     for (const row of wanted) {
       let card = findVariant(named, row.variant);
       if (!card) {
-        card = { id: spareId ?? newId(), printingId, variant: row.variant, provisional: false };
+        card = {
+          id: spareId ?? newId(),
+          printingId,
+          variant: row.variant,
+          provisional: false,
+          delisted: false,
+        };
         spareId = undefined;
         named.push(card);
         changed.push(card);

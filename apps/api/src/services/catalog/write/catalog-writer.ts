@@ -4,6 +4,7 @@ import type { Platform } from '../../../platform';
 import { giveWay, inBatches, writeStep } from './batches';
 import { withCardIds, type VariantRef } from './cards';
 import { withCatalogRow, type CatalogRow } from './catalog-rows';
+import { NO_ORIGIN } from './origin';
 import { hashOf, PICTURES_AT_ONCE, storePicture, writePictures, type Face } from './pictures';
 import { writePrices, type PriceRow } from './prices';
 import { printingsBy, savePrintings } from './printings';
@@ -39,11 +40,13 @@ export class CatalogWriter {
   }
 
   prices(rows: Iterable<PriceRow>): Promise<void> {
-    return this.eachBatch(rows, (batch) => writePrices(this.platform.db, batch, 'own'));
+    return this.eachBatch(rows, (batch) =>
+      writePrices(this.platform.db, batch, { source: 'own', ...NO_ORIGIN }),
+    );
   }
 
   sales(rows: Iterable<SaleRow>): Promise<void> {
-    return this.eachBatch(rows, salesWriter(this.platform.db));
+    return this.eachBatch(rows, salesWriter(this.platform.db, NO_ORIGIN));
   }
 
   async pictures(faces: (Face & { bytes: Uint8Array })[]): Promise<void> {
@@ -51,6 +54,7 @@ export class CatalogWriter {
       ...face,
       key: await storePicture(this.platform.files, bytes),
       source: hashOf(bytes),
+      origin: 'catalog' as const,
     }));
     await this.eachBatch(stored, (batch) => writePictures(this.platform.db, batch));
   }

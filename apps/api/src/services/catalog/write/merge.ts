@@ -9,8 +9,9 @@ import { plainestFirst } from '../variant-order';
 import { given, writeStep } from './batches';
 import { cardsOf, PLAIN_VARIANT, saveCards, type StoredCard } from './cards';
 import { withCatalogRow } from './catalog-rows';
+import { markDroppedVariants } from './delisting';
 import { movePrices, pricedAmong } from './prices';
-import { productPrintingId, savePrintings, type Printing } from './printings';
+import { NO_PRODUCT, productPrintingId, savePrintings, type Printing } from './printings';
 import { followReferences, MOVE, type Move } from './references';
 
 const UNIQUE_VIOLATION = '23505';
@@ -23,16 +24,16 @@ export interface Merger {
 }
 
 /** Two printings' cards, grouped by the variant that they are. Each group has the oldest first. */
-function sameCards(both: StoredCard[]): { named: StoredCard; same: StoredCard[] }[] {
-  const named = both.filter((card) => !card.provisional);
-  const [plainest = both[0]] = named.toSorted((a, b) => plainestFirst(a.variant, b.variant));
-  const groups = Map.groupBy(both, (card) =>
-    textKeyOf((card.provisional ? plainest : card).variant),
+function sameCards(both: StoredCard[]): StoredCard[][] {
+  const plainest = both
+    .filter((card) => !card.provisional)
+    .map(({ variant }) => variant)
+    .sort(plainestFirst)[0];
+  const groups = Map.groupBy(
+    both.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
+    (card) => textKeyOf(card.provisional ? (plainest ?? card.variant) : card.variant),
   );
-  return [...groups.values()].map((same) => ({
-    named: same.findLast((card) => !card.provisional) ?? plainest,
-    same: same.toSorted((a, b) => (a.id < b.id ? -1 : 1)),
-  }));
+  return [...groups.values()];
 }
 
 async function mergeCards(db: Database, mergers: Merger[]): Promise<void> {
@@ -41,11 +42,17 @@ async function mergeCards(db: Database, mergers: Merger[]): Promise<void> {
     mergers.flatMap(({ row, product }) => [row.id, product.id]),
   );
   const moves: Move[] = [];
-  const [staying, arriving]: StoredCard[][] = [[], []];
+  const staying: StoredCard[] = [];
+  const arriving: StoredCard[] = [];
   for (const { row, product } of mergers) {
     const both = [row, product].flatMap(({ id }) => stored.get(id) ?? []);
-    for (const { named, same } of sameCards(both)) {
-      const [survivor, ...merged] = same;
+    for (const [survivor, ...merged] of sameCards(both)) {
+      if (!survivor) continue;
+      // The product's spelling of the variant wins, as the feed will use it again.
+      const named =
+        both.findLast(
+          (card) => !card.provisional && (card === survivor || merged.includes(card)),
+        ) ?? survivor;
       const after = { ...named, id: survivor.id, printingId: row.id };
       (survivor.printingId === row.id ? staying : arriving).push(after);
       moves.push(...merged.map(({ id }) => ({ fromId: id, toId: survivor.id })));
@@ -59,6 +66,10 @@ async function mergeCards(db: Database, mergers: Merger[]): Promise<void> {
   // In this order, a provisional card has given up its name before another card needs it.
   await saveCards(db, staying);
   await saveCards(db, arriving);
+  await markDroppedVariants(
+    db,
+    mergers.map(({ row }) => row.id),
+  );
 }
 
 async function mergeAll(db: Database, mergers: Merger[]): Promise<void> {
@@ -116,22 +127,25 @@ export async function renamePrintings(db: Database, moves: Move[]): Promise<void
  * the prices were the product's, and go with it to a printing of its own.
  */
 export async function releaseProduct(db: Database, row: Printing): Promise<void> {
-  const unlinked = { tcgplayerId: null, groupId: null, productKey: null, productModifiedAt: null };
   const id = productPrintingId(row.tcgplayerId as number);
   const product = { ...row, id, catalogSet: null, productModifiedAt: null };
-  await savePrintings(db, [{ before: row, after: { ...row, ...unlinked } }]);
+  await savePrintings(db, [{ before: row, after: { ...row, ...NO_PRODUCT } }]);
   const feedPriced = await pricedAmong(db, [row.id], ['feed']);
   if (row.groupId === null && feedPriced.size === 0) return;
   // `before` says that it needs no provisional card: it gets copies of the row's.
   await savePrintings(db, [{ before: row, after: product }]);
 
   const own = (await cardsOf(db, [row.id])).get(row.id) ?? [];
-  const copies = own.map((card) => ({ ...card, id: newId(), printingId: id }));
+  const copies = own.map((card) => ({ ...card, fromId: card.id, id: newId(), printingId: id }));
   await saveCards(db, copies);
   await movePrices(
     db,
-    own.map((card, at) => ({ fromId: card.id, toId: copies[at].id })),
+    copies.map((copy) => ({ fromId: copy.fromId, toId: copy.id })),
   );
+  await markDroppedVariants(db, [row.id, id]);
   if (own.length === 1)
-    await saveCards(db, [{ ...own[0], variant: PLAIN_VARIANT, provisional: true }]);
+    await saveCards(
+      db,
+      own.map((card) => ({ ...card, variant: PLAIN_VARIANT, provisional: true })),
+    );
 }

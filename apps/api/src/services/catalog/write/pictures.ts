@@ -1,6 +1,8 @@
 import { readPhoto } from '@tcscan/vision/decode';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
+import { PICTURE_ORIGINS, type PictureOrigin } from '../../../db/schema';
+import type { Platform } from '../../../platform';
 import type { FileStore } from '../../../platform/file-store';
 import { announcePictureChange } from '../revision';
 import { picturePath } from '../picture-files';
@@ -23,6 +25,7 @@ export interface Face {
 export interface StoredPicture extends Face {
   key: string;
   source: string;
+  origin: PictureOrigin;
 }
 
 const FACE = { printingId: 'text', face: 'smallint' };
@@ -55,47 +58,79 @@ export async function pictureSources(db: Database, faces: Face[]): Promise<Map<s
   return new Map(rows.map((row) => [faceKeyOf(row), row.source]));
 }
 
-/** Points faces at their stored files. */
+const rankOf = (origin: SQL): SQL =>
+  sql`array_position(${sql.param(PICTURE_ORIGINS)}::text[], ${origin})`;
+
+/** Deletes the rows of `pictures p` that `which` selects, and notes their files for the clean-up. */
+export async function dropPictures(db: Database, which: SQL): Promise<void> {
+  await db.rows(sql`
+    WITH dropped AS (DELETE FROM pictures p ${which} RETURNING p.key)
+    INSERT INTO replaced_pictures SELECT key FROM dropped ON CONFLICT DO NOTHING`);
+}
+
+/** Points faces at their stored files, unless they have a picture of a stronger origin. */
 export async function writePictures(db: Database, stored: StoredPicture[]): Promise<void> {
   if (stored.length === 0) return;
-  const rows = given(lastOfEach(stored, faceKeyOf), { ...FACE, key: 'text', source: 'text' });
+  const rows = given(lastOfEach(stored, faceKeyOf), {
+    ...FACE,
+    key: 'text',
+    source: 'text',
+    origin: 'text',
+  });
+  const yields = (
+    row: SQL,
+  ): SQL => sql`(${row}.printing_id, ${row}.face) = (given.printing_id, given.face)
+    AND ${rankOf(sql`${row}.origin`)} <= ${rankOf(sql`given.origin`)}`;
+  await db.rows(sql`DELETE FROM picture_links l USING ${rows} WHERE ${yields(sql`l`)}`);
+  await dropPictures(db, sql`USING ${rows} WHERE ${yields(sql`p`)} AND p.key <> given.key`);
   await db.rows(sql`
-    DELETE FROM picture_links l USING ${rows}
-    WHERE (l.printing_id, l.face) = (given.printing_id, given.face)`);
-  await db.rows(sql`
-    DELETE FROM pictures p USING ${rows}
-    WHERE (p.printing_id, p.face) = (given.printing_id, given.face) AND p.key <> given.key`);
-  await db.rows(sql`
-    INSERT INTO pictures (printing_id, face, key, source)
+    INSERT INTO pictures (printing_id, face, key, source, origin)
     SELECT given.* FROM ${rows} JOIN printings ON printings.id = given.printing_id
-    ON CONFLICT (printing_id, face) DO UPDATE SET source = excluded.source`);
+    ON CONFLICT (printing_id, face) DO UPDATE SET source = excluded.source, origin = excluded.origin
+    WHERE ${rankOf(sql`pictures.origin`)} <= ${rankOf(sql`excluded.origin`)}`);
+  await db.rows(sql`
+    INSERT INTO replaced_pictures SELECT key FROM ${rows}
+    WHERE NOT EXISTS (SELECT FROM pictures WHERE key = given.key) ON CONFLICT DO NOTHING`);
   await announcePictureChange(db);
+}
+
+/** An agent's picture for a printing's front, which imports leave alone. Throws `UnreadablePhoto`. */
+export async function replacePicture(
+  { db, files }: Platform,
+  printingId: string,
+  bytes: Uint8Array,
+): Promise<void> {
+  const key = await storePicture(files, bytes);
+  await db.atomically(() =>
+    writePictures(db, [{ printingId, face: 0, key, source: hashOf(bytes), origin: 'support' }]),
+  );
 }
 
 export interface PictureLink extends Face {
   url: string;
+  /** The card's record changed, so the host may have another picture at the same address. */
+  again?: boolean;
 }
 
-/** Queues pictures for fetching. A catalog's link replaces a picture; a feed's only fills a gap. */
+/** Queues the pictures that are not stored or queued yet, unless one of a stronger origin is. */
 export async function queueLinks(
   db: Database,
   links: PictureLink[],
-  from: 'catalog' | 'feed',
+  origin: PictureOrigin,
 ): Promise<void> {
   if (links.length === 0) return;
   const rows = lastOfEach(links, faceKeyOf).map((link) => ({
     ...link,
     host: new URL(link.url).host,
   }));
-  const replaces = from === 'catalog';
-  const lacksRowIn = (table: string, also = sql`true`): SQL => sql`NOT EXISTS (
-    SELECT FROM ${sql.identifier(table)} t
-    WHERE (t.printing_id, t.face) = (given.printing_id, given.face) AND ${also})`;
+  const isNewTo = (table: SQL, url: SQL): SQL => sql`NOT EXISTS (
+    SELECT FROM ${table} t WHERE (t.printing_id, t.face) = (given.printing_id, given.face)
+      AND (${rankOf(sql`t.origin`)} > ${rankOf(sql`${origin}`)} OR ${url} = given.url AND again IS NOT TRUE))`;
   await db.rows(sql`
-    INSERT INTO picture_links (printing_id, face, url, host)
-    SELECT * FROM ${given(rows, { ...FACE, url: 'text', host: 'text' })}
-    WHERE ${lacksRowIn('pictures', replaces ? sql`t.source = given.url` : undefined)}
-      AND ${lacksRowIn('picture_links', replaces ? sql`t.url = given.url` : undefined)}
+    INSERT INTO picture_links (printing_id, face, url, host, origin)
+    SELECT printing_id, face, url, host, ${origin}
+    FROM ${given(rows, { ...FACE, url: 'text', host: 'text', again: 'bool' })}
+    WHERE ${isNewTo(sql`pictures`, sql`t.source`)} AND ${isNewTo(sql`picture_links`, sql`t.url`)}
     ON CONFLICT (printing_id, face) DO UPDATE
-    SET url = excluded.url, host = excluded.host, missing_on = NULL`);
+    SET url = excluded.url, host = excluded.host, origin = excluded.origin, missing_on = NULL`);
 }

@@ -2,9 +2,12 @@ import type { Condition } from '@tcscan/contracts/cards';
 import type { Cents } from '@tcscan/contracts/money';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
-import type { PriceSource } from '../../../db/schema';
+import { onlyRow } from '../../../db/rows';
+import type { ImportedSource } from '../../../db/schema';
 import { given, lastOfEach } from './batches';
-import { withCardIds, type VariantRef } from './cards';
+import { cardsOf, withCardIds, type StoredCard, type VariantRef } from './cards';
+import { markDroppedVariants } from './delisting';
+import type { Origin } from './origin';
 import { MOVE, type Move } from './references';
 
 export interface PriceRow extends VariantRef {
@@ -13,6 +16,10 @@ export interface PriceRow extends VariantRef {
   low: Cents | null;
   /** Null when the source gives no date. */
   date: string | null;
+}
+
+export interface PriceOrigin extends Origin {
+  source: ImportedSource;
 }
 
 type CardPrice = PriceRow & { cardId: string };
@@ -45,14 +52,15 @@ function replacesPrice(next: SQL, stored: SQL): SQL {
   const day = (row: SQL): SQL =>
     sql`${row}.date IS NOT NULL, coalesce(${row}.date, ${row}.imported_on)`;
   const weight = (row: SQL): SQL => sql`
-    CASE WHEN ${next}.source = ${stored}.source OR ${row}.market IS NULL THEN 0
+    CASE WHEN ${next}.source = ${stored}.source OR ${row}.imported_market IS NULL THEN 0
          WHEN ${row}.source = 'seller' THEN 1 ELSE 2 END`;
   return sql`(${day(next)}, ${weight(next)}) >= (${day(stored)}, ${weight(stored)})`;
 }
 
 const UNLESS_BETTER_KNOWN = sql`
   ON CONFLICT (card_id, condition) DO UPDATE
-  SET market = excluded.market, low = excluded.low, date = excluded.date, source = excluded.source,
+  SET imported_market = excluded.imported_market, low = excluded.low, date = excluded.date,
+    source = excluded.source, import_id = excluded.import_id, file_id = excluded.file_id,
     imported_on = excluded.imported_on, market_month_ago = excluded.market_month_ago
   WHERE ${replacesPrice(sql`excluded`, sql`prices`)}`;
 
@@ -100,18 +108,19 @@ async function writeHistory(db: Database, rows: CardPrice[], onlyGaps = false): 
 async function writeCurrent(
   db: Database,
   newest: CardPrice[],
-  source: PriceSource,
+  { source, importId, fileId }: PriceOrigin,
 ): Promise<Set<string>> {
-  const [{ series }] = await db.rows<{ series: string[] | null }>(sql`
+  const written = await db.rows<{ series: string[] | null }>(sql`
     WITH written AS (
-      INSERT INTO prices (card_id, condition, market, low, date, imported_on, source, market_month_ago)
-      SELECT given.*, current_date, ${source}, ${marketMonthAgo(sql`given`)}
+      INSERT INTO prices (card_id, condition, imported_market, low, date,
+        imported_on, source, import_id, file_id, market_month_ago)
+      SELECT given.*, current_date, ${source}, ${importId}::int, ${fileId}::int, ${marketMonthAgo(sql`given`)}
       FROM ${given(newest, { ...SERIES, market: 'int', low: 'int', date: 'date' })}
       ${UNLESS_BETTER_KNOWN}
       RETURNING card_id, condition
     )
     SELECT json_agg(card_id || condition) AS series FROM written`);
-  return new Set(series);
+  return new Set(onlyRow(written).series);
 }
 
 /** For cards whose history changed under a current price that stayed. */
@@ -123,6 +132,24 @@ async function refreshTrends(db: Database, cardIds: string[]): Promise<void> {
     WHERE card_id = ANY(${sql.param(cardIds)}) AND market_month_ago IS DISTINCT FROM ${monthAgo}`);
 }
 
+/** Nearly every day prices all of a printing's variants, none of them dropped, which changes nothing. */
+function mayHaveDropped(newest: CardPrice[], stored: Map<string, StoredCard[]>): string[] {
+  const nearMint = newest.filter(({ condition }) => condition === 'NM');
+  return [...Map.groupBy(nearMint, ({ printingId }) => printingId)].flatMap(
+    ([printingId, rows]) => {
+      const cards = stored.get(printingId) ?? [];
+      const alike = rows.every(
+        ({ market, low, date }) =>
+          (rows.length === 1 || (market ?? low) !== null) && date === rows[0]?.date,
+      );
+      const allListed = cards.every(
+        ({ id, delisted }) => !delisted && rows.some(({ cardId }) => cardId === id),
+      );
+      return alike && allListed ? [] : printingId;
+    },
+  );
+}
+
 /**
  * Writes a batch to history and, where nothing better is known, to the current prices. The days may
  * come in any order. Resolves to how many series kept the price that they had.
@@ -130,16 +157,21 @@ async function refreshTrends(db: Database, cardIds: string[]): Promise<void> {
 export async function writePrices(
   db: Database,
   batch: PriceRow[],
-  source: PriceSource,
+  origin: PriceOrigin,
 ): Promise<number> {
   if (batch.length === 0) return 0;
-  const rows = await withCardIds(db, batch);
+  const { source } = origin;
+  const stored = await cardsOf(
+    db,
+    batch.map(({ printingId }) => printingId),
+  );
+  const rows = await withCardIds(db, batch, stored);
   rows.sort((a, b) => +((a.date ?? '') > (b.date ?? '')) - +((a.date ?? '') < (b.date ?? '')));
   const newest = lastOfEach(rows, seriesOf);
 
   // History does not know who wrote a day, so a seller replaces only the day that it made current.
   await writeHistory(db, rows, source === 'seller');
-  const current = await writeCurrent(db, newest, source);
+  const current = await writeCurrent(db, newest, origin);
   const { won = [], lost = [] } = Object.groupBy(newest, (row) =>
     current.has(seriesOf(row)) ? 'won' : 'lost',
   );
@@ -148,6 +180,7 @@ export async function writePrices(
     db,
     lost.map(({ cardId }) => cardId),
   );
+  await markDroppedVariants(db, mayHaveDropped(newest, stored));
   return lost.length;
 }
 
@@ -162,11 +195,17 @@ export async function movePrices(db: Database, moves: Move[]): Promise<void> {
     SELECT to_id, condition, month, market, low FROM taken
     ON CONFLICT (card_id, condition, month) DO UPDATE
     SET ${overlayDays(sql`price_months`, sql`excluded`)}`);
+  const carried = sql`condition, imported_market, low, date, imported_on, source, import_id, file_id`;
+  await db.rows(sql`
+    INSERT INTO prices (card_id, ${carried})
+    SELECT to_id, ${carried} FROM prices JOIN ${given(moves, MOVE)} ON card_id = from_id
+    ${UNLESS_BETTER_KNOWN}`);
   await db.rows(sql`
     WITH taken AS (${taken(sql`prices`)})
-    INSERT INTO prices (card_id, condition, market, low, date, imported_on, source)
-    SELECT to_id, condition, market, low, date, imported_on, source FROM taken
-    ${UNLESS_BETTER_KNOWN}`);
+    UPDATE prices kept SET (pinned_market, pinned_on, pinned_until, pin_reason) =
+      (taken.pinned_market, taken.pinned_on, taken.pinned_until, taken.pin_reason)
+    FROM taken WHERE (kept.card_id, kept.condition) = (to_id, taken.condition)
+      AND taken.pinned_market IS NOT NULL AND kept.pinned_market IS NULL`);
   await refreshTrends(
     db,
     moves.map(({ toId }) => toId),
@@ -177,7 +216,7 @@ export async function movePrices(db: Database, moves: Move[]): Promise<void> {
 export async function pricedAmong(
   db: Database,
   printingIds: string[],
-  sources: PriceSource[] = ['own', 'feed', 'seller'],
+  sources: ImportedSource[] = ['own', 'feed', 'seller'],
 ): Promise<Set<string>> {
   if (printingIds.length === 0) return new Set();
   const rows = await db.rows<{ id: string }>(sql`

@@ -2,6 +2,7 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
+import { onlyRow } from '../../../db/rows';
 import { printings } from '../../../db/schema';
 import { columnOf, given } from './batches';
 import { addProvisionalCards } from './cards';
@@ -31,9 +32,17 @@ const COLUMNS = {
   tcgplayerId: 'int',
   sample: 'bool',
   catalogSet: 'text',
+  catalogSetCode: 'text',
+  catalogSetName: 'text',
+  feedSetCode: 'text',
+  feedSetName: 'text',
   groupId: 'int',
   productKey: 'text',
+  productName: 'text',
+  productNumber: 'text',
+  productUrl: 'text',
   productModifiedAt: 'text',
+  delisted: 'bool',
 };
 
 export type Printing = Pick<typeof printings.$inferSelect, keyof typeof COLUMNS>;
@@ -44,6 +53,20 @@ const listOf = (each: (column: string, field: string) => string): SQL =>
 
 /** The language of a game's products in the feed, and of a catalog row that names none. */
 export const usualLanguage = (game: Game): string => (game === 'pokemon-japan' ? 'ja' : 'en');
+
+/** What a printing says about its product while it has none. */
+export const NO_PRODUCT = {
+  tcgplayerId: null,
+  groupId: null,
+  feedSetCode: '',
+  feedSetName: '',
+  productKey: null,
+  productName: null,
+  productNumber: null,
+  productUrl: null,
+  productModifiedAt: null,
+  delisted: false,
+};
 
 export function blankPrinting(id: string, game: Game): Printing {
   return {
@@ -58,21 +81,20 @@ export function blankPrinting(id: string, game: Game): Printing {
     artNote: '',
     language: usualLanguage(game),
     releaseDate: null,
-    tcgplayerId: null,
     sample: false,
     catalogSet: null,
-    groupId: null,
-    productKey: null,
-    productModifiedAt: null,
+    catalogSetCode: '',
+    catalogSetName: '',
+    ...NO_PRODUCT,
   };
 }
 
 async function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
   // One JSON value reads several times faster than its rows.
-  const [{ rows }] = await db.rows<{ rows: Printing[] | null }>(sql`
+  const found = await db.rows<{ rows: Printing[] | null }>(sql`
     SELECT json_agg(p) AS rows
     FROM (SELECT ${listOf((column, field) => `${column} AS "${field}"`)} FROM printings WHERE ${where}) p`);
-  return rows ?? [];
+  return onlyRow(found).rows ?? [];
 }
 
 export async function printingsBy<Field extends 'id' | 'tcgplayerId'>(

@@ -13,6 +13,8 @@ export interface Product {
   name: string;
   artNote: string;
   number: string;
+  /** Its page at the marketplace. */
+  url: string | null;
   modifiedAt: string | null;
 }
 
@@ -44,6 +46,11 @@ export function withProduct(
     groupId,
     setKey: groupSetKey(groupId),
     productKey: productKeyOf(product.name, product.artNote),
+    feedSetCode: group.code,
+    feedSetName: group.name,
+    productName: product.name,
+    productNumber: product.number,
+    productUrl: product.url ?? old.productUrl,
     productModifiedAt: modifiedAt ?? old.productModifiedAt,
   };
 }

@@ -41,7 +41,7 @@ export async function followReferences(
   for (const reference of await referencesTo(db, target)) {
     const [table, column] = [sql.identifier(reference.table), sql.identifier(reference.column)];
     if (reference.unique) {
-      const incidental = sql`ARRAY['id', 'created_at', 'updated_at', ${reference.column}]`;
+      const incidental = sql`ARRAY['id', 'created_at', 'updated_at', 'import_id', 'file_id', ${reference.column}]`;
       await db.rows(sql`
         DELETE FROM ${table} moved USING ${given(moves, MOVE)}, ${table} kept
         WHERE moved.${column} = given.from_id AND kept.${column} = given.to_id

@@ -1,11 +1,14 @@
 import type { GradingCompany } from '@tcscan/contracts/cards';
 import type { Cents } from '@tcscan/contracts/money';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
+import { gradedSales, removedSales } from '../../../db/schema';
 import { newId } from '../../../db/schema/columns';
 import { textKeyOf } from '../keys';
+import { markCatalogChanged } from '../revision';
 import { given } from './batches';
 import { cardsOf, findVariant } from './cards';
+import type { Origin } from './origin';
 
 export interface SaleRow {
   printingId: string;
@@ -21,7 +24,10 @@ export interface SaleRow {
  * Returns a function that writes one file's sales, a batch at a time. Equal rows in a file are
  * separate sales; the same rows in a later import are not.
  */
-export function salesWriter(db: Database): (batch: SaleRow[]) => Promise<void> {
+export function salesWriter(
+  db: Database,
+  { importId, fileId }: Origin,
+): (batch: SaleRow[]) => Promise<void> {
   const seen = new Map<bigint, number>();
   return async (batch) => {
     const cards = await cardsOf(
@@ -41,8 +47,9 @@ export function salesWriter(db: Database): (batch: SaleRow[]) => Promise<void> {
       };
     });
     await db.rows(sql`
-      INSERT INTO graded_sales (id, printing_id, variant, company, grade, sold_price, sold_at, fingerprint)
-      SELECT * FROM ${given(rows, {
+      INSERT INTO graded_sales (id, printing_id, variant, company, grade, sold_price, sold_at,
+        fingerprint, import_id, file_id)
+      SELECT *, ${importId}::int, ${fileId}::int FROM ${given(rows, {
         id: 'text',
         printingId: 'text',
         variant: 'text',
@@ -52,6 +59,25 @@ export function salesWriter(db: Database): (batch: SaleRow[]) => Promise<void> {
         soldAt: 'date',
         fingerprint: 'text',
       })}
+      WHERE NOT EXISTS (
+        SELECT FROM removed_sales removed
+        WHERE (removed.printing_id, removed.fingerprint) = (given.printing_id, given.fingerprint))
       ON CONFLICT DO NOTHING`);
   };
+}
+
+/** Removes a wrong sale for good, and resolves to it. Null when there is no such sale. */
+export function removeGradedSale(
+  db: Database,
+  saleId: string,
+): Promise<typeof gradedSales.$inferSelect | null> {
+  return db.atomically(async () => {
+    const [sale] = await db.delete(gradedSales).where(eq(gradedSales.id, saleId)).returning();
+    if (!sale) return null;
+    const { printingId, fingerprint } = sale;
+    if (fingerprint)
+      await db.insert(removedSales).values({ printingId, fingerprint }).onConflictDoNothing();
+    await markCatalogChanged(db);
+    return sale;
+  });
 }

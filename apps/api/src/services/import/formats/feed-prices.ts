@@ -20,11 +20,15 @@ export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
 }
 
 /** Returns a function that writes one file's prices, a batch at a time. */
-export function feedPriceWriter(run: ImportRun): (prices: PriceRow[]) => Promise<void> {
+export function feedPriceWriter(
+  file: OpenFile,
+  run: ImportRun,
+): (prices: PriceRow[]) => Promise<void> {
   let hasPrices = false;
   return async (prices) => {
     hasPrices ||= prices.some(({ market, low }) => market !== null || low !== null);
-    if (hasPrices || prices.length < SUSPICIOUS_GAPS) return run.writePrices(prices, 'feed');
+    if (hasPrices || prices.length < SUSPICIOUS_GAPS)
+      return run.writePrices(prices, 'feed', file.report);
     run.report.distrustedGaps += prices.length;
     await withCardIds(run.db, prices);
   };
@@ -42,7 +46,7 @@ export const feedPricesFormat: Format = {
       const price = readFeedPrice(row, file);
       return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
     };
-    const write = feedPriceWriter(run);
+    const write = feedPriceWriter(file, run);
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
       await feedStep(run.db, async () => {
         const productIds = batch.map(({ productId }) => productId);

@@ -55,6 +55,7 @@ function readListing(row: Row, file: OpenFile, sealed: SealedNames): Listing | S
     groupId,
     number,
     ...parseProductName(game, name, number, rarity),
+    url: isWebUrl(row.link('url')) ? row.link('url') : null,
     modifiedAt: row.timestamp('modifiedOn'),
     imageUrls: imageUrlsOf(row),
     price: readFeedPrice(row, file),
@@ -124,7 +125,7 @@ export const feedProductsFormat: Format = {
   async load(file, run) {
     const { db } = run;
     const sealed: SealedNames = new Map();
-    const writeFeedPrices = feedPriceWriter(run);
+    const writeFeedPrices = feedPriceWriter(file, run);
     const read = (row: Row): Listing | Skip => readListing(row, file, sealed);
 
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {

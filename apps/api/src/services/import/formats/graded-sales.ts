@@ -29,8 +29,9 @@ export const gradedSalesFormat: Format = {
   name: 'graded sales',
   columns: ['printingId', 'company', 'grade', 'soldPrice', 'soldAt'],
   dateColumn: 'soldAt',
-  async load(file, { db }) {
-    const write = salesWriter(db);
+  async load(file, run) {
+    const { db } = run;
+    const write = salesWriter(db, await run.originOf(file.report));
     for await (const batch of readBatches(file, readSale))
       await writeStep(db, async () => write(await withPrintings(db, batch, file.report)));
   },

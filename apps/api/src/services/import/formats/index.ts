@@ -26,5 +26,5 @@ export function missingColumns(format: Format, header: string[]): string[] {
   return format.columns
     .map((names) => [names].flat())
     .filter((names) => !names.some((name) => header.includes(columnKeyOf(name))))
-    .map(([name]) => name);
+    .flatMap((names) => names.slice(0, 1));
 }

@@ -36,7 +36,7 @@ export const ownPricesFormat: Format = {
         const { named = [], unnamed = [] } = Object.groupBy(known, ({ variant }) =>
           variant ? 'named' : 'unnamed',
         );
-        await run.writePrices(named, 'own');
+        await run.writePrices(named, 'own', file.report);
         if (unnamed.length === 0) return;
 
         const cards = await cardsOf(
@@ -45,14 +45,15 @@ export const ownPricesFormat: Format = {
         );
         const ofOnlyVariant = unnamed.flatMap((price) => {
           const variants = cards.get(price.printingId)?.map(({ variant }) => variant) ?? [];
-          if (variants.length === 1) return { ...price, variant: variants[0] };
+          const [variant] = variants;
+          if (variant && variants.length === 1) return { ...price, variant };
           file.report.reject(
             price.place,
             `variant is empty, and could be ${variants.sort().join(' or ')}.`,
           );
           return [];
         });
-        await run.writePrices(ofOnlyVariant, 'own');
+        await run.writePrices(ofOnlyVariant, 'own', file.report);
       });
     }
   },

@@ -67,7 +67,8 @@ export const sellerExportFormat: Format = {
       for (const offer of batch) {
         const found = await finder.find(offer);
         const ids = found.flatMap(({ id, language }) => (language === offer.language ? id : []));
-        if (ids.length === 1) matched.push({ ...offer.price, printingId: ids[0] });
+        const [printingId] = ids;
+        if (printingId && ids.length === 1) matched.push({ ...offer.price, printingId });
         else if (ids.length > 1)
           report.reject(
             offer.place,
@@ -82,7 +83,7 @@ export const sellerExportFormat: Format = {
         );
         const prices = matched.filter((row) => findVariant(cards.get(row.printingId), row.variant));
         report.skipped.add('in a finish that the catalog lacks', matched.length - prices.length);
-        await run.writePrices(prices, 'seller');
+        await run.writePrices(prices, 'seller', report);
       });
     }
   },

@@ -45,9 +45,9 @@ export async function joinByNumber(game: Game, setKey: string, run: ImportRun): 
   );
   for (const same of byNumber.values()) {
     const free = same.filter(({ catalogSet }) => catalogSet === null);
-    if (free.length === 0) continue;
+    const [product] = free;
+    if (!product) continue;
     for (const row of same.filter(({ tcgplayerId }) => tcgplayerId === null)) {
-      const [product] = free;
       const alike = plainNameKey(row) === plainNameKey(product) && notesAgree(row, product);
       if (same.length === 2 && alike) mergers.push({ row, product });
       else reportAmbiguous(row, free, 'only a tcgplayerId can say so', run);

@@ -43,7 +43,8 @@ function groupByProducts(slices: Slice[]): number | undefined {
 
 /** For each catalog set, the feed's group that it is: by shared products, else name, else code. */
 function matchGroups(sets: Map<string, Slice[]>, groups: ProductGroup[]): Map<string, number> {
-  const [names, shortNames, codes, guesses] = [0, 1, 2, 3].map(() => new SetDirectory<number>());
+  const directory = (): SetDirectory<number> => new SetDirectory();
+  const [names, shortNames, codes, guesses] = [directory(), directory(), directory(), directory()];
   for (const { id, name, code, guessedName } of groups) {
     names.add(name, id);
     shortNames.add(withoutSeriesCode(name), id);
@@ -52,7 +53,7 @@ function matchGroups(sets: Map<string, Slice[]>, groups: ProductGroup[]): Map<st
   }
   const matches = new Map<string, number>();
   for (const [catalogSet, slices] of sets) {
-    const [{ setName, setCode }] = slices;
+    const { setName = '', setCode = '' } = slices[0] ?? {};
     const groupId =
       groupByProducts(slices) ??
       names.only(setName) ??

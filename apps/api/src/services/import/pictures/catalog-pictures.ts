@@ -61,7 +61,9 @@ export async function loadPictures(
       const bytes = await readPictureFile(resolve(dirname(file.path), image.replaceAll('\\', '/')));
       const source = hashOf(bytes);
       if (sources.get(faceKeyOf({ printingId, face })) === source) return [];
-      return [{ printingId, face, source, key: await storePicture(run.files, bytes) }];
+      return [
+        { printingId, face, source, origin: 'catalog', key: await storePicture(run.files, bytes) },
+      ];
     } catch (error) {
       if (!(error instanceof BadRow || error instanceof UnreadablePhoto)) throw error;
       const reason = error instanceof UnreadablePhoto ? PICTURE_FAULTS[error.fault] : error.message;

@@ -35,7 +35,7 @@ async function fetchFromHost(
   async function fetchOne(link: Link, stored: StoredPicture[], missing: number[]): Promise<void> {
     if (failuresInARow >= FAILURES_BEFORE_GIVING_UP) return;
     try {
-      const { bytes } = await downloadFirst(sizesOf(link.url), rules);
+      const bytes = await downloadFirst(sizesOf(link.url), rules);
       failuresInARow = 0;
       stored.push({ ...link, source: link.url, key: await storePicture(run.files, bytes) });
     } catch (error) {
@@ -56,8 +56,9 @@ async function fetchFromHost(
       .where(and(eq(pictureLinks.host, host), gt(pictureLinks.id, after), isDue))
       .orderBy(pictureLinks.id)
       .limit(LINKS_PER_STEP);
-    if (links.length === 0) return;
-    after = links[links.length - 1].id;
+    const last = links.at(-1);
+    if (!last) return;
+    after = last.id;
 
     const [stored, missing]: [StoredPicture[], number[]] = [[], []];
     await pLimit(DOWNLOADS_AT_ONCE).map(links, (link) => fetchOne(link, stored, missing));

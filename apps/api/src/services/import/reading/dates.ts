@@ -14,12 +14,12 @@ const withoutTime = (text: string): string => text.replace(TIME_OF_DAY, '');
 
 /** Whether a date like 3/4/2025 needs its file's other dates to be understood. */
 export function lacksOrder(text: string): boolean {
-  const [, first, separator, second] = YEAR_LAST.exec(withoutTime(text)) ?? [];
+  const [, first, separator, second = ''] = YEAR_LAST.exec(withoutTime(text)) ?? [];
   return !!first && separator !== '.' && +first !== +second && !orderShownBy(text);
 }
 
 export function orderShownBy(text: string): DayOrder | undefined {
-  const [, first, , second] = YEAR_LAST.exec(withoutTime(text)) ?? [];
+  const [, first = '', , second = ''] = YEAR_LAST.exec(withoutTime(text)) ?? [];
   return +first > 12 ? 'day-first' : +second > 12 ? 'month-first' : undefined;
 }
 
