@@ -15,11 +15,16 @@ const child = spawn(bun, [main, ...process.argv.slice(2)], {
   stdio: 'inherit',
   env: { ...process.env, TCSCAN_LAUNCHER_PID: String(process.pid) },
 });
-for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => child.kill(signal));
+function stop(signal) {
+  child.kill(signal);
+  // One long statement of the embedded database keeps the child from hearing the signal.
+  setTimeout(() => child.kill('SIGKILL'), 9000);
+}
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stop);
 child.on('exit', (code) => process.exit(code ?? 1));
 
 // npm passes a signal only to the shell that it started us from, which dies and leaves us behind.
 if (process.env.npm_lifecycle_script?.includes('tcscan')) {
   const shell = process.ppid;
-  setInterval(() => process.ppid !== shell && child.kill(), 200);
+  setInterval(() => process.ppid !== shell && stop('SIGTERM'), 200);
 }

@@ -3,6 +3,14 @@ import { Refusal } from './errors';
 import type { Services } from './services';
 import type { IndexProgress } from './services/recognition/picture-index';
 
+export interface Tls {
+  cert: string;
+  key: string;
+}
+
+/** A request that takes longer to finish is cut off, and its client sends it again. */
+const DRAIN_MS = 3000;
+
 export interface Server {
   port: number;
   /** Starts jobs and the scanner. Until it resolves, health and scans answer 503. */
@@ -11,12 +19,12 @@ export interface Server {
   stop(): Promise<void>;
 }
 
-export function startServer(services: Services, hostname: string): Server {
+export function startServer(services: Services, hostname: string, tls?: Tls): Server {
   const { settings, jobs } = services.platform;
   const app = createApp(services);
   try {
     // Without `reusePort: false` a second server would silently share the port.
-    app.listen({ hostname, port: settings.PORT, reusePort: false, idleTimeout: 60 });
+    app.listen({ hostname, port: settings.PORT, reusePort: false, idleTimeout: 60, tls });
   } catch (cause) {
     const message = `Cannot listen on ${hostname}:${settings.PORT}. If it is in use, set another PORT.`;
     throw new Refusal('unavailable', message, { cause });
@@ -32,7 +40,10 @@ export function startServer(services: Services, hostname: string): Server {
       services.pictureIndex.watch();
     },
     async stop() {
+      const listener = app.server;
+      const cutOff = setTimeout(() => void listener?.stop(true), DRAIN_MS);
       await app.stop();
+      clearTimeout(cutOff);
     },
   };
 }

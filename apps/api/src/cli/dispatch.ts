@@ -20,11 +20,11 @@ export async function dispatch(
   }
 
   // Loaded late, because a forwarded command needs none of it.
-  const { openRuntime } = await import('../runtime');
+  const { openLocked } = await import('./open-locked');
   const { acceptCommands } = await import('./control-server');
   const { runCommand } = await import('./commands');
-  const signal = stopSignal();
-  const { services, close } = await openRuntime({ settings, workDir, demo: false });
+  const signal = stopSignal(1);
+  const { services, close } = await openLocked({ settings, workDir, demo: false });
   const stopAccepting = await acceptCommands(services, false, signal);
   const succeeded = await runCommand(command, { services, terminal, signal, cwd: process.cwd() });
   await stopAccepting();

@@ -23,7 +23,8 @@ program
   .command('serve')
   .description('serve the API, the web app and the support console on PORT')
   .option('--demo', 'add the sample catalog and free plan changes', false)
-  .option('--host <host>', 'the address to listen on', '127.0.0.1')
+  .option('--host <host>', 'the address to listen on (default: 127.0.0.1, or all with --https)')
+  .option('--https', 'serve phones on this network, with a local certificate', false)
   .action(async (options: ServeOptions) => {
     const settings = readSettings(process.env);
     succeeded = await (await import('./serve')).serve(options, settings, terminal);
@@ -72,6 +73,15 @@ program
   .action(async (file: string, { replace }: { replace: boolean }) => {
     const settings = readSettings(process.env);
     succeeded = await (await import('./restore')).restore(file, replace, settings, terminal);
+  });
+
+program
+  .command('move')
+  .description(
+    'copy the embedded database to DATABASE_URL, and its files to S3; the server must be stopped',
+  )
+  .action(async () => {
+    succeeded = await (await import('./move')).move(readSettings(process.env), terminal);
   });
 
 try {

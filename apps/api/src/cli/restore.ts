@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import { format } from 'date-fns';
-import { holdsData, unpackArchive } from '../backup/archive';
+import { holdsData, unpackArchive } from '../backup/unpack-archive';
 import { Refusal } from '../errors';
 import type { Settings } from '../settings';
 import { tryLock, workDirOf } from './instance-lock';
@@ -25,7 +25,7 @@ export async function restore(
     throw new Refusal('conflict', `${DATA_DIR} already holds data. ${advice}`);
   }
   const asideDir = join(DATA_DIR, `replaced-${format(new Date(), 'yyyy-MM-dd-HHmmss')}`);
-  await unpackArchive(file, DATA_DIR, asideDir);
+  await unpackArchive(file, settings, asideDir);
   terminal.print(`Restored ${file} into ${DATA_DIR}`);
   if (occupied) terminal.print(`The data that was there is now in ${asideDir}`);
   return true;

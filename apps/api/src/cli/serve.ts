@@ -1,17 +1,21 @@
 import { once } from 'node:events';
+import { isIP } from 'node:net';
+import { renderUnicodeCompact } from 'uqr';
 import { Refusal } from '../errors';
-import { openRuntime } from '../runtime';
 import { startServer } from '../server';
 import type { Settings } from '../settings';
 import { readControlAddress } from './control-client';
 import { acceptCommands } from './control-server';
 import { tryLock, workDirOf } from './instance-lock';
+import { localAddresses, localCertificate } from './local-certificate';
+import { openLocked } from './open-locked';
 import { stopSignal } from './stop-signal';
 import type { Terminal } from './terminal';
 
 export interface ServeOptions {
   demo: boolean;
-  host: string;
+  https: boolean;
+  host?: string;
 }
 
 /** Time for a server that was just told to stop to let go of its folder. */
@@ -39,19 +43,30 @@ async function claimWorkDir(settings: Settings, terminal: Terminal): Promise<str
 }
 
 export async function serve(
-  { demo, host }: ServeOptions,
+  { demo, https, host = https ? '0.0.0.0' : '127.0.0.1' }: ServeOptions,
   settings: Settings,
   terminal: Terminal,
 ): Promise<boolean> {
+  if (https && !isIP(host))
+    throw new Refusal('invalid', 'With --https, --host must be an IP address.');
   const workDir = await claimWorkDir(settings, terminal);
-  const stopping = stopSignal();
+  const stopping = stopSignal(0);
   const stopped = once(stopping, 'abort');
-  const { services, close } = await openRuntime({ settings, workDir, demo });
-  const server = startServer(services, host);
+  const { services, close } = await openLocked({ settings, workDir, demo });
+  const address = https && host === '0.0.0.0' ? (localAddresses()[0] ?? '127.0.0.1') : host;
+  const tls = https ? await localCertificate(settings.DATA_DIR, address) : undefined;
+  const server = startServer(services, host, tls);
+  const url = `${https ? 'https' : 'http'}://${isIP(address) === 6 ? `[${address}]` : address}:${server.port}`;
+  if (https) settings.PUBLIC_URL ??= url;
   const stopAccepting = await acceptCommands(services, true, stopping);
 
   const announce = (): void => {
-    const url = `http://${host.includes(':') ? `[${host}]` : host}:${server.port}`;
+    if (https) {
+      terminal.print(renderUnicodeCompact(url, { border: 2 }));
+      terminal.print(
+        "Point a phone on this network at the code, and accept this server's certificate once.",
+      );
+    }
     terminal.print(`Open the app at ${url} and the support console at ${url}/console`);
     if (demo) terminal.print('This is a demo: sample cards are loaded and plan changes are free.');
     if (!settings.SMTP_URL)

@@ -1,14 +1,14 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import type { CommandContext } from '.';
-import { writeArchive } from '../../backup/archive';
+import { writeArchive } from '../../backup/write-archive';
 import { Refusal } from '../../errors';
 
 export async function backupCommand(
   { file }: { file: string },
-  { services: { platform }, terminal, cwd }: CommandContext,
+  { services: { platform, accountDeletion }, terminal, cwd, signal }: CommandContext,
 ): Promise<boolean> {
-  const { DATA_DIR, DATABASE_URL, S3_BUCKET } = platform.settings;
+  const { DATABASE_URL, S3_BUCKET } = platform.settings;
   if (DATABASE_URL) {
     throw new Refusal(
       'invalid',
@@ -17,7 +17,8 @@ export async function backupCommand(
   }
   const path = resolve(cwd, file);
   if (existsSync(path)) throw new Refusal('conflict', `${file} exists. Choose a new name.`);
-  await writeArchive(platform.db, DATA_DIR, path);
+  await accountDeletion.purgeAll();
+  await writeArchive(platform, path, signal);
   terminal.print(`Saved ${path}`);
   if (S3_BUCKET) terminal.note('Photos and pictures in the S3 bucket are not in it.');
   return true;
