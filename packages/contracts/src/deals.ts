@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { bookAmountSchema, centsIn, denominationSchema, recordCurrencySchema } from './books';
-import { cardSchema, conditionSchema } from './cards';
+import { cardSchema } from './cards';
+import { copySchema } from './copy';
 import { endpoint, idParams, idSchema, pageOf, pageQuery, timestampSchema } from './endpoint';
 import { fromCents, toCents } from './money';
 
@@ -43,7 +44,7 @@ const netOf = ({ cashIn = 0, cashOut = 0 }: Partial<Cash>): number =>
 /** One physical card. */
 const newItemSchema = z.object({
   cardId: idSchema,
-  condition: conditionSchema.default('NM'),
+  ...copySchema.partial().shape,
   price: bookAmountSchema,
   direction: directionSchema,
   /** What a card going out cost. Needed, and used, only when it is not in stock. */
@@ -52,6 +53,8 @@ const newItemSchema = z.object({
 
 export const newDealSchema = z
   .object({
+    /** A client may choose it, and then learn from `getDeal` whether a lost request arrived. */
+    id: z.uuid().optional(),
     type: z.enum(DEAL_TYPES),
     showId: idSchema.nullish(),
     currency: recordCurrencySchema,
@@ -85,7 +88,7 @@ export type NewDeal = z.output<typeof newDealSchema>;
 
 const dealItemSchema = z.object({
   cardId: z.string(),
-  condition: conditionSchema,
+  ...copySchema.shape,
   price: z.number(),
   direction: directionSchema,
   /** What a card going out had cost. */
@@ -97,6 +100,10 @@ const dealSchema = denominationSchema.extend({
   userId: z.string(),
   type: z.enum(DEAL_TYPES),
   lotId: z.string().nullable(),
+  /** The customer of its lot. */
+  customerLabel: z.string().nullable(),
+  /** Of its three dearest cards. */
+  cardNames: z.array(z.string()),
   showId: z.string().nullable(),
   showName: z.string().nullable(),
   items: z.array(dealItemSchema),
@@ -105,6 +112,8 @@ const dealSchema = denominationSchema.extend({
   /** The prices of the cards going out, less their cost. */
   profit: z.number(),
   createdAt: timestampSchema,
+  /** A voided deal is kept, and counts for nothing. */
+  voidedAt: timestampSchema.nullable(),
 });
 export type Deal = z.infer<typeof dealSchema>;
 
@@ -141,4 +150,13 @@ export const recordDeal = endpoint({
   access: 'pro',
   body: newDealSchema,
   reply: dealSchema,
+});
+
+export const voidDeal = endpoint({
+  method: 'POST',
+  path: '/deals/:id/void',
+  summary: 'Mark a deal as void and put its stock back as it was. A second call does nothing',
+  access: 'pro',
+  params: idParams,
+  reply: dealDetailSchema,
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bookAmountSchema, denominationSchema, recordCurrencySchema } from './books';
-import { conditionSchema, pricedCardSchema } from './cards';
+import { copySchema } from './copy';
 import {
   endpoint,
   idParams,
@@ -13,6 +13,7 @@ import {
 } from './endpoint';
 import { percentSchema } from './money';
 import { lotTotalsSchema, quoteSchema } from './offer';
+import { pricedCopySchema } from './priced-copy';
 
 export const MAX_LOT_ITEMS = 2000;
 
@@ -28,9 +29,8 @@ const lotItemSchema = quoteSchema.extend({
   id: z.string(),
   lotId: z.string(),
   cardId: z.string(),
-  condition: conditionSchema,
   offerOverride: z.number().nullable(),
-  ...pricedCardSchema.shape,
+  ...pricedCopySchema.shape,
 });
 export type LotItem = z.infer<typeof lotItemSchema>;
 
@@ -39,6 +39,7 @@ const lotSummarySchema = denominationSchema.extend({
   userId: z.string(),
   customerLabel: z.string(),
   buyPct: z.number(),
+  useEstimates: z.boolean(),
   status: statusSchema,
   createdAt: timestampSchema,
   totals: lotTotalsSchema,
@@ -50,12 +51,15 @@ const lotSchema = lotSummarySchema.extend({
   items: z.array(lotItemSchema),
   /** The deal that accepting it made. */
   dealId: z.string().nullable(),
+  dealVoided: z.boolean(),
 });
 export type Lot = z.infer<typeof lotSchema>;
 
 export const lotFormSchema = z.object({
   customerLabel: typedText('Customer', 80),
   buyPct: percentSchema,
+  /** A condition without a price takes its estimate instead of the Near Mint price. */
+  useEstimates: z.boolean(),
 });
 export type LotForm = z.infer<typeof lotFormSchema>;
 
@@ -72,8 +76,8 @@ export const listLots = endpoint({
 });
 
 const newLotSchema = lotFormSchema
-  .partial({ buyPct: true })
-  .extend({ currency: recordCurrencySchema });
+  .partial({ buyPct: true, useEstimates: true })
+  .extend({ id: z.uuid().optional(), currency: recordCurrencySchema });
 export type NewLot = z.output<typeof newLotSchema>;
 
 export const createLot = endpoint({
@@ -98,7 +102,7 @@ export const updateLot = endpoint({
   ...ONE_LOT,
   method: 'PATCH',
   path: '/lots/:id',
-  summary: 'Change the customer label or buy percentage, which reopens an offered lot',
+  summary: 'Change the customer label, or the terms, which reopens an offered lot',
   body: lotFormSchema.partial(),
 });
 
@@ -136,11 +140,11 @@ export const declineLot = endpoint({
 export const overrideSchema = z.object({ offerOverride: bookAmountSchema.nullable() });
 
 const itemChangesSchema = overrideSchema
-  .extend({ cardId: idSchema, condition: conditionSchema })
+  .extend({ cardId: idSchema, ...copySchema.shape })
   .partial();
 export type LotItemChanges = z.infer<typeof itemChangesSchema>;
 
-/** A client may choose the id, so that its queued edits can refer to the item. */
+/** A client may choose the id, so that its queued edits can refer to the item. An id in use adds nothing. */
 const newItemSchema = itemChangesSchema.extend({ id: z.uuid().optional(), cardId: idSchema });
 export type NewLotItem = z.infer<typeof newItemSchema>;
 
@@ -159,7 +163,7 @@ const itemParams = idParams.extend({ itemId: idSchema });
 export const updateLotItem = endpoint({
   method: 'PATCH',
   path: '/lots/:id/items/:itemId',
-  summary: "Change an item's card, condition or offer override, and reprice it",
+  summary: "Change an item's card, copy or offer override, and reprice it",
   access: 'pro',
   params: itemParams,
   body: itemChangesSchema,

@@ -1,18 +1,20 @@
 import { z } from 'zod';
-import { centsIn, DOLLARS, exchange, smallestCoinOf, type Denomination } from './books';
-import { valueAt, type Condition, type MarketPrice } from './cards';
+import { centsIn, smallestCoinOf, type Denomination } from './books';
 import { fromCents, percentOf, toCents } from './money';
+import { valueOf, type Pricing, type ValuedCopy } from './valuation';
 
 // The arithmetic of a buy lot, for the app and the server alike.
 
 export interface Terms extends Denomination {
   buyPct: number;
+  /** A condition without a price takes its estimate instead of the Near Mint price. */
+  useEstimates?: boolean;
 }
 
 export const quoteSchema = z.object({
   /** Null when the card has no price. */
   marketValue: z.number().nullable(),
-  /** The condition has no price, so the Near Mint price stands in. */
+  /** The value is that of another condition, language or variant. */
   estimated: z.boolean(),
   /** Null when there is neither a price nor an override. */
   offer: z.number().nullable(),
@@ -31,11 +33,11 @@ export function offerFor(
 
 /** A card at today's prices. */
 export function quote(
-  line: { prices: MarketPrice[]; condition: Condition; offerOverride: number | null },
+  line: Pricing & ValuedCopy & { offerOverride: number | null },
   terms: Terms,
 ): Quote {
-  const { market, estimated } = valueAt(line.prices, line.condition);
-  const marketValue = market === null ? null : fromCents(exchange(toCents(market), DOLLARS, terms));
+  const pricing = terms.useEstimates ? line : { prices: line.prices, slabValue: line.slabValue };
+  const { market: marketValue, estimated } = valueOf(pricing, line, terms);
   return { marketValue, estimated, offer: offerFor(marketValue, line.offerOverride, terms) };
 }
 

@@ -21,6 +21,7 @@ const statusSchema = z.enum(['active', 'closed']);
 
 /** The amount is in the show's currency. */
 export const newExpenseSchema = z.object({
+  id: z.uuid().optional(),
   category: z.enum(EXPENSE_CATEGORIES, { error: 'Choose a category.' }),
   amount: bookAmountSchema,
   note: z.string().trim().max(200, 'A note can have at most 200 characters.').default(''),
@@ -64,6 +65,7 @@ export const listShows = endpoint({
 
 const DATE_RULE = 'Choose the first day of the show.';
 const newShowSchema = z.object({
+  id: z.uuid().optional(),
   name: typedText('Name', 80),
   startDate: z.iso.date({ error: DATE_RULE }).refine((day) => day >= '1900', DATE_RULE),
   currency: recordCurrencySchema,

@@ -19,7 +19,7 @@ export function collectionRoutes({ binders, entries, portfolio, wishlist }: Serv
     route(listCollection, ({ user, query }) => entries.list(user.id, query)),
     route(getCollectionTotals, ({ user, query }) => portfolio.totals(user.id, query)),
     route(listSnapshots, ({ user, query }) => portfolio.history(user.id, query)),
-    route(addEntry, async ({ user, body }) => (await entries.add(user.id, [body]))[0]),
+    route(addEntry, ({ user, body }) => entries.addOne(user.id, body)),
     route(editEntries, async ({ user, body }) => {
       await entries.remove(user.id, body.remove);
       await entries.add(user.id, body.add);

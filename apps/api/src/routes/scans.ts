@@ -11,7 +11,7 @@ import {
 import { getSlabValue } from '@tcscan/contracts/slab-value';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
-import { slabValuesOf } from '../services/scans/slab-values';
+import { slabValuesOf } from '../services/prices/slab-values';
 
 export function scanRoutes({ cards, platform, scanning, scanHistory }: Services): Route[] {
   return [

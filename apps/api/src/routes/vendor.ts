@@ -1,4 +1,4 @@
-import { getDeal, listDeals, recordDeal } from '@tcscan/contracts/deals';
+import { getDeal, listDeals, recordDeal, voidDeal } from '@tcscan/contracts/deals';
 import { OK } from '@tcscan/contracts/endpoint';
 import {
   acceptLot,
@@ -21,7 +21,7 @@ import {
   listShows,
   removeExpense,
 } from '@tcscan/contracts/shows';
-import { listStock } from '@tcscan/contracts/stock';
+import { adjustStock, getStockTotals, listAdjustments, listStock } from '@tcscan/contracts/stock';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
@@ -46,7 +46,12 @@ export function vendorRoutes({ vendor }: Services): Route[] {
     route(listDeals, ({ user, query }) => deals.list(user.id, query)),
     route(getDeal, ({ user, params }) => deals.get(user.id, params.id)),
     route(recordDeal, ({ user, body }) => deals.record(user.id, body)),
+    route(voidDeal, ({ user, params }) => deals.void(user.id, params.id)),
+
     route(listStock, ({ user, query }) => stock.list(user.id, query)),
+    route(getStockTotals, ({ user, query }) => stock.totals(user.id, query)),
+    route(listAdjustments, ({ user, query }) => stock.adjustments(user.id, query)),
+    route(adjustStock, ({ user, params, body }) => stock.adjust(user.id, params.id, body)),
 
     route(listShows, ({ user, query }) => shows.list(user.id, query)),
     route(getShow, ({ user, params }) => shows.get(user.id, params.id)),

@@ -94,5 +94,7 @@ export async function busyAccount(server: TestServer) {
     tickets,
     wishlist: await idOf('/wishlist', { cardId }),
   };
+  [{ id: ids.stock }] = (await make('/stock', undefined, user, 'GET')).items;
+  await make(`/stock/${ids.stock}/adjustments`, { change: 1, reason: words });
   return { user, words, ids, cardId, photoKey, deal: { type: 'buy', items } };
 }

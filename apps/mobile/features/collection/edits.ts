@@ -1,6 +1,8 @@
 import type { Binder } from '@tcscan/contracts/binders';
 import type { PricedCard } from '@tcscan/contracts/cards';
 import {
+  copyOfEntry,
+  entryFieldsOf,
   MAX_BATCH,
   NEW_ENTRY,
   withChanges,
@@ -18,9 +20,8 @@ import { queueEdit } from './edit-queue';
 export type Addition = PricedCard & Partial<EntryFields>;
 
 export function fieldsOf(entry: CollectionItem): EntryFields {
-  const { kind, condition, gradeCompany, gradeValue, quantity, binderId } = entry;
-  const purchasePrice = entry.purchasePriceTyped;
-  return { kind, condition, gradeCompany, gradeValue, quantity, binderId, purchasePrice };
+  const { quantity, binderId, purchasePriceTyped: purchasePrice } = entry;
+  return { ...entryFieldsOf(copyOfEntry(entry)), quantity, binderId, purchasePrice };
 }
 
 const asShown = (

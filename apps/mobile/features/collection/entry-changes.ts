@@ -17,6 +17,8 @@ export const NO_TOTALS: CollectionTotals = {
   cardCount: 0,
   unpricedCount: 0,
   estimatedCount: 0,
+  cost: 0,
+  gain: 0,
 };
 
 export function matching(

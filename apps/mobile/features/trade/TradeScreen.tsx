@@ -1,5 +1,5 @@
 import type { Condition, PricedCard } from '@tcscan/contracts/cards';
-import type { CollectionTotals } from '@tcscan/contracts/collection';
+import type { Totals } from '@tcscan/contracts/valuation';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -14,7 +14,7 @@ import { formatAmount, useMoney } from '@/lib/money';
 import { SIDE_NAMES, totalsOf, type Side, type TradeLine } from './trade';
 import { TradeColumn } from './TradeColumn';
 
-function Difference({ give, get }: Record<Side, CollectionTotals>): ReactElement {
+function Difference({ give, get }: Record<Side, Totals>): ReactElement {
   const { currency, note } = useMoney();
   const gain = get.totalValue - give.totalValue;
   const amount = formatAmount(Math.abs(gain), currency);

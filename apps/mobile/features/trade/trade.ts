@@ -1,5 +1,5 @@
 import { valueAt, type Condition, type PricedCard } from '@tcscan/contracts/cards';
-import type { CollectionTotals } from '@tcscan/contracts/collection';
+import type { Totals } from '@tcscan/contracts/valuation';
 import { fromCents, toCents } from '@tcscan/contracts/money';
 
 export const SIDE_NAMES = { give: 'You give', get: 'You get' } as const;
@@ -13,7 +13,7 @@ export interface TradeLine extends PricedCard {
 }
 
 /** In the currency on screen. Each line is rounded first, so the total is the sum of what is shown. */
-export function totalsOf(lines: TradeLine[], perDollar: number): CollectionTotals {
+export function totalsOf(lines: TradeLine[], perDollar: number): Totals {
   const values = lines.map(({ prices, condition }) => valueAt(prices, condition));
   const cents = values.reduce((sum, { market }) => sum + toCents((market ?? 0) * perDollar), 0);
   return {

@@ -1,6 +1,7 @@
-import type { Condition, GradingCompany } from '@tcscan/contracts/cards';
+import type { Condition } from '@tcscan/contracts/cards';
 import type { EntryState } from '@tcscan/contracts/collection';
 import type { Game } from '@tcscan/contracts/games';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -28,6 +29,8 @@ export const binders = pgTable(
     userId: ownerColumn(),
     name: text().notNull(),
     createdAt: createdAtColumn(),
+    /** The import that made it, which undoing that import looks for. */
+    importId: text(),
   },
   (table) => [primaryKey({ columns: [table.userId, table.id] })],
 );
@@ -41,12 +44,16 @@ export const collectionItems = pgTable(
     cardId: cardColumn().notNull(),
     kind: text().$type<EntryState['kind']>().notNull(),
     condition: text().$type<Condition>(),
-    gradeCompany: text().$type<GradingCompany>(),
+    gradeCompany: text().$type<EntryState['gradeCompany']>(),
     gradeValue: doublePrecision(),
+    cert: text(),
+    language: text(),
+    unlistedVariant: text(),
     quantity: integer().notNull(),
     purchasePrice: typedAmountColumn(),
     binderId: text(),
     addedAt: createdAtColumn(),
+    importId: text(),
     // Copied from the catalog. The value of one copy holds only while `valuedAt` is its revision.
     game: text().$type<Game>(),
     value: cents(),
@@ -63,6 +70,9 @@ export const collectionItems = pgTable(
     index().on(table.userId, table.position),
     index().on(table.binderId, table.position),
     index().on(table.cardId),
+    index()
+      .on(table.userId, table.cert)
+      .where(sql`cert IS NOT NULL`),
   ],
 );
 

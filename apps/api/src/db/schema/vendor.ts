@@ -1,7 +1,9 @@
 import type { Condition } from '@tcscan/contracts/cards';
+import type { Slab } from '@tcscan/contracts/copy';
 import type { DealType, Direction } from '@tcscan/contracts/deals';
 import type { LotStatus } from '@tcscan/contracts/lots';
 import type { ExpenseCategory } from '@tcscan/contracts/shows';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -9,6 +11,7 @@ import {
   doublePrecision,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
@@ -27,9 +30,12 @@ const ownedInCurrency = () => ({
   perDollar: doublePrecision().notNull(),
 });
 
-const cardInCondition = () => ({
+const copyOfCard = () => ({
   cardId: cardColumn().notNull(),
   condition: text().$type<Condition>().notNull(),
+  language: text(),
+  unlistedVariant: text(),
+  slab: jsonb().$type<Slab>(),
 });
 
 const arrivalOrder = () => bigint({ mode: 'number' }).generatedByDefaultAsIdentity();
@@ -41,10 +47,11 @@ export const lots = pgTable(
     ...ownedInCurrency(),
     customerLabel: text().notNull(),
     buyPct: doublePrecision().notNull(),
+    useEstimates: boolean().notNull().default(false),
     status: text().$type<LotStatus>().notNull().default('open'),
     createdAt: createdAtColumn(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.createdAt, table.id)],
 );
 
 export const lotItems = pgTable(
@@ -55,7 +62,7 @@ export const lotItems = pgTable(
       .notNull()
       .references(() => lots.id, CASCADE),
     position: arrivalOrder(),
-    ...cardInCondition(),
+    ...copyOfCard(),
     offerOverride: cents(),
     /** As frozen when the lot last stopped being open. An open lot reads today's prices instead. */
     marketValue: cents(),
@@ -71,8 +78,9 @@ export const shows = pgTable(
     name: text().notNull(),
     startDate: date().notNull(),
     closedAt: moment(),
+    createdAt: createdAtColumn(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.createdAt, table.id)],
 );
 
 export const expenses = pgTable(
@@ -85,11 +93,12 @@ export const expenses = pgTable(
     category: text().$type<ExpenseCategory>().notNull(),
     amount: cents().notNull(),
     note: text().notNull(),
+    createdAt: createdAtColumn(),
   },
   (table) => [index().on(table.showId)],
 );
 
-/** A deal never changes once recorded. */
+/** A deal never changes once recorded, except to be marked void. */
 export const deals = pgTable(
   'deals',
   {
@@ -105,8 +114,12 @@ export const deals = pgTable(
     revenue: cents().notNull(),
     costOfGoods: cents().notNull(),
     createdAt: createdAtColumn(),
+    voidedAt: moment(),
   },
-  (table) => [index().on(table.userId, table.id), index().on(table.showId, table.id)],
+  (table) => [
+    index().on(table.userId, table.createdAt, table.id),
+    index().on(table.showId, table.createdAt, table.id),
+  ],
 );
 
 export const dealItems = pgTable(
@@ -116,23 +129,45 @@ export const dealItems = pgTable(
       .notNull()
       .references(() => deals.id, CASCADE),
     line: integer().notNull(),
-    ...cardInCondition(),
+    ...copyOfCard(),
     direction: text().$type<Direction>().notNull(),
     price: cents().notNull(),
     cost: cents(),
+    /** The stock row that the copy left or joined. Null for one sold without being in stock. */
+    stockId: text(),
   },
   (table) => [primaryKey({ columns: [table.dealId, table.line] }), index().on(table.cardId)],
 );
 
-/** A row goes with its last copy. */
+/** A row stays at 0 after its last copy, so that a voided sale can return to its place in the queue. */
 export const stockItems = pgTable(
   'stock_items',
   {
     ...ownedInCurrency(),
     position: arrivalOrder(),
-    ...cardInCondition(),
+    ...copyOfCard(),
     quantity: integer().notNull(),
     unitCost: cents().notNull(),
   },
-  (table) => [index().on(table.userId, table.position), index().on(table.cardId, table.userId)],
+  (table) => [
+    index()
+      .on(table.userId, table.position)
+      .where(sql`quantity > 0`),
+    index().on(table.cardId, table.userId),
+  ],
+);
+
+export const stockAdjustments = pgTable(
+  'stock_adjustments',
+  {
+    id: idColumn(),
+    userId: ownerColumn(),
+    stockId: text()
+      .notNull()
+      .references(() => stockItems.id, CASCADE),
+    change: integer().notNull(),
+    reason: text().notNull(),
+    createdAt: createdAtColumn(),
+  },
+  (table) => [index().on(table.userId, table.id), index().on(table.stockId)],
 );

@@ -4,7 +4,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
 import { binders, collectionItems } from '../../db/schema';
-import { found, invalidField, Refusal } from '../../errors';
+import { found, Refusal } from '../../errors';
 
 const ownBinder = (userId: string, id: string): SQL | undefined =>
   and(eq(binders.userId, userId), eq(binders.id, id));
@@ -57,15 +57,15 @@ export class Binders {
     await this.db.delete(binders).where(ownBinder(userId, id));
   }
 
-  /** Also keeps them from being deleted until the caller's transaction ends. */
-  async requireOwned(userId: string, ids: (string | null | undefined)[]): Promise<void> {
+  /** Those of `ids` that the user has. They cannot be deleted until the caller's transaction ends. */
+  async stillOwned(userId: string, ids: (string | null | undefined)[]): Promise<Set<string>> {
     const wanted = [...new Set(ids)].filter((id) => id != null);
-    if (wanted.length === 0) return;
+    if (wanted.length === 0) return new Set();
     const owned = await this.db
       .select({ id: binders.id })
       .from(binders)
       .where(and(eq(binders.userId, userId), isAnyOf(binders.id, wanted)))
       .for('key share');
-    if (owned.length < wanted.length) throw invalidField('binderId', 'That binder was not found.');
+    return new Set(owned.map(({ id }) => id));
   }
 }

@@ -1,34 +1,52 @@
 import {
+  copyOfEntry,
   MAX_ENTRIES,
   NEW_ENTRY,
   slabFaultOf,
   withChanges,
-  type CollectionFilter,
   type CollectionItem,
+  type CollectionQuery,
+  type EntryChanges,
   type EntryFields,
   type NewEntry,
 } from '@tcscan/contracts/collection';
-import type { Page, PageQuery } from '@tcscan/contracts/endpoint';
+import { foreignLanguage } from '@tcscan/contracts/copy';
+import type { Page } from '@tcscan/contracts/endpoint';
 import { dollarsOf } from '@tcscan/contracts/typed-amount';
-import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { decodeCursor, encodeCursor, isAnyOf, toPage } from '../../db/paging';
+import { isAnyOf } from '../../db/paging';
+import { onlyRow } from '../../db/rows';
 import { collectionItems as items } from '../../db/schema';
+import { newId } from '../../db/schema/columns';
 import { found, invalidField, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
+import { withPrices } from '../prices/priced-copies';
 import type { Binders } from './binders';
-import { entriesMatching, slabValuesOf, storeValues } from './valuation';
-
-type EntryRow = typeof items.$inferSelect;
+import { pageOfEntries, type EntryRow } from './entry-pages';
+import { storeValues } from './valuation';
 
 const ownEntries = (userId: string, ids: string[]): SQL | undefined =>
   and(eq(items.userId, userId), isAnyOf(items.id, ids));
 
-function checked(fields: EntryFields): EntryFields {
+/** A card that becomes a slab must name its company and grade, if only as null for unknown. */
+function changed(current: EntryFields, changes: Partial<EntryFields>): EntryFields {
+  const fields = withChanges(current, changes);
+  if (fields.kind === 'graded' && current.kind === 'raw') {
+    if (changes.gradeCompany === undefined)
+      throw invalidField('gradeCompany', 'Choose the grading company.');
+    if (changes.gradeValue === undefined)
+      throw invalidField('gradeValue', 'Enter the grade on the slab.');
+  }
   const fault = slabFaultOf(fields);
   if (fault) throw invalidField(fault.field, fault.message);
   return fields;
+}
+
+export async function requireRoom(db: Database, userId: string, more: number): Promise<void> {
+  if ((await db.$count(items, eq(items.userId, userId))) + more <= MAX_ENTRIES) return;
+  const most = MAX_ENTRIES.toLocaleString('en');
+  throw new Refusal('conflict', `A collection can have at most ${most} entries.`);
 }
 
 export class Entries {
@@ -38,57 +56,66 @@ export class Entries {
     private readonly binders: Binders,
   ) {}
 
-  async list(userId: string, query: PageQuery & CollectionFilter): Promise<Page<CollectionItem>> {
-    const older = query.cursor
-      ? lt(items.position, decodeCursor(query.cursor, z.int()))
-      : undefined;
+  async list(userId: string, query: CollectionQuery): Promise<Page<CollectionItem>> {
+    const page = await pageOfEntries(this.db, userId, query);
+    return { ...page, items: await this.present(page.items) };
+  }
+
+  async get(userId: string, id: string): Promise<CollectionItem> {
     const rows = await this.db
       .select()
       .from(items)
-      .where(and(entriesMatching(userId, query), older))
-      .orderBy(desc(items.position))
-      .limit(query.limit + 1);
-    const page = toPage(rows, query.limit, ({ position }) => encodeCursor(position));
-    return { ...page, items: await this.present(userId, page.items) };
+      .where(ownEntries(userId, [id]));
+    return found((await this.present(rows))[0], 'entry');
   }
 
-  async add(userId: string, entries: NewEntry[]): Promise<CollectionItem[]> {
+  /** Gives the entries' ids. One that the user has already stays as it is. */
+  async add(userId: string, entries: NewEntry[]): Promise<string[]> {
     if (entries.length === 0) return [];
-    if ((await this.db.$count(items, eq(items.userId, userId))) + entries.length > MAX_ENTRIES) {
-      const most = MAX_ENTRIES.toLocaleString('en');
-      throw new Refusal('conflict', `A collection can have at most ${most} entries.`);
-    }
+    await requireRoom(this.db, userId, entries.length);
     const cards = await this.cards.byIds(entries.map(({ cardId }) => cardId));
-    const values = entries.map(({ id, cardId, ...fields }) => ({
-      ...checked(withChanges(NEW_ENTRY, fields)),
-      id,
+    const binderIds = await this.binders.stillOwned(
       userId,
-      cardId: found(cards.get(cardId), 'card').card.id,
-    }));
-    await this.binders.requireOwned(
-      userId,
-      values.map(({ binderId }) => binderId),
+      entries.map(({ binderId }) => binderId),
     );
-    const rows = await this.db.insert(items).values(values).onConflictDoNothing().returning();
-    if (rows.length < entries.length) throw new Refusal('conflict', 'That entry exists already.');
-    await storeValues(
-      this.db,
-      ownEntries(
+    const values = entries.map(({ id = newId(), cardId, binderId, language = null, ...fields }) => {
+      const { card } = found(cards.get(cardId), 'card');
+      return {
+        ...changed(NEW_ENTRY, fields),
+        id,
         userId,
-        rows.map(({ id }) => id),
-      ),
-    );
-    return this.present(userId, rows);
+        cardId: card.id,
+        language: foreignLanguage(card, language),
+        binderId: binderId && binderIds.has(binderId) ? binderId : null,
+      };
+    });
+    await this.db.insert(items).values(values).onConflictDoNothing();
+    const ids = values.map(({ id }) => id);
+    await storeValues(this.db, ownEntries(userId, ids));
+    return ids;
   }
 
-  async update(userId: string, id: string, changes: Partial<EntryFields>): Promise<CollectionItem> {
-    await this.binders.requireOwned(userId, [changes.binderId]);
+  async addOne(userId: string, entry: NewEntry): Promise<CollectionItem> {
+    return this.get(userId, onlyRow(await this.add(userId, [entry])));
+  }
+
+  /** A move into a binder that has since been deleted leaves the entry in none, as the deletion would have. */
+  async update(userId: string, id: string, changes: EntryChanges): Promise<CollectionItem> {
+    const binderIds = await this.binders.stillOwned(userId, [changes.binderId]);
     const own = ownEntries(userId, [id]);
-    const [current] = await this.db.select().from(items).where(own).for('update');
-    const fields = checked(withChanges(found(current, 'entry'), changes));
-    const rows = await this.db.update(items).set(fields).where(own).returning();
+    const current = found(
+      (await this.db.select().from(items).where(own).for('update'))[0],
+      'entry',
+    );
+    const { card } = await this.cards.require(changes.cardId ?? current.cardId);
+    const fields = changed(current, changes);
+    if (changes.binderId && !binderIds.has(changes.binderId)) fields.binderId = null;
+    await this.db
+      .update(items)
+      .set({ ...fields, cardId: card.id, language: foreignLanguage(card, fields.language) })
+      .where(own);
     await storeValues(this.db, own);
-    return (await this.present(userId, rows))[0];
+    return this.get(userId, id);
   }
 
   /** Gives the ids that were there to remove. */
@@ -100,17 +127,13 @@ export class Entries {
     return rows.map(({ id }) => id);
   }
 
-  private async present(userId: string, rows: EntryRow[]): Promise<CollectionItem[]> {
-    const slabIds = rows.filter(({ kind }) => kind === 'graded').map(({ id }) => id);
-    const cards = await this.cards.byIds(rows.map(({ cardId }) => cardId));
-    const slabValues = await slabValuesOf(this.db, ownEntries(userId, slabIds));
-    return rows.map((row) => ({
+  private async present(rows: EntryRow[]): Promise<CollectionItem[]> {
+    const copies = rows.map((row) => ({ ...row, slab: copyOfEntry(row).slab }));
+    return (await withPrices(this.db, this.cards, copies)).map((row) => ({
       ...row,
-      ...found(cards.get(row.cardId), 'card'),
       purchasePrice: dollarsOf(row.purchasePrice),
       purchasePriceTyped: row.purchasePrice,
       addedAt: row.addedAt.toISOString(),
-      slabValue: slabValues.get(row.id) ?? null,
     }));
   }
 }

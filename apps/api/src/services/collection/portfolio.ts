@@ -3,15 +3,18 @@ import type {
   CollectionFilter,
   CollectionTotals,
   PortfolioSnapshot,
+  TotalsCurrency,
 } from '@tcscan/contracts/collection';
 import type { Page, PageQuery } from '@tcscan/contracts/endpoint';
-import { fromCents } from '@tcscan/contracts/money';
+import { fromCents, toCents } from '@tcscan/contracts/money';
+import { knownValueOf } from '@tcscan/contracts/valuation';
 import { and, desc, eq, exists, gt, isNull, lt, or } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { toPage } from '../../db/paging';
 import { collectionItems, portfolioSnapshots as snapshots, users } from '../../db/schema';
 import type { Platform } from '../../platform';
 import type { JobData } from '../../platform/jobs';
+import { denominationOf } from '../prices/copy-value';
 import { entriesMatching, sumEntries } from './valuation';
 
 /** Accounts valued by one job, which queues the next, so that none nears the job time limit. */
@@ -25,9 +28,8 @@ export class Portfolio {
     this.db = platform.db;
   }
 
-  async totals(userId: string, filter: CollectionFilter): Promise<CollectionTotals> {
-    const { cents, ...counts } = await sumEntries(this.db, entriesMatching(userId, filter));
-    return { totalValue: fromCents(cents), ...counts };
+  totals(userId: string, query: CollectionFilter & TotalsCurrency): Promise<CollectionTotals> {
+    return sumEntries(this.db, entriesMatching(userId, query), denominationOf(query));
   }
 
   async history(userId: string, { cursor, limit }: PageQuery): Promise<Page<PortfolioSnapshot>> {
@@ -67,16 +69,13 @@ export class Portfolio {
       .limit(ACCOUNTS_PER_JOB);
 
     for (const { id: userId } of owners) {
-      const sum = await sumEntries(db, entriesMatching(userId, {}));
-      // With no card priced the value is unknown, not 0.
-      if (sum.cardCount === 0 || sum.unpricedCount < sum.cardCount) {
+      const value = knownValueOf(await sumEntries(db, entriesMatching(userId, {})));
+      if (value !== null) {
+        const totalValue = toCents(value);
         await db
           .insert(snapshots)
-          .values({ userId, date, totalValue: sum.cents })
-          .onConflictDoUpdate({
-            target: [snapshots.userId, snapshots.date],
-            set: { totalValue: sum.cents },
-          });
+          .values({ userId, date, totalValue })
+          .onConflictDoUpdate({ target: [snapshots.userId, snapshots.date], set: { totalValue } });
       }
       await pause();
     }

@@ -1,45 +1,29 @@
-import type { CollectionFilter, CollectionItem } from '@tcscan/contracts/collection';
-import { fromCents, type Cents } from '@tcscan/contracts/money';
-import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { DOLLARS, type Denomination } from '@tcscan/contracts/books';
+import type { CollectionFilter, CollectionTotals } from '@tcscan/contracts/collection';
+import { fromCents } from '@tcscan/contracts/money';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { onlyRow } from '../../db/rows';
 import { collectionItems as items } from '../../db/schema';
+import { copyHasWords } from '../catalog/copy-search';
 import { catalogRevision } from '../catalog/revision';
-import { gradedValue } from '../prices/graded-value';
+import { copyValue, exchanged, fromDollars, totalsIn } from '../prices/copy-value';
 
 export function entriesMatching(
   userId: string,
-  { kind, game, binderId }: CollectionFilter,
+  { kind, game, binderId, q }: CollectionFilter,
 ): SQL | undefined {
+  const ownText = [items.unlistedVariant, items.gradeCompany, items.cert];
   return and(
     eq(items.userId, userId),
     kind && eq(items.kind, kind),
     game && eq(items.game, game),
     binderId ? eq(items.binderId, binderId) : undefined,
+    q ? copyHasWords(q, items.cardId, ownText) : undefined,
   );
 }
 
-const slabValue = gradedValue({
-  cardId: items.cardId,
-  company: items.gradeCompany,
-  grade: items.gradeValue,
-});
-
-const marketAt = (condition: SQLWrapper): SQL =>
-  sql`(SELECT market FROM prices WHERE card_id = ${items.cardId} AND condition = ${condition})`;
-
-// `valueOfEntry` in SQL; a test holds the two to one answer. OFFSET keeps the planner from copying
-// a lookup into each place that names it.
-const liveValue = sql`(
-  SELECT coalesce(own, stand_in) AS cents, stand_in IS NOT NULL AS estimated FROM (
-    SELECT own,
-      CASE WHEN own IS NULL AND ${items.condition} <> 'NM' THEN ${marketAt(sql`'NM'`)} END AS stand_in
-    FROM (
-      SELECT CASE ${items.kind} WHEN 'raw' THEN ${marketAt(items.condition)}
-        ELSE (SELECT cents FROM ${slabValue} slab) END AS own
-      OFFSET 0
-    ) first_choice OFFSET 0
-  ) choices
-)`;
+const liveValue = copyValue({ ...items, company: items.gradeCompany, grade: items.gradeValue });
 
 /** Stores each entry's value, since adding up 50,000 stored values is far quicker than finding them. */
 export async function storeValues(db: Database, entries: SQL | undefined): Promise<void> {
@@ -51,39 +35,42 @@ export async function storeValues(db: Database, entries: SQL | undefined): Promi
     WHERE ${entries}`);
 }
 
-/** By entry id, for those of the slabs that have sales. */
-export async function slabValuesOf(
+/**
+ * A subquery of the entries with the `cents` of one copy. A value stored before the catalog last
+ * changed is never used, so a total is never out of date.
+ */
+export function valuedEntries(entries: SQL | undefined): SQL {
+  const columns = sql`id, card_id, position, quantity, purchase_price`;
+  return sql`(
+    SELECT ${columns}, value AS cents, estimated FROM ${items}
+    WHERE ${entries} AND valued_at = ${catalogRevision}
+    UNION ALL
+    SELECT ${columns}, live.* FROM ${items}, LATERAL ${liveValue} live
+    WHERE ${entries} AND valued_at IS DISTINCT FROM ${catalogRevision}
+  )`;
+}
+
+/** What one copy cost, in cents of `money`. */
+export function paidIn(money: Denomination): SQL {
+  if (money === DOLLARS) return sql`(purchase_price->'usdCents')::float8`;
+  const currency = sql`purchase_price->>'currency'`;
+  const perDollar = sql`(purchase_price->'perDollar')::float8`;
+  return exchanged(sql`(purchase_price->'cents')`, { currency, perDollar }, money);
+}
+
+export async function sumEntries(
   db: Database,
-  slabs: SQL | undefined,
-): Promise<Map<string, CollectionItem['slabValue']>> {
-  const rows = await db.rows<{ id: string; cents: Cents; sold_on: string[] }>(sql`
-    SELECT ${items.id}, slab.* FROM ${items}, LATERAL ${slabValue} slab
-    WHERE ${slabs} AND slab.cents IS NOT NULL`);
-  return new Map(
-    rows.map((row) => [row.id, { median: fromCents(row.cents), soldOn: row.sold_on }]),
+  entries: SQL | undefined,
+  money: Denomination = DOLLARS,
+): Promise<CollectionTotals> {
+  const compared = sql`FILTER (WHERE cents IS NOT NULL AND purchase_price IS NOT NULL)`;
+  const { totalValue, cost, worth, ...counts } = onlyRow(
+    await db.rows<Omit<CollectionTotals, 'gain'> & { worth: number }>(sql`
+      SELECT ${totalsIn(money)},
+        coalesce(sum(quantity * ${paidIn(money)}) ${compared}, 0) AS cost,
+        coalesce(sum(quantity * ${fromDollars(sql`cents`, money)}) ${compared}, 0) AS worth
+      FROM ${valuedEntries(entries)} valued`),
   );
-}
-
-interface Sum {
-  cents: Cents;
-  cardCount: number;
-  unpricedCount: number;
-  estimatedCount: number;
-}
-
-/** A value stored before the catalog last changed is never used, so a total is never out of date. */
-export async function sumEntries(db: Database, entries: SQL | undefined): Promise<Sum> {
-  const [sum] = await db.rows<Sum>(sql`
-    SELECT coalesce(sum(quantity * cents), 0)::float8 AS cents,
-      coalesce(sum(quantity), 0) AS "cardCount",
-      coalesce(sum(quantity) FILTER (WHERE cents IS NULL), 0) AS "unpricedCount",
-      coalesce(sum(quantity) FILTER (WHERE estimated), 0) AS "estimatedCount"
-    FROM (
-      SELECT quantity, value AS cents, estimated FROM ${items}
-      WHERE ${entries} AND valued_at = ${catalogRevision}
-      UNION ALL
-      SELECT quantity, live.* FROM ${items}, LATERAL ${liveValue} live
-      WHERE ${entries} AND valued_at IS DISTINCT FROM ${catalogRevision}
-    ) valued`);
-  return sum;
+  const gain = fromCents(worth - cost);
+  return { ...counts, totalValue: fromCents(totalValue), cost: fromCents(cost), gain };
 }

@@ -5,6 +5,7 @@ import type { WishlistItem } from '@tcscan/contracts/wishlist';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { olderThanCursor, toPage } from '../../db/paging';
+import { onlyRow } from '../../db/rows';
 import { wishlistItems as wishes } from '../../db/schema';
 import { found } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
@@ -53,11 +54,11 @@ export class Wishlist {
       const item = await this.setTarget(userId, listed.id, targetPrice ?? listed.targetPrice);
       return { ...item, alreadyListed: true };
     }
-    const [row] = await this.db
+    const rows = await this.db
       .insert(wishes)
       .values({ userId, cardId: priced.card.id, targetPrice })
       .returning();
-    return { ...present(row, priced), alreadyListed: false };
+    return { ...present(onlyRow(rows), priced), alreadyListed: false };
   }
 
   async setTarget(
@@ -70,7 +71,8 @@ export class Wishlist {
       .set({ targetPrice })
       .where(ownWish(userId, id))
       .returning();
-    return present(found(row, 'wishlist entry'), await this.cards.require(row.cardId));
+    const wish = found(row, 'wishlist entry');
+    return present(wish, await this.cards.require(wish.cardId));
   }
 
   async remove(userId: string, id: string): Promise<void> {

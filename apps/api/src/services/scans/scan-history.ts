@@ -20,7 +20,7 @@ import { media, scans } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
 import type { Media } from '../media/media';
-import { slabValuesOf, withSlabValues } from './slab-values';
+import { slabValuesOf, withSlabValues } from '../prices/slab-values';
 
 const UNDO_HOURS = 24;
 

@@ -15,7 +15,7 @@ import { photoBytes } from '../media/photo-faults';
 import type { Scanner } from '../recognition/scanner';
 import type { Candidates } from './candidates';
 import type { ScanHistory } from './scan-history';
-import { withSlabValues } from './slab-values';
+import { withSlabValues } from '../prices/slab-values';
 
 /** Enough for an agent to read the collector number. */
 const KEPT_PHOTO_MAX_SIDE = 1024;

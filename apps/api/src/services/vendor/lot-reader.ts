@@ -1,4 +1,3 @@
-import type { MarketPrice } from '@tcscan/contracts/cards';
 import type { Page } from '@tcscan/contracts/endpoint';
 import {
   UNDECIDED,
@@ -9,25 +8,30 @@ import {
 } from '@tcscan/contracts/lots';
 import { fromCents } from '@tcscan/contracts/money';
 import { offerFor, quote, totalsOf, type Quote } from '@tcscan/contracts/offer';
+import type { Pricing } from '@tcscan/contracts/valuation';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { isAnyOf, olderThanCursor, toPage } from '../../db/paging';
+import { isAnyOf, toPage } from '../../db/paging';
 import { deals, lotItems, lots } from '../../db/schema';
 import { found } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
+import { withPrices } from '../prices/priced-copies';
+import { newestFirst, olderThan } from './books';
 
 export type LotRow = typeof lots.$inferSelect;
 type ItemRow = typeof lotItems.$inferSelect;
 
-type QuotedRow = Pick<ItemRow, 'condition' | 'offerOverride' | 'marketValue' | 'estimated'>;
+type FrozenRow = Pick<ItemRow, 'offerOverride' | 'marketValue' | 'estimated'>;
 
-function quoteOf(lot: LotRow, item: QuotedRow, prices: MarketPrice[]): Quote {
-  const offerOverride = fromCents(item.offerOverride);
-  if (lot.status === 'open')
-    return quote({ prices, condition: item.condition, offerOverride }, lot);
+function frozenQuote(lot: LotRow, item: FrozenRow): Quote {
   const marketValue = fromCents(item.marketValue);
-  const offer = offerFor(marketValue, offerOverride, lot);
+  const offer = offerFor(marketValue, fromCents(item.offerOverride), lot);
   return { marketValue, estimated: item.estimated, offer };
+}
+
+function quoteOf(lot: LotRow, item: ItemRow & Pricing): Quote {
+  if (lot.status !== 'open') return frozenQuote(lot, item);
+  return quote({ ...item, offerOverride: fromCents(item.offerOverride) }, lot);
 }
 
 const summaryOf = (lot: LotRow, quotes: Quote[]): LotSummary => ({
@@ -47,29 +51,33 @@ export class LotReader {
     const rows = await this.db
       .select()
       .from(lots)
-      .where(and(eq(lots.userId, userId), undecided, olderThanCursor(lots.id, query)))
-      .orderBy(desc(lots.id))
+      .where(and(eq(lots.userId, userId), undecided, olderThan(lots, query.cursor)))
+      .orderBy(...newestFirst(lots))
       .limit(query.limit + 1);
     const page = toPage(rows, query.limit, ({ id }) => id);
-    const ids = page.items.map(({ id }) => id);
-    // Totals need no cards, only the two prices that an item of an open lot can be valued at.
-    const contents = await this.db.rows<{
-      id: string;
-      items: (QuotedRow & { prices: MarketPrice[] | null })[];
-    }>(sql`
-      SELECT lots.id, json_agg(json_build_object(
-        'condition', item.condition, 'offerOverride', offer_override,
-        'marketValue', market_value, 'estimated', estimated,
-        'prices', CASE WHEN status = 'open' THEN (
-          SELECT json_agg(json_build_object('condition', condition, 'market', market / 100::float8))
-          FROM prices WHERE card_id = item.card_id AND condition IN (item.condition, 'NM')) END
+    const quotes = await this.quotesOf(page.items);
+    return { ...page, items: page.items.map((lot) => summaryOf(lot, quotes(lot))) };
+  }
+
+  /** Only open lots need their cards. The rest, which pile up, are read in one cell a lot. */
+  private async quotesOf(listed: LotRow[]): Promise<(lot: LotRow) => Quote[]> {
+    const idsOf = (open: boolean): string[] =>
+      listed.filter(({ status }) => (status === 'open') === open).map(({ id }) => id);
+    const rows = await this.db
+      .select()
+      .from(lotItems)
+      .where(isAnyOf(lotItems.lotId, idsOf(true)));
+    const live = Map.groupBy(await withPrices(this.db, this.cards, rows), ({ lotId }) => lotId);
+    const contents = await this.db.rows<{ id: string; items: FrozenRow[] }>(sql`
+      SELECT lot_id AS id, json_agg(json_build_object(
+        'offerOverride', offer_override, 'marketValue', market_value, 'estimated', estimated
       )) AS items
-      FROM lots JOIN lot_items item ON lot_id = lots.id
-      WHERE ${isAnyOf(lots.id, ids)} GROUP BY lots.id`);
-    const itemsOf = new Map(contents.map(({ id, items }) => [id, items]));
-    const quotesOf = (lot: LotRow): Quote[] =>
-      (itemsOf.get(lot.id) ?? []).map((item) => quoteOf(lot, item, item.prices ?? []));
-    return { ...page, items: page.items.map((lot) => summaryOf(lot, quotesOf(lot))) };
+      FROM lot_items WHERE ${isAnyOf(lotItems.lotId, idsOf(false))} GROUP BY lot_id`);
+    const frozen = new Map(contents.map(({ id, items }) => [id, items]));
+    return (lot) =>
+      live.get(lot.id)?.map((item) => quoteOf(lot, item)) ??
+      frozen.get(lot.id)?.map((item) => frozenQuote(lot, item)) ??
+      [];
   }
 
   async get(userId: string, id: string): Promise<Lot> {
@@ -92,18 +100,22 @@ export class LotReader {
       .orderBy(desc(lotItems.position));
     const items = await this.presentItems(lot, rows);
     const [deal] = await this.db
-      .select({ id: deals.id })
+      .select({ id: deals.id, voidedAt: deals.voidedAt })
       .from(deals)
       .where(eq(deals.lotId, lot.id));
-    return { ...summaryOf(lot, items), items, dealId: deal?.id ?? null };
+    return {
+      ...summaryOf(lot, items),
+      items,
+      dealId: deal?.id ?? null,
+      dealVoided: Boolean(deal?.voidedAt),
+    };
   }
 
   async presentItems(lot: LotRow, rows: ItemRow[]): Promise<LotItem[]> {
-    const cards = await this.cards.byIds(rows.map(({ cardId }) => cardId));
-    return rows.map((row) => {
-      const priced = found(cards.get(row.cardId), 'card');
-      const offerOverride = fromCents(row.offerOverride);
-      return { ...row, ...priced, ...quoteOf(lot, row, priced.prices), offerOverride };
-    });
+    return (await withPrices(this.db, this.cards, rows)).map((item) => ({
+      ...item,
+      ...quoteOf(lot, item),
+      offerOverride: fromCents(item.offerOverride),
+    }));
   }
 }

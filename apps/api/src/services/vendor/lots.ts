@@ -1,4 +1,5 @@
 import type { User } from '@tcscan/contracts/account';
+import { copyOf, foreignLanguage, type Copy } from '@tcscan/contracts/copy';
 import {
   isUndecided,
   MAX_LOT_ITEMS,
@@ -14,16 +15,22 @@ import {
 import { toCents } from '@tcscan/contracts/money';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { onlyRow } from '../../db/rows';
 import { lotItems, lots } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
 import { given } from '../catalog/write/batches';
-import { denominationToday, lockVendorRecords } from './books';
+import { denominationToday, inserted, lockVendorRecords } from './books';
 import type { Deals } from './deals';
 import type { LotReader, LotRow } from './lot-reader';
 
 const itemOf = (lotId: string, id: string): SQL | undefined =>
   and(eq(lotItems.lotId, lotId), eq(lotItems.id, id));
+
+type ItemFields = Copy & { cardId: string; offerOverride: number | null };
+
+const changesNothing = (current: object, changes: object): boolean =>
+  Bun.deepEquals(current, { ...current, ...changes });
 
 function requireUndecided(lot: Pick<Lot, 'status'>): void {
   if (!isUndecided(lot))
@@ -49,50 +56,61 @@ export class Lots {
 
   async create(user: User, { buyPct = user.defaultBuyPct, ...lot }: NewLot): Promise<Lot> {
     const money = await denominationToday(this.db, lot.currency);
-    const [row] = await this.db
+    const rows = await this.db
       .insert(lots)
       .values({ ...lot, ...money, buyPct, userId: user.id })
-      .returning();
-    return this.reader.present(row);
-  }
-
-  async update(userId: string, id: string, changes: Partial<LotForm>): Promise<Lot> {
-    return this.reader.present(await this.reopen(userId, id, changes));
-  }
-
-  async addItem(userId: string, lotId: string, item: NewLotItem): Promise<LotItem> {
-    const lot = await this.reopen(userId, lotId);
-    if ((await this.db.$count(lotItems, eq(lotItems.lotId, lotId))) >= MAX_LOT_ITEMS)
-      throw new Refusal('conflict', `A lot holds at most ${MAX_LOT_ITEMS} cards. Start another.`);
-    const { id, cardId, condition = 'NM', offerOverride } = item;
-    const rows = await this.db
-      .insert(lotItems)
-      .values({ id, lotId, condition, ...(await this.stored(cardId, offerOverride)) })
       .onConflictDoNothing()
       .returning();
-    if (rows.length === 0) throw new Refusal('conflict', 'That item is in the lot already.');
-    return (await this.reader.presentItems(lot, rows))[0];
+    return this.reader.present(inserted(rows, 'lot'));
+  }
+
+  /** Another label is no reason to withdraw an offer. Other terms are. */
+  async update(userId: string, id: string, changes: Partial<LotForm>): Promise<Lot> {
+    const lot = await this.undecided(userId, id);
+    const { customerLabel = lot.customerLabel, ...terms } = changes;
+    const status = changesNothing(lot, terms) ? lot.status : 'open';
+    const rows = await this.db
+      .update(lots)
+      .set({ ...terms, customerLabel, status })
+      .where(eq(lots.id, id))
+      .returning();
+    return this.reader.present(onlyRow(rows));
+  }
+
+  async addItem(userId: string, lotId: string, { id, ...item }: NewLotItem): Promise<LotItem> {
+    const lot = await this.undecided(userId, lotId);
+    const known = id ? await this.db.select().from(lotItems).where(itemOf(lotId, id)) : [];
+    if (known.length > 0) return onlyRow(await this.reader.presentItems(lot, known));
+    if ((await this.db.$count(lotItems, eq(lotItems.lotId, lotId))) >= MAX_LOT_ITEMS)
+      throw new Refusal('conflict', `A lot holds at most ${MAX_LOT_ITEMS} cards. Start another.`);
+    const blank = { ...copyOf({}), cardId: item.cardId, offerOverride: null };
+    const rows = await this.db
+      .insert(lotItems)
+      .values({ id, lotId, ...(await this.changed(blank, item)) })
+      .returning();
+    return onlyRow(await this.reader.presentItems(await this.reopen(lot), rows));
   }
 
   async updateItem(
     userId: string,
     lotId: string,
     id: string,
-    { cardId, condition, offerOverride }: LotItemChanges,
+    changes: LotItemChanges,
   ): Promise<LotItem> {
-    const lot = await this.reopen(userId, lotId);
-    const [current] = await this.db.select().from(lotItems).where(itemOf(lotId, id));
-    found(current, 'item');
-    const rows = await this.db
-      .update(lotItems)
-      .set({ condition, ...(await this.stored(cardId ?? current.cardId, offerOverride)) })
-      .where(itemOf(lotId, id))
-      .returning();
-    return (await this.reader.presentItems(lot, rows))[0];
+    const lot = await this.undecided(userId, lotId);
+    const current = found(
+      (await this.db.select().from(lotItems).where(itemOf(lotId, id)))[0],
+      'item',
+    );
+    const fields = await this.changed(current, changes);
+    if (changesNothing(current, fields))
+      return onlyRow(await this.reader.presentItems(lot, [current]));
+    const rows = await this.db.update(lotItems).set(fields).where(itemOf(lotId, id)).returning();
+    return onlyRow(await this.reader.presentItems(await this.reopen(lot), rows));
   }
 
   async removeItem(userId: string, lotId: string, id: string): Promise<void> {
-    await this.reopen(userId, lotId);
+    await this.reopen(await this.undecided(userId, lotId));
     const [row] = await this.db.delete(lotItems).where(itemOf(lotId, id)).returning();
     found(row, 'item');
   }
@@ -115,28 +133,29 @@ export class Lots {
       showId: acceptance.showId,
       currency: lot.currency,
       perDollar: lot.perDollar,
-      items: lot.items.toReversed().map(({ cardId, condition, offer }) => ({
-        cardId,
-        condition,
-        price: offer ?? 0,
+      items: lot.items.toReversed().map((item) => ({
+        ...copyOf(item),
+        cardId: item.cardId,
+        price: item.offer ?? 0,
         direction: 'in',
       })),
     });
     return { ...lot, dealId };
   }
 
-  /** Every edit starts here: it voids an offer that was made, and is refused after a decision. */
-  private async reopen(userId: string, id: string, changes?: Partial<LotForm>): Promise<LotRow> {
+  /** Every edit starts here, and is refused after a decision. */
+  private async undecided(userId: string, id: string): Promise<LotRow> {
     await lockVendorRecords(this.db, userId);
     const lot = await this.reader.owned(userId, id);
     requireUndecided(lot);
-    if (lot.status === 'open' && !changes) return lot;
-    const [row] = await this.db
-      .update(lots)
-      .set({ ...changes, status: 'open' })
-      .where(eq(lots.id, id))
-      .returning();
-    return row;
+    return lot;
+  }
+
+  /** Withdraws an offer that was made. */
+  private async reopen(lot: LotRow): Promise<LotRow> {
+    if (lot.status !== 'open')
+      await this.db.update(lots).set({ status: 'open' }).where(eq(lots.id, lot.id));
+    return { ...lot, status: 'open' };
   }
 
   /** Moves a lot on, at the prices that it shows now. One that is there already stays as it is. */
@@ -160,12 +179,19 @@ export class Lots {
     return { ...lot, status };
   }
 
-  /** An override that is not given stays undefined, so an update leaves it alone. */
-  private async stored(
-    cardId: string,
-    override: number | null | undefined,
-  ): Promise<{ cardId: string; offerOverride?: number | null }> {
+  /** An item's stored fields, with only those changed that the request names. */
+  private async changed(
+    current: ItemFields,
+    { cardId = current.cardId, offerOverride, ...changes }: LotItemChanges,
+  ): Promise<ItemFields> {
     const { card } = await this.cards.require(cardId);
-    return { cardId: card.id, offerOverride: override == null ? override : toCents(override) };
+    const copy = copyOf({ ...current, ...changes });
+    const cents = offerOverride == null ? offerOverride : toCents(offerOverride);
+    return {
+      ...copy,
+      cardId: card.id,
+      language: foreignLanguage(card, copy.language),
+      offerOverride: cents === undefined ? current.offerOverride : cents,
+    };
   }
 }

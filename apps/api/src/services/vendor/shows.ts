@@ -9,12 +9,13 @@ import {
   type Show,
   type ShowQuery,
 } from '@tcscan/contracts/shows';
-import { and, count, desc, eq, isNotNull, isNull, sum } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, sum } from 'drizzle-orm';
 import type { Database } from '../../db/database';
-import { isAnyOf, olderThanCursor, toPage } from '../../db/paging';
+import { isAnyOf, toPage } from '../../db/paging';
+import { onlyRow } from '../../db/rows';
 import { deals, expenses, shows } from '../../db/schema';
 import { found, Refusal } from '../../errors';
-import { denominationToday, lockVendorRecords } from './books';
+import { denominationToday, inserted, lockVendorRecords, newestFirst, olderThan } from './books';
 
 type ShowRow = typeof shows.$inferSelect;
 
@@ -33,8 +34,8 @@ export class Shows {
     const rows = await this.db
       .select()
       .from(shows)
-      .where(and(eq(shows.userId, userId), inStatus, olderThanCursor(shows.id, query)))
-      .orderBy(desc(shows.id))
+      .where(and(eq(shows.userId, userId), inStatus, olderThan(shows, query.cursor)))
+      .orderBy(...newestFirst(shows))
       .limit(query.limit + 1);
     return toPage(await this.summarise(rows), query.limit, ({ id }) => id);
   }
@@ -44,12 +45,13 @@ export class Shows {
     const rows = await this.db
       .insert(shows)
       .values({ ...show, ...money, userId })
+      .onConflictDoNothing()
       .returning();
-    return (await this.summarise(rows))[0];
+    return onlyRow(await this.summarise([inserted(rows, 'show')]));
   }
 
   async get(userId: string, id: string): Promise<Show> {
-    return (await this.summarise([await this.owned(userId, id)]))[0];
+    return onlyRow(await this.summarise([await this.owned(userId, id)]));
   }
 
   async close(userId: string, id: string): Promise<Show> {
@@ -75,7 +77,7 @@ export class Shows {
       .select()
       .from(expenses)
       .where(eq(expenses.showId, id))
-      .orderBy(expenses.id);
+      .orderBy(expenses.createdAt, expenses.id);
     return { items: rows.map(toExpense), nextCursor: null };
   }
 
@@ -83,11 +85,12 @@ export class Shows {
     await this.requireActive(userId, showId);
     if ((await this.db.$count(expenses, eq(expenses.showId, showId))) >= MAX_EXPENSES)
       throw new Refusal('conflict', `A show can have at most ${MAX_EXPENSES} expenses.`);
-    const [row] = await this.db
+    const rows = await this.db
       .insert(expenses)
       .values({ ...expense, showId, amount: toCents(expense.amount) })
+      .onConflictDoNothing()
       .returning();
-    return toExpense(row);
+    return toExpense(inserted(rows, 'expense'));
   }
 
   async removeExpense(userId: string, showId: string, id: string): Promise<void> {
@@ -107,7 +110,7 @@ export class Shows {
     return found(row, 'show');
   }
 
-  /** Deals never change and each keeps its rate, so a closed show's figures need no storing. */
+  /** A closed show's deals never change and each keeps its rate, so its figures need no storing. */
   private async summarise(rows: ShowRow[]): Promise<Show[]> {
     const ids = rows.map(({ id }) => id);
     const group = { showId: deals.showId, currency: deals.currency, perDollar: deals.perDollar };
@@ -119,7 +122,7 @@ export class Shows {
         costOfGoods: sum(deals.costOfGoods).mapWith(Number),
       })
       .from(deals)
-      .where(isAnyOf(deals.showId, ids))
+      .where(and(isAnyOf(deals.showId, ids), isNull(deals.voidedAt)))
       .groupBy(...Object.values(group));
     const spending = await this.db
       .select({ showId: expenses.showId, cents: sum(expenses.amount).mapWith(Number) })

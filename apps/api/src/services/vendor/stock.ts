@@ -1,20 +1,38 @@
 import type { Denomination } from '@tcscan/contracts/books';
-import type { Page } from '@tcscan/contracts/endpoint';
+import type { TotalsCurrency } from '@tcscan/contracts/collection';
+import type { Page, PageQuery } from '@tcscan/contracts/endpoint';
 import { fromCents } from '@tcscan/contracts/money';
-import type { StockItem, StockQuery } from '@tcscan/contracts/stock';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import type {
+  NewAdjustment,
+  StockAdjustment,
+  StockItem,
+  StockQuery,
+  StockTotals,
+} from '@tcscan/contracts/stock';
+import { and, desc, eq, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
-import { decodeCursor, encodeCursor, isAnyOf, toPage } from '../../db/paging';
-import { cards, printings, stockItems as stock } from '../../db/schema';
-import { found } from '../../errors';
+import { decodeCursor, encodeCursor, isAnyOf, olderThanCursor, toPage } from '../../db/paging';
+import { onlyRow } from '../../db/rows';
+import { cards, stockAdjustments as adjustments, stockItems as stock } from '../../db/schema';
+import { found, invalidField } from '../../errors';
 import type { CardReader } from '../catalog/card-reader';
+import { copyHasWords } from '../catalog/copy-search';
+import { copyValue, denominationOf, exchanged, totalsIn } from '../prices/copy-value';
+import { withPrices } from '../prices/priced-copies';
+import { lockVendorRecords } from './books';
 import { StockBatches } from './stock-batches';
 
-/** The set total of "44/167" is passed over, since a catalog may list the card as 44. */
-const hasEveryWordOf = (text: string): SQL => sql`NOT EXISTS (
-  SELECT FROM unnest((SELECT string_to_array(search_words(${text}), ' '))) word
-  WHERE word NOT LIKE '/%' AND strpos(${printings.searchText} || ' ' || lower(${cards.variant}), word) = 0)`;
+const IN_STOCK = sql`${stock.quantity} > 0`;
+const company = sql`(${stock.slab}->>'company')`;
+const OWN_TEXT = [stock.unlistedVariant, company, sql`${stock.slab}->>'cert'`];
+
+const liveValue = copyValue({
+  ...stock,
+  condition: sql`CASE WHEN ${stock.slab} IS NULL THEN ${stock.condition} END`,
+  company,
+  grade: sql`(${stock.slab}->>'grade')::float8`,
+});
 
 export class Stock {
   constructor(
@@ -22,43 +40,116 @@ export class Stock {
     private readonly cards: CardReader,
   ) {}
 
-  async list(userId: string, { q, cursor, limit }: StockQuery): Promise<Page<StockItem>> {
-    const older = cursor ? lt(stock.position, decodeCursor(cursor, z.int())) : undefined;
+  async list(userId: string, query: StockQuery): Promise<Page<StockItem>> {
+    const { q, printingId = '', cursor, limit } = query;
+    const variants = this.db
+      .select({ id: cards.id })
+      .from(cards)
+      .where(eq(cards.printingId, printingId));
     const rows = await this.db
-      .select({ batch: stock })
+      .select()
       .from(stock)
-      .innerJoin(cards, eq(cards.id, stock.cardId))
-      .innerJoin(printings, eq(printings.id, cards.printingId))
-      .where(and(eq(stock.userId, userId), older, q ? hasEveryWordOf(q) : undefined))
+      .where(
+        and(
+          eq(stock.userId, userId),
+          IN_STOCK,
+          cursor ? lt(stock.position, decodeCursor(cursor, z.int())) : undefined,
+          printingId ? inArray(stock.cardId, variants) : undefined,
+          q ? copyHasWords(q, stock.cardId, OWN_TEXT) : undefined,
+        ),
+      )
       .orderBy(desc(stock.position))
       .limit(limit + 1);
-    const priced = await this.cards.byIds(rows.map(({ batch }) => batch.cardId));
-    const items = rows.map(({ batch }) => ({
-      ...batch,
-      ...found(priced.get(batch.cardId), 'card'),
-      unitCost: fromCents(batch.unitCost),
-    }));
+    const priced = await withPrices(this.db, this.cards, rows);
+    const items = priced.map((batch) => ({ ...batch, unitCost: fromCents(batch.unitCost) }));
     return toPage(items, limit, ({ position }) => encodeCursor(position));
   }
 
-  /** The caller holds the lock on the books until it has saved the inventory. */
-  async shelfOf(userId: string, cardIds: string[], money: Denomination): Promise<StockBatches> {
+  async totals(userId: string, query: TotalsCurrency): Promise<StockTotals> {
+    const money = denominationOf(query);
+    const sums = onlyRow(
+      await this.db.rows<StockTotals>(sql`
+        SELECT ${totalsIn(money)},
+          coalesce(sum(quantity * ${exchanged(stock.unitCost, stock, money)}), 0) AS cost
+        FROM ${stock}, LATERAL ${liveValue} live WHERE ${stock.userId} = ${userId} AND ${IN_STOCK}`),
+    );
+    return { ...sums, totalValue: fromCents(sums.totalValue), cost: fromCents(sums.cost) };
+  }
+
+  async adjust(userId: string, stockId: string, made: NewAdjustment): Promise<StockAdjustment> {
+    await lockVendorRecords(this.db, userId);
+    const own = and(eq(stock.userId, userId), eq(stock.id, stockId));
+    const { quantity } = found((await this.db.select().from(stock).where(own))[0], 'stock row');
+    if (quantity + made.change < 0)
+      throw invalidField('change', `That is more than the ${quantity} in stock.`);
+    await this.db
+      .update(stock)
+      .set({ quantity: quantity + made.change })
+      .where(own);
+    const { id } = onlyRow(
+      await this.db
+        .insert(adjustments)
+        .values({ ...made, userId, stockId })
+        .returning(),
+    );
+    return onlyRow(await this.readAdjustments(eq(adjustments.id, id), 1));
+  }
+
+  async adjustments(userId: string, query: PageQuery): Promise<Page<StockAdjustment>> {
+    const wanted = and(eq(adjustments.userId, userId), olderThanCursor(adjustments.id, query));
+    return toPage(await this.readAdjustments(wanted, query.limit + 1), query.limit, ({ id }) => id);
+  }
+
+  /**
+   * The stock of the lines' cards, and the emptied batches that they name. The caller holds the
+   * vendor's lock until it has saved them.
+   */
+  async batchesFor(
+    userId: string,
+    lines: { cardId: string; stockId: string | null }[],
+    money: Denomination,
+  ): Promise<StockBatches> {
+    const cardIds = lines.map(({ cardId }) => cardId);
+    const named = lines.flatMap(({ stockId }) => stockId ?? []);
     const batches = await this.db
       .select()
       .from(stock)
-      .where(and(eq(stock.userId, userId), isAnyOf(stock.cardId, cardIds)))
+      .where(
+        and(
+          eq(stock.userId, userId),
+          isAnyOf(stock.cardId, cardIds),
+          or(IN_STOCK, isAnyOf(stock.id, named)),
+        ),
+      )
       .orderBy(stock.position);
     return new StockBatches(userId, money, batches);
   }
 
   async save({ changed }: StockBatches): Promise<void> {
-    const soldOut = [...changed].filter(({ quantity }) => quantity === 0).map(({ id }) => id);
-    const left = [...changed].filter(({ quantity }) => quantity > 0);
-    if (soldOut.length > 0) await this.db.delete(stock).where(isAnyOf(stock.id, soldOut));
-    if (left.length === 0) return;
+    if (changed.size === 0) return;
     await this.db
       .insert(stock)
-      .values(left)
+      .values([...changed])
       .onConflictDoUpdate({ target: stock.id, set: { quantity: sql`excluded.quantity` } });
+  }
+
+  private async readAdjustments(
+    wanted: SQL | undefined,
+    limit: number,
+  ): Promise<StockAdjustment[]> {
+    const rows = await this.db
+      .select({ made: adjustments, batch: stock })
+      .from(adjustments)
+      .innerJoin(stock, eq(stock.id, adjustments.stockId))
+      .where(wanted)
+      .orderBy(desc(adjustments.id))
+      .limit(limit);
+    const priced = await this.cards.byIds(rows.map(({ batch }) => batch.cardId));
+    return rows.map(({ made, batch }) => ({
+      ...batch,
+      ...made,
+      card: found(priced.get(batch.cardId), 'card').card,
+      createdAt: made.createdAt.toISOString(),
+    }));
   }
 }

@@ -24,6 +24,7 @@ export function LotSheet({ lot, onClose }: { lot?: Lot; onClose: () => void }): 
   const form = useZodForm(lotFormSchema, {
     customerLabel: lot?.customerLabel ?? '',
     buyPct: lot?.buyPct ?? defaultBuyPct,
+    useEstimates: lot?.useEstimates ?? false,
   });
   const create = useApiMutation(createLot, SAVING);
   const update = useApiMutation(updateLot, SAVING);

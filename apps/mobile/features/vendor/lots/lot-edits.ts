@@ -1,4 +1,5 @@
 import type { Condition, PricedCard } from '@tcscan/contracts/cards';
+import { copyOf } from '@tcscan/contracts/copy';
 import { isUndecided, type Lot, type LotItem } from '@tcscan/contracts/lots';
 import { quote, totalsOf } from '@tcscan/contracts/offer';
 
@@ -14,6 +15,8 @@ function itemsAfter(lot: Lot, items: LotItem[], edit: LotEdit): LotItem[] {
   const { lotId, itemId: id } = edit;
   if (edit.kind === 'remove') return items.filter((item) => item.id !== id);
   const priced = (line: CardCopy & Pick<LotItem, 'offerOverride'>): LotItem => ({
+    slabValue: null,
+    ...copyOf(line),
     ...line,
     ...quote(line, lot),
     id,
