@@ -1,4 +1,5 @@
 import { expect, test } from 'bun:test';
+import { DOLLARS } from '@tcscan/contracts/books';
 import { createBinder, deleteBinder, listBinders, renameBinder } from '@tcscan/contracts/binders';
 import {
   addEntry,
@@ -7,39 +8,29 @@ import {
   getCollectionTotals,
   listCollection,
   listSnapshots,
+  totalsOfEntries,
   updateEntry,
-  valueOfEntry,
 } from '@tcscan/contracts/collection';
-import { toCents } from '@tcscan/contracts/money';
 import { addWish, listWishlist, removeWish, setTargetPrice } from '@tcscan/contracts/wishlist';
 import { and, eq } from 'drizzle-orm';
 import fc from 'fast-check';
-import { collectionItems, gradedSales, users } from '../src/db/schema';
+import { collectionItems, users } from '../src/db/schema';
+import { certificateHeldIn } from '../src/services/collection/certificates';
 import { addCard } from './support/catalog';
+import { addSales } from './support/sales';
 import { refusalOf, useTestServer } from './support/server';
 import { until } from './support/until';
 
 const server = useTestServer();
+const EUROS = { currency: 'EUR', perDollar: 0.9 };
+const YEN = { currency: 'JPY', perDollar: 150 };
 const PSA_9 = { kind: 'graded', gradeCompany: 'PSA', gradeValue: 9 };
-
-/** PSA 9 sales, oldest first, in dollars. */
-const addSales = (card, dollars, variant = card.variant) =>
-  server.db.insert(gradedSales).values(
-    dollars.map((price, day) => ({
-      printingId: card.printingId,
-      variant,
-      company: 'PSA',
-      grade: 9,
-      soldPrice: toCents(price),
-      soldAt: `2026-03-0${day + 1}`,
-    })),
-  );
 
 test('one total holds raw cards and slabs, and says what it estimates and leaves out', async () => {
   const { call } = await server.newUser();
   const card = await addCard(server, { prices: { NM: 10, LP: 7 } });
   const other = await addCard(server, { game: 'magic' });
-  await addSales(card, [9000, 50, 10, 40, 500, 30]);
+  await addSales(server, card, [9000, 50, 10, 40, 500, 30]);
   const add = [
     { cardId: card.id, condition: 'LP', quantity: 3 },
     { cardId: card.id, condition: 'HP' },
@@ -55,6 +46,8 @@ test('one total holds raw cards and slabs, and says what it estimates and leaves
     cardCount: 8,
     unpricedCount: 3,
     estimatedCount: 1,
+    cost: 0,
+    gain: 0,
   });
   expect(await totals({ kind: 'graded' })).toMatchObject({ totalValue: 40, cardCount: 2 });
   expect(await totals({ game: 'magic' })).toMatchObject({ unpricedCount: 2, cardCount: 2 });
@@ -68,34 +61,32 @@ test('sales of unknown variant value a slab only when its printing has one varia
   const { call } = await server.newUser();
   const [alone, shared] = [await addCard(server), await addCard(server)];
   await addCard(server, { id: shared.printingId, variant: 'Holofoil' });
-  await addSales(alone, [1, 1.01], null);
-  await addSales(shared, [5], null);
+  await addSales(server, alone, [1, 1.01], null);
+  await addSales(server, shared, [5], null);
   const slabOf = ({ id }) => call(addEntry, { body: { cardId: id, ...PSA_9 } });
   expect((await slabOf(alone)).slabValue.median).toBe(1.01);
   expect((await slabOf(shared)).slabValue).toBeNull();
 });
 
-test('the total is the sum of the listed entries', async () => {
+test('in any currency, the total and the gain are the sums of the listed entries', async () => {
   const cards = [];
   for (const prices of [{ NM: 1.15, MP: 0.33 }, { LP: 99999.99 }, { NM: 0.07 }, {}])
     cards.push(await addCard(server, { prices }));
-  await addSales(cards[0], [10.01, 20.02]);
+  await addSales(server, cards[0], [10.01, 20.02]);
   const entry = fc.record({
     cardId: fc.constantFrom(...cards.map(({ id }) => id)),
     quantity: fc.integer({ min: 1, max: 9999 }),
     state: fc.constantFrom(PSA_9, { condition: 'NM' }, { condition: 'LP' }, { condition: 'MP' }),
+    language: fc.constantFrom(null, 'it'),
+    unlistedVariant: fc.constantFrom(null, null, 'Foil'),
+    purchasePrice: fc.constantFrom(null, 0, 2.5, { ...EUROS, amount: 9.99 }, { ...YEN, amount: 333 }),
   });
   const property = fc.asyncProperty(fc.array(entry), async (entries) => {
     const { call } = await server.newUser();
     await call(editEntries, { body: { add: entries.map((e) => ({ ...e, ...e.state })) } });
     const { items } = await call(listCollection);
-    const sum = (of) => items.reduce((n, item) => n + item.quantity * of(valueOfEntry(item)), 0);
-    expect(await call(getCollectionTotals)).toEqual({
-      totalValue: sum(({ market }) => toCents(market ?? 0)) / 100,
-      cardCount: sum(() => 1),
-      unpricedCount: sum(({ market }) => +(market === null)),
-      estimatedCount: sum(({ estimated }) => +estimated),
-    });
+    for (const query of [DOLLARS, EUROS, YEN, { currency: 'EUR', perDollar: 1 / 1.1 }])
+      expect(await call(getCollectionTotals, { query })).toEqual(totalsOfEntries(items, query));
   });
   await fc.assert(property, { seed: 7, numRuns: 12 });
 });
@@ -144,7 +135,8 @@ test.each([
   [{ purchasePrice: -1 }, 'purchasePrice'],
   [{ ...PSA_9, gradeValue: 9.5 }, 'gradeValue'],
   [{ kind: 'graded' }, 'gradeCompany'],
-  [{ binderId: 'gone' }, 'binderId'],
+  [{ gradeCompany: 'PSA' }, 'gradeValue'],
+  [{ language: 'Italian' }, 'language'],
 ])('%j is refused at its field, and its batch adds nothing', async (bad, field) => {
   const { call } = await server.newUser();
   const good = { cardId: (await addCard(server)).id };
@@ -214,10 +206,11 @@ test("nobody reads or changes another user's rows", async () => {
     [removeWish, wish],
   ])
     expect((await refusalOf(call(endpoint, { params: { id }, body }))).code).toBe('not_found');
-  await refusalOf(call(addEntry, { body: { cardId, binderId: binder.id } }));
   for (const list of [listCollection, listBinders, listWishlist])
     expect((await call(list)).items).toEqual([]);
-  await call(editEntries, { body: { remove: [entry.id], add: [{ id: entry.id, cardId }] } });
+  const add = [{ id: entry.id, cardId, binderId: binder.id }];
+  await call(editEntries, { body: { remove: [entry.id], add } });
+  expect((await call(listCollection)).items).toMatchObject([{ binderId: null }]);
   expect((await owner.call(listCollection)).items).toEqual([entry]);
 
   await server.db.delete(users).where(eq(users.id, owner.id));
@@ -243,4 +236,82 @@ test('the daily job keeps one value a day, and 0 once the collection is emptied'
   await snapshot('2999-01-02', 0);
   const { items } = await call(listSnapshots, { query: { limit: 2 } });
   expect(items.map(({ totalValue }) => totalValue)).toEqual([0, 7.5]);
+});
+
+test('another variant changes only the card, and a copy keeps its language and certificate', async () => {
+  const { id: userId, call } = await server.newUser();
+  const plain = await addCard(server, { prices: { NM: 2 } });
+  const foil = await addCard(server, { id: plain.printingId, variant: 'Foil', prices: { NM: 8 } });
+  const kept = { ...PSA_9, cert: '0012345', language: 'it', quantity: 3 };
+  const params = { id: (await call(addEntry, { body: { cardId: plain.id, ...kept } })).id };
+  const edit = (body) => call(updateEntry, { params, body });
+  const heldIn = (company) => certificateHeldIn(server.db, userId, { company, cert: '12345' });
+
+  expect(await edit({ cardId: foil.id })).toMatchObject({ ...kept, cardId: foil.id });
+  expect(await call(getCollectionTotals)).toMatchObject({ totalValue: 0, unpricedCount: 3 });
+  expect([await heldIn('PSA'), await heldIn('BGS')]).toEqual([['collection'], []]);
+  expect(await edit({ gradeValue: null })).toMatchObject({ kind: 'graded', cert: '0012345' });
+  await edit({ condition: 'NM' });
+  expect(await call(getCollectionTotals)).toMatchObject({ totalValue: 24, estimatedCount: 3 });
+  expect(await edit({ language: 'en' })).toMatchObject({ language: null, cert: null });
+});
+
+test('an add or an edit whose binder was deleted meanwhile keeps the card', async () => {
+  const { call } = await server.newUser();
+  const { id: binderId } = await call(createBinder, { body: { name: 'Trades' } });
+  await call(deleteBinder, { params: { id: binderId } });
+  const { id } = await call(addEntry, { body: { cardId: (await addCard(server)).id, binderId } });
+  await call(updateEntry, { params: { id }, body: { binderId, quantity: 2 } });
+  expect((await call(listCollection)).items).toMatchObject([{ binderId: null, quantity: 2 }]);
+});
+
+test('a chosen id is one entry, can be looked up, and is free again once deleted', async () => {
+  const { call } = await server.newUser();
+  const body = { id: crypto.randomUUID(), cardId: (await addCard(server)).id };
+  const lookUp = async () => (await call(listCollection, { query: { ids: `x,${body.id}` } })).items;
+  await call(editEntries, { body: { add: [{ ...body, quantity: 2 }, { cardId: body.cardId }] } });
+  await call(addEntry, { body });
+  expect(await lookUp()).toMatchObject([{ quantity: 2 }]);
+  await call(deleteEntry, { params: body });
+  await call(addEntry, { body });
+  expect(await lookUp()).toMatchObject([{ quantity: 1 }]);
+});
+
+test('the collection is searched and sorted across its pages', async () => {
+  const { call } = await server.newUser();
+  const add = [];
+  for (const [name, setName, number, NM, more] of [
+    ['Zubmon', 'Amber', '10', 5, { purchasePrice: 1 }],
+    ['Émbermon', 'Basalt', '1', 9, { purchasePrice: 12 }],
+    ['Ashmon', 'Amber', '9', 1, { purchasePrice: 0.5, quantity: 20 }],
+    ['Mudmon', 'Cinder', '1', 70, { ...PSA_9, cert: '4455' }],
+  ]) {
+    const printing = { name, setName, setKey: setName, number, numberKey: number };
+    add.push({ cardId: (await addCard(server, { ...printing, prices: { NM } })).id, ...more });
+  }
+  await call(editEntries, { body: { add } });
+  async function initials(query) {
+    const { items, nextCursor } = await call(listCollection, { query: { ...query, limit: 3 } });
+    const rest = nextCursor ? await initials({ ...query, cursor: nextCursor }) : '';
+    return items.map(({ card }) => card.name[0]).join('') + rest;
+  }
+  const orders = { newest: 'MAÉZ', value: 'ÉZAM', gain: 'AZÉM', name: 'AÉMZ', set: 'AZÉM' };
+  for (const [sort, order] of Object.entries(orders)) expect(await initials({ sort })).toBe(order);
+  const found = { ember: 'É', 'amber mon': 'AZ', 'psa 4455': 'M', '10/62 amber': 'Z', '%': '' };
+  for (const [q, order] of Object.entries(found)) expect(await initials({ q })).toBe(order);
+  const totals = await call(getCollectionTotals, { query: { q: 'amber' } });
+  expect(totals).toMatchObject({ totalValue: 25, cost: 11, gain: 14 });
+});
+
+test('a variant that the catalog lacked takes its own price once it is listed', async () => {
+  const { call } = await server.newUser();
+  const { id: cardId, printingId } = await addCard(server, { prices: { NM: 1 } });
+  await call(addEntry, { body: { cardId, unlistedVariant: 'Foil' } });
+  await server.services.catalogWriter.prices([
+    { printingId, variant: 'Foil', condition: 'NM', market: 700, low: null, date: '2026-03-01' },
+  ]);
+  await server.services.platform.jobs.enqueue('revalue-collections', {});
+  await until(async () => (await call(getCollectionTotals)).totalValue === 7);
+  const [{ card, unlistedVariant }] = (await call(listCollection)).items;
+  expect([card.variant, unlistedVariant]).toEqual(['Foil', null]);
 });

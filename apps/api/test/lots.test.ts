@@ -175,3 +175,18 @@ test("another vendor's lot is not found, and a lapsed Pro's is kept", async () =
   await server.services.users.grant(owner.id, { tier: 'pro' });
   expect((await read()).items).toHaveLength(1);
 });
+
+test('an edit that changes no term or item leaves an offer as it was made', async () => {
+  const { call, newLot } = await newVendor(server);
+  const item = { id: crypto.randomUUID(), cardId: (await tenDollar()).id };
+  const { params, read } = await newLot([item]);
+  await call(offerLot, { params });
+  await reprice({ id: item.cardId }, 1500);
+
+  await call(updateLot, { params, body: { customerLabel: 'Blue cap', buyPct: 60, useEstimates: false } });
+  await call(updateLotItem, { params: { ...params, itemId: item.id }, body: { condition: 'NM' } });
+  await call(addLotItem, { params, body: item });
+  expect(await read()).toMatchObject({ status: 'offered', customerLabel: 'Blue cap', totals: { offer: 6 } });
+  const reopened = await call(updateLot, { params, body: { buyPct: 50 } });
+  expect(reopened).toMatchObject({ status: 'open', totals: { offer: 7.5 } });
+});
