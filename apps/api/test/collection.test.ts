@@ -79,7 +79,13 @@ test('in any currency, the total and the gain are the sums of the listed entries
     state: fc.constantFrom(PSA_9, { condition: 'NM' }, { condition: 'LP' }, { condition: 'MP' }),
     language: fc.constantFrom(null, 'it'),
     unlistedVariant: fc.constantFrom(null, null, 'Foil'),
-    purchasePrice: fc.constantFrom(null, 0, 2.5, { ...EUROS, amount: 9.99 }, { ...YEN, amount: 333 }),
+    purchasePrice: fc.constantFrom(
+      null,
+      0,
+      2.5,
+      { ...EUROS, amount: 9.99 },
+      { ...YEN, amount: 333 },
+    ),
   });
   const property = fc.asyncProperty(fc.array(entry), async (entries) => {
     const { call } = await server.newUser();

@@ -183,10 +183,18 @@ test('an edit that changes no term or item leaves an offer as it was made', asyn
   await call(offerLot, { params });
   await reprice({ id: item.cardId }, 1500);
 
-  await call(updateLot, { params, body: { customerLabel: 'Blue cap', buyPct: 60, useEstimates: false } });
+  await call(updateLot, {
+    params,
+    body: { customerLabel: 'Blue cap', buyPct: 60, useEstimates: false },
+  });
   await call(updateLotItem, { params: { ...params, itemId: item.id }, body: { condition: 'NM' } });
   await call(addLotItem, { params, body: item });
-  expect(await read()).toMatchObject({ status: 'offered', customerLabel: 'Blue cap', totals: { offer: 6 } });
+  await refusalOf(call(addLotItem, { params, body: { cardId: item.cardId, onlyIfOpen: true } }));
+  expect(await read()).toMatchObject({
+    status: 'offered',
+    customerLabel: 'Blue cap',
+    totals: { offer: 6 },
+  });
   const reopened = await call(updateLot, { params, body: { buyPct: 50 } });
   expect(reopened).toMatchObject({ status: 'open', totals: { offer: 7.5 } });
 });

@@ -24,8 +24,14 @@ test('a voided sale is kept, counts for nothing, and its copies are sold first a
   await Promise.all([undo(sale), undo(sale)]);
 
   expect((await stock()).join(' ')).toBe('1,1 1,2 1,3');
-  expect((await call(listDeals)).items[0]).toMatchObject({ id: sale.id, voidedAt: expect.any(String) });
-  expect((await call(getShow, { params: show })).summary).toMatchObject({ revenue: 0, dealCount: 0 });
+  expect((await call(listDeals)).items[0]).toMatchObject({
+    id: sale.id,
+    voidedAt: expect.any(String),
+  });
+  expect((await call(getShow, { params: show })).summary).toMatchObject({
+    revenue: 0,
+    dealCount: 0,
+  });
   expect((await sell(card, [5])).profit).toBe(4);
 });
 
@@ -88,10 +94,16 @@ test('a slab and a foreign copy stay what they are from the lot to stock and the
   ]);
 
   await call(acceptLot, { params, body: { confirmed: true } });
-  expect((await call(listDeals)).items).toMatchObject([{ customerLabel: 'Red cap', cardNames: ['Slabmon'] }]);
+  expect((await call(listDeals)).items).toMatchObject([
+    { customerLabel: 'Red cap', cardNames: ['Slabmon'] },
+  ]);
   const query = { printingId: card.printingId };
   expect((await call(listStock, { query })).items).toMatchObject(copies.toReversed());
-  expect(await call(getStockTotals)).toMatchObject({ totalValue: 210, unpricedCount: 1, estimatedCount: 1 });
+  expect(await call(getStockTotals)).toMatchObject({
+    totalValue: 210,
+    unpricedCount: 1,
+    estimatedCount: 1,
+  });
   expect(await certificateHeldIn(server.db, userId, slab)).toEqual(['stock']);
 
   const sell = (copy) => deal('sell', [{ cardId: card.id, direction: 'out', price: 210, ...copy }]);
@@ -114,7 +126,8 @@ test('a record with a chosen id is made once, and lists stay newest first', asyn
   expect([...page.items, ...next.items].map(({ id }) => id)).toEqual([second, first]);
 
   const chosen = { id: crypto.randomUUID() };
-  const spend = () => call(addExpense, { params: chosen, body: { ...chosen, category: 'table', amount: 1 } });
+  const spend = () =>
+    call(addExpense, { params: chosen, body: { ...chosen, category: 'table', amount: 1 } });
   for (const make of [() => newShow(chosen), () => newLot([], chosen), spend]) {
     await make();
     expect((await refusalOf(make())).code).toBe('conflict');

@@ -140,7 +140,12 @@ export const declineLot = endpoint({
 export const overrideSchema = z.object({ offerOverride: bookAmountSchema.nullable() });
 
 const itemChangesSchema = overrideSchema
-  .extend({ cardId: idSchema, ...copySchema.shape })
+  .extend({
+    cardId: idSchema,
+    ...copySchema.shape,
+    /** Refuses the edit instead of reopening an offered lot. */
+    onlyIfOpen: z.boolean(),
+  })
   .partial();
 export type LotItemChanges = z.infer<typeof itemChangesSchema>;
 

@@ -37,6 +37,10 @@ function requireUndecided(lot: Pick<Lot, 'status'>): void {
     throw new Refusal('conflict', `That lot was ${lot.status}, so it can no longer change.`);
 }
 
+function requireOpenIfAsked({ status }: LotRow, { onlyIfOpen }: LotItemChanges): void {
+  if (onlyIfOpen && status !== 'open') throw new Refusal('conflict', 'That lot has been offered.');
+}
+
 function requireAgreement({ totals }: Lot, { expectedOffer, confirmed }: Acceptance): void {
   if (expectedOffer !== undefined && toCents(expectedOffer) !== toCents(totals.offer))
     throw new Refusal('conflict', 'The offer has changed. Check the new total, then accept again.');
@@ -81,6 +85,7 @@ export class Lots {
     const lot = await this.undecided(userId, lotId);
     const known = id ? await this.db.select().from(lotItems).where(itemOf(lotId, id)) : [];
     if (known.length > 0) return onlyRow(await this.reader.presentItems(lot, known));
+    requireOpenIfAsked(lot, item);
     if ((await this.db.$count(lotItems, eq(lotItems.lotId, lotId))) >= MAX_LOT_ITEMS)
       throw new Refusal('conflict', `A lot holds at most ${MAX_LOT_ITEMS} cards. Start another.`);
     const blank = { ...copyOf({}), cardId: item.cardId, offerOverride: null };
@@ -105,6 +110,7 @@ export class Lots {
     const fields = await this.changed(current, changes);
     if (changesNothing(current, fields))
       return onlyRow(await this.reader.presentItems(lot, [current]));
+    requireOpenIfAsked(lot, changes);
     const rows = await this.db.update(lotItems).set(fields).where(itemOf(lotId, id)).returning();
     return onlyRow(await this.reader.presentItems(await this.reopen(lot), rows));
   }
