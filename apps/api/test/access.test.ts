@@ -49,6 +49,8 @@ function attempt(caller, call: string, fields = {}) {
     replies: 0,
     category: 'other',
     amount: 1,
+    change: 1,
+    reason: 'Mine',
     ...fields,
   };
   return send(caller, method, path, method === 'GET' ? undefined : body);

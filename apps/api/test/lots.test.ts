@@ -198,3 +198,12 @@ test('an edit that changes no term or item leaves an offer as it was made', asyn
   const reopened = await call(updateLot, { params, body: { buyPct: 50 } });
   expect(reopened).toMatchObject({ status: 'open', totals: { offer: 7.5 } });
 });
+
+test('a condition without a price takes the Near Mint price, unless the vendor chooses estimates', async () => {
+  const { call, newLot } = await newVendor(server);
+  const { params, read } = await newLot([{ cardId: (await tenDollar()).id, condition: 'HP' }]);
+  expect((await read()).totals).toMatchObject({ market: 10, estimatedCount: 1 });
+  await call(updateLot, { params, body: { useEstimates: true } });
+  const [{ totals }] = (await call(listLots)).items;
+  expect(totals).toMatchObject({ market: 5.4, offer: 3.24, estimatedCount: 1 });
+});

@@ -2,6 +2,7 @@ import { DOLLARS, smallestCoinOf, type Denomination } from '@tcscan/contracts/bo
 import type { TotalsCurrency } from '@tcscan/contracts/collection';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { invalidField } from '../../errors';
+import { estimateFrom } from '../catalog/estimates';
 import { gradedValue } from './graded-value';
 
 // The contracts' `valueOf`, `exchange` and `totalOf` in SQL, for sums of many rows. Property tests
@@ -27,11 +28,11 @@ export function copyValue(copy: CopyColumns): SQL {
     sql`(SELECT market FROM prices WHERE card_id = ${copy.cardId} AND condition = ${condition})`;
   const standIn = sql`coalesce(${copy.language}, ${copy.unlistedVariant}) IS NOT NULL`;
   return sql`(
-    SELECT coalesce(own, other) AS cents,
-      other IS NOT NULL OR own IS NOT NULL AND ${standIn} AS estimated
+    SELECT coalesce(own, ${estimateFrom(sql`near_mint`, copy.condition)}, near_mint) AS cents,
+      near_mint IS NOT NULL OR own IS NOT NULL AND ${standIn} AS estimated
     FROM (
       SELECT own,
-        CASE WHEN own IS NULL AND ${copy.condition} <> 'NM' THEN ${marketAt(sql`'NM'`)} END AS other
+        CASE WHEN own IS NULL AND ${copy.condition} <> 'NM' THEN ${marketAt(sql`'NM'`)} END AS near_mint
       FROM (
         SELECT CASE WHEN ${copy.condition} IS NOT NULL THEN ${marketAt(copy.condition)}
           ELSE (SELECT cents FROM ${gradedValue(copy)} slab) END AS own
