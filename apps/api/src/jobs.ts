@@ -16,6 +16,11 @@ export function jobTable(services: Services): JobTable {
       schedule: '37 * * * *',
       run: () => services.scanHistory.eraseHidden(),
     },
+    'end-pins': {
+      // Each pin queues a run for its own end; this one is for a restored backup.
+      schedule: '3 * * * *',
+      run: () => services.cardFixes.endPins(),
+    },
     'feed-sync': {
       schedule: platform.settings.SYNC_SCHEDULE,
       // The first sync, with every picture, takes hours.
@@ -39,6 +44,9 @@ export function jobTable(services: Services): JobTable {
       // Someone is waiting, so a grade that a crash cut short is taken up again soon.
       queue: { expireInSeconds: 60 },
       run: ({ id }) => services.grades.job.run(id),
+    },
+    'mail-agent': {
+      run: (notice) => services.support.agentMail.send(notice),
     },
     'mail-ticket-reply': {
       concurrency: 4,

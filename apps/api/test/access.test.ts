@@ -20,6 +20,11 @@ const PUBLIC = [
   'GET /samples/photo',
   'GET /samples/sheet',
   'GET /terms',
+  'GET /help',
+  'POST /tickets/guest',
+  'GET /tickets/guest/:token',
+  'POST /tickets/guest/:token/messages',
+  'POST /tickets/guest/:token/rating',
 ];
 const FOR_AGENTS = /^\w+ \/console\//;
 const FOR_PRO = /^\w+ \/(lots|deals|stock|shows)\b/;
@@ -47,6 +52,7 @@ function attempt(caller, call: string, fields = {}) {
     text: 'Mine',
     targetPrice: 1,
     replies: 0,
+    helped: true,
     category: 'other',
     amount: 1,
     change: 1,

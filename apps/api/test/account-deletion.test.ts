@@ -22,6 +22,8 @@ const IMPERSONAL = [
   ...['imports', 'source_files', 'held_files', 'removed_sales'],
   ...['placeholder_pictures', 'replaced_pictures'],
   ...['audit_entries', 'saved_replies', 'shared_values', 'rate_windows', 'sign_in_codes'],
+  // An agent's own settings hang from `users` like the rest, but a user has none.
+  ...['help_answers', 'agent_settings'],
   ...['deleted_sessions', 'suspended_addresses'],
 ];
 

@@ -4,15 +4,17 @@ import { listAudit } from '@tcscan/contracts/audit';
 import {
   assignTicket,
   countInbox,
-  createSavedReply,
-  deleteSavedReply,
   listInbox,
-  listSavedReplies,
   reopenAgentTicket,
   setTicketUserTier,
   UNASSIGNED,
-  updateSavedReply,
 } from '@tcscan/contracts/console';
+import {
+  createSavedReply,
+  deleteSavedReply,
+  listSavedReplies,
+  updateSavedReply,
+} from '@tcscan/contracts/saved-replies';
 import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
 import { routeTable } from '../src/app';

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { cardSchema } from './cards';
+import { reportedCardSchema } from './console-cards';
 import { dateSchema, endpoint, timestampSchema } from './endpoint';
 import { gameSchema } from './games';
 
-/** The period of the reply time and of the most reported cards. */
+/** The period of the reply time, the ratings and the most reported cards. */
 export const OVERVIEW_DAYS = 30;
 
 const gameHealthSchema = z.object({
@@ -21,9 +21,9 @@ const overviewSchema = z.object({
   unassigned: z.number(),
   longestWaitSince: timestampSchema.nullable(),
   medianFirstReplySeconds: z.number().nullable(),
-  mostReported: z.array(
-    z.object({ card: cardSchema, wrongCard: z.number(), wrongPrice: z.number() }),
-  ),
+  /** What users answered when a closed ticket asked whether it had helped. */
+  helped: z.object({ yes: z.number(), no: z.number() }),
+  mostReported: z.array(reportedCardSchema),
   games: z.array(gameHealthSchema),
   sync: z.object({
     state: z.enum(['off', 'ok', 'stale', 'failed']),

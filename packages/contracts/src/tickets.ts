@@ -1,17 +1,7 @@
 import { z } from 'zod';
-import { cardSchema, conditionSchema } from './cards';
-import {
-  dateSchema,
-  endpoint,
-  idParams,
-  idSchema,
-  pageOf,
-  pageQuery,
-  timestampSchema,
-  typedText,
-} from './endpoint';
+import { endpoint, idParams, pageOf, pageQuery, timestampSchema, typedText } from './endpoint';
 import { mediaKeySchema } from './media';
-import { amountSchema } from './money';
+import { reportRequestSchema, ticketReportSchema } from './ticket-reports';
 
 export const MAX_SUBJECT_LENGTH = 150;
 export const MAX_MESSAGE_LENGTH = 10_000;
@@ -30,55 +20,8 @@ export const STATUS_NAMES: Record<TicketStatus, string> = {
 export const sideSchema = z.enum(['user', 'agent']);
 export type Side = z.infer<typeof sideSchema>;
 
-export const reportKindSchema = z.enum(['wrong-card', 'wrong-price']);
-export type ReportKind = z.infer<typeof reportKindSchema>;
-
-export const REPORT_NAMES: Record<ReportKind, string> = {
-  'wrong-card': 'Wrong card',
-  'wrong-price': 'Wrong price',
-};
-
-/** In US dollars; `market` is null when the app showed no price. */
-const shownPriceSchema = z.object({
-  condition: conditionSchema,
-  market: amountSchema.nullable(),
-  date: dateSchema.nullable(),
-});
-export type ShownPrice = z.infer<typeof shownPriceSchema>;
-
-const deviceSchema = z.object({ appVersion: z.string().max(40), platform: z.string().max(80) });
-export type Device = z.infer<typeof deviceSchema>;
-
-/** Every part is optional, because its user may take any of them off before sending. */
-const reportRequestSchema = z.object({
-  kind: reportKindSchema,
-  scanId: idSchema.optional(),
-  withPhoto: z.boolean().default(true),
-  withCandidates: z.boolean().default(true),
-  cardId: idSchema.optional(),
-  price: shownPriceSchema.optional(),
-  device: deviceSchema.optional(),
-});
-export type ReportRequest = z.output<typeof reportRequestSchema>;
-
-/** What the user saw when reporting, whatever has happened to the scan or the prices since. */
-export const ticketReportSchema = z.object({
-  kind: reportKindSchema,
-  photoUrl: z.string().nullable(),
-  card: cardSchema.nullable(),
-  price: shownPriceSchema.nullable(),
-  /** `market` is the Near Mint price. */
-  candidates: z.array(
-    z.object({ card: cardSchema, confidence: z.number(), market: z.number().nullable() }),
-  ),
-  device: deviceSchema.nullable(),
-  /** The card that an agent corrected the scan to. */
-  correctedCard: cardSchema.nullable(),
-});
-export type TicketReport = z.infer<typeof ticketReportSchema>;
-
 /** Chosen by the sender and echoed, so that a queued copy can be matched to the stored one. */
-const clientIdSchema = z.string().max(100);
+export const clientIdSchema = z.string().max(100);
 
 export const ticketMessageSchema = z.object({
   id: z.string(),
@@ -92,7 +35,8 @@ export type TicketMessage = z.infer<typeof ticketMessageSchema>;
 
 export const ticketSummarySchema = z.object({
   id: z.string(),
-  userId: z.string(),
+  /** Null for a ticket that was written without signing in. */
+  userId: z.string().nullable(),
   /** Short enough to quote, such as "#1042". */
   reference: z.string(),
   subject: z.string(),
@@ -113,6 +57,8 @@ export const ticketSchema = ticketSummarySchema.extend({
   messages: z.array(ticketMessageSchema),
   report: ticketReportSchema.nullable(),
   closedBy: sideSchema.nullable(),
+  /** Whether support helped. Null until its user has said. */
+  helped: z.boolean().nullable(),
 });
 export type Ticket = z.infer<typeof ticketSchema>;
 
@@ -124,10 +70,29 @@ export function openingOf(ticket: Ticket): TicketMessage {
 }
 
 export const messageTextSchema = typedText('Message', MAX_MESSAGE_LENGTH);
-export const attachmentKeysSchema = z
+const attachmentKeysSchema = z
   .array(mediaKeySchema)
   .max(MAX_ATTACHMENTS, `A message can have at most ${MAX_ATTACHMENTS} pictures.`)
   .default([]);
+
+/** What either side writes in a thread. Check it with `saysSomething`. */
+export const messageFields = {
+  text: z
+    .string()
+    .trim()
+    .max(MAX_MESSAGE_LENGTH, `Message can have at most ${MAX_MESSAGE_LENGTH} characters.`)
+    .default(''),
+  attachmentKeys: attachmentKeysSchema,
+  clientId: clientIdSchema.optional(),
+};
+
+/** A picture may go without words. */
+export const saysSomething = z.refine<{ text: string; attachmentKeys: string[] }>(
+  ({ text, attachmentKeys }) => text !== '' || attachmentKeys.length > 0,
+  { path: ['text'], error: 'Message is required.' },
+);
+
+export const messageSchema = z.object(messageFields).check(saysSomething);
 
 export const ticketFieldsSchema = z.object({
   subject: typedText('Subject', MAX_SUBJECT_LENGTH),
@@ -139,11 +104,17 @@ export const createTicket = endpoint({
   path: '/tickets',
   summary: 'Write to support, optionally reporting a wrong card or price',
   access: 'user',
-  body: ticketFieldsSchema.extend({
-    screenshotKey: mediaKeySchema.nullish(),
-    report: reportRequestSchema.optional(),
-    clientId: clientIdSchema.optional(),
-  }),
+  body: ticketFieldsSchema
+    .extend({
+      body: messageFields.text,
+      screenshotKey: mediaKeySchema.nullish(),
+      report: reportRequestSchema.optional(),
+      clientId: clientIdSchema.optional(),
+    })
+    .refine(({ body, screenshotKey }) => body !== '' || Boolean(screenshotKey), {
+      path: ['body'],
+      error: 'Message is required.',
+    }),
   reply: ticketSchema,
 });
 
@@ -179,11 +150,7 @@ export const sendTicketMessage = endpoint({
   summary: 'Write in your ticket, which makes it open',
   access: 'user',
   params: idParams,
-  body: z.object({
-    text: messageTextSchema,
-    attachmentKeys: attachmentKeysSchema,
-    clientId: clientIdSchema.optional(),
-  }),
+  body: messageSchema,
   reply: ticketSchema,
 });
 
@@ -205,3 +172,16 @@ export const closeTicket = endpoint({
   params: idParams,
   reply: ticketSchema,
 });
+
+export const rateTicket = endpoint({
+  method: 'POST',
+  path: '/tickets/:id/rating',
+  summary: 'Say whether a closed ticket helped; the first answer stays',
+  access: 'user',
+  params: idParams,
+  body: z.object({ helped: z.boolean() }),
+  reply: ticketSchema,
+});
+
+export { REPORT_NAMES } from './ticket-reports';
+export type { Device, ReportKind, ReportRequest, ShownPrice, TicketReport } from './ticket-reports';

@@ -7,11 +7,13 @@ import type { DiskSpace } from './disk-space';
 /** What each job is given. src/jobs.ts says when it runs and what it does. */
 export interface JobData {
   'erase-deleted-scans': object;
+  'end-pins': object;
   'feed-sync': object;
   'forget-expired-sign-ins': object;
   'forget-idempotency-keys': object;
   'forget-rate-windows': object;
   grade: { id: string };
+  'mail-agent': { ticketId: string; agentId: string; event: 'new' | 'assigned' | 'written' };
   'mail-ticket-reply': { ticketId: string; revision: number };
   'purge-account': { userId: string };
   'remove-photos': { paths: string[] };

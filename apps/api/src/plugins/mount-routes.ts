@@ -60,10 +60,21 @@ async function answer(
 
   const prepared = (await route.prepare?.(call)) as never;
   const { reply } = endpoint;
+  const { read } = route;
   if (!reply) return (await route.commit(prepared, call)) as Response;
   // Parsing drops any field that the contract does not name, so none can leak.
-  const run = async (): Promise<string> =>
-    JSON.stringify(reply.parse(await route.commit(prepared, call)));
+  const json = (answered: unknown): string => JSON.stringify(reply.parse(answered));
+  if (read) {
+    const change = async (): Promise<string> => {
+      await route.commit(prepared, call);
+      return 'null';
+    };
+    return db.atomically(async () => {
+      await (attempt ? idempotency.once(attempt, change) : change());
+      return jsonReply(json(await read(call)));
+    });
+  }
+  const run = async (): Promise<string> => json(await route.commit(prepared, call));
   if (route.isReadOnly?.(prepared)) return jsonReply(await run());
   if (attempt) return jsonReply(await idempotency.once(attempt, run));
   return jsonReply(await (writer ? db.atomically(run) : run()));

@@ -21,6 +21,8 @@ export interface Route {
   prepare?(call: never): Promise<unknown>;
   isReadOnly?(prepared: never): boolean;
   commit(prepared: never, call: never): unknown;
+  /** Gives the reply in place of `commit`, also when an Idempotency-Key is used again. */
+  read?(call: never): unknown;
 }
 
 /**
@@ -34,4 +36,16 @@ export function route<E extends Endpoint, Prepared>(
   return typeof handler === 'function'
     ? { endpoint, commit: (_, call) => handler(call) }
     : { endpoint, ...handler };
+}
+
+/**
+ * Answers a write with a record that grows, such as a thread. The record is read afresh for a
+ * repeated Idempotency-Key, since a stored copy for each write would add up to the square.
+ */
+export function changeAndRead<E extends Endpoint>(
+  endpoint: E,
+  change: (call: Call<E>) => Promise<void>,
+  read: Handler<E>,
+): Route {
+  return { endpoint, commit: (_, call) => change(call), read };
 }

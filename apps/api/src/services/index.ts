@@ -15,8 +15,10 @@ import { Blocks } from './community/blocks';
 import { Feed } from './community/feed';
 import { Moderation } from './community/moderation';
 import { AuditTrail } from './console/audit-trail';
+import { CardFixes } from './console/card-fixes';
+import { CardPage } from './console/card-page';
 import { ConsoleOverview } from './console/overview';
-import { SavedReplies } from './console/saved-replies';
+import { SharedTexts } from './console/shared-texts';
 import { SampleCatalog } from './demo/sample-catalog';
 import { SamplePictures } from './demo/sample-pictures';
 import { Grades } from './grades/grades';
@@ -65,8 +67,6 @@ export function createServices(platform: Platform) {
   const wishlist = new Wishlist(db, cards);
 
   const audit = new AuditTrail(db);
-  const overview = new ConsoleOverview(platform, cards);
-  const savedReplies = new SavedReplies(db, audit);
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
   const feed = new Feed(platform, cards, media);
 
@@ -76,6 +76,8 @@ export function createServices(platform: Platform) {
     binders,
     blocks: new Blocks(db),
     browsing,
+    cardFixes: new CardFixes(platform, cards, audit),
+    cardPage: new CardPage(db, cards, audit, support.reportGroups),
     cardPricing,
     cards,
     catalogWriter,
@@ -84,17 +86,18 @@ export function createServices(platform: Platform) {
     feed,
     feedSync,
     grades: new Grades(platform, cards, media, new GradingJob(platform, media, scanner)),
+    helpAnswers: new SharedTexts(db, audit, 'help-answer'),
     importer,
     media,
     moderation: new Moderation(platform, feed, media, audit),
     movers,
-    overview,
+    overview: new ConsoleOverview(platform, support.reportGroups),
     pictureIndex,
     platform,
     portfolio,
     sampleCatalog: new SampleCatalog(platform, catalogWriter),
     samplePictures: new SamplePictures(platform.demo),
-    savedReplies,
+    savedReplies: new SharedTexts(db, audit, 'saved-reply'),
     scanHistory,
     scanner,
     scanning,

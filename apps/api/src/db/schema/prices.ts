@@ -64,6 +64,9 @@ export const prices = pgTable(
   (table) => [
     primaryKey({ columns: [table.cardId, table.condition] }),
     // No index holds a column that changes daily, so a new day rewrites each row within its page.
+    index()
+      .on(table.pinnedUntil)
+      .where(sql`pinned_until IS NOT NULL`),
     index('prices_of_movers')
       .on(table.cardId)
       .where(sql`mover`),

@@ -1,8 +1,14 @@
+import type { Priority } from '@tcscan/contracts/console';
 import type { Cents } from '@tcscan/contracts/money';
-import type { Device, ReportKind, ShownPrice, Side, TicketStatus } from '@tcscan/contracts/tickets';
+import type { CardCorners } from '@tcscan/contracts/scan';
+import type { Seen } from '@tcscan/contracts/seen';
+import type { Device, ReportKind, ShownPrice } from '@tcscan/contracts/ticket-reports';
+import type { Side, TicketStatus } from '@tcscan/contracts/tickets';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
+  check,
   customType,
   index,
   integer,
@@ -28,6 +34,9 @@ export interface StoredReport {
   candidates: (StoredCandidate & { market: Cents | null })[];
   price: (Omit<ShownPrice, 'market'> & { market: Cents | null }) | null;
   device: Device | null;
+  corners?: CardCorners;
+  seen?: Seen;
+  chosenCardId?: string;
 }
 
 export const tickets = pgTable(
@@ -35,7 +44,9 @@ export const tickets = pgTable(
   {
     id: idColumn(),
     number: integer().notNull().unique().generatedAlwaysAsIdentity({ startWith: 1001 }),
-    userId: ownerColumn(),
+    userId: text().references(() => users.id, { onDelete: 'cascade' }),
+    /** In place of `userId`: the address, unproven, that someone gave without signing in. */
+    guestEmail: text(),
     clientId: text(),
     subject: text().notNull(),
     body: text().notNull(),
@@ -43,6 +54,10 @@ export const tickets = pgTable(
     status: text().$type<TicketStatus>().notNull(),
     closedBy: text().$type<Side>(),
     assigneeId: agentColumn(),
+    priority: text().$type<Priority>().notNull().default('normal'),
+    tags: text().array().notNull().default([]),
+    snoozedUntil: moment(),
+    helped: boolean(),
     revision: integer().notNull().default(0),
     createdAt: moment().notNull(),
 
@@ -61,18 +76,29 @@ export const tickets = pgTable(
     scanId: text().references(() => scans.id, { onDelete: 'set null' }),
     cardId: cardColumn(),
     correctedCardId: cardColumn(),
+    /** No reply has followed the correction, so closing the ticket sends one. */
+    correctionUntold: boolean().notNull().default(false),
 
-    /** Holds the words of notes too, so only agents may search it. */
+    /** The thread's first few hundred words. Those of notes too, so only agents may search it. */
     words: tsvector().notNull(),
   },
   (table) => [
     index().on(table.userId, table.lastAt),
     index().on(table.inboxRank, table.number),
     index().on(table.status, table.inboxRank, table.number),
-    index().on(table.assigneeId, table.status),
+    index().on(table.assigneeId, table.status, table.inboxRank, table.number),
+    index().on(table.status, table.assigneeId, table.snoozedUntil),
     index().on(table.createdAt),
     index().on(table.scanId),
-    index().on(table.cardId),
+    index().on(table.cardId, table.status),
+    index()
+      .on(table.guestEmail)
+      .where(sql`guest_email IS NOT NULL`),
+    index()
+      .using('gin', table.tags)
+      .where(sql`tags <> '{}'`)
+      .with({ fastupdate: false }),
+    check('tickets_one_writer', sql`(user_id IS NULL) <> (guest_email IS NULL)`),
     index().on(table.correctedCardId),
     index().using('gin', table.words).with({ fastupdate: false }),
   ],
@@ -95,12 +121,35 @@ export const ticketMessages = pgTable(
     /** Photos of the ticket's owner, whoever uploaded them, so that they go with that account. */
     attachmentKeys: text().array().notNull(),
     at: moment().notNull(),
+    /** Its words that the ticket's own `words` had no room for. */
+    words: tsvector(),
   },
-  (table) => [unique().on(table.ticketId, table.revision), index().on(table.agentId)],
+  (table) => [
+    unique().on(table.ticketId, table.revision),
+    index().on(table.agentId),
+    index()
+      .using('gin', table.words)
+      .where(sql`words IS NOT NULL`)
+      .with({ fastupdate: false }),
+  ],
 );
 
-export const savedReplies = pgTable('saved_replies', {
-  id: idColumn(),
-  title: text().notNull(),
-  text: text().notNull(),
+const titledText = () => ({ id: idColumn(), title: text().notNull(), text: text().notNull() });
+
+export const savedReplies = pgTable('saved_replies', titledText());
+
+export const helpAnswers = pgTable('help_answers', {
+  ...titledText(),
+  titleStems: text()
+    .array()
+    .generatedAlwaysAs(sql`text_stems(title)`),
+  textStems: text()
+    .array()
+    .generatedAlwaysAs(sql`text_stems(text)`),
+});
+
+export const agentSettings = pgTable('agent_settings', {
+  userId: ownerColumn().primaryKey(),
+  mailNew: boolean().notNull(),
+  mailMine: boolean().notNull(),
 });

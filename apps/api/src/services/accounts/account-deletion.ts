@@ -1,6 +1,6 @@
 import type { User } from '@tcscan/contracts/account';
 import { eq, isNotNull } from 'drizzle-orm';
-import { identities, users } from '../../db/schema';
+import { identities, tickets, users } from '../../db/schema';
 import type { Platform } from '../../platform';
 import { mediaFolderOf } from '../media/retention';
 import type { CodeSignIn } from './code-sign-in';
@@ -45,6 +45,8 @@ export class AccountDeletion {
     });
     await this.sessions.closeForDeletion(userId);
     await db.delete(identities).where(eq(identities.userId, userId));
+    // Tickets written from the sign-in screen are never joined to the account, but they go with it.
+    await db.delete(tickets).where(eq(tickets.guestEmail, email));
     await this.codes.forgetCodesOf(email);
     await jobs.enqueue('purge-account', { userId });
     // An upload that was under way can put its file down after the first sweep.

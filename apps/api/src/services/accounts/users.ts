@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import type { Role, Settings, Tier, User } from '@tcscan/contracts/account';
 import { eq } from 'drizzle-orm';
 import { onlyRow } from '../../db/rows';
-import { users } from '../../db/schema';
+import { tickets, users } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
 import { resumeSuspension } from './lasting-suspension';
@@ -48,7 +48,12 @@ export class Users {
   }
 
   /** The operator's or an agent's word, which also ends a tier bought in a demo. */
-  grant(userId: string, { tier, role }: { tier?: Tier; role?: Role }): Promise<User> {
+  async grant(userId: string, { tier, role }: { tier?: Tier; role?: Role }): Promise<User> {
+    if (role === 'user') {
+      // A former agent's tickets go back to the unassigned ones.
+      const theirs = eq(tickets.assigneeId, userId);
+      await this.platform.db.update(tickets).set({ assigneeId: null }).where(theirs);
+    }
     return this.update(userId, { tier, role, demoTier: tier && null });
   }
 

@@ -1,11 +1,12 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import type { ReportedCard } from '@tcscan/contracts/console-cards';
 import { GAMES, type Game } from '@tcscan/contracts/games';
 import { OVERVIEW_DAYS, type GameHealth, type Overview } from '@tcscan/contracts/overview';
-import { and, count, desc, eq, gt, inArray, isNotNull, max, min, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, max, min, sql, type SQL } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
+import { onlyRow } from '../../db/rows';
 import { cards, pictures, prices, printings, syncRuns, tickets } from '../../db/schema';
 import type { Platform } from '../../platform';
-import type { CardReader } from '../catalog/card-reader';
 import { isStale, syncStatus } from '../sync/sync-status';
 
 const MOST_REPORTED = 10;
@@ -29,7 +30,7 @@ export class ConsoleOverview {
 
   constructor(
     private readonly platform: Platform,
-    private readonly cards: CardReader,
+    private readonly reports: { mostReported(among: SQL, limit: number): Promise<ReportedCard[]> },
   ) {}
 
   async get(): Promise<Overview> {
@@ -37,59 +38,50 @@ export class ConsoleOverview {
     for (const game of GAMES) games.push(await this.games.forceFetch(game));
     return {
       ...(await this.queue()),
-      medianFirstReplySeconds: await this.medianFirstReply(),
-      mostReported: await this.mostReported(),
+      ...(await this.service()),
+      mostReported: await this.reports.mostReported(inPeriod, MOST_REPORTED),
       games,
       sync: await this.sync(),
     };
   }
 
   private async queue(): Promise<Pick<Overview, 'open' | 'unassigned' | 'longestWaitSince'>> {
-    const [{ open, assigned, since }] = await this.platform.db
-      .select({
-        open: count(),
-        assigned: count(tickets.assigneeId),
-        since: min(tickets.waitingSince),
-      })
-      .from(tickets)
-      .where(eq(tickets.status, 'open'));
+    const { open, assigned, since } = onlyRow(
+      await this.platform.db
+        .select({
+          open: count(),
+          assigned: count(tickets.assigneeId),
+          since: min(tickets.waitingSince),
+        })
+        .from(tickets)
+        .where(eq(tickets.status, 'open')),
+    );
     return { open, unassigned: open - assigned, longestWaitSince: since?.toISOString() ?? null };
   }
 
-  private async medianFirstReply(): Promise<number | null> {
+  private async service(): Promise<Pick<Overview, 'medianFirstReplySeconds' | 'helped'>> {
     const wait = sql`extract(epoch FROM ${tickets.firstReplyAt} - ${tickets.createdAt})::float8`;
-    const [{ median }] = await this.platform.db
-      .select({ median: sql<number | null>`percentile_cont(0.5) WITHIN GROUP (ORDER BY ${wait})` })
-      .from(tickets)
-      .where(inPeriod);
-    return median;
-  }
-
-  private async mostReported(): Promise<Overview['mostReported']> {
-    const rows = await this.platform.db
-      .select({
-        cardId: sql<string>`${tickets.cardId}`,
-        total: count(),
-        wrongCard: sql<number>`count(*) FILTER (WHERE ${tickets.report}->>'kind' = 'wrong-card')`,
-      })
-      .from(tickets)
-      .where(and(inPeriod, isNotNull(tickets.cardId)))
-      .groupBy(tickets.cardId)
-      .orderBy(desc(count()), tickets.cardId)
-      .limit(MOST_REPORTED);
-    const reported = await this.cards.byIds(rows.map(({ cardId }) => cardId));
-    return rows.flatMap(({ cardId, total, wrongCard }) => {
-      const card = reported.get(cardId)?.card;
-      return card ? [{ card, wrongCard, wrongPrice: total - wrongCard }] : [];
-    });
+    const { median, ...helped } = onlyRow(
+      await this.platform.db
+        .select({
+          median: sql<number | null>`percentile_cont(0.5) WITHIN GROUP (ORDER BY ${wait})`,
+          yes: sql<number>`count(*) FILTER (WHERE ${tickets.helped})`,
+          no: sql<number>`count(*) FILTER (WHERE NOT ${tickets.helped})`,
+        })
+        .from(tickets)
+        .where(inPeriod),
+    );
+    return { medianFirstReplySeconds: median, helped };
   }
 
   private async sync(): Promise<Overview['sync']> {
     const { health, lastRun } = await syncStatus(this.platform);
-    const [{ at }] = await this.platform.db
-      .select({ at: max(syncRuns.finishedAt) })
-      .from(syncRuns)
-      .where(inArray(syncRuns.outcome, ['imported', 'unchanged']));
+    const { at } = onlyRow(
+      await this.platform.db
+        .select({ at: max(syncRuns.finishedAt) })
+        .from(syncRuns)
+        .where(inArray(syncRuns.outcome, ['imported', 'unchanged'])),
+    );
     return {
       state: health,
       lastSuccessAt: at?.toISOString() ?? null,
@@ -100,17 +92,21 @@ export class ConsoleOverview {
   private async healthOf(game: Game): Promise<GameHealth> {
     const { db, demo } = this.platform;
     const ofGame = and(eq(printings.game, game), demo ? undefined : eq(printings.sample, false));
-    const [{ total, pictured }] = await db
-      .select({ total: count(), pictured: count(pictures.id) })
-      .from(printings)
-      .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
-      .where(ofGame);
-    const [{ newestPrice }] = await db
-      .select({ newestPrice: max(prices.date) })
-      .from(printings)
-      .innerJoin(cards, eq(cards.printingId, printings.id))
-      .innerJoin(prices, eq(prices.cardId, cards.id))
-      .where(ofGame);
+    const { total, pictured } = onlyRow(
+      await db
+        .select({ total: count(), pictured: count(pictures.id) })
+        .from(printings)
+        .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
+        .where(ofGame),
+    );
+    const { newestPrice } = onlyRow(
+      await db
+        .select({ newestPrice: max(prices.date) })
+        .from(printings)
+        .innerJoin(cards, eq(cards.printingId, printings.id))
+        .innerJoin(prices, eq(prices.cardId, cards.id))
+        .where(ofGame),
+    );
     const stale = newestPrice !== null && isStale(newestPrice);
     return { game, printings: total, missingPictures: total - pictured, newestPrice, stale };
   }

@@ -1,4 +1,10 @@
-import { UNASSIGNED, type Agent, type InboxRow, type listInbox } from '@tcscan/contracts/console';
+import {
+  UNASSIGNED,
+  type Agent,
+  type InboxRow,
+  type listInbox,
+  type QueueFilters,
+} from '@tcscan/contracts/console';
 import type { Page, ParsedRequestOf } from '@tcscan/contracts/endpoint';
 import type { TicketStatus } from '@tcscan/contracts/tickets';
 import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
@@ -6,25 +12,43 @@ import { z } from 'zod';
 import type { Database } from '../../db/database';
 import { decodeCursor, encodeCursor, isAnyOf, toPage } from '../../db/paging';
 import { tickets, users } from '../../db/schema';
-import { summaryOf, ticketColumns, waitOf } from './ticket-row';
+import { summaryOf, ticketColumns, type TicketRow } from './ticket-row';
 import { matching } from './ticket-search';
 
 type InboxQuery = ParsedRequestOf<typeof listInbox>['query'];
 
+const MAX_TAGS_LISTED = 500;
 const positionSchema = z.tuple([z.int(), z.int32()]);
 
 export const isAgent = and(eq(users.role, 'agent'), isNull(users.deletedAt));
 
-function assignedTo(assignee?: string): SQL | undefined {
-  if (!assignee) return undefined;
-  return assignee === UNASSIGNED ? isNull(tickets.assigneeId) : eq(tickets.assigneeId, assignee);
+// Only an open ticket can be snoozed, and a snooze ends by the clock alone.
+const isSnoozed = sql`${tickets.snoozedUntil} > now()`;
+const isAwake = sql`(${tickets.snoozedUntil} IS NULL OR ${tickets.snoozedUntil} <= now())`;
+/** Spelt as the index of tags has it. */
+const isTagged = sql`${tickets.tags} <> '{}'`;
+
+function filteredBy({ assignee, tag, snoozed }: QueueFilters): SQL | undefined {
+  return and(
+    isNull(tickets.assigneeId).if(assignee === UNASSIGNED),
+    eq(tickets.assigneeId, assignee ?? '').if(assignee && assignee !== UNASSIGNED),
+    sql`${isTagged} AND ${tickets.tags} @> ARRAY[${tag}::text]`.if(tag),
+    and(eq(tickets.status, 'open'), isSnoozed)?.if(snoozed),
+  );
 }
 
 /** The agents' queue. */
 export class Inbox {
   constructor(private readonly db: Database) {}
 
-  async list({ status, assignee, q, cursor, limit }: InboxQuery): Promise<Page<InboxRow>> {
+  async list({
+    status,
+    userId,
+    q,
+    cursor,
+    limit,
+    ...filters
+  }: InboxQuery): Promise<Page<InboxRow>> {
     const [rank, number] = cursor ? decodeCursor(cursor, positionSchema) : [];
     const rows = await this.db
       .select(ticketColumns)
@@ -32,37 +56,55 @@ export class Inbox {
       .where(
         and(
           status && eq(tickets.status, status),
-          assignedTo(assignee),
-          q ? matching(q) : undefined,
+          isAwake.if(status === 'open' && !filters.snoozed && !q),
+          userId ? eq(tickets.userId, userId) : undefined,
+          filteredBy(filters),
+          q ? await matching(this.db, q) : undefined,
           sql`(${tickets.inboxRank}, ${tickets.number}) > (${rank}, ${number})`.if(cursor),
         ),
       )
       .orderBy(tickets.inboxRank, tickets.number)
       .limit(limit + 1);
     const page = toPage(rows, limit, (last) => encodeCursor([last.inboxRank, last.number]));
-    const ids = page.items.flatMap(({ userId, assigneeId }) => [userId, assigneeId ?? userId]);
-    const people = new Map((await this.people(isAnyOf(users.id, ids))).map((p) => [p.id, p]));
-    return {
-      ...page,
-      items: page.items.map((row) => ({
-        ...summaryOf(row),
-        waitingSince: waitOf(row),
-        reportKind: row.report?.kind ?? null,
-        userEmail: people.get(row.userId)?.email ?? '',
-        assignee: people.get(row.assigneeId ?? '') ?? null,
-      })),
-    };
+    return { ...page, items: await this.present(page.items) };
   }
 
-  async count(assignee?: string): Promise<Record<TicketStatus, number>> {
+  async present(rows: TicketRow[]): Promise<InboxRow[]> {
+    const ids = rows.flatMap(({ userId, assigneeId }) => [userId ?? [], assigneeId ?? []].flat());
+    const people = new Map((await this.people(isAnyOf(users.id, ids))).map((p) => [p.id, p]));
+    const openReports = await this.openReports(rows.flatMap(({ cardId }) => cardId ?? []));
+    const now = new Date();
+    return rows.map((row) => ({
+      ...summaryOf(row),
+      waitingSince: row.status === 'open' ? row.waitingSince.toISOString() : null,
+      snoozedUntil:
+        row.snoozedUntil && row.snoozedUntil > now ? row.snoozedUntil.toISOString() : null,
+      priority: row.priority,
+      tags: row.tags,
+      reportKind: row.report?.kind ?? null,
+      openReports: openReports.get(row.cardId) ?? 0,
+      userEmail: row.guestEmail ?? people.get(row.userId ?? '')?.email ?? '',
+      unverified: row.userId === null,
+      assignee: people.get(row.assigneeId ?? '') ?? null,
+    }));
+  }
+
+  async count(filters: QueueFilters): Promise<Record<TicketStatus, number>> {
     const rows = await this.db
       .select({ status: tickets.status, total: count() })
       .from(tickets)
-      .where(assignedTo(assignee))
+      .where(and(filteredBy(filters), isAwake.if(!filters.snoozed)))
       .groupBy(tickets.status);
     const counts = { open: 0, answered: 0, closed: 0 };
     for (const { status, total } of rows) counts[status] = total;
     return counts;
+  }
+
+  async tags(): Promise<Page<string>> {
+    const rows = await this.db.rows<{ tag: string }>(sql`
+      SELECT DISTINCT unnest(tags) AS tag FROM tickets WHERE ${isTagged}
+      ORDER BY tag LIMIT ${MAX_TAGS_LISTED}`);
+    return { items: rows.map(({ tag }) => tag), nextCursor: null };
   }
 
   async agents(): Promise<Page<Agent>> {
@@ -75,5 +117,15 @@ export class Inbox {
       .from(users)
       .where(condition)
       .orderBy(users.email);
+  }
+
+  private async openReports(cardIds: string[]): Promise<Map<string | null, number>> {
+    if (cardIds.length === 0) return new Map();
+    const rows = await this.db
+      .select({ cardId: tickets.cardId, total: count() })
+      .from(tickets)
+      .where(and(isAnyOf(tickets.cardId, cardIds), eq(tickets.status, 'open')))
+      .groupBy(tickets.cardId);
+    return new Map(rows.map(({ cardId, total }) => [cardId, total]));
   }
 }

@@ -1,16 +1,18 @@
 import type { AgentMessage } from '@tcscan/contracts/console';
 import type { Side, Ticket } from '@tcscan/contracts/tickets';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, lte, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { ticketMessages, tickets, users } from '../../db/schema';
-import { found } from '../../errors';
+import { found, Refusal } from '../../errors';
 import type { Media } from '../media/media';
 import type { TicketReports } from './ticket-reports';
-import { summaryOf, ticketColumns, type TicketRow } from './ticket-row';
-import { wordsWith } from './ticket-search';
+import { requireAccount, summaryOf, ticketColumns, type TicketRow } from './ticket-row';
 import { inboxRankOf, written } from './ticket-state';
+import { placeWords } from './ticket-words';
 
 type NewMessage = Omit<typeof ticketMessages.$inferInsert, 'ticketId' | 'revision' | 'at'>;
+
+const { words, ...messageColumns } = getTableColumns(ticketMessages);
 
 export const visibleToUser = (ticketId: string): SQL | undefined =>
   and(eq(ticketMessages.ticketId, ticketId), eq(ticketMessages.internal, false));
@@ -48,15 +50,37 @@ export class Threads {
 
   async append(row: TicketRow, message: NewMessage): Promise<TicketRow> {
     for (const key of message.attachmentKeys) {
-      await this.media.requireOwned(row.userId, key, 'attachmentKeys');
+      await this.media.requireOwned(requireAccount(row), key, 'attachmentKeys');
     }
     const at = new Date();
     const changes = message.internal ? {} : written(row, message.from, message.text, at);
-    const revised = await this.revise(row, changes, wordsWith(message.text));
-    await this.db
-      .insert(ticketMessages)
-      .values({ ...message, ticketId: row.id, revision: revised.revision, at });
+    const words = await placeWords(this.db, row.id, message.text);
+    const revised = await this.revise(row, changes, words.ticket);
+    await this.db.insert(ticketMessages).values({
+      ...message,
+      ticketId: row.id,
+      revision: revised.revision,
+      at,
+      words: words.message,
+    });
     return revised;
+  }
+
+  /** Whether the thread has this message from an earlier try. Other words under its id are refused. */
+  async holds(row: TicketRow, { clientId, from, text }: NewMessage): Promise<boolean> {
+    if (!clientId) return false;
+    const [earlier] = await this.db
+      .select({ text: ticketMessages.text })
+      .from(ticketMessages)
+      .where(
+        and(
+          eq(ticketMessages.ticketId, row.id),
+          eq(ticketMessages.from, from),
+          eq(ticketMessages.clientId, clientId),
+        ),
+      );
+    if (!earlier || earlier.text === text) return earlier !== undefined;
+    throw new Refusal('conflict', 'This message had arrived already, before it was changed.');
   }
 
   /** For a user, notes are not even read from the database. */
@@ -64,25 +88,23 @@ export class Threads {
     const readable =
       reader === 'agent' ? eq(ticketMessages.ticketId, row.id) : visibleToUser(row.id);
     const messages = await this.db
-      .select({ message: ticketMessages, agentEmail: users.email })
+      .select({ ...messageColumns, agentEmail: users.email })
       .from(ticketMessages)
       .leftJoin(users, eq(users.id, ticketMessages.agentId))
-      .where(readable)
+      // A message that arrived after `row` was read belongs to the next look, with its status.
+      .where(and(readable, lte(ticketMessages.revision, row.revision)))
       .orderBy(ticketMessages.revision);
     return {
       ...summaryOf(row),
       closedBy: row.closedBy,
+      helped: row.helped,
       screenshotUrl: row.screenshotKey && this.media.urlOf(row.screenshotKey),
       report: await this.reports.present(row),
-      messages: messages
-        // A message that arrived after `row` was read belongs to the next look, with its status.
-        .filter(({ message }) => message.revision <= row.revision)
-        .map(({ message, agentEmail }) => ({
-          ...message,
-          agentEmail,
-          at: message.at.toISOString(),
-          attachments: message.attachmentKeys.map((key) => ({ key, url: this.media.urlOf(key) })),
-        })),
+      messages: messages.map((message) => ({
+        ...message,
+        at: message.at.toISOString(),
+        attachments: message.attachmentKeys.map((key) => ({ key, url: this.media.urlOf(key) })),
+      })),
     };
   }
 

@@ -1,17 +1,26 @@
-import { valueAt, type Card } from '@tcscan/contracts/cards';
+import type { Card } from '@tcscan/contracts/cards';
 import { fromCents, toCents, type Cents } from '@tcscan/contracts/money';
-import type { ReportRequest, TicketReport } from '@tcscan/contracts/tickets';
+import type { ScanRecord } from '@tcscan/contracts/scan';
+import type { ReportRequest, TicketReport } from '@tcscan/contracts/ticket-reports';
+import { valueOf } from '@tcscan/contracts/valuation';
+import type { StoredReport } from '../../db/schema';
 import type { CardReader } from '../catalog/card-reader';
+import { describeCard } from '../console/card-fixes';
 import type { Media } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';
 import type { TicketRow } from './ticket-row';
 
 const centsOf = (amount: number | null): Cents | null => (amount === null ? null : toCents(amount));
 
-export const describeCard = ({ name, setName, number, variant }: Card): string =>
-  [name, setName, number, variant].filter(Boolean).join(' · ');
+type Blamed = Pick<ReportRequest, 'cardId' | 'price'>;
 
-interface CapturedReport {
+/** After its user has corrected a scan, the card on screen is the right one and not to blame. */
+function firstAnswer({ firstCardId }: ScanRecord, shown: Blamed): Blamed {
+  if (!shown.cardId || shown.cardId === firstCardId) return shown;
+  return { cardId: firstCardId ?? undefined };
+}
+
+export interface CapturedReport {
   columns: Pick<TicketRow, 'report' | 'scanId' | 'cardId'>;
   /** So that agents find the report by its card's name. */
   searchText: string;
@@ -26,17 +35,22 @@ export class TicketReports {
   ) {}
 
   async capture(userId: string, request: ReportRequest): Promise<CapturedReport> {
-    const { kind, scanId, cardId, price, device, withPhoto, withCandidates } = request;
+    const { kind, scanId, device, withPhoto, withCandidates } = request;
     const scan = scanId ? await this.scans.get(userId, scanId) : undefined;
+    const { cardId, price } = kind === 'wrong-card' && scan ? firstAnswer(scan, request) : request;
     const card = cardId ? (await this.cards.require(cardId)).card : undefined;
-    const candidates = (withCandidates && scan?.candidates) || [];
-    const report = {
+    const answer = withCandidates ? scan : undefined;
+    const photo = withPhoto && scan?.photoUrl ? scan : undefined;
+    const report: StoredReport = {
       kind,
-      photoKey: scan && withPhoto ? await this.copyPhoto(userId, scan.photoKey) : null,
-      candidates: candidates.map((candidate) => ({
+      photoKey: photo ? await this.copyPhoto(userId, photo.photoKey) : null,
+      corners: (photo?.pageId && photo.corners) || undefined,
+      seen: answer?.seen,
+      chosenCardId: (answer?.cardId !== answer?.firstCardId && answer?.cardId) || undefined,
+      candidates: (answer?.candidates ?? []).map((candidate) => ({
         cardId: candidate.card.id,
         confidence: candidate.confidence,
-        market: centsOf(valueAt(candidate.prices, 'NM').market),
+        market: centsOf(valueOf(candidate).market),
       })),
       price: price ? { ...price, market: centsOf(price.market) } : null,
       device: device ?? null,
@@ -49,20 +63,29 @@ export class TicketReports {
 
   async present({ report, cardId, correctedCardId }: TicketRow): Promise<TicketReport | null> {
     if (!report) return null;
-    const { photoKey, price, candidates } = report;
-    const ids = [cardId, correctedCardId, ...candidates.map((candidate) => candidate.cardId)];
-    const cards = await this.cards.byIds(ids);
+    const { candidates, chosenCardId = null, corners = null, seen = null } = report;
+    const offered = candidates.map((candidate) => candidate.cardId);
+    const cards = await this.cards.byIds([cardId, correctedCardId, chosenCardId, ...offered]);
     const cardOf = (id: string | null): Card | null => cards.get(id ?? '')?.card ?? null;
     return {
       ...report,
-      photoUrl: photoKey && this.media.urlOf(photoKey),
+      ...this.photoAndPrice(report),
+      corners,
+      seen,
       card: cardOf(cardId),
+      chosenCard: cardOf(chosenCardId),
       correctedCard: cardOf(correctedCardId),
-      price: price && { ...price, market: fromCents(price.market) },
       candidates: candidates.flatMap((candidate) => {
         const card = cardOf(candidate.cardId);
         return card ? [{ ...candidate, card, market: fromCents(candidate.market) }] : [];
       }),
+    };
+  }
+
+  photoAndPrice({ photoKey, price }: StoredReport): Pick<TicketReport, 'photoUrl' | 'price'> {
+    return {
+      photoUrl: photoKey && this.media.urlOf(photoKey),
+      price: price && { ...price, market: fromCents(price.market) },
     };
   }
 

@@ -1,6 +1,7 @@
 import type { TicketSummary } from '@tcscan/contracts/tickets';
 import { getTableColumns } from 'drizzle-orm';
 import { tickets } from '../../db/schema';
+import { Refusal } from '../../errors';
 
 const { words, ...withoutWords } = getTableColumns(tickets);
 export const ticketColumns = withoutWords;
@@ -25,5 +26,8 @@ export function summaryOf(row: TicketRow): TicketSummary {
   };
 }
 
-export const waitOf = (row: TicketRow): string | null =>
-  row.status === 'open' ? row.waitingSince.toISOString() : null;
+/** The id of the ticket's user, for what cannot be done without an account. */
+export function requireAccount(row: TicketRow): string {
+  if (row.userId) return row.userId;
+  throw new Refusal('conflict', 'This ticket is unverified and belongs to no account.');
+}

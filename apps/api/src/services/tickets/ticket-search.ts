@@ -1,28 +1,111 @@
-import { eq, or, sql, type SQL } from 'drizzle-orm';
-import { tickets, users } from '../../db/schema';
+import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import type { Database } from '../../db/database';
+import { isAnyOf } from '../../db/paging';
+import { ticketMessages, tickets, users } from '../../db/schema';
 
-/** Postgres refuses a vector of 1 MB, and that must never refuse a message. */
-const MAX_WORDS_BYTES = 500_000;
+/** One or two letters begin so many words, and lie in so many names, that they single out nothing. */
+const SHORTEST_FRAGMENT = 3;
+/** Up to here, people's tickets are looked up. Past it they are common enough to be come upon. */
+const MAX_PEOPLE_LISTED = 2000;
 
-// Postgres would take "<b>" for markup and skip it, and "holo/foil" for one word.
-const spaced = (text: string): string => text.replace(/[<>/]/g, ' ');
+const MAIL_REFERENCE = /\[#(\d{1,9})\]/;
+const MAIL_PREFIXES = /^(?:(?:re|fwd?|aw|wg):\s*)+/i;
+const BARE_REFERENCE = /^#?([1-9]\d{0,8})$/;
+/** Scripts written without spaces, which `text_tokens` cuts into pairs of characters. */
+const UNSPACED = /[\u0e00-\u0e7f\u3041-\u30ff\u3400-\u9fff\uac00-\ud7a3]/;
 
-export const wordsOf = (text: string): SQL => sql`strip(to_tsvector('english', ${spaced(text)}))`;
+interface Token {
+  word: string;
+  /** Null for a word such as "the". */
+  stem: string | null;
+}
 
-export const wordsWith = (text: string): SQL =>
-  sql`CASE WHEN octet_length(${tickets.words}::text) < ${MAX_WORDS_BYTES}
-    THEN ${tickets.words} || ${wordsOf(text)} ELSE ${tickets.words} END`;
+/** A text-search query for each word that must occur. The last may be unfinished. */
+function termsOf(tokens: Token[]): string[] {
+  const terms = tokens.flatMap(({ word, stem }, place) => {
+    if (UNSPACED.test(word)) {
+      if (word.length > 1) return word;
+      return tokens[place - 1]?.word.endsWith(word) ? [] : `${word}:*`;
+    }
+    const unfinished =
+      place === tokens.length - 1 && word.length >= SHORTEST_FRAGMENT && !/^\d+$/.test(word);
+    if (!unfinished) return stem ?? [];
+    // "for" is ignored in "refund for", and the start of "forest" on its own.
+    if (!stem) return tokens.length === 1 ? `${word}:*` : [];
+    return stem === word ? `${word}:*` : `(${stem} | ${word}:*)`;
+  });
+  return [...new Set(terms)];
+}
 
-/** Finds a reference, a user's whole address, or every word; the last word may be unfinished. */
-export function matching(search: string): SQL | undefined {
-  if (/^#\d{1,9}$/.test(search)) return eq(tickets.number, Number(search.slice(1)));
-  const words = sql`nullif(plainto_tsquery('english', ${spaced(search)})::text, '')`;
-  // One or two letters begin so many words that reading them all would be slow.
-  const unfinished = /[\p{L}\p{N}]{3}$/u.test(search) ? ':*' : '';
-  const ownerOf = sql`(SELECT ${users.id} FROM ${users} WHERE ${users.email} = lower(${search}))`;
-  return or(
-    sql`${tickets.words} @@ (${words} || ${unfinished})::tsquery`,
-    /^\d{1,9}$/.test(search) ? eq(tickets.number, Number(search)) : undefined,
-    search.includes('@') ? eq(tickets.userId, ownerOf) : undefined,
+const has = (words: AnyPgColumn, query: string): SQL => sql`${words} @@ ${query}::tsquery`;
+
+const numbered = (rows: { number: number }[]): SQL | undefined =>
+  isAnyOf(
+    tickets.number,
+    rows.map(({ number }) => number),
+  ).if(rows.length > 0);
+
+async function byWords(db: Database, search: string): Promise<SQL | undefined> {
+  const terms = termsOf(await db.rows<Token>(sql`SELECT * FROM text_tokens(${search})`));
+  if (terms.length === 0) return undefined;
+  const inThread = (term: string): SQL =>
+    sql`(bool_or(${has(ticketMessages.words, term)}) OR ${has(tickets.words, term)})`;
+  const longThreads = await db
+    .select({ number: tickets.number })
+    .from(ticketMessages)
+    .innerJoin(tickets, eq(tickets.id, ticketMessages.ticketId))
+    .where(has(ticketMessages.words, terms.join(' | ')))
+    .groupBy(tickets.id)
+    .having(and(...terms.map(inThread)));
+  return or(has(tickets.words, terms.join(' & ')), numbered(longThreads));
+}
+
+async function byWriter(db: Database, search: string): Promise<SQL | undefined> {
+  if (search.length < SHORTEST_FRAGMENT && !UNSPACED.test(search)) return undefined;
+  const holds = (text: SQL | AnyPgColumn): SQL => sql`strpos(${text}, fold_text(${search})) > 0`;
+  // Or "mail" would find half of all users, and "collector" all who kept their first display name.
+  const inAddress = (email: AnyPgColumn): SQL =>
+    /[@.]/.test(search)
+      ? holds(email)
+      : sql`(${holds(email)} AND ${holds(sql`split_part(${email}, '@', 1)`)})`;
+  const inName = and(
+    sql`${users.name} NOT LIKE 'Collector ____'`.if(!/\d/.test(search)),
+    holds(sql`fold_text(${users.name})`),
   );
+  const people = () =>
+    db
+      .select({ id: users.id })
+      .from(users)
+      .where(or(inAddress(users.email), inName));
+
+  const listed = await people().limit(MAX_PEOPLE_LISTED + 1);
+  const guests = await db
+    .select({ number: tickets.number })
+    .from(tickets)
+    .where(sql`${tickets.guestEmail} IS NOT NULL AND ${inAddress(tickets.guestEmail)}`);
+  return or(
+    listed.length > MAX_PEOPLE_LISTED
+      ? inArray(tickets.userId, people())
+      : isAnyOf(
+          tickets.userId,
+          listed.map(({ id }) => id),
+        ).if(listed.length > 0),
+    numbered(guests),
+  );
+}
+
+/** The tickets with that reference, with all of those words, or from someone of that name or address. */
+export async function matching(db: Database, typed: string): Promise<SQL> {
+  const quoted = MAIL_REFERENCE.exec(typed)?.[1];
+  if (quoted) return eq(tickets.number, Number(quoted));
+  const search = typed.replace(MAIL_PREFIXES, '');
+  const reference = BARE_REFERENCE.exec(search)?.[1];
+  const match = or(
+    reference ? eq(tickets.number, Number(reference)) : undefined,
+    await byWords(db, search),
+    // A number is a reference or a card's, though many addresses hold it too.
+    /^#?\d{1,6}$/.test(search) ? undefined : await byWriter(db, search),
+  );
+  return match ?? sql`false`;
 }

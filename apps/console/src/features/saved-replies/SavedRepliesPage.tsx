@@ -6,7 +6,7 @@ import {
   savedReplyFields,
   updateSavedReply,
   type SavedReply,
-} from '@tcscan/contracts/console';
+} from '@tcscan/contracts/saved-replies';
 import { useState, type ReactElement } from 'react';
 import { usePages, useWrite } from '../../lib/api';
 import { Page } from '../../ui/layouts';

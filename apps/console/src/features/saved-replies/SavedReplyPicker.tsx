@@ -1,5 +1,5 @@
 import { ChatTextIcon } from '@phosphor-icons/react';
-import { listSavedReplies, type SavedReply } from '@tcscan/contracts/console';
+import { listSavedReplies, type SavedReply } from '@tcscan/contracts/saved-replies';
 import { useState, type ReactElement } from 'react';
 import { Link } from 'react-router';
 import { useRead } from '../../lib/api';

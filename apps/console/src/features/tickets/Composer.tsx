@@ -118,9 +118,7 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
         ref={textField}
         hideLabel
         label={internal ? 'Note' : 'Your reply'}
-        placeholder={
-          internal ? 'Write a note for your colleagues' : `Write to ${ticket.user.email}`
-        }
+        placeholder={internal ? 'Write a note for your colleagues' : `Write to ${ticket.userEmail}`}
         className="max-h-[35dvh] min-h-22! resize-none text-[15px] field-sizing-content"
         value={text}
         readOnly={answer.isPending}

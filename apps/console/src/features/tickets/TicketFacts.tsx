@@ -34,7 +34,13 @@ function Assignee({ ticket: { id, assignee } }: { ticket: AgentTicket }): ReactE
 }
 
 /** Choosing is not yet setting, because a stray key must not change someone's plan. */
-function TierForm({ ticket: { id, user } }: { ticket: AgentTicket }): ReactElement {
+function TierForm({
+  id,
+  user,
+}: {
+  id: string;
+  user: NonNullable<AgentTicket['user']>;
+}): ReactElement {
   const [tier, setTier] = useState(user.tier);
   const save = useTicketWrite(setTicketUserTier, {
     onSuccess: () => toast.success(`${user.email} is now on ${TIER_NAMES[tier]}`),
@@ -89,6 +95,7 @@ function OtherTickets({ ticket }: { ticket: AgentTicket }): ReactElement {
 export function TicketFacts({ ticket }: { ticket: AgentTicket }): ReactElement {
   const { user } = ticket;
   const [unfolded, setUnfolded] = useState(false);
+  if (!user) return <aside />;
   return (
     <aside className="shrink-0 overflow-y-auto bg-surface @max-3xl:order-first @max-3xl:max-h-1/2 @max-3xl:border-b @3xl:w-68 @3xl:border-l">
       <button
@@ -110,7 +117,7 @@ export function TicketFacts({ ticket }: { ticket: AgentTicket }): ReactElement {
             </p>
             {user.deleted && <p className="text-danger">This account is deleted.</p>}
           </div>
-          <TierForm key={user.tier} ticket={ticket} />
+          <TierForm key={user.tier} id={ticket.id} user={user} />
         </Section>
         <Section title="Assigned to">
           <Assignee ticket={ticket} />

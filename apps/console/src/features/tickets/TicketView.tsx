@@ -14,7 +14,7 @@ import { TicketFacts } from './TicketFacts';
 import { Timeline } from './Timeline';
 
 function CloseButton({ ticket }: { ticket: AgentTicket }): ReactElement {
-  const request = { params: { id: ticket.id } };
+  const request = { params: { id: ticket.id }, body: {} };
   const reopen = useTicketWrite(reopenAgentTicket);
   const close = useTicketWrite(closeAgentTicket, {
     onSuccess: () =>

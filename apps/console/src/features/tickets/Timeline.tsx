@@ -63,7 +63,7 @@ export function Timeline({ ticket }: { ticket: AgentTicket }): ReactElement {
             <time className="fact ml-auto shrink-0">{dayAndTime(entry.at)}</time>
           </li>
         ) : (
-          <Message key={entry.id} message={entry} userEmail={ticket.user.email} />
+          <Message key={entry.id} message={entry} userEmail={ticket.userEmail} />
         ),
       )}
     </ol>
