@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { ApiError } from '@tcscan/contracts/client';
 import { act, renderHook } from '@testing-library/react-native';
-import { createOutbox } from '@/lib/outbox';
+import { createOutbox } from '@/lib/queue';
 import { openAccountStores } from '@/lib/session/account-store';
 
 const send = jest.fn();

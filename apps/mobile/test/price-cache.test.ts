@@ -3,7 +3,7 @@ import { renderHook } from '@testing-library/react-native';
 import { millisecondsInDay } from 'date-fns/constants';
 import { toSlots } from '@/features/cards/chart-slots';
 import { MAX_CACHE_CHARACTERS, rememberPrices, useCachedCard } from '@/features/cards/price-cache';
-import { createOutbox } from '@/lib/outbox';
+import { createOutbox } from '@/lib/queue';
 import { openAccountStores } from '@/lib/session/account-store';
 import { candidate } from './support/records';
 

@@ -1,6 +1,7 @@
 import { API_PREFIX, type Endpoint, type ReplyOf, type RequestOf } from './endpoint';
 import { errorReplySchema, type ErrorCode } from './errors';
 
+/** A call fails after this long without a byte sent or received. */
 export const REQUEST_TIMEOUT_MS = 20_000;
 
 export type FailureCode = ErrorCode | 'unreachable' | 'timeout';
@@ -27,31 +28,41 @@ export class ApiError extends Error {
   }
 }
 
+/** `fetch`, which may also tell of each step forward: for an upload, the fraction that has left. */
+export type Transport = (
+  url: string,
+  init: RequestInit,
+  onProgress: (uploaded?: number) => void,
+) => Promise<Response>;
+
 export interface ClientOptions {
   baseUrl: string;
   token: () => string | null;
   /** Sees each refusal before its caller does, with the token that the request carried. */
   onRefusal?: (error: ApiError, token: string | null) => void;
-  fetch?: (url: string, init: RequestInit) => Promise<Response>;
+  fetch?: Transport;
 }
 
-export type CallOptions<E extends Endpoint> = RequestOf<E> & {
+export interface CallSettings {
   /** Send the same key again on a retry, and the write has its effect once. */
   idempotencyKey?: string;
   signal?: AbortSignal;
-};
+  /** The fraction of an upload that has left. */
+  onProgress?: (uploaded: number) => void;
+  timeoutMs?: number;
+}
+
+export type CallOptions<E extends Endpoint> = RequestOf<E> & CallSettings;
 
 export type Client = <E extends Endpoint>(
   endpoint: E,
   ...options: object extends CallOptions<E> ? [CallOptions<E>?] : [CallOptions<E>]
 ) => Promise<ReplyOf<E>>;
 
-interface LooseOptions {
+interface LooseOptions extends CallSettings {
   params?: Record<string, string>;
   query?: object;
   body?: object;
-  idempotencyKey?: string;
-  signal?: AbortSignal;
 }
 
 const given = (values: object = {}): [string, unknown][] =>
@@ -79,28 +90,40 @@ async function refusalOf(response: Response): Promise<ApiError> {
     : new ApiError('unavailable', 'The server is not answering properly. Try again.');
 }
 
+const plainFetch: Transport = (url, init) => fetch(url, init);
+
 export function createClient({ baseUrl, token, onRefusal, ...client }: ClientOptions): Client {
   async function call(endpoint: Endpoint, options: LooseOptions = {}): Promise<unknown> {
-    const { body, idempotencyKey, signal } = options;
+    const { body, idempotencyKey, signal, onProgress, timeoutMs = REQUEST_TIMEOUT_MS } = options;
+    if (signal?.aborted) throw new Error('The call was cancelled.');
     const bearer = token();
     const headers: Record<string, string> = {};
+    if (endpoint.reply) headers.accept = 'application/json';
     if (bearer) headers.authorization = `Bearer ${bearer}`;
     if (idempotencyKey) headers['idempotency-key'] = idempotencyKey;
     if (body && !endpoint.multipart) headers['content-type'] = 'application/json';
 
     const controller = new AbortController();
     const abort = (): void => controller.abort();
-    const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    let timer = setTimeout(abort, timeoutMs);
+    function progress(uploaded?: number): void {
+      clearTimeout(timer);
+      timer = setTimeout(abort, timeoutMs);
+      if (uploaded !== undefined) onProgress?.(uploaded);
+    }
     signal?.addEventListener('abort', abort);
     let reply: unknown;
     try {
-      const response = await (client.fetch ?? fetch)(baseUrl + urlOf(endpoint, options), {
+      const init: RequestInit = {
         method: endpoint.method,
         headers,
         body: body && (endpoint.multipart ? formOf(body) : JSON.stringify(body)),
         credentials: 'omit',
         signal: controller.signal,
-      });
+      };
+      const transport = client.fetch ?? plainFetch;
+      const response = await transport(baseUrl + urlOf(endpoint, options), init, progress);
+      progress();
       if (!response.ok) throw await refusalOf(response);
       reply = endpoint.reply ? await response.json() : response;
     } catch (error) {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type PressableProps } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { cn } from '@/lib/cn';
 import { Icon, Spinner, type Glyph } from './Icon';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 const VARIANTS = {
@@ -13,7 +13,7 @@ const VARIANTS = {
   danger: { box: 'border-danger', tone: 'danger' },
 } as const;
 
-interface ButtonProps extends Omit<PressableProps, 'children'> {
+interface ButtonProps extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: Glyph;
   variant?: keyof typeof VARIANTS;

@@ -24,6 +24,7 @@ export function Stepper({
   return (
     <View className="flex-row items-center self-start rounded-control border border-rule bg-well">
       <IconButton
+        repeatable
         icon={MinusIcon}
         label={`Decrease ${label}`}
         disabled={value <= min}
@@ -33,6 +34,7 @@ export function Stepper({
         {value}
       </Text>
       <IconButton
+        repeatable
         icon={PlusIcon}
         label={`Increase ${label}`}
         disabled={value >= max}

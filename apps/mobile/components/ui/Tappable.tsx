@@ -1,6 +1,7 @@
-import type { KeyboardEvent, ReactElement } from 'react';
+import { useId, type KeyboardEvent, type ReactElement } from 'react';
 import { Platform, Pressable, type PressableProps } from 'react-native';
 import { cn } from '@/lib/cn';
+import { isSecondTap } from './double-tap';
 
 // react-native-web presses only buttons on Space, but radios, switches and tabs are expected to.
 function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
@@ -9,8 +10,20 @@ function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
   event.currentTarget.click();
 }
 
+export interface TappableProps extends PressableProps {
+  /** Each tap of a quick run counts, as on a stepper. Otherwise a button's double tap acts once. */
+  repeatable?: boolean;
+}
+
 /** The base of everything that is tapped: a button of at least 44 points that shows a press. */
-export function Tappable({ className, ...props }: PressableProps): ReactElement {
+export function Tappable({
+  className,
+  repeatable,
+  onPress,
+  ...props
+}: TappableProps): ReactElement {
+  const id = useId();
+  const once = !repeatable && (props.role ?? 'button') === 'button';
   return (
     <Pressable
       role="button"
@@ -22,6 +35,7 @@ export function Tappable({ className, ...props }: PressableProps): ReactElement 
         props.disabled && 'opacity-50',
         className,
       )}
+      onPress={onPress && ((event) => (once && isSecondTap(id, event)) || onPress(event))}
       {...props}
     />
   );

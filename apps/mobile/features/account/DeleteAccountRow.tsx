@@ -1,16 +1,7 @@
 import { DELETE_WORD, deleteAccount } from '@tcscan/contracts/account';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  FormError,
-  FormField,
-  Row,
-  Sheet,
-  showToast,
-  Text,
-  useZodForm,
-} from '@/components/ui';
+import { Button, FormError, FormField, Row, Sheet, Text, useZodForm } from '@/components/ui';
 import { api } from '@/lib/api';
 import { endSession } from '@/lib/session/session';
 
@@ -18,8 +9,7 @@ function DeleteAccountForm(): ReactElement {
   const form = useZodForm(deleteAccount.body, { confirmation: '' });
   const confirm = form.submit(async (body) => {
     await api(deleteAccount, { body });
-    await endSession('left');
-    showToast('Your account is deleted');
+    await endSession('deleted');
   });
   return (
     <>

@@ -1,15 +1,20 @@
 import { signOut as revokeSession } from '@tcscan/contracts/account';
 import { confirm } from '@/components/ui';
 import { api } from '@/lib/api';
+import { countOf } from '@/lib/format';
+import { useOutbox } from '@/lib/outbox';
 import { endSession } from '@/lib/session/session';
 import { unsentWork } from '@/lib/session/unsent-work';
 
 export async function signOut(): Promise<void> {
+  const { length } = useOutbox.getState().writes;
+  const warnings = [...unsentWork];
+  if (length > 0) warnings.unshift(`${countOf(length, 'change')} could not be sent yet.`);
   const agreed =
-    unsentWork.size === 0 ||
+    warnings.length === 0 ||
     (await confirm({
       title: 'Sign out and lose unsent work?',
-      message: [...unsentWork].join(' '),
+      message: warnings.join(' '),
       action: 'Sign out anyway',
       destructive: true,
     }));

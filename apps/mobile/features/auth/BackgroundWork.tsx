@@ -1,18 +1,25 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
 import { useCollectionSync } from '@/features/collection/useCollection';
-import { useCorrectionSync } from '@/features/scanner/corrections';
 import { useScanListWarning } from '@/features/scan/list/scan-list';
+import { useCorrectionSync } from '@/features/scanner/corrections';
 import { useSupportSync } from '@/features/support/unread';
 import { useLotSync } from '@/features/vendor/lots/lot-queue';
-import { useApiQuery } from '@/lib/api';
+import { queryClient, useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
-import { setUser } from '@/lib/session/session';
+import { setUser, useSession } from '@/lib/session/session';
+
+/** A plan that an agent sets, or the account's deletion, shows this soon. */
+const ACCOUNT_POLL_MS = 10_000;
 
 function useUserRefresh(): void {
-  const { data } = useApiQuery(getMe);
+  const { data } = useApiQuery(getMe, {}, { refetchInterval: ACCOUNT_POLL_MS, staleTime: 0 });
   useEffect(() => {
-    if (data) setUser(data);
+    if (!data) return;
+    const otherPlan = data.tier !== useSession.getState().user?.tier;
+    setUser(data);
+    // What a reply holds depends on the plan. Screens that it no longer allows go first.
+    if (otherPlan) setTimeout(() => void queryClient.invalidateQueries());
   }, [data]);
 }
 

@@ -5,13 +5,17 @@ import { Button, FormError, FormField, showToast, Text, useZodForm } from '@/com
 import { api, useApiMutation } from '@/lib/api';
 import { useServerInfo } from '@/lib/server-info';
 import { startSession } from '@/lib/session/session';
+import { codeWasSent } from './code-step';
 
 export function CodeForm({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
   const inLog = useServerInfo()?.codeDelivery === 'log';
   const form = useZodForm(verifyCode.body, { email, code: '' });
   const verify = form.submit(async (body) => startSession(await api(verifyCode, { body })));
   const resend = useApiMutation(requestCode, {
-    onSuccess: () => showToast('A new code is on its way.'),
+    onSuccess() {
+      codeWasSent(email);
+      showToast('A new code is on its way.');
+    },
   });
   return (
     <>

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { useWide } from '@/lib/layout';
 import { useSession } from '@/lib/session/session';
+import { codeWasSent, useCodeStep } from './code-step';
 import { CodeForm } from './CodeForm';
 import { EmailForm } from './EmailForm';
 import { SignInArt } from './SignInArt';
@@ -20,7 +21,7 @@ const OWN_PATH = /^\/\w/;
 export function SignInScreen(): ReactElement {
   const { next = '' } = useLocalSearchParams<{ next?: string }>();
   const status = useSession((session) => session.status);
-  const [step, setStep] = useState({ email: '', codeSent: false });
+  const { email, sentAt } = useCodeStep();
   const insets = useSafeAreaInsets();
   const wide = useWide();
 
@@ -49,22 +50,24 @@ export function SignInScreen(): ReactElement {
               <DemoMark />
             </View>
             <Text variant="title" role="heading" aria-level={1}>
-              {step.codeSent ? 'Enter your code' : 'Know what it’s worth.'}
+              {sentAt ? 'Enter your code' : 'Know what it’s worth.'}
             </Text>
-            {status === 'expired' && !step.codeSent && (
+            {status === 'expired' && !sentAt && (
               <Text tone="loss">
                 Your session has ended. Sign in again to carry on where you were.
               </Text>
             )}
-            {step.codeSent ? (
-              <CodeForm email={step.email} onBack={() => setStep({ ...step, codeSent: false })} />
-            ) : (
-              <EmailForm
-                email={step.email}
-                onSent={(email) => setStep({ email, codeSent: true })}
-              />
+            {status === 'deleted' && !sentAt && (
+              <Text role="status">
+                Your account is deleted, and its data is gone from this device.
+              </Text>
             )}
-            {!step.codeSent && <SocialSignIn />}
+            {sentAt ? (
+              <CodeForm email={email} onBack={() => useCodeStep.setState({ sentAt: null })} />
+            ) : (
+              <EmailForm email={email} onSent={codeWasSent} />
+            )}
+            {!sentAt && <SocialSignIn />}
           </View>
         </View>
       </View>

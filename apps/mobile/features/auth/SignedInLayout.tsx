@@ -17,7 +17,8 @@ function ToSignIn({ remember }: { remember: boolean }): ReactElement {
 export function SignedInLayout(): ReactElement {
   const status = useSession((session) => session.status);
   const wide = useWide();
-  if (status !== 'signed-in') return <ToSignIn remember={status !== 'left'} />;
+  if (status !== 'signed-in')
+    return <ToSignIn remember={status !== 'left' && status !== 'deleted'} />;
   return (
     <View className="flex-1 flex-row">
       <BackgroundWork />

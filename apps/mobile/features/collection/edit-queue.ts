@@ -9,7 +9,7 @@ import {
 } from '@tcscan/contracts/collection';
 import { showError } from '@/components/ui';
 import { api, invalidate, queryClient } from '@/lib/api';
-import { createOutbox } from '@/lib/outbox';
+import { createOutbox } from '@/lib/queue';
 
 /** Version 1 of what waits on the device. `label` names the edit to the user if it is refused. */
 export type Edit = { label: string } & (

@@ -1,7 +1,7 @@
 import { ApiError } from '@tcscan/contracts/client';
 import { correctScan, listScans } from '@tcscan/contracts/scan';
 import { api, invalidate } from '@/lib/api';
-import { createOutbox } from '@/lib/outbox';
+import { createOutbox } from '@/lib/queue';
 import type { ScannedCard } from '@/features/cards/scanned-card';
 
 const corrections = createOutbox<{ scanId: string; cardId: string }>({

@@ -6,10 +6,10 @@ import { Button, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { formatDateTime } from '@/lib/format';
 import { useOnline } from '@/lib/online';
-import type { PendingWrite } from '@/lib/outbox';
+import { retryWrite, useDelay, type PendingWrite } from '@/lib/outbox';
 import { Picture, StoredPictures } from './Pictures';
 import { stateOfWrite, Status } from './Status';
-import { supportOutbox, takeBack, type Outgoing } from './support-outbox';
+import { takeBack, type Outgoing } from './support-outbox';
 
 interface FrameProps extends Pick<TicketMessage, 'from' | 'text'> {
   corner: ReactNode;
@@ -64,7 +64,7 @@ export function Message({
 /** A message that is still on the device. */
 export function UnsentMessage({ write }: { write: PendingWrite<Outgoing> }): ReactElement {
   const { draft, draftPath, ticketId } = write.job;
-  const delay = supportOutbox.useDelay();
+  const delay = useDelay('messages');
   const online = useOnline();
   const outlook = online ? 'We keep trying to send it.' : 'It goes out when you are back online.';
 
@@ -76,10 +76,10 @@ export function UnsentMessage({ write }: { write: PendingWrite<Outgoing> }): Rea
   return (
     <Frame from="user" text={draft.text.trim()} corner={<Status state={stateOfWrite(write)} />}>
       <StoredPictures names={draft.pictures} />
-      {write.refusal ? (
+      {write.state === 'refused' ? (
         <>
           <Text variant="small" tone="danger" role="alert">
-            {write.refusal}
+            {write.reason}
           </Text>
           <View className="flex-row gap-2">
             <Button compact label="Edit" variant="outline" onPress={edit} />
@@ -87,7 +87,7 @@ export function UnsentMessage({ write }: { write: PendingWrite<Outgoing> }): Rea
               compact
               label="Try again"
               variant="outline"
-              onPress={() => supportOutbox.retry(write.key)}
+              onPress={() => retryWrite(write.key)}
             />
           </View>
         </>

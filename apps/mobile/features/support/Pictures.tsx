@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { IconButton, Sheet, Tappable } from '@/components/ui';
 import { CardFrame } from '@/features/cards/CardArt';
 import { serverUrl } from '@/lib/server';
-import { loadPicture } from './stored-pictures';
+import { loadPhoto } from '@/lib/storage/photos';
 
 interface PictureProps {
   uri: string | null;
@@ -38,7 +38,7 @@ function StoredPicture({
   name,
   ...picture
 }: Omit<PictureProps, 'uri'> & { name: string }): ReactElement {
-  const { data } = useQuery({ queryKey: ['stored', name], queryFn: () => loadPicture(name) });
+  const { data } = useQuery({ queryKey: ['stored', name], queryFn: () => loadPhoto(name) });
   return <Picture uri={data?.uri ?? null} {...picture} />;
 }
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
+import type { PendingWrite } from '@/lib/outbox';
 
 const STATES = {
   open: { word: STATUS_NAMES.open, dot: 'bg-loss' },
@@ -15,8 +16,8 @@ const STATES = {
 
 export type State = keyof typeof STATES;
 
-export const stateOfWrite = ({ refusal }: { refusal?: string }): State =>
-  refusal ? 'refused' : 'waiting';
+export const stateOfWrite = ({ state }: PendingWrite): State =>
+  state === 'refused' ? 'refused' : 'waiting';
 
 export function Status({ state }: { state: State }): ReactElement {
   const { word, dot } = STATES[state];

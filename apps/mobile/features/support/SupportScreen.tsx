@@ -84,9 +84,9 @@ export function SupportScreen(): ReactElement {
       .map(([path, draft]) => ({ path, draft, state: 'draft' as State })),
     ...letters
       .filter(({ job }) => !job.ticketId && !stored.has(job.clientId))
-      .map(({ job, ...write }) => ({
-        path: threadPath(job.clientId),
-        draft: job.draft,
+      .map((write) => ({
+        path: threadPath(write.job.clientId),
+        draft: write.job.draft,
         state: stateOfWrite(write),
       })),
   ];

@@ -3,14 +3,14 @@ import { showError } from '@/components/ui';
 import { discardPhoto, pickPhoto } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
 import { useSession } from '@/lib/session/session';
-import { deletePictures, storePicture } from './stored-pictures';
+import { deletePhotos, storePhoto } from '@/lib/storage/photos';
 
 export type ReportPart = 'card' | 'photo' | 'candidates' | 'device';
 
 export interface Draft {
   subject: string;
   text: string;
-  /** Names on the picture shelf. */
+  /** Names of stored photos. */
   pictures: string[];
   leftOut: ReportPart[];
 }
@@ -31,13 +31,8 @@ export function saveDraft(path: string, draft: Draft | null): void {
 }
 
 export function forgetPictures(names: string[]): void {
-  for (const name of names) deletePictures(name).catch(showError);
+  deletePhotos(names).catch(showError);
 }
-
-// Signing out erases the drafts and the outbox, but knows nothing of the shelf.
-useSession.subscribe(({ status, user }, before) => {
-  if (status === 'left' && before.status !== 'left' && user) forgetPictures([user.id]);
-});
 
 export interface DraftEditor {
   draft: Draft;
@@ -61,7 +56,7 @@ export function useDraft(path: string, start = BLANK): DraftEditor {
     const photo = await pickPhoto();
     if (!photo) return;
     const name = `${useSession.getState().user?.id}-${randomUUID()}.jpg`;
-    await storePicture(name, photo);
+    await storePhoto(name, photo);
     discardPhoto(photo);
     change({ pictures: [...latest().pictures, name] });
   }

@@ -10,12 +10,12 @@ import {
 } from '@tcscan/contracts/tickets';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { showError } from '@/components/ui';
-import { api, invalidate, keyOf, queryClient } from '@/lib/api';
+import { invalidate, keyOf, queryClient } from '@/lib/api';
 import { UserError } from '@/lib/errors';
-import { createOutbox, type PendingWrite } from '@/lib/outbox';
+import { cancelWrite, defineWrite, type Attempt, type PendingWrite } from '@/lib/outbox';
+import { saved } from '@/lib/session/account-store';
+import { loadPhoto } from '@/lib/storage/photos';
 import { forgetPictures, saveDraft, useDrafts, type Draft } from './drafts';
-import { loadPicture } from './stored-pictures';
 
 export interface Outgoing {
   clientId: string;
@@ -23,7 +23,7 @@ export interface Outgoing {
   ticketId?: string;
   report?: ReportRequest;
   draft: Draft;
-  /** Where it was written, and where it returns to be edited if the server refuses it. */
+  /** Where it was written, and where it returns to be edited. */
   draftPath: string;
 }
 
@@ -38,35 +38,46 @@ export async function showTicket(ticket: Ticket): Promise<void> {
   void invalidate(listTickets, countTickets);
 }
 
-async function upload(name: string): Promise<string> {
-  const picture = await loadPicture(name);
-  if (!picture) throw new UserError('A picture is no longer on this device. Attach it again.');
-  // The name is unique, so every retry gets the same key from a single upload.
-  return (await api(uploadMedia, { body: { photo: picture.file }, idempotencyKey: name })).key;
+async function upload(names: string[], { call, onProgress }: Attempt): Promise<string[]> {
+  const keys: string[] = [];
+  for (const name of names) {
+    const picture = await loadPhoto(name);
+    if (!picture) throw new UserError('A picture is no longer on this device. Attach it again.');
+    const { key } = await call(uploadMedia, {
+      body: { photo: picture.file },
+      // The name is unique, so every retry gets the same key from a single upload.
+      idempotencyKey: name,
+      onProgress: (uploaded) => onProgress((keys.length + uploaded) / names.length),
+    });
+    keys.push(key);
+  }
+  return keys;
 }
 
-export const supportOutbox = createOutbox<Outgoing>({
+export const supportOutbox = defineWrite<Outgoing, Ticket>({
   name: 'support',
-  version: 1,
-  async send({ clientId, ticketId, report, draft }, idempotencyKey) {
+  lane: 'messages',
+  label: () => 'your message to support',
+  changes: ({ ticketId, clientId }) => [`ticket:${ticketId ?? clientId}`],
+  async send({ clientId, ticketId, report, draft }, attempt) {
     const { subject, text, pictures } = draft;
-    const keys = await Promise.all(pictures.map(upload));
+    const keys = await upload(pictures, attempt);
     const ticket = await (ticketId
-      ? api(sendTicketMessage, {
+      ? attempt.call(sendTicketMessage, {
           params: { id: ticketId },
           body: { text, attachmentKeys: keys, clientId },
-          idempotencyKey,
         })
-      : api(createTicket, {
+      : attempt.call(createTicket, {
           body: { subject, body: text, screenshotKey: keys[0], report, clientId },
-          idempotencyKey,
         }));
     await showTicket(ticket);
+    return ticket;
+  },
+  onSent(ticket, { clientId, ticketId, draft }) {
     if (!ticketId) useArrivals.setState({ [clientId]: ticket.id });
     // After the write has left the device: until then a restart would need its pictures.
-    setTimeout(() => forgetPictures(pictures));
+    setTimeout(() => void saved().then(() => forgetPictures(draft.pictures)));
   },
-  onRefused: (_, reason) => showError(`Your message to support was not sent. ${reason}`),
 });
 
 /** Moves a draft to the outbox, and returns its `clientId`. */
@@ -77,7 +88,7 @@ export function sendDraft(outgoing: Omit<Outgoing, 'clientId'>): string {
   return clientId;
 }
 
-/** Makes a refused message a draft again, ahead of whatever was typed there since. */
+/** Makes an unsent message a draft again, ahead of whatever was typed there since. */
 export function takeBack({ key, job: { draft, draftPath } }: PendingWrite<Outgoing>): void {
   const since = useDrafts.getState().drafts[draftPath];
   saveDraft(draftPath, {
@@ -85,5 +96,10 @@ export function takeBack({ key, job: { draft, draftPath } }: PendingWrite<Outgoi
     text: [draft.text, since?.text].filter(Boolean).join('\n\n'),
     pictures: [...draft.pictures, ...(since?.pictures ?? [])],
   });
-  supportOutbox.discard(key);
+  cancelWrite(key);
+}
+
+export function cancelMessage({ key, job }: PendingWrite<Outgoing>): void {
+  cancelWrite(key);
+  forgetPictures(job.draft.pictures);
 }

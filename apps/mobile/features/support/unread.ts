@@ -6,7 +6,8 @@ import { useTabBadge } from '@/components/shell/tabs';
 import { api, invalidate, useApiQuery } from '@/lib/api';
 import { useUnsentWork } from '@/lib/session/unsent-work';
 import { useDrafts } from './drafts';
-import { supportOutbox } from './support-outbox';
+// Defines the writes that an earlier run may have left waiting.
+import './support-outbox';
 
 const BADGE_POLL_MS = 15_000;
 /** While a support screen is in front. */
@@ -14,17 +15,15 @@ export const OPEN_POLL_MS = 3000;
 
 export const useUnreadTickets = (): number => useApiQuery(countTickets).data?.unread ?? 0;
 
-/** Sends what waits and keeps the badge on More true. Mounted once. */
+/** Keeps the badge on More true. Mounted once. */
 export function useSupportSync(): void {
-  supportOutbox.useDelivery();
   const counts = useApiQuery(countTickets, {}, { refetchInterval: BADGE_POLL_MS, staleTime: 0 });
   const unread = counts.data?.unread ?? 0;
   useTabBadge('more', unread);
   useEffect(() => void invalidate(listTickets), [unread]);
 
-  const waiting = supportOutbox.usePending().length;
   const drafts = useDrafts((state) => Object.keys(state.drafts).length);
-  useUnsentWork(waiting + drafts > 0 ? 'A message to support has not been sent.' : null);
+  useUnsentWork(drafts > 0 ? 'A message to support has not been sent.' : null);
 }
 
 /** Marks the replies on screen as read. After a failure, the next poll tries again. */

@@ -1,4 +1,4 @@
 export { keyOf } from '@tcscan/contracts/queries';
-export { api } from './client';
+export { api, backgroundApi } from './client';
 export { useApiMutation, useApiQuery, usePagedQuery, type PagedQuery } from './hooks';
-export { invalidate, queryClient } from './query-client';
+export { changePages, changeReads, invalidate, queryClient } from './query-client';

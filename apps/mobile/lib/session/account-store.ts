@@ -1,80 +1,128 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zustand';
-import {
-  createJSONStorage,
-  persist,
-  type PersistOptions,
-  type StateStorage,
-} from 'zustand/middleware';
+import { persist, type PersistOptions, type StorageValue } from 'zustand/middleware';
 import { announceFailure } from '@/lib/failures';
+import { eraseEntries, readEntries, writeEntries } from '@/lib/storage/entries';
+import { deletePhotos, listPhotos } from '@/lib/storage/photos';
 
 // The account's entries are read once, before any screen shows. Stores then load synchronously, so
 // none can be written to before it has been read.
-let open: { prefix: string; entries: Map<string, string | null> } | null = null;
+let open: { userId: string; entries: Map<string, string> } | null = null;
 const reloaders: (() => void)[] = [];
 
 const prefixOf = (userId: string): string => `account:${userId}:`;
 
-async function keysOf(userId: string): Promise<string[]> {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(userId)));
+/** Whose data the stores hold. Work that outlasts an account checks it before it writes. */
+export const openAccountId = (): string | null => open?.userId ?? null;
+
+// What one action changes is saved in one batch, and what changes meanwhile in the next.
+const unsaved = new Map<string, unknown>();
+let saving: Promise<void> | null = null;
+
+async function saveAll(): Promise<void> {
+  while (unsaved.size > 0) {
+    const batch = [...unsaved];
+    unsaved.clear();
+    try {
+      await writeEntries(batch.map(([key, value]) => [key, value ? JSON.stringify(value) : null]));
+    } catch {
+      for (const [key, value] of batch) if (!unsaved.has(key)) unsaved.set(key, value);
+      announceFailure("Couldn't save on this device. Free some storage space.");
+      break;
+    }
+  }
+  saving = null;
 }
 
-function write(name: string, value: string | null): void {
-  const key = open?.prefix + name;
-  if (!open || open.entries.get(key) === value) return;
-  open.entries.set(key, value);
-  (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value)).catch(() =>
-    announceFailure("Couldn't save on this device. Free some storage space."),
-  );
+function write(name: string, value: object | null): void {
+  if (!open) return;
+  const key = prefixOf(open.userId) + name;
+  open.entries.delete(key);
+  unsaved.set(key, value);
+  saving ??= Promise.resolve().then(saveAll);
 }
 
-const storage: StateStorage = {
-  getItem: (name) => open?.entries.get(open.prefix + name) ?? null,
-  setItem: write,
-  removeItem: (name) => write(name, null),
-};
+/** Resolves once every change so far is on the device. */
+export const saved = (): Promise<void> => saving ?? Promise.resolve();
+
+/** Unreadable data counts as none: the app must start all the same. */
+function decode<Value>(text: string | undefined, read: (stored: never) => Value): Value[] {
+  try {
+    return text ? [read(JSON.parse(text) as never)] : [];
+  } catch {
+    return [];
+  }
+}
 
 /** Points every account store at this user's data, or at nothing. */
 export async function openAccountStores(userId: string | null): Promise<void> {
-  open = userId
-    ? {
-        prefix: prefixOf(userId),
-        entries: new Map(await AsyncStorage.multiGet(await keysOf(userId))),
-      }
-    : null;
+  open = null;
+  if (userId) {
+    await saved();
+    const entries = await readEntries(prefixOf(userId)).catch(() => {
+      announceFailure("Couldn't read what is saved on this device.");
+      return new Map<string, string>();
+    });
+    open = { userId, entries };
+  }
   for (const reload of reloaders) reload();
 }
 
 export async function eraseAccountStores(userId: string): Promise<void> {
-  await AsyncStorage.multiRemove(await keysOf(userId));
+  await saved();
+  for (const key of unsaved.keys()) if (key.startsWith(prefixOf(userId))) unsaved.delete(key);
+  await eraseEntries(prefixOf(userId));
+  await deletePhotos(await listPhotos(userId));
+}
+
+/** Runs now and whenever the account changes, after the stores that were created before. */
+export function onAccountOpened(load: () => void): void {
+  reloaders.push(load);
+  load();
+}
+
+/** The stored entry of this name, which is then removed. For carrying over what a release left. */
+export function takeAccountEntry<Value>(
+  name: string,
+  read: (stored: never) => Value,
+): Value | undefined {
+  const text = open?.entries.get(prefixOf(open.userId) + name);
+  if (text) write(name, null);
+  return decode(text, read)[0];
 }
 
 /**
- * Values of the signed-in account that are kept as one entry each. `load` gets them all, now and
- * whenever the account changes. Writing null removes one.
+ * Values of the signed-in account, as one entry each: Android cannot read an entry above 2 MB.
+ * `load` gets them all, now and whenever the account changes, but for those that `read` throws on.
+ * The function that is returned stores a value, or removes it given null.
  */
-export function openAccountFolder<Value>(
+export function openAccountFolder<Stored extends object, Value>(
   folder: string,
+  read: (stored: Stored) => Value,
   load: (values: Value[]) => void,
-): { write: (name: string, value: Value | null) => void } {
-  const reload = (): void =>
-    load(
-      [...(open?.entries ?? [])].flatMap(([key, json]) =>
-        json && key.startsWith(`${open?.prefix}${folder}:`) ? [JSON.parse(json) as Value] : [],
-      ),
-    );
-  reloaders.push(reload);
-  reload();
-  return {
-    write: (name, value) =>
-      write(`${folder}:${name}`, value === null ? null : JSON.stringify(value)),
-  };
+): (name: string, value: Stored | null) => void {
+  onAccountOpened(() => {
+    const prefix = `${prefixOf(open?.userId ?? '')}${folder}:`;
+    const entries = [...(open?.entries ?? [])].filter(([key]) => key.startsWith(prefix));
+    for (const [key] of entries) open?.entries.delete(key);
+    load(entries.flatMap(([, text]) => decode(text, read)));
+  });
+  return (name, value) => write(`${folder}:${name}`, value);
 }
 
 type StoreOptions<State> = Pick<
   PersistOptions<State, Partial<State>>,
   'name' | 'migrate' | 'partialize'
 > & { version: number };
+
+const shapeOf = (value: unknown): string => Object.prototype.toString.call(value);
+
+function withStored<State extends object>(initial: State, stored: unknown): State {
+  const fits = ([name, value]: [string, unknown]): boolean => {
+    const expected: unknown = initial[name as keyof State];
+    return typeof expected !== 'object' || !expected || shapeOf(expected) === shapeOf(value);
+  };
+  return { ...initial, ...Object.fromEntries(Object.entries(stored ?? {}).filter(fits)) };
+}
 
 /**
  * A zustand store that is kept on the device for the signed-in account alone. It outlives a restart
@@ -86,13 +134,24 @@ export function createAccountStore<State extends object>(
   initializer: StateCreator<State>,
 ): UseBoundStore<StoreApi<State>> {
   let initial: State;
+  const read = ({
+    state,
+    version,
+  }: StorageValue<Partial<State>>): StorageValue<Partial<State>> => ({
+    state: { ...state },
+    version,
+  });
   const store = create<State>()(
     persist<State, [], [], Partial<State>>((...api) => (initial = initializer(...api)), {
       ...options,
-      storage: createJSONStorage(() => storage),
-      merge: (stored) => ({ ...initial, ...(stored as Partial<State>) }),
+      storage: {
+        getItem: (name) => decode(open?.entries.get(prefixOf(open.userId) + name), read)[0] ?? null,
+        setItem: write,
+        removeItem: (name) => write(name, null),
+      },
+      merge: (stored) => withStored(initial, stored),
     }),
   );
-  reloaders.push(store.persist.rehydrate);
+  reloaders.push(() => void store.persist.rehydrate());
   return store;
 }

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import type { Session, User } from '@tcscan/contracts/account';
+import { userSchema, type Session, type User } from '@tcscan/contracts/account';
 import { create } from 'zustand';
 import { queryClient } from '@/lib/api/query-client';
+import { announceFailure } from '@/lib/failures';
 import { eraseAccountStores, openAccountStores } from './account-store';
 import { readSecret, removeSecret, writeSecret } from './secure-storage';
 
@@ -10,7 +11,7 @@ const USER_KEY = 'session-user:1';
 
 interface SessionState {
   /** `expired`: the server refused the token. `left`: the user signed out. */
-  status: 'loading' | 'signed-in' | 'absent' | 'expired' | 'left';
+  status: 'loading' | 'signed-in' | 'absent' | 'expired' | 'left' | 'deleted';
   token: string | null;
   /** Outlasts the session, so that screens on their way out still have someone to show. */
   user: User | null;
@@ -35,20 +36,28 @@ async function enter({ token, user }: Session): Promise<void> {
   useSession.setState({ status: 'signed-in', token, user });
 }
 
+/** The last user, which is kept for as long as their data is. Unreadable counts as none. */
+function storedUser(): Promise<User | null> {
+  return AsyncStorage.getItem(USER_KEY)
+    .then((json) => userSchema.parse(JSON.parse(json ?? '')))
+    .catch(() => null);
+}
+
 /** Opens the last session from the device alone, so the app starts offline. */
 export async function restoreSession(): Promise<void> {
-  const [token, user] = await Promise.all([
-    // A keychain restored from another phone's backup cannot be read; signing in replaces it.
-    readSecret(TOKEN_KEY).catch(() => null),
-    AsyncStorage.getItem(USER_KEY),
-  ]);
-  if (token && user) await enter({ token, user: JSON.parse(user) as User });
+  // A keychain restored from another phone's backup cannot be read; signing in replaces it.
+  const [token, user] = await Promise.all([readSecret(TOKEN_KEY).catch(() => null), storedUser()]);
+  if (token && user) await enter({ token, user });
   else useSession.setState({ status: 'absent' });
 }
 
 export async function startSession(session: Session): Promise<void> {
-  await writeSecret(TOKEN_KEY, session.token);
+  const last = await storedUser();
+  // The address has a new account, so the one whose session expired here has been deleted.
+  if (last?.email === session.user.email && last.id !== session.user.id)
+    await eraseAccountStores(last.id);
   await AsyncStorage.setItem(USER_KEY, JSON.stringify(session.user));
+  await writeSecret(TOKEN_KEY, session.token);
   await enter(session);
 }
 
@@ -57,15 +66,19 @@ export function setUser(user: User): void {
   const session = useSession.getState();
   if (!session.token || session.user?.id !== user.id) return;
   useSession.setState({ user });
-  void AsyncStorage.setItem(USER_KEY, JSON.stringify(user));
+  AsyncStorage.setItem(USER_KEY, JSON.stringify(user)).catch(announceFailure);
 }
 
-/** An expired session keeps the account's data on the device for its return; leaving erases it. */
-export async function endSession(status: 'expired' | 'left'): Promise<void> {
+/** An expired session keeps the account's data on the device for its return. The others erase it. */
+export async function endSession(status: 'expired' | 'left' | 'deleted'): Promise<void> {
   const { user } = useSession.getState();
   useSession.setState({ status, token: null });
   queryClient.clear();
   await openAccountStores(null);
-  await Promise.all([removeSecret(TOKEN_KEY), AsyncStorage.removeItem(USER_KEY)]);
-  if (status === 'left' && user) await eraseAccountStores(user.id);
+  const erasing = status !== 'expired' && user;
+  await Promise.all([
+    removeSecret(TOKEN_KEY),
+    erasing && eraseAccountStores(user.id),
+    erasing && AsyncStorage.removeItem(USER_KEY),
+  ]);
 }

@@ -29,3 +29,4 @@ jest.mock('react-native-reanimated/mock', () => ({
   __esModule: true,
   useReducedMotion: () => false,
 }));
+globalThis.XMLHttpRequest = require('./xml-http-request');

@@ -13,7 +13,7 @@ import { useMemo } from 'react';
 import { showError } from '@/components/ui';
 import { api, invalidate, keyOf, queryClient, useApiQuery } from '@/lib/api';
 import { countOf } from '@/lib/format';
-import { createOutbox } from '@/lib/outbox';
+import { createOutbox } from '@/lib/queue';
 import { useUnsentWork } from '@/lib/session/unsent-work';
 import { withEdits, type CardCopy, type LineChanges, type LotEdit } from './lot-edits';
 

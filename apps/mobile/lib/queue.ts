@@ -55,8 +55,9 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
     delay: null as string | null,
   }));
   const letters = (): PendingWrite<Job>[] => useBox.getState().letters;
-  const folder = openAccountFolder<PendingWrite<Job>>(
+  const store = openAccountFolder(
     `outbox:${options.name}:${options.version}`,
+    (stored: PendingWrite<Job>) => stored,
     (stored) =>
       useBox.setState({ letters: stored.sort((a, b) => a.queuedAt - b.queuedAt), delay: null }),
   );
@@ -76,7 +77,7 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
     const write = letters().find((candidate) => candidate.key === key);
     if (!write) return false;
     const changed = change(write);
-    folder.write(key, changed);
+    store(key, changed);
     useBox.setState({
       letters: letters().flatMap((other) => (other === write ? (changed ?? []) : other)),
       delay: null,
@@ -133,7 +134,7 @@ export function createOutbox<Job>(options: OutboxOptions<Job>): Outbox<Job> {
     add(job) {
       const queuedAt = Math.max(Date.now(), (letters().at(-1)?.queuedAt ?? 0) + 1);
       const write = { key: randomUUID(), job, queuedAt };
-      folder.write(write.key, write);
+      store(write.key, write);
       useBox.setState({ letters: [...letters(), write] });
       void flush();
     },
