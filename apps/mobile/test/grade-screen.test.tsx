@@ -35,6 +35,6 @@ test('a photo from the camera is uploaded large, and its grade is shown', async 
 
   expect(await screen.findByTestId('overall-grade', {}, PATIENT)).toHaveTextContent('8.5');
   expect(screen.getByText('Centering is about 57/43.')).toBeOnTheScreen();
-  expect(phone.resize).toHaveBeenCalledWith('file:///camera.jpg', { width: 1536, height: 2048 });
+  expect(phone.save).toHaveBeenCalledWith(expect.objectContaining({ width: 1536, height: 2048 }));
   expect(JSON.parse(sent['/grades'])).toEqual({ frontKey: 'k1' });
 });

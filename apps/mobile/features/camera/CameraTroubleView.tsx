@@ -1,10 +1,15 @@
 import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Linking, Platform, ScrollView } from 'react-native';
-import { Button, EmptyState, Sheet, Text } from '@/components/ui';
+import { Button, EmptyState, Sheet, showError, Text } from '@/components/ui';
+import { askForCamera } from './CameraFeed';
 import type { CameraTrouble } from './feed';
 
 const EXPLANATIONS: Record<CameraTrouble, { title: string; message: string }> = {
+  declined: {
+    title: 'Camera access is off',
+    message: 'Scanning needs the camera to see your card. Allow it, or carry on without it.',
+  },
   denied: {
     title: 'Camera access is off',
     message:
@@ -39,6 +44,12 @@ export function CameraTroubleView({
   return (
     <ScrollView contentContainerClassName="grow justify-center">
       <EmptyState icon={CameraSlashIcon} {...EXPLANATIONS[trouble]} className="py-4">
+        {trouble === 'declined' && (
+          <Button
+            label="Allow the camera"
+            onPress={() => askForCamera().then(onRetry, showError)}
+          />
+        )}
         {trouble === 'denied' && <Button label="Open settings" onPress={openSettings} />}
         {children}
         {trouble === 'missing' && (

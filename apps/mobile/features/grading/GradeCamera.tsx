@@ -7,7 +7,7 @@ import type { CameraHandle, CameraStatus } from '@/features/camera/feed';
 import { Shutter } from '@/features/camera/Shutter';
 import { Viewfinder } from '@/features/camera/Viewfinder';
 import { samplePhoto } from '@/features/camera/sample-photo';
-import { pickPhoto, type Photo, type PhotoSize } from '@/lib/photo';
+import { photoOf, pickPhoto, type Photo, type PhotoSize } from '@/lib/photo';
 
 /** Larger and finer than a scan's, because a chipped edge is a few pixels deep. */
 const GRADE_PHOTO_SIZE: PhotoSize = { maxSide: 2048, quality: 0.92 };
@@ -55,7 +55,9 @@ export function GradeCamera({ side, sampleId, onPhoto, onCancel }: GradeCameraPr
         <Shutter
           label={`Photograph the ${side}`}
           disabled={busy || status !== 'live'}
-          onPress={() => take(camera.current?.capture(GRADE_PHOTO_SIZE))}
+          onPress={() =>
+            take(camera.current?.still().then((still) => photoOf(still, GRADE_PHOTO_SIZE)))
+          }
         />
         <View className="flex-1">
           {onCancel ? (

@@ -2,7 +2,7 @@ import { verdictOf, type ScanFailure, type ScanReply } from '@tcscan/contracts/s
 import { useEffect, useRef, useState, type RefObject } from 'react';
 import { showError, showToast } from '@/components/ui';
 import type { CameraHandle } from '@/features/camera/feed';
-import { discardPhoto } from '@/lib/photo';
+import { discardPhoto, photoOf } from '@/lib/photo';
 import { SCAN_PHOTO_SIZE } from '@/features/cards/scanned-card';
 import type { Scanner } from './scanner-store';
 import { shotOf } from './useScanner';
@@ -57,7 +57,7 @@ export function useHandsFree(
     let lastCardAt = Date.now();
 
     async function look(lens: CameraHandle): Promise<void> {
-      const photo = await lens.capture(SCAN_PHOTO_SIZE);
+      const photo = await lens.still().then((still) => photoOf(still, SCAN_PHOTO_SIZE));
       if (over) return discardPhoto(photo);
       const reply = await scanner.getState().send(shotOf(photo, { inView: view.current.inView }));
       if (!reply) return stop();

@@ -3,7 +3,7 @@ import { useCallback, useRef, useState, type RefObject } from 'react';
 import { showError } from '@/components/ui';
 import type { CameraHandle, CameraStatus } from '@/features/camera/feed';
 import { buzz } from '@/lib/haptics';
-import { pickPhoto, type Photo } from '@/lib/photo';
+import { photoOf, pickPhoto, type Photo } from '@/lib/photo';
 import { useHandsFree } from './hands-free';
 import { SCAN_PHOTO_SIZE } from '@/features/cards/scanned-card';
 import type { Scanner } from './scanner-store';
@@ -54,7 +54,7 @@ export function useCapture(scanner: Scanner, paused: boolean): Capture {
     if (!lens || status !== 'live' || handsFree || bounced) return;
     lastPress.current = Date.now();
     buzz('tap');
-    void scanFrom(() => lens.capture(SCAN_PHOTO_SIZE));
+    void scanFrom(() => lens.still().then((still) => photoOf(still, SCAN_PHOTO_SIZE)));
   }
 
   // The library stays open for as long as the user likes, which is no time to show a spinner.
