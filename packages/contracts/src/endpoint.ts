@@ -17,6 +17,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The body travels as multipart form data. */
   multipart?: true;
+  /** The limit of a form whose `file` is not a photo. */
+  maxFileMb?: number;
   /** Absent when the reply is a file. */
   reply?: z.ZodType;
 }

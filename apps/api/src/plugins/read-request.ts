@@ -5,7 +5,7 @@ import { Refusal } from '../errors';
 import { photoTooLarge } from '../services/media/photo-faults';
 
 const MAX_JSON_BYTES = 1024 * 1024;
-const MAX_FORM_BYTES = MAX_PHOTO_BYTES + 64 * 1024;
+const FORM_FIELDS_BYTES = 64 * 1024;
 
 async function readBounded(
   request: Request,
@@ -32,13 +32,18 @@ function storableFields(fields: Iterable<[string, unknown]>): object {
   return Object.fromEntries([...fields].map(([name, value]) => [name, storable(value)]));
 }
 
-async function readForm(request: Request): Promise<object> {
-  const body = await readBounded(request, MAX_FORM_BYTES, photoTooLarge);
+async function readForm(request: Request, maxFileMb?: number): Promise<object> {
+  const fileTooLarge = (): Refusal =>
+    new Refusal('too_large', `The file is larger than ${maxFileMb} MB.`);
+  const [field, limit, tooLarge] = maxFileMb
+    ? ['file', maxFileMb * 1024 * 1024, fileTooLarge]
+    : ['photo', MAX_PHOTO_BYTES, photoTooLarge];
+  const body = await readBounded(request, limit + FORM_FIELDS_BYTES, tooLarge);
   const headers = { 'content-type': request.headers.get('content-type') ?? '' };
   try {
     return storableFields(await new Response(body, { headers }).formData());
   } catch {
-    throw new Refusal('bad_request', 'Send multipart form data with the file in "photo".');
+    throw new Refusal('bad_request', `Send multipart form data with the file in "${field}".`);
   }
 }
 
@@ -65,7 +70,7 @@ export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown)
 }
 
 export async function readRequest(
-  { params, query, body, multipart }: Endpoint,
+  { params, query, body, multipart, maxFileMb }: Endpoint,
   request: Request,
   pathParams: Record<string, string> = {},
 ): Promise<object> {
@@ -78,6 +83,8 @@ export async function readRequest(
         query,
         storableFields([...new URL(request.url).searchParams].filter(([, value]) => value)),
       ),
-    body: body && parseOrRefuse(body, await (multipart ? readForm(request) : readJson(request))),
+    body:
+      body &&
+      parseOrRefuse(body, await (multipart ? readForm(request, maxFileMb) : readJson(request))),
   };
 }

@@ -11,8 +11,12 @@ const MONTHS = 'janfebmaraprmayjunjulaugsepoctnovdec';
 
 const keys = new Map<string, string>();
 
-/** Column names match whatever their case, spacing and punctuation. */
-export const columnKeyOf = (name: string): string => name.toLowerCase().replace(/[^a-z0-9]/g, '');
+/** Column names match whatever their case, spacing and punctuation. "Card #" is "Card Number". */
+export const columnKeyOf = (name: string): string =>
+  name
+    .toLowerCase()
+    .replace(/#\s*$/, 'number')
+    .replace(/[^a-z0-9]/g, '');
 
 function knownKey(column: string): string {
   if (!keys.has(column)) keys.set(column, columnKeyOf(column));
