@@ -1,7 +1,7 @@
 import type { Plane } from '../image/layers';
 import { cornersOf, type Pose, scaled, sizeOf } from '../image/pose';
 import type { RgbImage } from '../types';
-import { blur } from './filters';
+import { blur } from '../image/filters';
 import { PER_MM, quantile } from './views';
 
 /** Why a photo cannot be graded. */

@@ -1,6 +1,6 @@
 import type { Plane } from '../image/layers';
 import { ramp } from '../image/linear';
-import { blur, brightMarks, darkMarks, dilate, erode, subtract } from './filters';
+import { blur, brightMarks, darkMarks, dilate, erode, subtract } from '../image/filters';
 import { PER_MM } from './views';
 
 const MARK_RADIUS = 3;

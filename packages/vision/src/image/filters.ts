@@ -1,4 +1,5 @@
-import { blankPlane, type Plane } from '../image/layers';
+import { blankPlane, type Plane, type Pyramid, sampleCard } from './layers';
+import type { Pose } from './pose';
 
 type Pass = (
   row: Float32Array,
@@ -41,6 +42,12 @@ const average: Pass = (row, radius, out, at, stride) => {
     sum -= row[x - 2 * radius];
   }
 };
+
+export function sampled(pyramid: Pyramid, pose: Pose, width: number, height: number): Plane {
+  const plane = blankPlane(width, height, 1);
+  sampleCard(pyramid, pose, plane);
+  return plane;
+}
 
 export function subtract(a: Plane, b: Plane): Plane {
   const difference = blankPlane(a.width, a.height, 1);
