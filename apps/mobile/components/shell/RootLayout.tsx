@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { OverlayHost } from '@/components/ui/Overlay';
 import { ToastHost } from '@/components/ui/toast';
 import { queryClient } from '@/lib/api';
 import { useColors } from '@/lib/colors';
@@ -43,10 +44,12 @@ export function RootLayout(): ReactElement | null {
             value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }}
           >
             <StatusBar style="auto" />
-            <ConfirmHost />
-            <BottomSpaceContext value={bottom}>
-              <Slot />
-            </BottomSpaceContext>
+            <OverlayHost>
+              <ConfirmHost />
+              <BottomSpaceContext value={bottom}>
+                <Slot />
+              </BottomSpaceContext>
+            </OverlayHost>
             <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>

@@ -1,10 +1,11 @@
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { View } from 'react-native';
 import { ScopedTheme, Uniwind } from 'uniwind';
 import { BottomSpaceContext } from './bottom-space';
 import { IconButton } from './Button';
-import { confirmDiscard, ConfirmHost } from './confirm';
+import { confirmDiscard } from './confirm';
+import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
 
@@ -50,13 +51,7 @@ function OpenSheet({
     </View>
   );
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={close}
-    >
+    <Overlay label={title} onRequestClose={close}>
       <ScopedTheme theme={theme}>
         <BottomSpaceContext value={0}>
           <SheetPanel
@@ -70,9 +65,8 @@ function OpenSheet({
           >
             {scroll ? <View className="gap-4 px-4 pb-4">{children}</View> : children}
           </SheetPanel>
-          <ConfirmHost />
         </BottomSpaceContext>
       </ScopedTheme>
-    </Modal>
+    </Overlay>
   );
 }

@@ -1,13 +1,11 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { RADII } from '@tcscan/theme/tokens';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Pressable, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { withUniwind } from 'uniwind';
 import { useColors } from '@/lib/colors';
 import { InputContext, type InputComponent } from './input-context';
-import { ToastHost } from './toast';
 
 const SheetInput = withUniwind(BottomSheetTextInput) as InputComponent;
 
@@ -39,7 +37,7 @@ export function SheetPanel({
     </InputContext>
   );
   return (
-    <GestureHandlerRootView>
+    <>
       <Pressable aria-hidden onPress={onClose} className="absolute inset-0 bg-scrim" />
       <BottomSheet
         accessible={false}
@@ -61,8 +59,6 @@ export function SheetPanel({
           <View className="flex-1">{content}</View>
         )}
       </BottomSheet>
-      {/* On Android a sheet is a window of its own, which hides the app's toasts and their Undo. */}
-      {Platform.OS === 'android' && <ToastHost />}
-    </GestureHandlerRootView>
+    </>
   );
 }

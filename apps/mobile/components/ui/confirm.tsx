@@ -1,7 +1,8 @@
-import { useEffect, useId, type ReactElement } from 'react';
-import { Modal, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface Question {
@@ -15,11 +16,9 @@ interface Question {
 
 interface ConfirmState {
   asked: (Question & { answer: (agreed: boolean) => void }) | null;
-  /** iOS presents a dialog only from the topmost modal, so the newest host shows it. */
-  hosts: string[];
 }
 
-const useConfirm = create<ConfirmState>(() => ({ asked: null, hosts: [] }));
+const useConfirm = create<ConfirmState>(() => ({ asked: null }));
 
 export function confirm(question: Question): Promise<boolean> {
   useConfirm.getState().asked?.answer(false);
@@ -42,22 +41,10 @@ export function confirmDiscard(): Promise<boolean> {
 }
 
 export function ConfirmHost(): ReactElement | null {
-  const id = useId();
-  const asked = useConfirm((state) => (state.hosts.at(-1) === id ? state.asked : null));
-  useEffect(() => {
-    useConfirm.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () =>
-      useConfirm.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
-
+  const asked = useConfirm((state) => state.asked);
   if (!asked) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={asked.title}
-      onRequestClose={() => asked.answer(false)}
-    >
+    <Overlay label={asked.title} onRequestClose={() => asked.answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim p-6">
         <View className="w-full max-w-sm gap-2 rounded-card border border-rule bg-surface p-4">
           <Text variant="heading" role="heading" aria-level={2}>
@@ -80,6 +67,6 @@ export function ConfirmHost(): ReactElement | null {
           </View>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
