@@ -36,3 +36,20 @@ test('shutdown answers a request that is in flight', async () => {
   expect((await stopped).code).toBe(0);
   await drop();
 });
+
+test('shutdown does not wait for a request that never ends', async () => {
+  const { env, drop } = await freshInstallation();
+  const server = await serveInProcess(env);
+  const socket = connect(Number(new URL(server.url).port), '127.0.0.1').on(
+    'error',
+    () => undefined,
+  );
+  socket.write(
+    'POST /api/v1/auth/code HTTP/1.1\r\nHost: test\r\nExpect: 100-continue\r\nContent-Length: 99999\r\n\r\n',
+  );
+  await once(socket, 'readable');
+  const dripping = setInterval(() => socket.write(' '), 500);
+  expect((await server.stop()).code).toBe(0);
+  clearInterval(dripping);
+  await drop();
+});

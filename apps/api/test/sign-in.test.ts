@@ -82,3 +82,51 @@ test('settings change, but a client cannot set its own tier or role', async () =
   const refusal = await refusalOf(user.call(updateMe, { body: { defaultBuyPct: 101 } }));
   expect(refusal.fields).toHaveProperty('defaultBuyPct');
 });
+
+const post = (path: string, body: object, network: string) =>
+  server.nobody.fetch(path, {
+    method: 'POST',
+    headers: { 'x-forwarded-for': network },
+    body: JSON.stringify(body),
+  });
+const newestMail = (email: string) => {
+  const { text } = server.smtp.mailTo(email).at(-1);
+  return { code: text.match(/\d{6}/)[0], longCode: text.match(/(\d{4} ?){4}/)[0] };
+};
+
+/** Asks for all the codes that one network may, and guesses at each. */
+async function pester(email: string, network: string) {
+  while ((await post('/auth/code', { email }, network)).ok) {
+    const code = otherThan(newestMail(email).code);
+    for (let tries = 0; tries < 6; tries++) await post('/auth/verify', { email, code }, network);
+  }
+}
+
+test("a stranger's requests and guesses lock nobody out", async () => {
+  const email = 'pestered@example.com';
+  const code = await mailedCode(email);
+  await pester(email, '192.0.2.1');
+  expect((await verify(email, code)).user.email).toBe(email);
+  for (let tries = 0; tries < 40; tries++) await refusalOf(verify(email, '000000'));
+  expect((await verify(email, await mailedCode(email))).user.email).toBe(email);
+});
+
+test('guessing from many networks ends the short codes, and the long code still signs in', async () => {
+  const email = 'besieged@example.com';
+  for (let host = 1; host <= 5; host++) await pester(email, `198.51.100.${host}`);
+  const { code, longCode } = newestMail(email);
+  expect((await refusalOf(verify(email, code))).message).toContain('long code');
+  expect((await verify(email, longCode)).user.email).toBe(email);
+});
+
+test('a refused request for a code costs the network nothing', async () => {
+  const network = '203.0.113.1';
+  for (let count = 0; count < 310; count++)
+    await post('/auth/code', { email: 'again@example.com' }, network);
+  expect((await post('/auth/code', { email: 'neighbour@example.com' }, network)).status).toBe(200);
+});
+
+test('no token is stored', async () => {
+  const { token } = await server.newUser();
+  expect(JSON.stringify(await server.db.select().from(sessions))).not.toContain(token);
+});
