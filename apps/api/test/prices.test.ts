@@ -66,18 +66,26 @@ describe("a card's prices", () => {
       date: '2025-03-10',
     };
     expect(reply.history.at(-1)).toEqual(newest);
-    expect(reply.prices).toEqual([newest]);
+    expect(reply.prices).toEqual([{ ...newest, source: 'own' }]);
   });
 
-  test('Collector gets all history and a prediction inside its range', async () => {
-    const user = await server.newUser({ tier: 'collector' });
-    const { history, prediction } = await user.call(getCardPrices, at(await cardWithHistory()));
-    expect(history).toHaveLength(68);
-    expect(prediction).toMatchObject({
-      horizonDays: 30,
-      date: '2025-04-09',
-      predictedMarket: 1.74,
-    });
+  test('Collector gets all history, and a prediction only while the price is fresh', async () => {
+    const [user, card] = [await server.newUser({ tier: 'collector' }), await cardWithHistory()];
+    const old = await user.call(getCardPrices, at(card));
+    expect([old.history.length, old.prediction]).toEqual([68, null]);
+
+    const daysOn = (days) => new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10);
+    await server.services.catalogWriter.prices(
+      Array.from({ length: 40 }, (_, ago) => ({
+        ...card,
+        condition: 'NM',
+        market: 168 - ago,
+        low: null,
+        date: daysOn(-ago),
+      })),
+    );
+    const { prediction } = await user.call(getCardPrices, at(card));
+    expect(prediction).toMatchObject({ horizonDays: 30, date: daysOn(30), predictedMarket: 1.74 });
     expect(prediction.low).toBeLessThan(1.68);
     expect(prediction.high).toBeGreaterThan(1.74);
   });

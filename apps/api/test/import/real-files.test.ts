@@ -81,7 +81,10 @@ if (REAL_DATA_DIR) {
       expect(siblingsOf('pokemon-base3-53')).toEqual([]);
       expect(siblingsOf('pokemon-xy12-11')).toEqual([]);
       expect(siblingsOf('pokemon-base1-4')).toEqual(['Black Dot Error']);
-      expect(siblingsOf('one-piece-OP01-001')).toEqual(['Parallel']);
+      expect(siblingsOf('one-piece-OP01-001')).toEqual([]);
+      expect(await marketOf(server, 'one-piece-OP01-001_p1')).toMatchObject({
+        Foil: { NM: expect.any(Number) },
+      });
     },
     SLOW,
   );

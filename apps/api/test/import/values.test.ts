@@ -83,10 +83,11 @@ test('any cell gives a value or a reason', () => {
 });
 
 test('a collector number that a spreadsheet took for a date is restored', () => {
-  const numbers = ['Jun-62', '17-Jan', '="007"', 'SV-12'].map((text) =>
-    cell(text).collectorNumber('n'),
+  const numbers = ['Jun-62', '17-Jan', '06-Dec', '12-Jun', '06. Dez', '="007"', 'MAR-12'].map(
+    (text) => cell(text).collectorNumber('n'),
   );
-  expect(numbers).toEqual(['6/62', '1/17', '007', 'SV-12']);
+  expect(numbers).toEqual(['6/62', '1/17', '6/12', '6/12', '6/12', '007', 'MAR-12']);
+  expect(() => cell('06/12/2026').collectorNumber('n')).toThrow('took for a date');
 });
 
 describe('product names', () => {

@@ -9,10 +9,12 @@ export interface Place {
   number: string;
   releaseDate: string | null;
   delisted: boolean;
+  /** Of two products with one number, the special one has more said about it. */
+  wordiness: number;
 }
 
 /** Selects a Place from `printings`. */
-export const PLACE = sql`id, set_key AS "setKey", number, delisted, release_date::text AS "releaseDate"`;
+export const PLACE = sql`id, set_key AS "setKey", number, delisted, length(name || art_note) AS wordiness, release_date::text AS "releaseDate"`;
 
 /** The condition on `printings` for any list: sample cards show only in a demo. */
 export function visibleIn(demo: boolean, game?: Game): SQL {
@@ -35,6 +37,7 @@ export const byNumber = (a: Place, b: Place): number =>
   +!a.number - +!b.number ||
   naturally(a.number, b.number) ||
   +a.delisted - +b.delisted ||
+  (a.number ? a.wordiness - b.wordiness : 0) ||
   naturally(a.id, b.id);
 
 export const inCatalogOrder = (a: Place, b: Place): number =>

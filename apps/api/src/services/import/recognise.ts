@@ -2,11 +2,12 @@ import { FORMATS, missingColumns } from './formats';
 import { feedPricesFormat } from './formats/feed-prices';
 import type { Format } from './formats/format';
 import { ratesFormat } from './formats/rates';
-import { csvRows, possibleHeaders } from './reading/csv';
+import { csvRows, possibleHeaders, type CsvLayout } from './reading/csv';
+import { otherCurrencyIn } from './reading/currency';
 import { jsonKeysIn, jsonRows } from './reading/json';
 import { ratesXmlRows } from './reading/rates-xml';
-import type { Row } from './reading/row';
-import type { FileReport } from './report';
+import { columnKeyOf, type Row } from './reading/row';
+import { BadFile, type FileReport } from './report';
 
 const HEAD_BYTES = 32_768;
 const PACKED = /\.(zip|7z|gz|tgz|xlsx?|ods|numbers)$/i;
@@ -32,13 +33,27 @@ function recogniseJson(path: string, head: string): Recognised | Unrecognised {
   return { format: format ?? feedPricesFormat, rows: (report) => jsonRows(path, report) };
 }
 
+/** A column's key has no symbols, so "Market (€)" would pass for "market". */
+function requireDollarHeadings({ amounts }: Format, { columns, headings = [] }: CsvLayout): void {
+  if (!amounts) return;
+  const keys = amounts.map(columnKeyOf);
+  const titles = headings.slice(0, -columns.length);
+  const ofAmounts = headings
+    .slice(-columns.length)
+    .filter((text) => keys.includes(columnKeyOf(text)));
+  const reason = otherCurrencyIn([...titles, ...ofAmounts]);
+  if (reason) throw new BadFile(reason);
+}
+
 function recogniseCsv(path: string, head: Buffer): Recognised | Unrecognised {
   let nearest: { format: Format; missing: string[]; present: number } | undefined;
   for (const layout of possibleHeaders(head)) {
     for (const format of FORMATS) {
       const missing = missingColumns(format, layout.columns);
-      if (missing.length === 0)
+      if (missing.length === 0) {
+        requireDollarHeadings(format, layout);
         return { format, rows: (report, onBytes) => csvRows(path, layout, report, onBytes) };
+      }
       const present = format.columns.length - missing.length;
       if (missing.length === 1 && present > (nearest?.present ?? 0))
         nearest = { format, missing, present };

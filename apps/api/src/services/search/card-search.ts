@@ -3,8 +3,8 @@ import { sql } from 'drizzle-orm';
 import { nameKey, searchTerms } from '../../db/schema';
 import type { Platform } from '../../platform';
 import { inCatalogOrder, nameStartsWith, PLACE, visibleIn, type Place } from '../catalog/listing';
-import { loosened, parseQuery, type Query } from './query';
-import { costOf, mayBeUnfinished, runTogether } from './ranking';
+import { facesOf, loosened, parseQuery, type Query } from './query';
+import { costsFor, mayBeUnfinished, runTogether } from './ranking';
 import { Vocabulary } from './vocabulary';
 
 /** A common word matches tens of thousands of printings; only this many of the likeliest are ranked. */
@@ -57,7 +57,12 @@ export class CardSearch {
     // Reading a large catalog's words takes seconds, so it starts before the first typo.
     this.vocabulary.catchUp().catch((error) => this.platform.log.warn({ error }, 'search words'));
     const found = await this.rankOrLoosen(query, game);
-    return found.length > 0 ? found : this.rankOrLoosen(await this.vocabulary.respell(query), game);
+    if (found.length > 0) return found;
+    for (const face of facesOf(typed)) {
+      const ofFace = await this.rankOrLoosen(await parseQuery(this.platform.db, face), game);
+      if (ofFace.length > 0) return ofFace;
+    }
+    return this.rankOrLoosen(await this.vocabulary.respell(query), game);
   }
 
   private async rankOrLoosen(query: Query, game?: Game): Promise<string[]> {
@@ -69,9 +74,10 @@ export class CardSearch {
   private async rank(query: Query, game?: Game): Promise<string[]> {
     if (query.phrases.length === 0) return [];
     const ranked = new Map<string, Hit & { cost: number }>();
+    const costOf = costsFor(query);
     const admit = (hits: Hit[]): void => {
       for (const hit of hits) {
-        const cost = ranked.has(hit.id) ? Infinity : costOf(query, hit.searchText);
+        const cost = ranked.has(hit.id) ? Infinity : costOf(hit.searchText);
         if (cost < Infinity) ranked.set(hit.id, { ...hit, cost });
       }
     };

@@ -22,9 +22,10 @@ const COST = {
 
 interface Fields {
   name: string[];
-  setName: string[];
-  setCode: string[];
-  number: string[];
+  /** The one shown, then what another source calls it, if that differs. */
+  setNames: string[][];
+  setCodes: string[][];
+  numbers: string[][];
   artNote: string[];
 }
 
@@ -44,9 +45,10 @@ function costInText(words: string[], text: string[]): number {
   return cost;
 }
 
-function costInNumber(words: string[], { number, setCode }: Fields): number {
+function costInNumber(words: string[], number: string[], setCodes: string[][]): number {
   if (number.length === 0) return Infinity;
-  if (same(words, number) || same(words, [...setCode, ...number])) return COST.number;
+  if (same(words, number) || setCodes.some((code) => same(words, [...code, ...number])))
+    return COST.number;
   if (same(words, number.slice(-words.length))) return COST.endOfNumber;
   // 241 finds 241a, and RA03-001 finds RA03-EN001.
   const withoutRegion = number.filter((word, at) => at === 0 || isDigits(word));
@@ -56,12 +58,11 @@ function costInNumber(words: string[], { number, setCode }: Fields): number {
 }
 
 function costOutsideName(words: string[], fields: Fields): number {
-  return Math.min(
-    costInNumber(words, fields),
-    same(words, fields.setCode) ? COST.setCode : Infinity,
-    COST.setOrArtNote + costInText(words, fields.setName),
-    COST.setOrArtNote + costInText(words, fields.artNote),
-  );
+  const { setNames, setCodes, numbers, artNote } = fields;
+  let cost = COST.setOrArtNote + costInText(words, artNote);
+  for (const number of numbers) cost = Math.min(cost, costInNumber(words, number, setCodes));
+  for (const name of setNames) cost = Math.min(cost, COST.setOrArtNote + costInText(words, name));
+  return setCodes.some((code) => same(words, code)) ? Math.min(cost, COST.setCode) : cost;
 }
 
 function bestSpelling({ words, respellings }: Phrase, costOf: (words: string[]) => number): number {
@@ -82,11 +83,14 @@ function costOfPhrases(phrases: Phrase[], fields: Fields): number {
     cost += Math.min(inName, outside);
     if (inName < outside) {
       namedWords += phrase.words.length;
-      opensName ||= !!fields.name[0]?.startsWith(phrase.words[0] ?? '');
+      opensName ||=
+        !!fields.name[0]?.startsWith(phrase.words[0] ?? '') ||
+        !!phrase.respellings?.has(fields.name[0] ?? '');
     } else if (outside >= COST.setOrArtNote) setPhrases++;
   }
   // "Base Set" before "Base Set 2".
-  if (setPhrases > 0) cost += fields.setName.length * COST.setNameWord;
+  if (setPhrases > 0)
+    cost += Math.min(...fields.setNames.map(({ length }) => length), 9) * COST.setNameWord;
   if (namedWords === 0) return cost;
   const otherWords = Math.min(Math.max(fields.name.length - namedWords, 0), 6);
   // "Charizard Evolutions" means that set's Charizard, not a box with both words in its name.
@@ -98,16 +102,42 @@ function costOfPhrases(phrases: Phrase[], fields: Fields): number {
 export const runTogether = ({ phrases }: Query): string =>
   phrases.flatMap(({ words }) => words).join('');
 
-/** How badly a printing fits the query; Infinity when it does not. */
-export function costOf(query: Query, searchText: string): number {
-  const { lines, total } = readWords(searchText);
-  const [name = [], setName = [], setCode = [], number = [], artNote = []] = lines;
-  const [typed, nameKey] = [runTogether(query), name.join('')];
-  const cost = Math.min(
-    costOfPhrases(query.phrases, { name, setName, setCode, number, artNote }),
-    nameKey === typed ? COST.wholeName : Infinity,
-    nameKey.startsWith(typed) && !/\d$/.test(typed) ? COST.nameRunTogether : Infinity,
-  );
-  if (!query.total || query.total === total) return cost;
-  return cost + (total ? COST.otherTotal : COST.noTotal);
+/** The lines of a printing's `search_text`: a Fields for each of its names. */
+function readFields([
+  name,
+  setName,
+  setCode,
+  number,
+  artNote = [],
+  ...other
+]: string[][]): Fields[] {
+  const filled = (...wordings: (string[] | undefined)[]): string[][] =>
+    wordings.filter((words): words is string[] => !!words?.length);
+  const rest = {
+    setNames: filled(setName, other[1]),
+    setCodes: filled(setCode, other[2]),
+    numbers: filled(number, other[3]),
+    artNote,
+  };
+  return [name ?? [], ...filled(other[0])].map((words) => ({ name: words, ...rest }));
+}
+
+/** Returns a function that tells how badly a printing fits the query; Infinity when it does not. */
+export function costsFor(query: Query): (searchText: string) => number {
+  const typed = runTogether(query);
+  const mayGoOn = !/\d$/.test(typed);
+  return (searchText) => {
+    const { lines, totals } = readWords(searchText);
+    let cost = Infinity;
+    for (const fields of readFields(lines)) {
+      const nameKey = fields.name.join('');
+      cost = Math.min(
+        cost,
+        nameKey === typed ? COST.wholeName : costOfPhrases(query.phrases, fields),
+        mayGoOn && nameKey.startsWith(typed) ? COST.nameRunTogether : Infinity,
+      );
+    }
+    if (!query.total || totals.includes(query.total)) return cost;
+    return cost + (totals.length > 0 ? COST.otherTotal : COST.noTotal);
+  };
 }

@@ -45,10 +45,10 @@ export class Vocabulary {
 
   async respell(query: Query): Promise<Query> {
     await this.catchUp();
-    const phrases = query.phrases.map(({ words }, at) =>
-      at < RESPELLED_WORDS && words.length === 1 && isRespellable(words.join())
+    const phrases = query.phrases.map(({ words, respellings }, at) =>
+      !respellings && at < RESPELLED_WORDS && words.length === 1 && isRespellable(words.join())
         ? { words, respellings: this.nearest(words.join()) }
-        : { words },
+        : { words, respellings },
     );
     return { ...query, phrases };
   }

@@ -26,6 +26,9 @@ export function withCatalogRow(stored: Printing | undefined, row: CatalogRow): P
   const catalogSet = catalogSetKey(row.setCode ?? '', row.setName ?? '') || (old.catalogSet ?? '');
   // While the row stays in its set, it keeps the key that linked the set to the feed's.
   const ownSetKey = catalogSet === old.catalogSet ? old.setKey : catalogSet;
+  const [code, name] = [row.setCode || old.catalogSetCode, row.setName || old.catalogSetName];
+  // Likewise it keeps the one name that its set shows under.
+  const sameWording = code === old.catalogSetCode && name === old.catalogSetName;
   return {
     ...old,
     id: row.id,
@@ -35,8 +38,10 @@ export function withCatalogRow(stored: Printing | undefined, row: CatalogRow): P
     numberKey: numberKeyOf(number),
     catalogSet,
     setKey: old.groupId === null ? ownSetKey : groupSetKey(old.groupId),
-    setCode: row.setCode || oldSet.setCode,
-    setName: row.setName || oldSet.setName,
+    catalogSetCode: code,
+    catalogSetName: name,
+    setCode: (sameWording && oldSet.setCode) || code,
+    setName: (sameWording && oldSet.setName) || name,
     artNote: row.artNote || old.artNote,
     releaseDate: row.releaseDate ?? oldSet.releaseDate,
     tcgplayerId: row.tcgplayerId ?? old.tcgplayerId,

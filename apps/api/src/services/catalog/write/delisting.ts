@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
+import { groupSetKey } from '../keys';
 
 /** An undated file is taken to be this old when it was imported, to compare it with dated ones. */
 const UNDATED_AGE_DAYS = 7;
@@ -32,4 +33,43 @@ export async function markDroppedVariants(db: Database, printingIds: string[]): 
     )
     UPDATE cards SET delisted = dropped.now FROM dropped
     WHERE cards.id = dropped.id AND cards.delisted <> dropped.now`);
+}
+
+/** What one file lists of a set. */
+export interface ProductList {
+  groupId: number;
+  date: string | null;
+  productIds: Set<number>;
+  /** Those of them that the catalog did not have before. */
+  newIds: Set<number>;
+}
+
+/**
+ * Marks the products that the set's newest list lacks. A list of less than half the set may be
+ * someone's excerpt, and tells only of products whose number it gives to another.
+ */
+export async function markDroppedProducts(db: Database, list: ProductList): Promise<void> {
+  const day = sql`coalesce(${list.date}::date, current_date - ${UNDATED_AGE_DAYS}::int)`;
+  const [group] = await db.rows<{ game: string }>(sql`
+    UPDATE product_groups SET listed_on = ${day}
+    WHERE id = ${list.groupId} AND (listed_on > ${day}) IS NOT TRUE RETURNING game`);
+  if (!group) {
+    await db.rows(sql`
+      UPDATE printings SET delisted = true WHERE tcgplayer_id = ANY(${sql.param([...list.newIds])})`);
+    return;
+  }
+  await db.rows(sql`
+    WITH known AS (
+      SELECT id, number_key, namesake_key, delisted,
+        tcgplayer_id = ANY(${sql.param([...list.productIds])}) AS listed,
+        tcgplayer_id = ANY(${sql.param([...list.newIds])}) AS added
+      FROM printings
+      WHERE game = ${group.game} AND set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL
+    ), judged AS (
+      SELECT id, delisted AS was, NOT listed AND (delisted
+        OR 2 * count(*) FILTER (WHERE listed AND NOT added) OVER () >= count(*) FILTER (WHERE NOT delisted AND NOT added) OVER ()
+        OR bool_or(added) OVER (PARTITION BY number_key, namesake_key)) AS now
+      FROM known
+    )
+    UPDATE printings SET delisted = now FROM judged WHERE printings.id = judged.id AND was <> now`);
 }

@@ -4,12 +4,13 @@ import { isAnyOf } from '../../../db/paging';
 import { cardAliases, cards, printings } from '../../../db/schema';
 import { newId } from '../../../db/schema/columns';
 import { announcePictureChange } from '../revision';
-import { textKeyOf } from '../keys';
+import { numberKeyOf, textKeyOf } from '../keys';
 import { plainestFirst } from '../variant-order';
 import { given, writeStep } from './batches';
 import { cardsOf, PLAIN_VARIANT, saveCards, type StoredCard } from './cards';
 import { withCatalogRow } from './catalog-rows';
 import { markDroppedVariants } from './delisting';
+import { dropPictures } from './pictures';
 import { movePrices, pricedAmong } from './prices';
 import { NO_PRODUCT, productPrintingId, savePrintings, type Printing } from './printings';
 import { followReferences, MOVE, type Move } from './references';
@@ -76,20 +77,24 @@ async function mergeAll(db: Database, mergers: Merger[]): Promise<void> {
   await mergeCards(db, mergers);
   const moves = mergers.map(({ row, product }) => ({ fromId: product.id, toId: row.id }));
   // The catalog's picture wins over the product's, whether either is stored or still to be fetched.
-  for (const table of [sql`picture_links`, sql`pictures`]) {
-    await db.rows(sql`
-      DELETE FROM ${table} USING ${given(moves, MOVE)}
-      WHERE printing_id = from_id AND face IN (
-        SELECT face FROM pictures WHERE printing_id = to_id
-        UNION ALL SELECT face FROM picture_links WHERE printing_id = to_id
-      )`);
-  }
+  const outranked = sql`USING ${given(moves, MOVE)}
+    WHERE printing_id = from_id AND face IN (
+      SELECT face FROM pictures WHERE printing_id = to_id
+      UNION ALL SELECT face FROM picture_links WHERE printing_id = to_id
+    )`;
+  await db.rows(sql`DELETE FROM picture_links ${outranked}`);
+  await dropPictures(db, outranked);
   await followReferences(db, 'printings', moves);
   const productIds = moves.map(({ fromId }) => fromId);
   await db.delete(printings).where(isAnyOf(printings.id, productIds));
   const changes = mergers.map(({ row, product }) => {
     const { tcgplayerId } = product;
-    const merged = withCatalogRow(product, { ...row, tcgplayerId });
+    const merged = withCatalogRow(product, {
+      ...row,
+      setCode: row.catalogSetCode,
+      setName: row.catalogSetName,
+      tcgplayerId,
+    });
     return { before: row, after: { ...merged, catalogSet: row.catalogSet } };
   });
   await savePrintings(db, changes);
@@ -124,17 +129,31 @@ export async function renamePrintings(db: Database, moves: Move[]): Promise<void
 
 /**
  * Undoes a catalog row's link to the wrong product. The row keeps its cards, which users may own;
- * the prices were the product's, and go with it to a printing of its own.
+ * the prices and the feed's pictures were the product's, and go with it to a printing of its own.
  */
 export async function releaseProduct(db: Database, row: Printing): Promise<void> {
   const id = productPrintingId(row.tcgplayerId as number);
-  const product = { ...row, id, catalogSet: null, productModifiedAt: null };
+  const number = row.productNumber ?? row.number;
+  const product = {
+    ...row,
+    id,
+    name: row.productName ?? row.name,
+    number,
+    numberKey: numberKeyOf(number),
+    catalogSet: null,
+    catalogSetCode: '',
+    catalogSetName: '',
+    productModifiedAt: null,
+  };
   await savePrintings(db, [{ before: row, after: { ...row, ...NO_PRODUCT } }]);
   const feedPriced = await pricedAmong(db, [row.id], ['feed']);
   if (row.groupId === null && feedPriced.size === 0) return;
   // `before` says that it needs no provisional card: it gets copies of the row's.
   await savePrintings(db, [{ before: row, after: product }]);
 
+  for (const table of [sql`pictures`, sql`picture_links`])
+    await db.rows(sql`
+      UPDATE ${table} SET printing_id = ${id} WHERE printing_id = ${row.id} AND origin = 'feed'`);
   const own = (await cardsOf(db, [row.id])).get(row.id) ?? [];
   const copies = own.map((card) => ({ ...card, fromId: card.id, id: newId(), printingId: id }));
   await saveCards(db, copies);

@@ -49,14 +49,17 @@ export const feedGroupsFormat: Format = {
         },
       );
       await writeStep(run.db, async () => {
-        await run.needsLinking(batch);
-        await run.db.rows(sql`
+        const changed = await run.db.rows<{ game: Game }>(sql`
           INSERT INTO product_groups AS stored (id, game, code, name, release_date, modified_at)
           SELECT * FROM ${groups}
           ON CONFLICT (id) DO UPDATE
           SET code = excluded.code, name = excluded.name, modified_at = excluded.modified_at,
             release_date = coalesce(excluded.release_date, stored.release_date)
-          WHERE (excluded.modified_at < stored.modified_at) IS NOT TRUE`);
+          WHERE (excluded.modified_at < stored.modified_at) IS NOT TRUE
+            AND (stored.code, stored.name, stored.modified_at, stored.release_date) IS DISTINCT FROM
+              (excluded.code, excluded.name, excluded.modified_at, coalesce(excluded.release_date, stored.release_date))
+          RETURNING game`);
+        await run.needsLinking(changed);
       });
     }
   },

@@ -3,6 +3,7 @@ import { withCardIds } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
 import { printingsBy, usualLanguage } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
+import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
 import { priceDateOf, readBatches, Skip, type Format, type OpenFile } from './format';
 
@@ -15,6 +16,7 @@ export type FeedPrice = Omit<PriceRow, 'printingId'>;
 export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
   const variant = row.text('subTypeName');
   if (!variant) return null;
+  requireDollars(row);
   const [market, low] = [row.dollars('marketPrice'), row.dollars('lowPrice')];
   return { variant, condition: 'NM', market, low, date: priceDateOf(row, file) };
 }
@@ -39,6 +41,7 @@ const NO_FINISH = new Skip('without a finish');
 export const feedPricesFormat: Format = {
   name: 'TCGCSV prices',
   columns: ['productId', 'subTypeName', 'marketPrice'],
+  amounts: ['marketPrice', 'lowPrice'],
   dateColumn: 'date',
   feed: true,
   async load(file, run) {

@@ -3,17 +3,14 @@ import { GAME_NAMES } from '@tcscan/contracts/games';
 import { isAnyOf } from '../../../db/paging';
 import { productGroups } from '../../../db/schema';
 import { feedStep, lastOfEach, lockGroups } from '../../catalog/write/batches';
+import { markDroppedProducts, type ProductList } from '../../catalog/write/delisting';
 import { queueLinks, type PictureLink } from '../../catalog/write/pictures';
 import { pricedAmong } from '../../catalog/write/prices';
-import {
-  printingsBy,
-  savePrintings,
-  usualLanguage,
-  type Printing,
-} from '../../catalog/write/printings';
+import { savePrintings, usualLanguage, type Printing } from '../../catalog/write/printings';
 import { withProduct, type Product, type ProductGroup } from '../../catalog/write/products';
 import type { ImportRun } from '../import-run';
 import { isWebUrl } from '../download';
+import { printingsOfProducts } from '../matching/wrong-claims';
 import { secondFaceUrl } from '../pictures/feed-urls';
 import { guessSetName, isSealed, parseProductName } from '../reading/product-names';
 import type { Row } from '../reading/row';
@@ -110,6 +107,14 @@ async function compatible(
   });
 }
 
+/** A product's picture is often a stand-in at first, and its record changes when the scan arrives. */
+function hasChanged(before: Printing | undefined, after: Printing): boolean {
+  if (!before?.productKey) return false;
+  const versionOf = ({ productModifiedAt, productKey, numberKey }: Printing): string =>
+    [productModifiedAt, productKey, numberKey].join();
+  return versionOf(before) !== versionOf(after);
+}
+
 export const feedProductsFormat: Format = {
   name: 'TCGCSV products',
   columns: [
@@ -119,20 +124,21 @@ export const feedProductsFormat: Format = {
     'groupId',
     ['cleanName', 'subTypeName', 'extNumber', 'extendedData'],
   ],
+  amounts: ['marketPrice', 'lowPrice'],
   dateColumn: 'date',
   feed: true,
   describesCards: true,
   async load(file, run) {
     const { db } = run;
     const sealed: SealedNames = new Map();
+    const lists = new Map<number, ProductList>();
     const writeFeedPrices = feedPriceWriter(file, run);
     const read = (row: Row): Listing | Skip => readListing(row, file, sealed);
 
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
       await feedStep(db, async () => {
         await lockGroups(db, batch);
-        const productIds = batch.map(({ productId }) => productId);
-        const stored = await printingsBy(db, 'tcgplayerId', productIds);
+        const stored = await printingsOfProducts(db, batch, file.report);
         const listings = await compatible(batch, stored, file, run);
         const groups = await groupsOf(listings, sealed, file, run);
 
@@ -141,14 +147,29 @@ export const feedProductsFormat: Format = {
           const group = groups.get(listing.groupId) as ProductGroup;
           return { listing, before, after: withProduct(before, listing, group) };
         });
+        for (const {
+          listing: { groupId, productId },
+          before,
+        } of changes) {
+          const list = lists.get(groupId) ?? {
+            groupId,
+            date: file.report.date,
+            productIds: new Set(),
+            newIds: new Set(),
+          };
+          lists.set(groupId, list);
+          list.productIds.add(productId);
+          if (!before?.productKey) list.newIds.add(productId);
+        }
         const saved = await savePrintings(db, changes);
         run.countPrintings(saved);
         for (const { before, after } of saved)
           if (before && before.language !== after.language) run.report.relabelled++;
 
-        const links = changes.flatMap(({ listing, after }): PictureLink[] =>
-          listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url })),
-        );
+        const links = changes.flatMap(({ listing, before, after }): PictureLink[] => {
+          const again = hasChanged(before, after);
+          return listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url, again }));
+        });
         await queueLinks(db, links, 'feed');
 
         const idOf = new Map(changes.map(({ listing, after }) => [listing.productId, after.id]));
@@ -161,5 +182,12 @@ export const feedProductsFormat: Format = {
         await run.needsLinking(saved.map(({ after }) => after));
       });
     }
+    // What a damaged file lacks may well be listed still.
+    if (file.report.failed || file.report.rejected > 0) return;
+    for (const list of lists.values())
+      await feedStep(db, async () => {
+        await lockGroups(db, [list]);
+        await markDroppedProducts(db, list);
+      });
   },
 };

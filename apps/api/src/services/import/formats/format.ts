@@ -15,6 +15,8 @@ export interface Format {
   /** A file with all of these columns is of this format. A list means any one of its names. */
   columns: (string | string[])[];
   dateColumn?: string;
+  /** The columns that hold US dollars. */
+  amounts?: string[];
   /** One of the product feed's: it may be JSON, and `last-updated.txt` dates it. */
   feed?: true;
   /** It says which cards and sets exist, so it goes before the files that price them. */

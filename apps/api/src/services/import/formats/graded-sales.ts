@@ -2,12 +2,14 @@ import { gradesGivenBy, GRADING_COMPANIES } from '@tcscan/contracts/cards';
 import { writeStep } from '../../catalog/write/batches';
 import { salesWriter, type SaleRow } from '../../catalog/write/sales';
 import { withPrintings } from '../matching/printing-ids';
+import { requireDollars } from '../reading/currency';
 import { notInFuture } from '../reading/dates';
 import type { Row } from '../reading/row';
 import { BadRow } from '../report';
 import { readBatches, type Format } from './format';
 
 function readSale(row: Row): SaleRow {
+  requireDollars(row);
   const written = row.required('company');
   const company = GRADING_COMPANIES.find((name) => name === written.toUpperCase());
   if (!company)
@@ -28,6 +30,7 @@ function readSale(row: Row): SaleRow {
 export const gradedSalesFormat: Format = {
   name: 'graded sales',
   columns: ['printingId', 'company', 'grade', 'soldPrice', 'soldAt'],
+  amounts: ['soldPrice'],
   dateColumn: 'soldAt',
   async load(file, run) {
     const { db } = run;

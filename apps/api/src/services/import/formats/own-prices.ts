@@ -3,12 +3,14 @@ import { writeStep } from '../../catalog/write/batches';
 import { cardsOf } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
 import { withPrintings } from '../matching/printing-ids';
+import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
 import { conditionNamed } from '../reading/vocabulary';
 import { BadRow } from '../report';
 import { priceDateOf, readBatches, type Format, type OpenFile } from './format';
 
 function readPrice(row: Row, file: OpenFile): PriceRow {
+  requireDollars(row);
   const written = row.required('condition');
   const condition = conditionNamed(written);
   if (!condition)
@@ -26,6 +28,7 @@ function readPrice(row: Row, file: OpenFile): PriceRow {
 export const ownPricesFormat: Format = {
   name: 'prices',
   columns: ['printingId', 'variant', 'condition', 'market'],
+  amounts: ['market', 'low'],
   dateColumn: 'date',
   async load(file, run) {
     const { db } = run;

@@ -5,6 +5,7 @@ import { cardsOf, findVariant, PLAIN_VARIANT } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
 import { usualLanguage } from '../../catalog/write/printings';
 import { ProductFinder, type ProductDescription } from '../matching/product-finder';
+import { requireDollars } from '../reading/currency';
 import { parseProductName } from '../reading/product-names';
 import type { Row } from '../reading/row';
 import { conditionNamed, gameNamed, parseLanguage } from '../reading/vocabulary';
@@ -28,6 +29,7 @@ interface Offer extends ProductDescription {
 function readOffer(row: Row, file: OpenFile): Offer | Skip {
   const game = gameNamed(row.required('Product Line'));
   if (!game) return OTHER_GAME;
+  requireDollars(row);
   const packed = row.required('Condition');
   const [, grade, finish, language] = PACKED.exec(packed) ?? [];
   if (!grade) throw new BadRow(`Condition: "${packed}" is not a condition.`);
@@ -58,6 +60,7 @@ function readOffer(row: Row, file: OpenFile): Offer | Skip {
 export const sellerExportFormat: Format = {
   name: 'seller export',
   columns: ['Product Line', 'Set Name', 'Product Name', 'Number', 'Condition', 'TCG Market Price'],
+  amounts: ['TCG Market Price', 'TCG Low Price'],
   dateColumn: 'date',
   async load(file, run) {
     const { report } = file;

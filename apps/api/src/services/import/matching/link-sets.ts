@@ -1,41 +1,32 @@
 import type { Game } from '@tcscan/contracts/games';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { productGroups } from '../../../db/schema';
-import { groupSetKey } from '../../catalog/keys';
-import { writeStep } from '../../catalog/write/batches';
+import { groupSetKey, textKeyOf } from '../../catalog/keys';
 import type { ProductGroup } from '../../catalog/write/products';
 import { SetDirectory, withoutSeriesCode } from './set-names';
+import { relabel, slicesOf, type SetLabel, type Slice } from './set-slices';
 
-interface SetLabel {
-  setKey: string;
-  setCode: string;
-  setName: string;
-  releaseDate: string | null;
-}
+type Wording = Pick<SetLabel, 'setCode' | 'setName'>;
 
-/** Printings that say just the same about their set. */
-interface Slice extends SetLabel {
-  catalogSet: string | null;
-  groupId: number | null;
-  size: number;
-  /** How many of them are catalog rows that name no product. */
-  loose: number;
-}
+const sizeOf = (slices: Slice[]): number => slices.reduce((sum, { size }) => sum + size, 0);
 
-function slicesOf(db: Database, game: Game): Promise<Slice[]> {
-  return db.rows<Slice>(sql`
-    SELECT set_key AS "setKey", set_code AS "setCode", set_name AS "setName",
-      release_date::text AS "releaseDate", catalog_set AS "catalogSet", group_id AS "groupId",
-      count(*)::int AS size, (count(*) - count(tcgplayer_id))::int AS loose
-    FROM printings WHERE game = ${game} AND NOT sample
-    GROUP BY set_key, set_code, set_name, release_date, catalog_set, group_id
-    ORDER BY size DESC, set_name, set_code`);
+/** What most of these rows call their set. */
+function wordingOf(slices: Slice[]): Wording {
+  const commonest = (field: 'catalogSetCode' | 'catalogSetName'): string =>
+    [
+      ...Map.groupBy(
+        slices.filter((slice) => slice[field]),
+        (slice) => slice[field],
+      ),
+    ].sort(
+      ([a, withA], [b, withB]) => sizeOf(withB) - sizeOf(withA) || a.localeCompare(b),
+    )[0]?.[0] ?? '';
+  return { setCode: commonest('catalogSetCode'), setName: commonest('catalogSetName') };
 }
 
 /** The group that holds most of the products which a catalog set's rows name. */
 function groupByProducts(slices: Slice[]): number | undefined {
-  const sizeOf = (some: Slice[]): number => some.reduce((sum, { size }) => sum + size, 0);
   const linked = slices.filter(({ groupId }) => groupId !== null);
   for (const [groupId, same] of Map.groupBy(linked, (slice) => slice.groupId as number))
     if (sizeOf(same) * 2 > sizeOf(linked)) return groupId;
@@ -53,7 +44,7 @@ function matchGroups(sets: Map<string, Slice[]>, groups: ProductGroup[]): Map<st
   }
   const matches = new Map<string, number>();
   for (const [catalogSet, slices] of sets) {
-    const { setName = '', setCode = '' } = slices[0] ?? {};
+    const { setName, setCode } = wordingOf(slices);
     const groupId =
       groupByProducts(slices) ??
       names.only(setName) ??
@@ -65,79 +56,80 @@ function matchGroups(sets: Map<string, Slice[]>, groups: ProductGroup[]): Map<st
   return matches;
 }
 
-/** Slices by catalog set. Rows that give only a name are in the set that gives it with a code. */
-function catalogSetsOf(slices: Slice[]): {
-  sets: Map<string, Slice[]>;
-  setOf(slice: Slice): string;
-} {
+/** Tells a slice's catalog set. Rows that give only a name are in the set that gives it with a code. */
+function catalogSetFinder(slices: Slice[]): (slice: Slice) => string {
   const coded = new SetDirectory<string>();
-  for (const { catalogSet, setName } of slices)
-    if (catalogSet?.startsWith('code-')) coded.add(setName, catalogSet);
-  const setOf = ({ catalogSet, setName }: Slice): string =>
-    (catalogSet?.startsWith('name-') ? coded.only(setName) : undefined) ?? catalogSet ?? '';
-  return { sets: Map.groupBy(slices.filter(setOf), setOf), setOf };
+  for (const { catalogSet, catalogSetName } of slices)
+    if (catalogSet?.startsWith('code-')) coded.add(catalogSetName, catalogSet);
+  return ({ catalogSet, catalogSetName }) =>
+    (catalogSet?.startsWith('name-') ? coded.only(catalogSetName) : undefined) ?? catalogSet ?? '';
 }
 
-function labelFor(slice: Slice, group: ProductGroup, inCatalog: Slice | undefined): SetLabel {
-  const setKey = groupSetKey(group.id);
-  if (slice.catalogSet === null) {
-    // Until a groups file names the set, its products borrow the catalog's name for it.
-    const known = group.name ? undefined : inCatalog;
-    return {
-      setKey,
-      setCode: known?.setCode ?? group.code,
-      setName: group.name || known?.setName || group.guessedName,
-      releaseDate: known?.releaseDate ?? group.releaseDate,
-    };
-  }
-  return {
-    setKey,
-    setCode: slice.setCode || group.code,
-    setName: slice.setName || group.name,
-    releaseDate: slice.releaseDate ?? group.releaseDate,
-  };
-}
-
-async function relabel(db: Database, game: Game, slice: Slice, label: SetLabel): Promise<void> {
-  const { setKey, setCode, setName, releaseDate } = label;
-  if (
-    Object.entries({ setKey, setCode, setName, releaseDate }).every(
-      ([field, value]) => slice[field as keyof SetLabel] === value,
-    )
-  )
-    return;
-  await writeStep(db, () =>
-    db.rows(sql`
-      UPDATE printings
-      SET set_key = ${setKey}, set_code = ${setCode}, set_name = ${setName}, release_date = ${releaseDate}
-      WHERE (game, set_key, set_code, set_name) = (${game}, ${slice.setKey}, ${slice.setCode}, ${slice.setName})
-        AND NOT sample
-        AND (release_date, catalog_set, group_id) IS NOT DISTINCT FROM
-          (${slice.releaseDate}::date, ${slice.catalogSet}::text, ${slice.groupId}::int)`),
+function isSameSet({ setCode, setName }: Wording, group: ProductGroup): boolean {
+  const short = (name: string): string =>
+    textKeyOf(withoutSeriesCode(name).replace(/( Base)? Set$/i, ''));
+  return (
+    (setName !== '' && short(setName) === short(group.name)) ||
+    (setCode !== '' && textKeyOf(setCode) === textKeyOf(group.code))
   );
 }
 
 /**
- * Gives all printings of one set the same key, whichever file they came from, and fills in what
- * they do not say about it. Resolves to the sets where a catalog row may be an unclaimed product.
+ * The one code and name that a group's printings show. The catalog's wins where it surely means
+ * the whole group: a few rows of "Base" must not rename "Deck Exclusives", where their products are.
+ */
+function wordingOfGroup(group: ProductGroup, members: Slice[], ownSets: Slice[][]): Wording {
+  const [only, ...others] = ownSets;
+  const rows = members.filter(({ catalogSet }) => catalogSet !== null);
+  const ours = wordingOf(only && others.length === 0 ? only : rows);
+  const wins =
+    !group.name ||
+    (only &&
+      others.length === 0 &&
+      (isSameSet(ours, group) || sizeOf(rows) * 2 >= sizeOf(members)));
+  return {
+    setCode: (wins && ours.setCode) || group.code || ours.setCode,
+    setName: (wins && ours.setName) || group.name || group.guessedName,
+  };
+}
+
+/**
+ * Gives all printings of one set the same key, code and name, whichever file they came from.
+ * Resolves to the sets where a catalog row may be an unclaimed product.
  */
 export async function linkSets(db: Database, game: Game): Promise<string[]> {
   const slices = await slicesOf(db, game);
   const groups = await db.select().from(productGroups).where(eq(productGroups.game, game));
   const groupsById = new Map(groups.map((group) => [group.id, group]));
-  const { sets, setOf } = catalogSetsOf(slices);
+  const setOf = catalogSetFinder(slices);
+  const sets = Map.groupBy(slices.filter(setOf), setOf);
   const matches = matchGroups(sets, groups);
-  const inCatalog = new Map([...matches].reverse().map(([set, id]) => [id, sets.get(set)?.[0]]));
+  const setsByGroup = Map.groupBy(sets, ([catalogSet]) => matches.get(catalogSet));
 
   const [withLooseRows, withFreeProducts] = [new Set<string>(), new Set<string>()];
-  for (const slice of slices) {
-    const group = groupsById.get(slice.groupId ?? matches.get(setOf(slice)) ?? 0);
-    const label = group
-      ? labelFor(slice, group, inCatalog.get(group.id))
-      : { ...slice, setKey: setOf(slice) || slice.setKey };
-    await relabel(db, game, slice, label);
-    if (slice.loose > 0) withLooseRows.add(label.setKey);
-    if (slice.catalogSet === null) withFreeProducts.add(label.setKey);
+  const groupOf = (slice: Slice): ProductGroup | undefined =>
+    groupsById.get(slice.groupId ?? matches.get(setOf(slice)) ?? 0);
+  for (const [group, members] of Map.groupBy(slices, groupOf)) {
+    const ownSets = (setsByGroup.get(group?.id) ?? []).map(([, set]) => set);
+    const wording = group && wordingOfGroup(group, members, ownSets);
+    const datedRow = members.find((slice) => slice.catalogSet !== null && slice.releaseDate);
+    for (const slice of members) {
+      const isRow = slice.catalogSet !== null;
+      const label: SetLabel = {
+        setKey: group ? groupSetKey(group.id) : setOf(slice) || slice.setKey,
+        setCode: wording?.setCode ?? (isRow ? slice.catalogSetCode : slice.setCode),
+        setName: wording?.setName ?? (isRow ? slice.catalogSetName : slice.setName),
+        feedSetCode: group?.code ?? '',
+        feedSetName: group?.name ?? '',
+        releaseDate:
+          isRow || !group
+            ? (slice.releaseDate ?? group?.releaseDate ?? null)
+            : ((group.name ? null : datedRow?.releaseDate) ?? group.releaseDate),
+      };
+      await relabel(db, game, slice, label);
+      if (slice.loose > 0) withLooseRows.add(label.setKey);
+      if (!isRow) withFreeProducts.add(label.setKey);
+    }
   }
   return [...withLooseRows.intersection(withFreeProducts)];
 }

@@ -8,27 +8,54 @@ import {
   type Merger,
 } from '../../catalog/write/merge';
 import { pricedAmong } from '../../catalog/write/prices';
-import { printingsBy, type Printing } from '../../catalog/write/printings';
+import { printingsBy, productIdIn, type Printing } from '../../catalog/write/printings';
 import type { Move } from '../../catalog/write/references';
 import type { Placed } from '../formats/format';
 import type { ImportRun } from '../import-run';
 import { nameOfLanguage } from '../reading/vocabulary';
 import type { FileReport } from '../report';
+import { describe, mayBeProduct } from './same-card';
 
 type Claim = Placed<CatalogRow> & { tcgplayerId: number };
 
 export const MERGE_WOULD_LOSE = 'a user has a different record of each, and one would be lost';
 
-/** The claims' stored printings, after those that now name another product have let go of theirs. */
+/** For each claim whose product the feed knows as another card: what that is. */
+async function wrongAmong(claims: Claim[], { db }: ImportRun): Promise<Map<Claim, string>> {
+  const products = await printingsBy(
+    db,
+    'tcgplayerId',
+    claims.map(({ tcgplayerId }) => tcgplayerId),
+  );
+  const wrong = new Map<Claim, string>();
+  for (const claim of claims) {
+    const {
+      game,
+      productName: name,
+      productNumber: number,
+    } = products.get(claim.tcgplayerId) ?? {};
+    if (!name || game !== claim.game) continue;
+    const product = { name, number: number ?? '' };
+    const row = { name: claim.name, number: claim.number ?? '' };
+    if (!mayBeProduct(row, product, (claim.language ?? 'en') !== 'en'))
+      wrong.set(claim, describe(product));
+  }
+  return wrong;
+}
+
+/** The claims' stored printings, after those that hold the wrong product have let go of it. */
 async function afterCorrections(
   claims: Claim[],
+  wrong: Map<Claim, string>,
   { db }: ImportRun,
 ): Promise<Map<string, Printing>> {
   const ids = claims.map(({ id }) => id);
   const stored = await printingsBy(db, 'id', ids);
-  const corrected = claims.flatMap(({ id, tcgplayerId }) => {
-    const row = stored.get(id);
-    return row?.tcgplayerId && row.tcgplayerId !== tcgplayerId ? row : [];
+  const corrected = claims.flatMap((claim) => {
+    const row = stored.get(claim.id);
+    if (!row?.tcgplayerId || row.catalogSet === null) return [];
+    const holdsClaimed = row.tcgplayerId === claim.tcgplayerId;
+    return holdsClaimed === wrong.has(claim) ? row : [];
   });
   if (corrected.length === 0) return stored;
   for (const row of corrected) await writeStep(db, () => releaseProduct(db, row));
@@ -46,7 +73,12 @@ export async function linkProducts<Row extends Placed<CatalogRow>>(
 ): Promise<Row[]> {
   const { db } = run;
   const claims = rows.filter((row): row is Row & Claim => !!row.tcgplayerId);
-  const stored = await afterCorrections(claims, run);
+  // A row whose id is the product's own can only be rewording it.
+  const wrong = await wrongAmong(
+    claims.filter(({ id }) => productIdIn(id) === null),
+    run,
+  );
+  const stored = await afterCorrections(claims, wrong, run);
   const productIds = claims.map(({ tcgplayerId }) => tcgplayerId);
   const products = await printingsBy(db, 'tcgplayerId', productIds);
   const translated = claims.filter(({ id, tcgplayerId }) => {
@@ -72,7 +104,8 @@ export async function linkProducts<Row extends Placed<CatalogRow>>(
   for (const claim of claims) {
     const [row, product] = [stored.get(claim.id), products.get(claim.tcgplayerId)];
     const owner = owners.get(claim.tcgplayerId) ?? claim.id;
-    if (owner !== claim.id) refuse(claim, `"${owner}" already is that product`);
+    if (wrong.has(claim)) refuse(claim, `that product is "${wrong.get(claim)}"`);
+    else if (owner !== claim.id) refuse(claim, `"${owner}" already is that product`);
     else if (product?.groupId && product.game !== claim.game)
       refuse(claim, `it is a ${GAME_NAMES[product.game]} card`);
     else if (row && pricedForeign.has(row.id))

@@ -4,6 +4,7 @@ import { parse, type CsvError, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
 import { BadFile, type FileReport } from '../report';
 import { lacksOrder, orderShownBy, type DayOrder } from './dates';
+import { isSplitAmount, readsBothWays, showsDecimalComma } from './numbers';
 import { columnKeyOf, Row, type Dialect } from './row';
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -24,6 +25,8 @@ export interface CsvLayout {
   /** How many rows precede the header. */
   headerAt: number;
   columns: string[];
+  /** The header's cells and those above it, as written. */
+  headings?: string[];
 }
 
 /** Every way to read a file's first rows as a header, likeliest first. */
@@ -33,7 +36,12 @@ export function* possibleHeaders(head: Buffer): Generator<CsvLayout> {
     for (const to of [1, TITLE_ROWS]) {
       const rows = parseAtOnce(head, { ...LENIENT, delimiter, to });
       for (const [headerAt, cells] of rows.entries())
-        yield { delimiter, headerAt, columns: cells.map(columnKeyOf) };
+        yield {
+          delimiter,
+          headerAt,
+          columns: cells.map(columnKeyOf),
+          headings: rows.slice(0, headerAt + 1).flat(),
+        };
     }
   }
 }
@@ -73,20 +81,33 @@ async function* linesOf(
   }
 }
 
+/** What the whole file shows about how it is written, for a value that does not show it itself. */
+async function evidenceIn<Sign>(
+  path: string,
+  layout: CsvLayout,
+  signIn: (cells: string[]) => Sign | undefined,
+): Promise<Sign[]> {
+  const signs = new Set<Sign | undefined>();
+  try {
+    for await (const { cells } of linesOf(path, layout)) signs.add(signIn(cells));
+  } catch (error) {
+    if (!(error instanceof BadFile)) throw error;
+  }
+  return [...signs].filter((sign) => sign !== undefined);
+}
+
 async function dayOrderOf(
   path: string,
   layout: CsvLayout,
   at: number,
 ): Promise<DayOrder | undefined> {
-  const orders = new Set<DayOrder | undefined>();
-  try {
-    for await (const { cells } of linesOf(path, layout))
-      orders.add(orderShownBy(cells[at]?.trim() ?? ''));
-  } catch (error) {
-    if (!(error instanceof BadFile)) throw error;
-  }
-  orders.delete(undefined);
-  return orders.size === 1 ? [...orders][0] : undefined;
+  const orders = await evidenceIn(path, layout, (cells) => orderShownBy(cells[at]?.trim() ?? ''));
+  return orders.length === 1 ? orders[0] : undefined;
+}
+
+async function hasDecimalCommas(path: string, layout: CsvLayout): Promise<boolean> {
+  const signs = await evidenceIn(path, layout, (cells) => cells.some(showsDecimalComma));
+  return signs.includes(true);
 }
 
 const isFilled = (cell: string): boolean => cell.trim() !== '';
@@ -105,6 +126,9 @@ export async function* csvRows(
   const width = columns.findLastIndex(Boolean) + 1;
   const dialect: Dialect = { decimalPoint: delimiter === ',' };
   let dateAt = positions.get(columnKeyOf(report.format?.dateColumn ?? '?') || '?');
+  // Commas between cells suggest decimal points, but people also quote decimal commas.
+  let decimalsChecked = !dialect.decimalPoint;
+  let usualLength = columns.length;
 
   async function* toRow({ cells, line, spansLines }: CsvRecord): AsyncGenerator<Row> {
     if (cells.length >= width && cells.every((cell, at) => columnKeyOf(cell) === columns[at]))
@@ -119,11 +143,27 @@ export async function* csvRows(
       dialect.dayOrder = await dayOrderOf(path, layout, dateAt);
       dateAt = undefined;
     }
+    if (!decimalsChecked && cells.some((cell) => cell.length < 12 && readsBothWays(cell))) {
+      dialect.decimalPoint = !(await hasDecimalCommas(path, layout));
+      decimalsChecked = true;
+    }
+    const extraCell = cells.length > usualLength;
+    if (
+      !extraCell ||
+      !cells.some((cell, at) => isSplitAmount(cell, cells[at + 1] ?? '', 'extra-cell'))
+    )
+      usualLength = Math.max(cells.length, columns.length);
+    const splitAmountAt = (key: string): string | undefined => {
+      const at = positions.get(key) ?? cells.length;
+      const [first = '', second = ''] = [cells[at], cells[at + 1]];
+      const evidence = extraCell ? 'extra-cell' : columns[at + 1] === 'low' ? 'low-price' : 'none';
+      return isSplitAmount(first, second, evidence) ? `${first},${second}` : undefined;
+    };
     const cellAt = (key: string): string | undefined => {
       const at = positions.get(key);
       return at === undefined ? undefined : (cells[at] ?? '');
     };
-    yield new Row(place, cellAt, dialect);
+    yield new Row(place, cellAt, dialect, delimiter === ',' ? splitAmountAt : undefined);
   }
 
   // Spreadsheets drop empty cells from the ends of rows, so a short row is fine, unless the file

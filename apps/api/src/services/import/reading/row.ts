@@ -1,5 +1,6 @@
 import { MAX_AMOUNT, toCents, type Cents } from '@tcscan/contracts/money';
 import { BadRow } from '../report';
+import { restoreCollectorNumber } from './collector-numbers';
 import { parseDay, type DayOrder } from './dates';
 import { parseNumber } from './numbers';
 
@@ -7,7 +8,6 @@ const MAX_TEXT = 300;
 const MAX_LINK = 2000;
 const NOTHING = /^(#?n\/?a|null|nil|none|nan|[-–—]*)$/i;
 const DOLLARS = /^(?:US)?\$\s*|\s*\$$|^USD\s*|\s*USD$/i;
-const MONTHS = 'janfebmaraprmayjunjulaugsepoctnovdec';
 
 const keys = new Map<string, string>();
 
@@ -35,6 +35,8 @@ export class Row {
     readonly place: string,
     private readonly cellAt: (columnKey: string) => string | undefined,
     private readonly dialect: Dialect,
+    /** The whole amount, where an unquoted comma seems to have split it between this cell and the next. */
+    private readonly splitAmountAt?: (columnKey: string) => string | undefined,
   ) {}
 
   has(column: string): boolean {
@@ -116,6 +118,11 @@ export class Row {
   /** Sources write 0 where they know no price, so 0 is null too. */
   dollars(column: string): Cents | null {
     const cents = this.parsed(column, (text) => {
+      const whole = this.splitAmountAt?.(knownKey(column));
+      if (whole)
+        throw new BadRow(
+          `"${whole}" looks like one amount split at its comma. Put quotes around it, or leave the comma out.`,
+        );
       if (/\p{Sc}/u.test(text.replace('$', '')))
         throw new BadRow(`"${text}" is not in US dollars.`);
       const amount = parseNumber(text.replace(DOLLARS, ''), this.dialect.decimalPoint);
@@ -129,15 +136,7 @@ export class Row {
     return this.parsed(column, (text) => parseDay(text, this.dialect.dayOrder));
   }
 
-  /** Spreadsheets save the number 6/62 as Jun-62 and 1/17 as 17-Jan. This undoes that. */
   collectorNumber(column: string): string {
-    const text = this.text(column).replace(/^="(.*)"$|^'(?=\d)/, '$1');
-    const { month, total } =
-      (
-        /^(?<month>[A-Z][a-z]{2})-(?<total>\d\d)$/.exec(text) ??
-        /^(?<total>\d\d?)-(?<month>[A-Z][a-z]{2})$/.exec(text)
-      )?.groups ?? {};
-    const at = month ? MONTHS.indexOf(month.toLowerCase()) : -1;
-    return at % 3 === 0 ? `${at / 3 + 1}/${total}` : text.replace(/^(\d+)\.0$/, '$1');
+    return restoreCollectorNumber(this.text(column));
   }
 }
