@@ -82,20 +82,26 @@ export class Line {
     return this.fits.getOrInsertComputed(text, () => this.search(patternOf(text)));
   }
 
+  /** Like `cost`, for a text that must be all that the line holds. */
+  wholeCost(text: string): number {
+    return this.search(patternOf(text), [this.nothingNext(-1), this.nothingNext(1)]);
+  }
+
   /** The log odds that the line holds the text, against holding random characters. */
   support(text: string): number {
     const surprise = patternOf(text).reduce((sum, char) => sum + surpriseOf(char), 0);
     return surprise - PLACES - this.cost(text);
   }
 
-  /** The CTC forward pass, free to begin and end at any frame. */
-  private search(pattern: number[]): number {
+  /** The CTC forward pass, free to begin and end at any frame that `edges` allow. */
+  private search(pattern: number[], edges?: [Float64Array, Float64Array]): number {
     if (pattern.length === 0) return 0;
     const tracks = pattern.map((char) => this.track(char));
     const gap = this.track(BLANK);
     const last = pattern.length - 1;
-    const [before, after] = (this.numberEdges ??= [this.noDigitNext(-1), this.noDigitNext(1)]);
-    const [opens, closes] = [isDigit(pattern[0]), isDigit(pattern[last])];
+    const [before, after] =
+      edges ?? (this.numberEdges ??= [this.noDigitNext(-1), this.noDigitNext(1)]);
+    const [opens, closes] = [edges ?? isDigit(pattern[0]), edges ?? isDigit(pattern[last])];
     // The chance of having read up to each character, and of being in the gap after it.
     const on = new Float64Array(pattern.length);
     const past = new Float64Array(pattern.length);
@@ -125,6 +131,17 @@ export class Line {
       }
       return track;
     });
+  }
+
+  /** For each frame, the chance that no character lies further in that direction. */
+  private nothingNext(direction: 1 | -1): Float64Array {
+    const gap = this.track(BLANK);
+    const clear = new Float64Array(this.frames).fill(1);
+    for (let step = 1; step < this.frames; step++) {
+      const frame = direction === 1 ? this.frames - 1 - step : step;
+      clear[frame] = clear[frame + direction] * gap[frame + direction];
+    }
+    return clear;
   }
 
   /** For each frame, the chance that the nearest character in that direction is not a digit. */
