@@ -3,6 +3,7 @@ import { endpoint, idParams, okSchema, pageOf, timestampSchema, typedText } from
 
 /** Few enough that the list is always one page. */
 export const MAX_BINDERS = 500;
+export const MAX_BINDER_NAME = 40;
 
 const binderSchema = z.object({
   id: z.string(),
@@ -12,7 +13,7 @@ const binderSchema = z.object({
 });
 export type Binder = z.infer<typeof binderSchema>;
 
-export const binderFormSchema = z.object({ name: typedText('Binder name', 40) });
+export const binderFormSchema = z.object({ name: typedText('Binder name', MAX_BINDER_NAME) });
 
 export const listBinders = endpoint({
   method: 'GET',

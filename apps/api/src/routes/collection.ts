@@ -8,13 +8,27 @@ import {
   listSnapshots,
   updateEntry,
 } from '@tcscan/contracts/collection';
+import {
+  exportCollection,
+  importCollection,
+  listImports,
+  undoImport,
+} from '@tcscan/contracts/collection-files';
 import { OK } from '@tcscan/contracts/endpoint';
 import { addWish, listWishlist, removeWish, setTargetPrice } from '@tcscan/contracts/wishlist';
 import { found } from '../errors';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
+import { collectionCsv } from '../services/collection/export';
 
-export function collectionRoutes({ binders, entries, portfolio, wishlist }: Services): Route[] {
+const CSV_HEADERS = {
+  'content-type': 'text/csv; charset=utf-8',
+  'content-disposition': 'attachment; filename="collection.csv"',
+  'cache-control': 'no-store',
+};
+
+export function collectionRoutes(services: Services): Route[] {
+  const { binders, collectionImport, entries, platform, portfolio, wishlist } = services;
   return [
     route(listCollection, ({ user, query }) => entries.list(user.id, query)),
     route(getCollectionTotals, ({ user, query }) => portfolio.totals(user.id, query)),
@@ -30,6 +44,18 @@ export function collectionRoutes({ binders, entries, portfolio, wishlist }: Serv
       found((await entries.remove(user.id, [params.id]))[0], 'entry');
       return OK;
     }),
+
+    route(importCollection, {
+      prepare: ({ user, body }) => collectionImport.read(user, body.file),
+      commit: (file, { user, body }) => collectionImport.finish(user.id, file, body.dryRun),
+    }),
+    route(listImports, ({ user }) => collectionImport.list(user.id)),
+    route(undoImport, ({ user, params }) => collectionImport.undo(user.id, params.id)),
+    route(
+      exportCollection,
+      async ({ user }) =>
+        new Response(await collectionCsv(platform.db, user.id), { headers: CSV_HEADERS }),
+    ),
 
     route(listBinders, ({ user }) => binders.list(user.id)),
     route(createBinder, ({ user, body }) => binders.create(user.id, body)),

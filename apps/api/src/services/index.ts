@@ -9,6 +9,7 @@ import { CardReader } from './catalog/card-reader';
 import { CatalogWriter } from './catalog/write/catalog-writer';
 import { Binders } from './collection/binders';
 import { Entries } from './collection/entries';
+import { CollectionImport } from './collection/import/collection-import';
 import { Portfolio } from './collection/portfolio';
 import { Wishlist } from './collection/wishlist';
 import { Blocks } from './community/blocks';
@@ -82,6 +83,7 @@ export function createServices(platform: Platform) {
     cards,
     catalogWriter,
     codeSignIn,
+    collectionImport: new CollectionImport(platform, cards),
     entries,
     feed,
     feedSync,

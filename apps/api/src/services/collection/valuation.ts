@@ -25,14 +25,18 @@ export function entriesMatching(
 
 const liveValue = copyValue({ ...items, company: items.gradeCompany, grade: items.gradeValue });
 
+export const VALUE_COLUMNS = sql`value, estimated, game, valued_at`;
+
+/** A subquery with one row: `VALUE_COLUMNS` for the entry of the surrounding query. */
+export const valuesToStore = sql`(
+  SELECT live.*, printings.game, ${catalogRevision}
+  FROM ${liveValue} live, cards JOIN printings ON printings.id = cards.printing_id
+  WHERE cards.id = ${items.cardId}
+)`;
+
 /** Stores each entry's value, since adding up 50,000 stored values is far quicker than finding them. */
 export async function storeValues(db: Database, entries: SQL | undefined): Promise<void> {
-  await db.rows(sql`
-    UPDATE ${items} SET (value, estimated) = (SELECT * FROM ${liveValue} live),
-      game = (SELECT printings.game FROM cards JOIN printings ON printings.id = cards.printing_id
-        WHERE cards.id = ${items.cardId}),
-      valued_at = ${catalogRevision}
-    WHERE ${entries}`);
+  await db.rows(sql`UPDATE ${items} SET (${VALUE_COLUMNS}) = ${valuesToStore} WHERE ${entries}`);
 }
 
 /**
