@@ -18,6 +18,8 @@ export default defineConfig({
     timezoneId: 'UTC',
     colorScheme: 'dark',
     contextOptions: { reducedMotion: 'reduce' },
+    // Requests that pass through a service worker cannot be intercepted.
+    serviceWorkers: 'block',
     permissions: ['camera'],
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',

@@ -12,10 +12,11 @@ async function draw(name: string, pixels: number, margin: number, ground: string
       <path d="${MARK.corners}" fill="none" stroke="${ink}" stroke-width="${MARK.cornerWidth}"/>
       <path d="${MARK.card}" fill="${ink}" fill-rule="evenodd"/>
     </g></svg>`;
-  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(`assets/${name}.png`);
+  await sharp(Buffer.from(svg)).png({ palette: true }).toFile(`${name}.png`);
 }
 
-await draw('icon', 1024, 10, canvas);
+await draw('assets/icon', 1024, 10, canvas);
 // Android masks all but the middle two thirds.
-await draw('adaptive-icon', 1024, 22, 'none');
-await draw('favicon', 64, 2, canvas);
+await draw('assets/adaptive-icon', 1024, 22, 'none');
+await draw('assets/favicon', 64, 2, canvas);
+for (const pixels of [192, 512]) await draw(`public/icon-${pixels}`, pixels, 16, canvas);

@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
+import pRetry from 'p-retry';
 import { printings, users } from '../db/schema';
 import { readCounters, readTables, writeTables } from '../db/table-copy';
 import { found, Refusal } from '../errors';
@@ -16,7 +17,8 @@ async function copyFiles(from: Platform, to: Platform, terminal: Terminal): Prom
   const paths = (await Array.fromAsync(from.files.list(''))).flat().map(({ path }) => path);
   let done = 0;
   await pLimit(UPLOADS_AT_ONCE).map(paths, async (path) => {
-    await to.files.put(path, found(await from.files.get(path), 'file'));
+    const bytes = found(await from.files.get(path), 'file');
+    await pRetry(() => to.files.put(path, bytes), { retries: 5 });
     terminal.progress('Copying files', ++done, paths.length);
   });
   return paths.length;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
 import { useSession } from '../lib/session';
+import { DiskWarning } from './DiskWarning';
 import { Rail } from './Rail';
 import { SECTIONS } from './sections';
 import { SignIn } from './SignIn';
@@ -9,16 +10,19 @@ export function Shell(): ReactElement {
   const signedIn = useSession(({ session }) => session !== null);
   if (!signedIn) return <SignIn />;
   return (
-    <div className="flex h-dvh max-md:flex-col">
-      <Rail />
-      <main className="flex min-h-0 min-w-0 grow">
-        <Routes>
-          {SECTIONS.map(({ path, page }) => (
-            <Route key={path} path={`/${path}/:id?`} Component={page} />
-          ))}
-          <Route path="*" element={<Navigate to="/tickets" replace />} />
-        </Routes>
-      </main>
+    <div className="flex h-dvh flex-col">
+      <DiskWarning />
+      <div className="flex min-h-0 grow max-md:flex-col">
+        <Rail />
+        <main className="flex min-h-0 min-w-0 grow">
+          <Routes>
+            {SECTIONS.map(({ path, page }) => (
+              <Route key={path} path={`/${path}/:id?`} Component={page} />
+            ))}
+            <Route path="*" element={<Navigate to="/tickets" replace />} />
+          </Routes>
+        </main>
+      </div>
     </div>
   );
 }

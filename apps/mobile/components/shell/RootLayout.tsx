@@ -8,8 +8,6 @@ import { DefaultTheme, Slot, ThemeProvider, type ErrorBoundaryProps } from 'expo
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
@@ -20,6 +18,7 @@ import { queryClient } from '@/lib/api';
 import { useColors } from '@/lib/colors';
 import { reportCrash, startCrashReports } from '@/lib/crash-reports';
 import { restoreSession, useSession } from '@/lib/session/session';
+import { PlatformRoot } from './PlatformRoot';
 
 startCrashReports();
 
@@ -37,24 +36,22 @@ export function RootLayout(): ReactElement | null {
 
   if (!restored || !(fontsLoaded || fontError)) return null;
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: canvas }}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <ThemeProvider
-            value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }}
-          >
-            <StatusBar style="auto" />
-            <OverlayHost>
-              <ConfirmHost />
-              <BottomSpaceContext value={bottom}>
-                <Slot />
-              </BottomSpaceContext>
-            </OverlayHost>
-            <ToastHost />
-          </ThemeProvider>
-        </QueryClientProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+    <PlatformRoot>
+      <QueryClientProvider client={queryClient}>
+        <ThemeProvider
+          value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: canvas } }}
+        >
+          <StatusBar style="auto" />
+          <OverlayHost>
+            <ConfirmHost />
+            <BottomSpaceContext value={bottom}>
+              <Slot />
+            </BottomSpaceContext>
+          </OverlayHost>
+          <ToastHost />
+        </ThemeProvider>
+      </QueryClientProvider>
+    </PlatformRoot>
   );
 }
 

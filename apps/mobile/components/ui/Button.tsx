@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { cn } from '@/lib/cn';
 import { Icon, Spinner, type Glyph } from './Icon';
+import { useReducedMotion } from './reduced-motion';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 

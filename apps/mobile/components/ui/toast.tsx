@@ -3,7 +3,6 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { toast, Toaster } from 'sonner-native';
 import { create } from 'zustand';
 import { messageOf } from '@/lib/errors';
 import { onFailure } from '@/lib/failures';
@@ -11,7 +10,7 @@ import { TAB_BAR } from '@/lib/layout';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { TopLayer } from './TopLayer';
+import { presentToast, Toaster } from './toaster';
 
 interface ToastOptions {
   undo?: () => unknown;
@@ -20,7 +19,7 @@ interface ToastOptions {
 
 export function showToast(message: string, { undo, failed }: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
-  const id = toast.custom(
+  const dismiss = presentToast(
     <View className="items-center px-4">
       <View
         role={failed ? 'alert' : 'status'}
@@ -40,14 +39,14 @@ export function showToast(message: string, { undo, failed }: ToastOptions = {}):
             label="Undo"
             variant="ghost"
             onPress={() => {
-              toast.dismiss(id);
+              dismiss();
               Promise.resolve(undo()).catch(showError);
             }}
           />
         )}
       </View>
     </View>,
-    { duration: undo || failed ? 7000 : 3500 },
+    undo || failed ? 7000 : 3500,
   );
 }
 
@@ -73,13 +72,9 @@ export function ToastHost(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   const onTop = useOnTopRequests() > 0;
   return (
-    <TopLayer>
-      <Toaster
-        position={onTop ? 'top-center' : 'bottom-center'}
-        visibleToasts={3}
-        gap={8}
-        offset={onTop ? top + HEADER_HEIGHT : bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
-      />
-    </TopLayer>
+    <Toaster
+      position={onTop ? 'top-center' : 'bottom-center'}
+      offset={onTop ? top + HEADER_HEIGHT : bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
+    />
   );
 }

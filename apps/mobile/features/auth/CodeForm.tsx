@@ -1,8 +1,9 @@
-import { requestCode, verifyCode } from '@tcscan/contracts/account';
+import { requestCode, SHORT_CODE_DIGITS, verifyCode } from '@tcscan/contracts/account';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, FormError, FormField, showToast, Text, useZodForm } from '@/components/ui';
 import { api, useApiMutation } from '@/lib/api';
+import { cn } from '@/lib/cn';
 import { useServerInfo } from '@/lib/server-info';
 import { startSession } from '@/lib/session/session';
 import { codeWasSent } from './code-step';
@@ -17,6 +18,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
       showToast('A new code is on its way.');
     },
   });
+  const long = form.watch('code').length > SHORT_CODE_DIGITS + 1;
   return (
     <>
       <Text tone="soft">
@@ -31,7 +33,7 @@ export function CodeForm({ email, onBack }: { email: string; onBack: () => void 
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
-        inputClassName="text-center font-mono-strong text-[22px] tracking-[8px]"
+        inputClassName={cn('text-center font-mono-strong text-[22px]', !long && 'tracking-[8px]')}
         onSubmitEditing={verify}
       />
       <FormError control={form.control} />

@@ -10,11 +10,12 @@ import { Screen } from '@/components/shell/Screen';
 import { Row, Section } from '@/components/ui';
 import { DeleteAccountRow } from '@/features/account/DeleteAccountRow';
 import { DisplayNameRow } from '@/features/account/DisplayNameRow';
+import { PrivacyRow } from '@/features/account/PrivacyRow';
+import { signOut } from '@/features/account/sign-out';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
 import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
 import { useUser } from '@/lib/session/session';
-import { signOut } from '@/features/account/sign-out';
 
 export function MoreScreen(): ReactElement {
   const user = useUser();
@@ -43,6 +44,7 @@ export function MoreScreen(): ReactElement {
           detail={`You're on ${TIER_NAMES[user.tier]}`}
           href="/plans"
         />
+        <PrivacyRow />
         <Row icon={SignOutIcon} title="Sign out" onPress={signOut} />
         <DeleteAccountRow />
       </Section>

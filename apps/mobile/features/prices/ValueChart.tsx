@@ -2,12 +2,12 @@ import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState, type ReactElement } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
-import { BarChart } from 'react-native-gifted-charts';
 import { IconButton, Text } from '@/components/ui';
 import { useColors } from '@/lib/colors';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
 import { toSlots, type ChartPoint } from '@/features/cards/chart-slots';
+import { BarChart } from './BarChart';
 
 const HEIGHT = 96;
 const MOST_BARS = 62;

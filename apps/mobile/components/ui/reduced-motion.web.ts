@@ -1,0 +1,2 @@
+export const useReducedMotion = (): boolean =>
+  matchMedia('(prefers-reduced-motion: reduce)').matches;
