@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createComment, createPost } from '@tcscan/contracts/community';
+import { createComment, createPost, deletePost } from '@tcscan/contracts/community';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { expect, expectAccessible, photoOf, test } from './support';
 import { openConsole } from './support/console';
@@ -40,6 +40,46 @@ test('acceptance 11: blocking hides posts and comments, and More can unblock', a
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await page.goto(`/posts/${id}`);
   await expect(articleWith(page, reply)).toBeVisible();
+});
+
+test('the feed refreshes on return, cuts a tall post short, and forgets a post that is gone', async ({
+  page,
+  signIn,
+  newAccount,
+}) => {
+  const author = await newAccount();
+  await signIn();
+  await page.goto('/community');
+  await page.getByRole('tab', { name: 'More' }).click();
+  const [tall, removed, blocked] = ['Tall', 'Removed', 'Blocked'].map(unique);
+  const write = (text: string) => author.api(createPost, { body: { text } });
+  await write(`${tall}${'\n'.repeat(1000)}${'x\n'.repeat(400)}The end`);
+  const doomed = await write(removed);
+  const kept = await write(blocked);
+  await page.getByRole('tab', { name: 'Community' }).click();
+  expect((await articleWith(page, tall).boundingBox()).height).toBeLessThan(400);
+  await articleWith(page, tall).getByRole('button', { name: 'Show more' }).click();
+  await expect(articleWith(page, tall)).toContainText('The end');
+
+  const open = (text: string) =>
+    articleWith(page, text).getByRole('button', { name: 'Comment', exact: true }).click();
+  await open(removed);
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await page.goBack();
+  await author.api(deletePost, { params: doomed });
+  await page.goForward();
+  await expect(page.getByText('This post is gone')).toBeVisible();
+  await page.goBack();
+  await expect(articleWith(page, removed)).toHaveCount(0);
+
+  await open(blocked);
+  await expect(page).toHaveURL(`/posts/${kept.id}`);
+  await page.goBack();
+  await choose(page, blocked, 'Block user');
+  await expect(articleWith(page, tall)).toHaveCount(0);
+  await page.goForward();
+  await expect(page.getByText('This post is gone')).toBeVisible();
+  await expect(articleWith(page, blocked)).toHaveCount(0);
 });
 
 test('a user renames, posts with a card and photo, comments and deletes', async ({

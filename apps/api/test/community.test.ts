@@ -1,4 +1,4 @@
-import { expect, test } from 'bun:test';
+import { describe, expect, test } from 'bun:test';
 import { deleteAccount, getMe } from '@tcscan/contracts/account';
 import { listAudit } from '@tcscan/contracts/audit';
 import {
@@ -12,12 +12,14 @@ import {
   listPosts,
   unblockUser,
 } from '@tcscan/contracts/community';
+import { createGrade } from '@tcscan/contracts/grades';
 import { uploadMedia } from '@tcscan/contracts/media';
 import { actOnReport, createReport, listReports } from '@tcscan/contracts/reports';
 import { POSTS } from '../src/services/community/feed';
 import { addCard } from './support/catalog';
 import { photoWithMetadata } from './support/photos';
 import { refusalOf, useTestServer } from './support/server';
+import { until } from './support/until';
 
 const server = useTestServer();
 
@@ -27,6 +29,9 @@ const comment = (user, { id }, text = 'Nice') =>
   user.call(createComment, { params: { id }, body: { text } });
 const feedOf = async (user) => (await user.call(listPosts)).items;
 const authorsIn = (items) => items.map(({ authorId }) => authorId);
+const upload = async (user) =>
+  (await user.call(uploadMedia, { body: { photo: await photoWithMetadata() } })).key;
+const statusOf = async (url) => (await fetch(server.url + url)).status;
 const twoUsers = () => Promise.all([server.newUser(), server.newUser()]);
 
 test('a post shows its card, photo and display name, never the address; deleting takes the photo', async () => {
@@ -42,6 +47,15 @@ test('a post shows its card, photo and display name, never the address; deleting
   expect((await fetch(server.url + shown.photoUrl)).status).toBe(200);
   await author.call(deletePost, { params: { id } });
   expect((await fetch(server.url + shown.photoUrl)).status).toBe(404);
+});
+
+test('deleting a post keeps a photo that another record uses', async () => {
+  const author = await server.newUser();
+  const photoKey = await upload(author);
+  const shown = await post(author, { photoKey });
+  await author.call(createGrade, { body: { frontKey: photoKey } });
+  await author.call(deletePost, { params: shown });
+  expect(await statusOf(shown.photoUrl)).toBe(200);
 });
 
 test('pages neither skip nor repeat while new posts arrive', async () => {
@@ -106,13 +120,13 @@ test('agents dismiss, remove, suspend and reinstate, all into the audit trail', 
   const agent = await server.newUser({ role: 'agent' });
   const spam = await post(author, { text: 'Buy fakes here' });
   const rude = await comment(author, spam);
-  const report = (targetType, { id }) =>
-    reporter.call(createReport, { body: { targetType, targetId: id, reason: 'Spam' } });
+  const report = (targetType, { id }, by = reporter) =>
+    by.call(createReport, { body: { targetType, targetId: id, reason: 'Spam' } });
   const act = ({ id }, action) => agent.call(actOnReport, { params: { id }, body: { action } });
   const queue = async (status) => (await agent.call(listReports, { query: { status } })).items;
   const [ofPost, , ofComment, ofUser] = [
     await report('post', spam),
-    await report('post', spam),
+    await report('post', spam, await server.newUser()),
     await report('comment', rude),
     await report('user', author),
   ];
@@ -142,4 +156,62 @@ test('agents dismiss, remove, suspend and reinstate, all into the audit trail', 
     'report.remove',
     'report.dismiss',
   ]);
+});
+
+describe('a report', () => {
+  async function reportedPost() {
+    const [author, reporter] = await twoUsers();
+    const agent = await server.newUser({ role: 'agent' });
+    const shown = await post(author, { photoKey: await upload(author) });
+    const send = () =>
+      reporter.call(createReport, {
+        body: { targetType: 'post', targetId: shown.id, reason: 'My own words' },
+      });
+    const queued = async (status = 'open') =>
+      (await agent.call(listReports, { query: { status } })).items.filter(
+        ({ targetId }) => targetId === shown.id,
+      );
+    const dismiss = ({ id }) =>
+      agent.call(actOnReport, { params: { id }, body: { action: 'dismiss' } });
+    return { author, reporter, shown, send, queued, dismiss };
+  }
+
+  test('counts once for each user, also in parallel and after a dismissal', async () => {
+    const { send, queued, dismiss } = await reportedPost();
+    const replies = await Promise.all([send(), send(), send()]);
+    expect(new Set(replies.map(({ id }) => id)).size).toBe(1);
+    expect(await queued()).toHaveLength(1);
+    await dismiss(replies[0]);
+    await send();
+    expect(await queued()).toEqual([]);
+  });
+
+  test("outlasts its reporter's account, without their address or words", async () => {
+    const { reporter, send, queued } = await reportedPost();
+    await send();
+    await reporter.call(deleteAccount, { body: { confirmation: 'delete' } });
+    await until(async () => (await queued())[0]?.reporterId !== reporter.id);
+    expect(await queued()).toMatchObject([
+      {
+        reporterId: null,
+        reporterEmail: null,
+        reason: null,
+        excerpt: 'Look at this pull',
+        removable: true,
+      },
+    ]);
+  });
+
+  test('keeps the photo of a deleted post until an agent has acted', async () => {
+    const { author, shown, send, queued, dismiss } = await reportedPost();
+    await send();
+    await author.call(deletePost, { params: shown });
+    const [report] = await queued();
+    expect(report.removable).toBe(false);
+    expect(await statusOf(report.photoUrl)).toBe(200);
+
+    await dismiss(report);
+    expect(await statusOf(report.photoUrl)).toBe(404);
+    expect(await queued('handled')).toMatchObject([{ photoUrl: null }]);
+  });
 });

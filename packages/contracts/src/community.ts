@@ -71,7 +71,7 @@ export const getPost = endpoint({
 export const deletePost = endpoint({
   method: 'DELETE',
   path: '/posts/:id',
-  summary: 'Delete your post, with its photo and comments',
+  summary: 'Delete your post, with its comments, and its photo unless another record uses it',
   access: 'user',
   params: idParams,
   reply: okSchema,

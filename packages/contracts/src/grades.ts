@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { hasAccess, type User } from './account';
-import { companySchema } from './cards';
+import { cardSchema, companySchema } from './cards';
 import { endpoint, idParams, idSchema, pageOf, pageQuery, timestampSchema } from './endpoint';
 import { mediaKeySchema } from './media';
 
@@ -17,6 +17,8 @@ export function freeGradesLeft(
 export const GRADE_FAILURES = {
   'no-card': 'No card was found in the photo. Fill the frame with the card.',
   'other-card': 'The photo does not look like this card. Photograph its front, alone.',
+  slab: 'This card is in a grading slab, whose plastic passes for wear. Scan it to see its graded value.',
+  'same-side': 'Both photos show the same side. Turn the card over, or leave the back out.',
   cropped: 'The card is too close to the edge of the photo. Leave some room on every side.',
   'too-small': 'The card is too small in the photo. Move closer, until it fills the frame.',
   dark: 'The photo is too dark. Add light.',
@@ -48,6 +50,7 @@ export const gradeReportSchema = z.object({
   id: z.string(),
   userId: z.string(),
   cardId: z.string().nullable(),
+  card: cardSchema.nullable(),
   frontKey: z.string(),
   frontUrl: z.string(),
   backKey: z.string().nullable(),
@@ -55,6 +58,7 @@ export const gradeReportSchema = z.object({
   corners: scoreSchema,
   edges: scoreSchema,
   surface: scoreSchema,
+  /** The lowest subscore dominates, and centering caps it. */
   overall: scoreSchema,
   /** The wider border's share in percent: 60 is 60/40. Null without a plain border. */
   centering: z.number().nullable(),

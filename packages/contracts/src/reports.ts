@@ -24,7 +24,7 @@ export type Report = z.infer<typeof reportSchema>;
 export const createReport = endpoint({
   method: 'POST',
   path: '/reports',
-  summary: 'Report a post, a comment or a user to the agents',
+  summary: 'Report a post, a comment or a user to the agents; a repeat gives the first report',
   access: 'user',
   body: reportFieldsSchema,
   reply: reportSchema,
@@ -34,7 +34,10 @@ export const REPORT_ACTIONS = ['dismiss', 'remove', 'suspend', 'reinstate'] as c
 export type ReportAction = (typeof REPORT_ACTIONS)[number];
 
 export const queuedReportSchema = reportSchema.extend({
-  reporterEmail: z.string(),
+  /** These three are null once the reporter has deleted their account. */
+  reporterId: z.string().nullable(),
+  reporterEmail: z.string().nullable(),
+  reason: z.string().nullable(),
   author: z.object({ email: z.string(), displayName: z.string(), suspended: z.boolean() }),
   /** The text, or a user's display name, as it stood when reported. */
   excerpt: z.string(),

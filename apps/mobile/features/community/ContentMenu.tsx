@@ -15,9 +15,9 @@ import {
   showToast,
   useZodForm,
 } from '@/components/ui';
-import { useApiMutation } from '@/lib/api';
+import { invalidate, useApiMutation } from '@/lib/api';
 import { useUser } from '@/lib/session/session';
-import { COMMUNITY_READS } from './reads';
+import { COMMUNITY_READS, forgetContent } from './reads';
 
 export interface MenuSubject {
   kind: 'post' | 'comment';
@@ -37,22 +37,24 @@ export function ContentMenu({ kind, content, onClose, onGone }: ContentMenuProps
   const [target, setTarget] = useState<ReportTarget>();
   const form = useZodForm(createReport.body.pick({ reason: true }), { reason: '' });
 
-  function finish(message: string, gone: boolean): void {
+  function finish(message: string, isGone?: (other: Content) => boolean): void {
     showToast(message);
     onClose();
-    if (gone) onGone?.();
+    if (!isGone) return;
+    forgetContent(isGone);
+    void invalidate(...COMMUNITY_READS);
+    onGone?.();
   }
   const remove = useApiMutation(kind === 'post' ? deletePost : deleteComment, {
-    invalidates: COMMUNITY_READS,
-    onSuccess: () => finish(`Your ${kind} is deleted`, true),
+    onSuccess: () => finish(`Your ${kind} is deleted`, (other) => other.id === id),
   });
   const block = useApiMutation(blockUser, {
-    invalidates: COMMUNITY_READS,
-    onSuccess: () => finish(`${authorName} is blocked. Undo it in More.`, true),
+    onSuccess: () =>
+      finish(`${authorName} is blocked. Undo it in More.`, (other) => other.authorId === authorId),
   });
   const report = useApiMutation(createReport, {
     quiet: true,
-    onSuccess: () => finish('Reported. An agent will look at it.', false),
+    onSuccess: () => finish('Reported. An agent will look at it.'),
   });
 
   async function confirmRemoval(): Promise<void> {

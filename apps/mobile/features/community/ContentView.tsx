@@ -7,6 +7,7 @@ import { IconButton, Text } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { formatAgo } from '@/lib/format';
 import { serverUrl } from '@/lib/server';
+import { LongText } from './LongText';
 
 interface ContentViewProps<Shown extends Content> {
   content: Shown;
@@ -35,7 +36,7 @@ export function ContentView({
           onPress={onMenu}
         />
       </View>
-      <Text selectable>{content.text}</Text>
+      <LongText text={content.text} />
       {children}
     </View>
   );

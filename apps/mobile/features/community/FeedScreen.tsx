@@ -1,5 +1,5 @@
 import { listPosts } from '@tcscan/contracts/community';
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import { ChatCircleIcon } from 'phosphor-react-native/src/icons/ChatCircle';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
@@ -13,7 +13,12 @@ import { PostView } from './ContentView';
 
 export function FeedScreen(): ReactElement {
   const [menu, setMenu] = useState<MenuSubject>();
-  const feed = usePagedQuery(listPosts, { query: { limit: 20 } });
+  // A tab stays mounted. Being enabled again is what refreshes the feed on return.
+  const feed = usePagedQuery(
+    listPosts,
+    { query: { limit: 20 } },
+    { enabled: useIsFocused(), staleTime: 0 },
+  );
   return (
     <Screen
       title="Community"

@@ -9,11 +9,10 @@ import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
 import { Button, FormError, FormField, IconButton, showError, useZodForm } from '@/components/ui';
 import { CardRow } from '@/features/cards/CardRow';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
-import { useApiMutation } from '@/lib/api';
 import { pickPhoto, uploadPhoto, type Photo } from '@/lib/photo';
 import { useUser } from '@/lib/session/session';
-import { COMMUNITY_READS } from './reads';
 import { PostPhoto } from './ContentView';
+import { sendPost } from './writes';
 
 export function NewPostScreen(): ReactElement {
   const { displayName } = useUser();
@@ -21,19 +20,19 @@ export function NewPostScreen(): ReactElement {
   const [card, setCard] = useState<Card | null>(null);
   const [photo, setPhoto] = useState<Photo | null>(null);
   const [searching, setSearching] = useState(false);
-  const save = useApiMutation(createPost, { quiet: true, invalidates: COMMUNITY_READS });
+  const [sent, setSent] = useState(false);
 
-  useLeaveGuard(form.formState.isDirty && !save.isSuccess);
+  useLeaveGuard(form.formState.isDirty && !sent);
   // After the render that lifts the guard, or leaving would ask about the text just posted.
   useEffect(() => {
-    if (save.isSuccess) goBack('/community');
-  }, [save.isSuccess]);
+    if (sent) goBack('/community');
+  }, [sent]);
 
-  const post = form.submit(async ({ text }) =>
-    save.mutateAsync({
-      body: { text, cardId: card?.id, photoKey: photo && (await uploadPhoto(photo)) },
-    }),
-  );
+  const post = form.submit(async ({ text }) => {
+    const photoKey = photo && (await uploadPhoto(photo));
+    await sendPost({ body: { text, cardId: card?.id, photoKey } });
+    setSent(true);
+  });
 
   return (
     <Screen

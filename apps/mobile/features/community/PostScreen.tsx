@@ -1,11 +1,14 @@
+import { ApiError } from '@tcscan/contracts/client';
 import { createComment, getPost, listComments } from '@tcscan/contracts/community';
 import { useLocalSearchParams } from 'expo-router';
+import { EyeSlashIcon } from 'phosphor-react-native/src/icons/EyeSlash';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { goBack, Screen } from '@/components/shell/Screen';
 import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
 import {
+  EmptyState,
   FormError,
   FormField,
   IconButton,
@@ -14,17 +17,16 @@ import {
   Text,
   useZodForm,
 } from '@/components/ui';
-import { useApiMutation, useApiQuery, usePagedQuery } from '@/lib/api';
-import { COMMUNITY_READS } from './reads';
+import { useApiQuery, usePagedQuery } from '@/lib/api';
 import { ContentMenu, type MenuSubject } from './ContentMenu';
 import { PostView, ContentView } from './ContentView';
+import { sendComment } from './writes';
 
 function CommentForm({ postId }: { postId: string }): ReactElement {
   const form = useZodForm(createComment.body, { text: '' });
-  const save = useApiMutation(createComment, {
-    quiet: true,
-    invalidates: COMMUNITY_READS,
-    onSuccess: () => form.reset(),
+  const send = form.submit(async (body) => {
+    await sendComment({ params: { id: postId }, body });
+    form.reset();
   });
   useLeaveGuard(form.formState.isDirty);
   return (
@@ -45,8 +47,8 @@ function CommentForm({ postId }: { postId: string }): ReactElement {
           label="Send"
           variant="primary"
           className="size-12"
-          disabled={save.isPending}
-          onPress={form.submit((body) => save.mutateAsync({ params: { id: postId }, body }))}
+          disabled={form.formState.isSubmitting}
+          onPress={send}
         />
       </View>
       <FormError control={form.control} />
@@ -61,6 +63,17 @@ export function PostScreen(): ReactElement {
   const [menu, setMenu] = useState<MenuSubject>();
   const hidesPost = menu?.kind === 'post';
 
+  if (post.error instanceof ApiError && post.error.code === 'not_found') {
+    return (
+      <Screen title="Post" back="/community">
+        <EmptyState
+          icon={EyeSlashIcon}
+          title="This post is gone"
+          message="It was deleted or removed, or you have blocked its author."
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title="Post"

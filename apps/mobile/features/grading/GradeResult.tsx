@@ -74,6 +74,7 @@ export function GradeResult({ report }: { report: GradeReport }): ReactElement {
         )}
       </Section>
       {cardId && <Worth cardId={cardId} report={report} />}
+      <Row title="Past grades" detail="This result stays there, under More" href="/grades" />
     </>
   );
 }

@@ -1,6 +1,13 @@
 import type { CrossGrade } from '@tcscan/contracts/grades';
 import type { CardPrices } from '@tcscan/contracts/prices';
 import { priceAt } from '@/features/cards/describe';
+import { formatDate } from '@/lib/format';
+
+/** Newest first. */
+function periodOf(soldOn: string[]): string {
+  const [last, first] = [soldOn[0], soldOn.at(-1)].map((date) => date && formatDate(date));
+  return first === last ? `on ${last}` : `between ${first} and ${last}`;
+}
 
 /** One line that sets the card's raw price beside what it has sold for at its estimated grade. */
 export function worthSending(
@@ -23,5 +30,5 @@ export function worthSending(
     ),
   );
   if (!sold?.value) return `${raw} No sales at this grade are known.`;
-  return `${raw} As ${sold.company} ${sold.grade} it recently sold for about ${format(sold.value)}, before the grading fee.`;
+  return `${raw} As ${sold.company} ${sold.grade} it sold for about ${format(sold.value)} ${periodOf(sold.soldOn)}, before the grading fee.`;
 }

@@ -8,6 +8,8 @@ import { PER_MM, quantile } from './views';
 export type GradeFault =
   | 'no-card'
   | 'other-card'
+  | 'slab'
+  | 'same-side'
   | 'cropped'
   | 'too-small'
   | 'dark'

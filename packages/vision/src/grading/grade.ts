@@ -7,7 +7,7 @@ import type { RgbImage } from '../types';
 import { centeringOf } from './centering';
 import { type CutSide, findCut } from './cut';
 import { framingFault, type GradeFault, lightFault, whiteOf } from './fitness';
-import { registerPrint } from './register';
+import { registerPrint, showsFace } from './register';
 import { type RimWear, rimWearOf } from './rim';
 import { overallOf, subscore, type Subscores, worstWeighted } from './scores';
 import { creasesOn, scratchesOn } from './surface';
@@ -111,6 +111,9 @@ export async function gradeCard(request: GradeRequest): Promise<Grade | Ungradab
   if (typeof front === 'string') return { fault: front, photo: 'front' };
   const back = request.back && (await inspect(request.back, []));
   if (typeof back === 'string') return { fault: back, photo: 'back' };
+  if (back && showsFace(back.tones.luma, back.cut[0].pose, front.face)) {
+    return { fault: 'same-side', photo: 'back' };
+  }
 
   const centering = centeringOf(front.tones, front.cut);
   const rims = back ? [front.rim, back.rim] : [front.rim];

@@ -1,7 +1,7 @@
 import type { ReportAction, ReportTarget } from '@tcscan/contracts/reports';
 import { sql } from 'drizzle-orm';
 import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
-import { ownerColumn } from './accounts';
+import { ownerColumn, users } from './accounts';
 import { cardColumn } from './catalog';
 import { createdAtColumn, idColumn } from './columns';
 
@@ -45,13 +45,16 @@ export const reports = pgTable(
   'reports',
   {
     id: idColumn(),
-    reporterId: ownerColumn(),
+    /** Null, like the reason, once the reporter has deleted their account. */
+    reporterId: text().references(() => users.id, { onDelete: 'cascade' }),
     targetType: text().$type<ReportTarget['targetType']>().notNull(),
     targetId: text().notNull(),
     /** The excerpt is this user's words, so the report goes with that account too. */
     authorId: ownerColumn(),
     excerpt: text().notNull(),
-    reason: text().notNull(),
+    /** The post's photo, which is kept while the report is open. */
+    photoKey: text(),
+    reason: text(),
     /** Null while the report is open. */
     lastAction: text().$type<ReportAction>(),
     createdAt: createdAtColumn(),

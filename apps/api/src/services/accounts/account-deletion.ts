@@ -2,6 +2,7 @@ import type { User } from '@tcscan/contracts/account';
 import { eq, isNotNull } from 'drizzle-orm';
 import { identities, tickets, users } from '../../db/schema';
 import type { Platform } from '../../platform';
+import { anonymiseOpenReports } from '../community/departed-reporter';
 import { mediaFolderOf } from '../media/retention';
 import type { CodeSignIn } from './code-sign-in';
 import { preserveSuspension } from './lasting-suspension';
@@ -20,6 +21,7 @@ export class AccountDeletion {
 
   async purge(userId: string): Promise<void> {
     const { db, idempotency, files } = this.platform;
+    await anonymiseOpenReports(db, userId);
     // Every personal row hangs from this one by a cascading key; a test holds new tables to it.
     await db.delete(users).where(eq(users.id, userId));
     await idempotency.forgetRepliesNaming(userId);

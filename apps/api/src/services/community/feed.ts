@@ -68,15 +68,12 @@ export class Feed {
   }
 
   async removePost(authorId: string, id: string): Promise<void> {
-    const own = eq(posts.authorId, authorId);
     const [removed] = await this.db
       .delete(posts)
-      .where(and(own, eq(posts.id, id)))
+      .where(and(eq(posts.authorId, authorId), eq(posts.id, id)))
       .returning();
     const { photoKey } = found(removed, 'post');
-    if (photoKey && !(await this.db.$count(posts, and(own, eq(posts.photoKey, photoKey))))) {
-      await this.media.remove([photoKey]);
-    }
+    if (photoKey) await this.media.remove([photoKey]);
   }
 
   async removeComment(authorId: string, id: string): Promise<void> {

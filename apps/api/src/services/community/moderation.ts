@@ -11,6 +11,7 @@ import { and, asc, desc, eq, gt, isNotNull, isNull, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database';
 import { olderThanCursor, toPage } from '../../db/paging';
+import { onlyRow } from '../../db/rows';
 import { comments, posts, reports, suspensions, users } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
@@ -38,15 +39,36 @@ export class Moderation {
     this.db = platform.db;
   }
 
+  /** Reporting the same thing again adds nothing. A user can be reported anew once an agent has acted. */
   async report(reporterId: string, fields: ReportTarget & { reason: string }): Promise<Report> {
     await this.platform.spendRate(REPORTS, reporterId);
-    const { authorId, excerpt } = await this.subjectOf(fields);
-    if (authorId === reporterId) throw new Refusal('invalid', "You can't report yourself.");
-    const [report] = await this.db
-      .insert(reports)
-      .values({ ...fields, reporterId, authorId, excerpt })
-      .returning();
-    return report;
+    const subject = await this.subjectOf(fields);
+    if (subject.authorId === reporterId) throw new Refusal('invalid', "You can't report yourself.");
+    // Parallel requests take turns, so the later one finds the earlier one's report.
+    await this.db
+      .select({ id: users.id })
+      .from(users)
+      .where(eq(users.id, reporterId))
+      .for('no key update');
+    const [earlier] = await this.db
+      .select()
+      .from(reports)
+      .where(
+        and(
+          eq(reports.reporterId, reporterId),
+          eq(reports.targetId, fields.targetId),
+          fields.targetType === 'user' ? isOpen : undefined,
+        ),
+      );
+    const { id, reason } =
+      earlier ??
+      onlyRow(
+        await this.db
+          .insert(reports)
+          .values({ ...fields, ...subject, reporterId })
+          .returning(),
+      );
+    return { ...fields, id, reporterId, reason: reason ?? fields.reason };
   }
 
   countOpen(): Promise<number> {
@@ -63,11 +85,10 @@ export class Moderation {
         author: { email: users.email, displayName: users.name },
         suspendedId: suspensions.userId,
         postId: posts.id,
-        photoKey: posts.photoKey,
         commentId: comments.id,
       })
       .from(reports)
-      .innerJoin(reporter, eq(reporter.id, reports.reporterId))
+      .leftJoin(reporter, eq(reporter.id, reports.reporterId))
       .innerJoin(users, eq(users.id, reports.authorId))
       .leftJoin(suspensions, eq(suspensions.userId, reports.authorId))
       .leftJoin(posts, eq(posts.id, reports.targetId))
@@ -83,7 +104,8 @@ export class Moderation {
       ...report,
       reporterEmail,
       author: { ...author, suspended: joined.suspendedId !== null },
-      photoUrl: joined.photoKey && this.media.urlOf(joined.photoKey),
+      photoUrl:
+        report.photoKey && (open || joined.postId) ? this.media.urlOf(report.photoKey) : null,
       removable: (joined.postId ?? joined.commentId) !== null,
       createdAt: report.createdAt.toISOString(),
     }));
@@ -92,7 +114,7 @@ export class Moderation {
 
   async act(agent: User, id: string, action: ReportAction): Promise<void> {
     const [report] = await this.db.select().from(reports).where(eq(reports.id, id));
-    const { targetType, targetId, authorId: userId } = found(report, 'report');
+    const { targetType, targetId, photoKey, authorId: userId } = found(report, 'report');
     if (action === 'remove') {
       if (targetType === 'user')
         throw new Refusal('invalid', 'A report of a user has no content to remove.');
@@ -114,6 +136,7 @@ export class Moderation {
           answersAll ? and(isOpen, eq(reports.targetId, targetId)) : undefined,
         ),
       );
+    if (photoKey) await this.media.remove([photoKey]);
     await this.audit.record(agent, `report.${action}`, {
       id,
       label: `${targetType} …${targetId.slice(-6)}`,
@@ -123,15 +146,16 @@ export class Moderation {
   private async subjectOf({
     targetType,
     targetId,
-  }: ReportTarget): Promise<{ authorId: string; excerpt: string }> {
+  }: ReportTarget): Promise<{ authorId: string; excerpt: string; photoKey?: string | null }> {
     if (targetType === 'user') {
       return { authorId: targetId, excerpt: (await requireMember(this.db, targetId)).displayName };
     }
     const table = targetType === 'post' ? posts : comments;
-    const [subject] = await this.db
-      .select({ authorId: table.authorId, excerpt: table.text })
-      .from(table)
-      .where(eq(table.id, targetId));
-    return found(subject, targetType);
+    const [row] = await this.db.select().from(table).where(eq(table.id, targetId)).for('key share');
+    const subject: { authorId: string; text: string; photoKey?: string | null } = found(
+      row,
+      targetType,
+    );
+    return { authorId: subject.authorId, excerpt: subject.text, photoKey: subject.photoKey };
   }
 }

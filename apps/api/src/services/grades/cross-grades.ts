@@ -14,12 +14,14 @@ const CENTERING_CAPS: [widerShare: number, grade: number][] = [
   [90, 3],
 ];
 
-/** The highest grade that each company gives without passing the estimate or its centering. */
-export function crossGradesOf(overall: number, centering: number | null): CrossGrade[] {
-  const cap = CENTERING_CAPS.find(([share]) => (centering ?? 50) <= share)?.[1] ?? 2;
-  const best = Math.min(overall, cap);
+export function centeringCap(centering: number | null): number {
+  return CENTERING_CAPS.find(([share]) => (centering ?? 50) <= share)?.[1] ?? 2;
+}
+
+/** The highest grade that each company gives without passing the estimate. */
+export function crossGradesOf(overall: number): CrossGrade[] {
   return COMPANIES.map((company) => ({
     company,
-    grade: Math.max(...gradesGivenBy(company).filter((grade) => grade <= best)),
+    grade: Math.max(...gradesGivenBy(company).filter((grade) => grade <= overall)),
   }));
 }

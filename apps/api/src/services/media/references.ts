@@ -1,5 +1,5 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { grades, media, posts, scans, ticketMessages, tickets } from '../../db/schema';
+import { and, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { grades, media, posts, reports, scans, ticketMessages, tickets } from '../../db/schema';
 
 // Conditions on a row of `media`. Every column that holds a photo's key belongs in one of them.
 
@@ -12,6 +12,10 @@ const { key, userId: owner } = media;
 export const isAttached = sql`(${sql.join(
   [
     anyRow(sql`${posts}`, and(eq(posts.authorId, owner), eq(posts.photoKey, key))),
+    anyRow(
+      sql`${reports}`,
+      and(eq(reports.authorId, owner), eq(reports.photoKey, key), isNull(reports.lastAction)),
+    ),
     anyRow(
       sql`${grades}`,
       and(eq(grades.userId, owner), sql`${key} IN (${grades.frontKey}, ${grades.backKey})`),

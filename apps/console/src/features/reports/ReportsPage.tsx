@@ -28,17 +28,25 @@ function ReportEntry({ report }: { report: QueuedReport }): ReactElement {
         <Tag>{targetType}</Tag>
         <span className="font-bold">{author.displayName}</span>
         <span className="fact">{author.email}</span>
+        {!report.removable && targetType !== 'user' && <Tag>Deleted</Tag>}
         {author.suspended && <Tag className="text-danger">Suspended</Tag>}
       </div>
       <div className="flex items-start gap-3 rounded-control bg-well p-3">
-        <p className="typed grow">{report.excerpt}</p>
+        <p tabIndex={0} className="typed max-h-60 grow overflow-y-auto">
+          {report.excerpt}
+        </p>
         {report.photoUrl && <Picture url={report.photoUrl} label="The post's photo" />}
       </div>
       <div>
         <p className="fact">
-          Reported by {report.reporterEmail}, {dayAndTime(report.createdAt)}
+          Reported by {report.reporterEmail ?? 'an account that has been deleted'},{' '}
+          {dayAndTime(report.createdAt)}
         </p>
-        <p className="typed">{report.reason}</p>
+        {report.reason && (
+          <p tabIndex={0} className="typed max-h-40 overflow-y-auto">
+            {report.reason}
+          </p>
+        )}
       </div>
       <fieldset disabled={write.isPending} className="flex flex-wrap items-center gap-2">
         {!lastAction && <Button label="Dismiss" onClick={() => act('dismiss')} />}

@@ -1,0 +1,1 @@
+export { PastGradesScreen as default } from '@/features/grading/PastGradesScreen';
