@@ -42,7 +42,8 @@
   @apply font-mono text-xs text-ink-soft;
 }
 
-/* Text as its writer typed it, however long its words are. */
+/* Text as its writer typed it, however long its words are and whichever way each line runs. */
 @utility typed {
   @apply whitespace-pre-wrap wrap-anywhere;
+  unicode-bidi: plaintext;
 }

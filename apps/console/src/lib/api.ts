@@ -73,7 +73,7 @@ interface WriteOptions<E extends Endpoint> {
 }
 
 // `randomUUID` is missing on plain HTTP, where an office's own server may well be.
-const newKey = (): string => crypto.getRandomValues(new Uint32Array(4)).join('-');
+export const newKey = (): string => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
 /** A write, after which everything on screen is read again. */
 export function useWrite<E extends Endpoint>(

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Navigate, Route, Routes } from 'react-router';
+import { UserPage } from '../features/users/UserPage';
 import { useSession } from '../lib/session';
 import { DiskWarning } from './DiskWarning';
 import { Rail } from './Rail';
@@ -19,6 +20,7 @@ export function Shell(): ReactElement {
             {SECTIONS.map(({ path, page }) => (
               <Route key={path} path={`/${path}/:id?`} Component={page} />
             ))}
+            <Route path="/users/:id" Component={UserPage} />
             <Route path="*" element={<Navigate to="/tickets" replace />} />
           </Routes>
         </main>

@@ -1,4 +1,5 @@
 import {
+  CardsIcon,
   ChatTextIcon,
   ClockCounterClockwiseIcon,
   FlagIcon,
@@ -8,6 +9,7 @@ import {
 } from '@phosphor-icons/react';
 import type { ComponentType } from 'react';
 import { AuditPage } from '../features/audit/AuditPage';
+import { CardsPage } from '../features/cards/CardsPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
 import { ReportsPage, useOpenReports } from '../features/reports/ReportsPage';
 import { SavedRepliesPage } from '../features/saved-replies/SavedRepliesPage';
@@ -32,6 +34,7 @@ export const SECTIONS: ConsoleSection[] = [
     page: InboxPage,
     useWaiting: useOpenTickets,
   },
+  { path: 'cards', label: 'Cards', icon: CardsIcon, page: CardsPage },
   {
     path: 'reports',
     label: 'Reports',

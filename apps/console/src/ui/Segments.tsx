@@ -23,7 +23,7 @@ export function Segments<Value>({
           type="button"
           aria-pressed={option.value === value}
           onClick={() => onChange(option.value)}
-          className="min-h-8 grow rounded-control px-2 whitespace-nowrap text-ink-soft hover:text-ink aria-pressed:bg-overlay aria-pressed:font-bold aria-pressed:text-ink pointer-coarse:min-h-11"
+          className="min-h-8 grow rounded-control px-1.5 whitespace-nowrap text-ink-soft hover:text-ink aria-pressed:bg-overlay aria-pressed:font-bold aria-pressed:text-ink pointer-coarse:min-h-11"
         >
           {option.label}{' '}
           {option.count !== undefined && (

@@ -47,3 +47,12 @@ function field<Tag extends 'input' | 'textarea' | 'select'>(tag: Tag) {
 export const TextField = field('input');
 export const TextArea = field('textarea');
 export const Select = field('select');
+
+export function Checkbox({ children, ...input }: ComponentProps<'input'>): ReactElement {
+  return (
+    <label className="relative flex min-h-9 min-w-6 cursor-pointer items-center gap-2.5 pointer-coarse:min-h-11 pointer-coarse:min-w-11">
+      <input type="checkbox" className="size-4.5 shrink-0 accent-ink" {...input} />
+      {children}
+    </label>
+  );
+}

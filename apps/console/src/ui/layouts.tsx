@@ -1,5 +1,8 @@
+import { ArrowLeftIcon } from '@phosphor-icons/react';
 import { clsx } from 'clsx';
 import type { ReactElement, ReactNode } from 'react';
+import { Link, useLocation } from 'react-router';
+import { buttonStyles } from './Button';
 
 interface Titled {
   title: string;
@@ -26,6 +29,20 @@ export function Page({ title, actions, children }: Titled): ReactElement {
         {children}
       </div>
     </div>
+  );
+}
+
+/** From the chosen item to its queue, on a screen too narrow for both. */
+export function BackLink({ to, label }: { to: string; label: string }): ReactElement {
+  const { search } = useLocation();
+  return (
+    <Link
+      to={{ pathname: to, search }}
+      aria-label={label}
+      className={buttonStyles({ variant: 'ghost', className: '-ml-2 lg:hidden' })}
+    >
+      <ArrowLeftIcon size={20} aria-hidden />
+    </Link>
   );
 }
 

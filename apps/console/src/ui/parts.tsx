@@ -93,3 +93,20 @@ export function CardLine({ card, children }: { card: Card; children?: ReactNode 
     </span>
   );
 }
+
+/** A row of named figures. */
+export function Figures({ figures }: { figures: Record<string, string> }): ReactElement {
+  return (
+    <dl className="flex flex-wrap gap-px overflow-hidden rounded-card border bg-rule">
+      {Object.entries(figures).map(([name, figure]) => (
+        <div
+          key={name}
+          className="flex flex-1 basis-40 flex-col justify-between gap-2 bg-surface p-4"
+        >
+          <dt className="label">{name}</dt>
+          <dd className="font-mono text-xl font-semibold tracking-tight">{figure}</dd>
+        </div>
+      ))}
+    </dl>
+  );
+}

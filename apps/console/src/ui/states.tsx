@@ -1,5 +1,6 @@
-import { WarningIcon, type Icon } from '@phosphor-icons/react';
+import { EraserIcon, WarningIcon, type Icon } from '@phosphor-icons/react';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { ApiError } from '@tcscan/contracts/client';
 import type { ReactElement, ReactNode } from 'react';
 import { messageOf, type Pages } from '../lib/api';
 import { Button } from './Button';
@@ -36,11 +37,19 @@ export function Notice({ children }: { children: ReactNode }): ReactElement {
 
 interface LoadedProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
+  /** Why the server may no longer have it. */
+  gone?: string;
   children: (data: Data) => ReactNode;
 }
 
+export const isGone = (error: unknown): boolean =>
+  error instanceof ApiError && error.code === 'not_found';
+
 /** A query's data, or its loading or failed state. */
-export function Loaded<Data>({ query, children }: LoadedProps<Data>): ReactNode {
+export function Loaded<Data>({ query, gone, children }: LoadedProps<Data>): ReactNode {
+  if (isGone(query.error)) {
+    return <Empty icon={EraserIcon} title="It is gone" message={gone ?? messageOf(query.error)} />;
+  }
   if (query.data !== undefined) return children(query.data);
   if (query.error) {
     return (

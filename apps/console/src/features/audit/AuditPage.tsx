@@ -8,13 +8,26 @@ import { Page } from '../../ui/layouts';
 import { Empty, Paged } from '../../ui/states';
 import { Table } from '../../ui/Table';
 
-export const describeAction = ({ action, detail }: AuditEntry): string =>
+const describeAction = ({ action, detail }: AuditEntry): string =>
   AUDIT_ACTIONS[action] + (detail && `: ${detail}`);
 
-function Target({ action, targetId, targetLabel }: AuditEntry): ReactElement {
-  if (!action.startsWith('ticket.')) return <>{targetLabel}</>;
+/** An entry among others about the same ticket or card. */
+export function AuditLine({ entry }: { entry: AuditEntry }): ReactElement {
   return (
-    <Link to={`/tickets/${targetId}`} className="font-mono text-[13px] underline">
+    <li className="flex gap-3 border-b px-4 py-2 text-xs text-ink-soft">
+      <span className="wrap-anywhere">
+        {entry.agentEmail} {describeAction(entry)}
+      </span>
+      <time className="fact ml-auto shrink-0">{dayAndTime(entry.at)}</time>
+    </li>
+  );
+}
+
+function Target({ action, targetId, targetLabel }: AuditEntry): ReactElement {
+  const kind = /^(ticket|card)\./.exec(action)?.[1];
+  if (!kind) return <>{targetLabel}</>;
+  return (
+    <Link to={`/${kind}s/${targetId}`} className="underline">
       {targetLabel}
     </Link>
   );

@@ -11,30 +11,22 @@ import { Link } from 'react-router';
 import { useRead } from '../../lib/api';
 import { dayAndTime, lengthOfTime, since } from '../../lib/format';
 import { Page } from '../../ui/layouts';
-import { CardLine, Section, Tag } from '../../ui/parts';
+import { CardLine, Figures, Section, Tag } from '../../ui/parts';
 import { Loaded, Notice } from '../../ui/states';
 import { Table } from '../../ui/Table';
 
 const REFRESH_MS = 30_000;
 
-function Figures(overview: Overview): ReactElement {
-  const { open, unassigned, longestWaitSince, medianFirstReplySeconds: median } = overview;
-  const figures = [
-    ['Open tickets', open.toLocaleString()],
-    ['Of those unassigned', unassigned.toLocaleString()],
-    ['Longest wait', longestWaitSince ? since(longestWaitSince) : '—'],
-    [`Median first reply, ${OVERVIEW_DAYS} d`, median === null ? '—' : lengthOfTime(median)],
-  ];
-  return (
-    <dl className="grid grid-cols-2 gap-px overflow-hidden rounded-card border bg-rule lg:grid-cols-4">
-      {figures.map(([name, figure]) => (
-        <div key={name} className="flex flex-col justify-between gap-2 bg-surface p-4">
-          <dt className="label">{name}</dt>
-          <dd className="font-mono text-xl font-semibold tracking-tight">{figure}</dd>
-        </div>
-      ))}
-    </dl>
-  );
+function figuresOf(overview: Overview): Record<string, string> {
+  const { open, unassigned, longestWaitSince, medianFirstReplySeconds: median, helped } = overview;
+  return {
+    'Open tickets': open.toLocaleString(),
+    'Of those unassigned': unassigned.toLocaleString(),
+    'Longest wait': longestWaitSince ? since(longestWaitSince) : '—',
+    [`Median first reply, ${OVERVIEW_DAYS} d`]: median === null ? '—' : lengthOfTime(median),
+    [`Said it helped, ${OVERVIEW_DAYS} d`]:
+      helped.yes + helped.no > 0 ? `${helped.yes} of ${helped.yes + helped.no}` : '—',
+  };
 }
 
 function SyncState({ state, lastSuccessAt, failure }: Overview['sync']): ReactElement {
@@ -82,7 +74,7 @@ function MostReported({ mostReported }: Overview): ReactElement {
         {
           title: 'Card',
           cell: ({ card }) => (
-            <Link to={`/tickets?${new URLSearchParams({ q: card.name, status: 'all' })}`}>
+            <Link to={`/cards/${card.id}`}>
               <CardLine card={card} />
             </Link>
           ),
@@ -100,7 +92,7 @@ export function OverviewPage(): ReactElement {
       <Loaded query={useRead(getOverview, {}, { refetchInterval: REFRESH_MS })}>
         {(overview) => (
           <>
-            <Figures {...overview} />
+            <Figures figures={figuresOf(overview)} />
             <SyncState {...overview.sync} />
             <Section title={`Most reported cards, ${OVERVIEW_DAYS} days`}>
               <MostReported {...overview} />

@@ -7,32 +7,65 @@ import {
   updateSavedReply,
   type SavedReply,
 } from '@tcscan/contracts/saved-replies';
+import {
+  createHelpAnswer,
+  deleteHelpAnswer,
+  listHelpAnswers,
+  updateHelpAnswer,
+} from '@tcscan/contracts/help';
 import { useState, type ReactElement } from 'react';
+import { useNavigate, useParams } from 'react-router';
 import { usePages, useWrite } from '../../lib/api';
 import { Page } from '../../ui/layouts';
 import { Button } from '../../ui/Button';
 import { Dialog } from '../../ui/Dialog';
 import { Problem, TextArea, TextField } from '../../ui/fields';
 import { useForm } from '../../ui/form';
+import { Segments } from '../../ui/Segments';
 import { Empty, Paged } from '../../ui/states';
 import { SavedReplyRow } from './SavedReplyPicker';
 
+const KINDS = {
+  replies: {
+    title: 'Saved replies',
+    noun: 'saved reply',
+    add: 'New reply',
+    purpose: 'Save the answers that you give often. All agents share them.',
+    list: listSavedReplies,
+    create: createSavedReply,
+    update: updateSavedReply,
+    remove: deleteSavedReply,
+  },
+  help: {
+    title: 'Help answers',
+    noun: 'help answer',
+    add: 'New answer',
+    purpose:
+      'Anyone who writes to support is offered those that match. Title each with the words that users ask in.',
+    list: listHelpAnswers,
+    create: createHelpAnswer,
+    update: updateHelpAnswer,
+    remove: deleteHelpAnswer,
+  },
+};
+
 interface EditorProps {
+  kind: (typeof KINDS)[keyof typeof KINDS];
   reply: Partial<SavedReply>;
   onClose: () => void;
 }
 
-function Editor({ reply: { id, title, text }, onClose }: EditorProps): ReactElement {
+function Editor({ kind, reply: { id, title, text }, onClose }: EditorProps): ReactElement {
   const [changed, setChanged] = useState(false);
-  const create = useWrite(createSavedReply, { quiet: true, onSuccess: onClose });
-  const update = useWrite(updateSavedReply, { quiet: true, onSuccess: onClose });
-  const remove = useWrite(deleteSavedReply, { onSuccess: onClose });
+  const create = useWrite(kind.create, { quiet: true, onSuccess: onClose });
+  const update = useWrite(kind.update, { quiet: true, onSuccess: onClose });
+  const remove = useWrite(kind.remove, { onSuccess: onClose });
   const { errors, onSubmit } = useForm(savedReplyFields, (body) =>
     id ? update.mutateAsync({ params: { id }, body }) : create.mutateAsync({ body }),
   );
   return (
     <Dialog
-      title={id ? 'Edit saved reply' : 'New saved reply'}
+      title={`${id ? 'Edit' : 'New'} ${kind.noun}`}
       onClose={() => (!changed || confirm('Discard your changes?')) && onClose()}
     >
       <form onSubmit={onSubmit} onChange={() => setChanged(true)} className="flex flex-col gap-4">
@@ -46,7 +79,7 @@ function Editor({ reply: { id, title, text }, onClose }: EditorProps): ReactElem
               variant="danger"
               label="Delete"
               onClick={() =>
-                confirm('Delete it for all agents?') && remove.mutate({ params: { id } })
+                confirm('Delete it for everyone?') && remove.mutate({ params: { id } })
               }
             />
           )}
@@ -56,32 +89,41 @@ function Editor({ reply: { id, title, text }, onClose }: EditorProps): ReactElem
   );
 }
 
+/** Saved replies, and at `/replies/help` the help answers, which are edited in the same way. */
 export function SavedRepliesPage(): ReactElement {
+  const navigate = useNavigate();
+  const chosen = useParams().id === 'help' ? 'help' : 'replies';
+  const kind = KINDS[chosen];
   const [edited, setEdited] = useState<Partial<SavedReply>>();
   const empty = (
-    <Empty
-      icon={ChatTextIcon}
-      title="No saved replies"
-      message="Save the answers that you give often. All agents share them."
-    />
+    <Empty icon={ChatTextIcon} title={`No ${kind.title.toLowerCase()}`} message={kind.purpose} />
   );
   return (
     <Page
-      title="Saved replies"
+      title={kind.title}
       actions={
-        <Button variant="primary" icon={PlusIcon} label="New reply" onClick={() => setEdited({})} />
+        <Button variant="primary" icon={PlusIcon} label={kind.add} onClick={() => setEdited({})} />
       }
     >
-      <Paged query={usePages(listSavedReplies)} empty={empty}>
+      <div className="sm:w-80">
+        <Segments
+          label="Kind of text"
+          value={chosen}
+          onChange={(value) => void navigate(value === 'help' ? '/replies/help' : '/replies')}
+          options={Object.entries(KINDS).map(([value, { title }]) => ({ value, label: title }))}
+        />
+      </div>
+      <Paged query={usePages(kind.list)} empty={empty}>
         {(replies) => (
-          <div className="border-t">
+          <div>
+            <p className="border-b pb-3 text-ink-soft">{kind.purpose}</p>
             {replies.map((reply) => (
               <SavedReplyRow key={reply.id} reply={reply} onClick={() => setEdited(reply)} />
             ))}
           </div>
         )}
       </Paged>
-      {edited && <Editor reply={edited} onClose={() => setEdited(undefined)} />}
+      {edited && <Editor kind={kind} reply={edited} onClose={() => setEdited(undefined)} />}
     </Page>
   );
 }

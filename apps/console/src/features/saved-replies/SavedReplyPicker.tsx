@@ -8,6 +8,9 @@ import { Dialog } from '../../ui/Dialog';
 import { TextField } from '../../ui/fields';
 import { Empty, Loaded } from '../../ui/states';
 
+export const withSavedReply = (typed: string, saved: string): string =>
+  [typed.trimEnd(), saved].filter(Boolean).join('\n\n');
+
 interface RowProps {
   reply: SavedReply;
   onClick: () => void;

@@ -1,56 +1,65 @@
 import { ChatTextIcon, PaperclipIcon, XIcon } from '@phosphor-icons/react';
 import { ApiError } from '@tcscan/contracts/client';
 import { answerTicket, uploadTicketPicture, type AgentTicket } from '@tcscan/contracts/console';
-import { MAX_ATTACHMENTS, messageTextSchema } from '@tcscan/contracts/tickets';
+import { MAX_ATTACHMENTS, messageSchema } from '@tcscan/contracts/tickets';
 import { clsx } from 'clsx';
 import { useRef, useState, type ReactElement } from 'react';
 import { flushSync } from 'react-dom';
-import { messageOf, useWrite } from '../../lib/api';
+import { messageOf, newKey, useWrite } from '../../lib/api';
 import { Button } from '../../ui/Button';
 import { TextArea } from '../../ui/fields';
+import { FileButton } from '../../ui/FileButton';
 import { Picture } from '../../ui/parts';
 import { Segments } from '../../ui/Segments';
 import { Notice } from '../../ui/states';
-import { SavedReplyPicker } from '../saved-replies/SavedReplyPicker';
-import { BLANK, isBlank, useDraft, type Mode, type DraftText } from './drafts';
+import { SavedReplyPicker, withSavedReply } from '../saved-replies/SavedReplyPicker';
+import { useDraft, useMode, type DraftText, type Mode } from './drafts';
 import { useShortcut } from './shortcuts';
 import { useTicketWrite } from './ticket-write';
 
+function failureText(failure: Error | null): string | undefined {
+  if (!(failure instanceof ApiError)) return failure ? messageOf(failure) : undefined;
+  // A conflict shows as a notice, with the change that caused it.
+  if (failure.code === 'conflict') return undefined;
+  return failure.transient
+    ? 'The server did not confirm it. Send it again: it cannot arrive twice.'
+    : `Not sent. ${failure.message}`;
+}
+
+/** The message box. Whatever is done with it, the focus comes back to its text. */
 export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
   const params = { id: ticket.id };
   const [draft, changeDraft] = useDraft(ticket);
-  const onlyNote = isBlank(draft.reply) && !isBlank(draft.note);
-  const [mode, setMode] = useState<Mode>(onlyNote ? 'note' : 'reply');
-  const [error, setError] = useState<string>();
+  const [mode, setMode] = useMode(draft);
+  const [fault, setFault] = useState<string>();
   const [choosing, setChoosing] = useState(false);
   const textField = useRef<HTMLTextAreaElement>(null);
-  const fileField = useRef<HTMLInputElement>(null);
-
   const upload = useWrite(uploadTicketPicture, { quiet: true });
-  const answer = useTicketWrite(answerTicket, {
-    onSuccess: ({ revision }, { body }) =>
-      changeDraft(() => ({ [body.internal ? 'note' : 'reply']: BLANK, revision })),
-  });
+  const answer = useTicketWrite(answerTicket, { quiet: true });
 
   const internal = mode === 'note';
-  const { text, pictures } = draft[mode];
+  const { text, pictures, clientId } = draft[mode];
   const overtaken = ticket.revision > draft.revision && !answer.isPending;
   const held = overtaken || answer.isPending || upload.isPending;
+  const unconfirmed = clientId !== undefined && clientId === answer.variables?.body.clientId;
+
+  const focus = (): void => textField.current?.focus();
 
   function edit(change: (writing: DraftText) => Partial<DraftText>): void {
-    setError(undefined);
+    setFault(undefined);
     changeDraft((now) => ({ [mode]: { ...now[mode], ...change(now[mode]) } }));
   }
 
   function write(chosen: Mode): void {
     setMode(chosen);
-    setError(undefined);
-    textField.current?.focus();
+    setFault(undefined);
+    focus();
   }
 
   async function attach(files: File[]): Promise<void> {
+    focus();
     if (pictures.length + files.length > MAX_ATTACHMENTS) {
-      return setError(`A message can have at most ${MAX_ATTACHMENTS} pictures.`);
+      return setFault(`A message can have at most ${MAX_ATTACHMENTS} pictures.`);
     }
     try {
       for (const photo of files) {
@@ -58,37 +67,39 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
         edit((now) => ({ pictures: [...now.pictures, added] }));
       }
     } catch (failure) {
-      setError(messageOf(failure));
+      setFault(messageOf(failure));
     }
   }
 
   function send(close: boolean): void {
+    focus();
     if (held) return;
-    const fault = messageTextSchema.safeParse(text).error?.issues[0]?.message;
-    setError(fault);
-    if (fault) return;
-    const attachmentKeys = pictures.map(({ key }) => key);
-    answer.mutate(
-      { params, body: { text, internal, close, attachmentKeys, revision: draft.revision } },
-      {
-        onSuccess: () => textField.current?.blur(),
-        onError(failure) {
-          // A conflict shows as the notice below, with the change that caused it.
-          if (failure instanceof ApiError && failure.code === 'conflict') return;
-          setError(`Not sent. ${messageOf(failure)}`);
-        },
-      },
-    );
+    const message = {
+      text,
+      attachmentKeys: pictures.map(({ key }) => key),
+      clientId: clientId ?? newKey(),
+    };
+    const { error } = messageSchema.safeParse(message);
+    if (error) return setFault(error.issues[0]?.message);
+    edit(() => ({ clientId: message.clientId }));
+    answer.mutate({ params, body: { ...message, internal, close, revision: draft.revision } });
   }
 
-  useShortcut('reply', () => write('reply'));
+  function endChoosing(): void {
+    // Nothing behind an open dialog can take the focus.
+    flushSync(() => setChoosing(false));
+    focus();
+  }
+
+  useShortcut('write', focus);
   useShortcut('note', () => write('note'));
+  useShortcut('swap', () => write(internal ? 'reply' : 'note'));
   useShortcut('saved', () => setChoosing(true));
   useShortcut('send', () => send(false));
   useShortcut('sendAndClose', () => internal || send(true));
 
   return (
-    <div className={clsx('flex flex-col gap-2 border-t p-4', internal && 'bg-loss/8')}>
+    <div className={clsx('flex flex-col gap-2 border-t px-4 py-3', internal && 'bg-loss/8')}>
       {overtaken && (
         <Notice>
           <p className="grow">
@@ -96,7 +107,10 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
           </p>
           <Button
             label="I've read it"
-            onClick={() => changeDraft(() => ({ revision: ticket.revision }))}
+            onClick={() => {
+              changeDraft(() => ({ revision: ticket.revision }));
+              focus();
+            }}
           />
         </Notice>
       )}
@@ -111,18 +125,22 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
           ]}
         />
         <p className="text-xs text-ink-soft">
-          {internal ? 'Only agents see it' : 'Shown in the app and e-mailed'}
+          {internal
+            ? 'Only agents see it'
+            : ticket.unverified
+              ? 'E-mailed with a private link'
+              : 'Shown in the app and e-mailed'}
         </p>
       </div>
       <TextArea
         ref={textField}
         hideLabel
+        dir="auto"
         label={internal ? 'Note' : 'Your reply'}
         placeholder={internal ? 'Write a note for your colleagues' : `Write to ${ticket.userEmail}`}
-        className="max-h-[35dvh] min-h-22! resize-none text-[15px] field-sizing-content"
+        className="max-h-[35dvh] min-h-16! resize-none text-[15px] field-sizing-content"
         value={text}
-        readOnly={answer.isPending}
-        error={error}
+        error={fault ?? (unconfirmed ? failureText(answer.error) : undefined)}
         onChange={({ target }) => edit(() => ({ text: target.value }))}
         onPaste={({ clipboardData }) => {
           // Word processors put a picture of the copied text beside it.
@@ -139,31 +157,27 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
                 variant="ghost"
                 icon={XIcon}
                 label={`Remove picture ${index + 1}`}
-                onClick={() => edit(() => ({ pictures: pictures.toSpliced(index, 1) }))}
+                onClick={() => {
+                  edit(() => ({ pictures: pictures.toSpliced(index, 1) }));
+                  focus();
+                }}
               />
             </li>
           ))}
         </ul>
       )}
       <div className="flex flex-wrap items-center gap-2">
-        <input
-          ref={fileField}
-          hidden
-          multiple
-          type="file"
-          accept="image/jpeg,image/png,image/webp"
-          onChange={({ target }) => {
-            void attach([...(target.files ?? [])]);
-            target.value = '';
-          }}
-        />
-        <Button
-          iconOnly
-          icon={PaperclipIcon}
-          label="Attach pictures"
-          disabled={upload.isPending}
-          onClick={() => fileField.current?.click()}
-        />
+        {!ticket.unverified && (
+          <FileButton
+            iconOnly
+            multiple
+            icon={PaperclipIcon}
+            label="Attach pictures"
+            disabled={upload.isPending}
+            onClick={focus}
+            onChoose={(files) => void attach(files)}
+          />
+        )}
         <Button
           iconOnly
           icon={ChatTextIcon}
@@ -183,12 +197,10 @@ export function Composer({ ticket }: { ticket: AgentTicket }): ReactElement {
       </div>
       {choosing && (
         <SavedReplyPicker
-          onClose={() => setChoosing(false)}
+          onClose={endChoosing}
           onPick={(saved) => {
-            edit((now) => ({ text: [now.text.trimEnd(), saved].filter(Boolean).join('\n\n') }));
-            // Nothing behind an open dialog can take the focus.
-            flushSync(() => setChoosing(false));
-            textField.current?.focus();
+            edit((now) => ({ text: withSavedReply(now.text, saved) }));
+            endChoosing();
           }}
         />
       )}

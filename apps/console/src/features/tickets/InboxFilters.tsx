@@ -1,33 +1,45 @@
-import { countInbox, listAgents, UNASSIGNED } from '@tcscan/contracts/console';
 import {
-  STATUS_NAMES,
-  TICKET_STATUSES,
-  ticketStatusSchema,
-  type TicketStatus,
-} from '@tcscan/contracts/tickets';
+  countInbox,
+  listAgents,
+  listInbox,
+  listTags,
+  UNASSIGNED,
+  type InboxRow,
+} from '@tcscan/contracts/console';
+import { STATUS_NAMES, ticketStatusSchema, type TicketStatus } from '@tcscan/contracts/tickets';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useSearchParams } from 'react-router';
 import { useRead } from '../../lib/api';
 import { useAgent } from '../../lib/session';
+import { Button } from '../../ui/Button';
 import { Select, TextField } from '../../ui/fields';
 import { Segments } from '../../ui/Segments';
 import { useShortcut } from './shortcuts';
 
 const ALL = 'all';
+const SNOOZED = 'snoozed';
+/** Tags change seldom, and listing them reads every tagged ticket. */
+const TAGS_REFRESH_MS = 60_000;
 
 interface Filters {
   status?: TicketStatus;
+  snoozed?: 'true';
   assignee?: string;
+  tag?: string;
   q?: string;
 }
 
 /** The filters live in the address, so that a view can be reloaded and shared. */
 export function useInboxFilters(): Filters {
-  const { status, assignee, q } = Object.fromEntries(useSearchParams()[0]);
+  const { status, assignee, tag, q } = Object.fromEntries(useSearchParams()[0]);
+  if (status === SNOOZED) return { snoozed: 'true', assignee, tag, q };
   // A search looks everywhere until a status is chosen.
   const unchosen = q ? ALL : 'open';
-  return { status: ticketStatusSchema.safeParse(status ?? unchosen).data, assignee, q };
+  return { status: ticketStatusSchema.safeParse(status ?? unchosen).data, assignee, tag, q };
 }
+
+export const useTags = (): string[] =>
+  useRead(listTags, {}, { refetchInterval: TAGS_REFRESH_MS }).data?.items ?? [];
 
 export function AgentOptions(): ReactElement {
   const me = useAgent();
@@ -46,10 +58,34 @@ export function AgentOptions(): ReactElement {
   );
 }
 
+const passes = (row: InboxRow, { status, snoozed, assignee, tag }: Filters): boolean =>
+  (!status || row.status === status) &&
+  (!snoozed || row.snoozedUntil !== null) &&
+  (!assignee || (row.assignee?.id ?? UNASSIGNED) === assignee) &&
+  (!tag || row.tags.includes(tag));
+
+/** Says when a search has matches that the filters keep out of the list. */
+function HiddenMatches(): ReactElement | null {
+  const [, setParams] = useSearchParams();
+  const { q = '', ...filters } = useInboxFilters();
+  const enabled = q !== '' && Object.values(filters).some(Boolean);
+  const everywhere = useRead(listInbox, { query: { q } }, { enabled }).data;
+  const hidden = enabled ? everywhere?.items.filter((row) => !passes(row, filters)).length : 0;
+  if (!hidden) return null;
+  return (
+    <div role="status" className="flex items-center justify-between gap-3">
+      Your filters hide {everywhere?.nextCursor && 'at least '}
+      {hidden} {hidden === 1 ? 'match' : 'matches'}.
+      <Button label="Show all" onClick={() => setParams({ q })} />
+    </div>
+  );
+}
+
 export function InboxFilters(): ReactElement {
   const [params, setParams] = useSearchParams();
-  const { status, assignee, q = '' } = useInboxFilters();
-  const counts = useRead(countInbox, { query: { assignee } }).data;
+  const { status, snoozed, assignee, tag, q = '' } = useInboxFilters();
+  const counts = useRead(countInbox, { query: { assignee, tag } }).data;
+  const tags = new Set(useTags().concat(tag ?? []));
   const searchField = useRef<HTMLInputElement>(null);
   // The address changes a moment after a key is pressed, too late for a controlled field.
   const [typed, setTyped] = useState(q);
@@ -66,20 +102,21 @@ export function InboxFilters(): ReactElement {
 
   return (
     <>
-      <div className="grid grid-cols-[1fr_7.5rem] gap-2">
-        <TextField
-          ref={searchField}
-          hideLabel
-          type="search"
-          label="Search tickets"
-          placeholder="Words, #1042, e-mail"
-          maxLength={254}
-          value={typed}
-          onChange={({ target }) => {
-            setTyped(target.value);
-            set('q', target.value.trim());
-          }}
-        />
+      <TextField
+        ref={searchField}
+        hideLabel
+        type="search"
+        dir="auto"
+        label="Search tickets"
+        placeholder="Words, #1042, name or e-mail"
+        maxLength={254}
+        value={typed}
+        onChange={({ target }) => {
+          setTyped(target.value);
+          set('q', target.value.trim());
+        }}
+      />
+      <div className="grid auto-cols-fr grid-flow-col gap-2">
         <Select
           hideLabel
           label="Filter by assignee"
@@ -90,20 +127,31 @@ export function InboxFilters(): ReactElement {
           <option value={UNASSIGNED}>Unassigned</option>
           <AgentOptions />
         </Select>
+        <Select
+          hideLabel
+          label="Filter by tag"
+          value={tag ?? ''}
+          onChange={({ target }) => set('tag', target.value)}
+        >
+          <option value="">Any tag</option>
+          {[...tags].map((name) => (
+            <option key={name}>{name}</option>
+          ))}
+        </Select>
       </div>
       <Segments
         label="Status"
-        value={status ?? ALL}
+        value={snoozed ? SNOOZED : (status ?? ALL)}
         onChange={(chosen) => set('status', chosen)}
         options={[
-          ...TICKET_STATUSES.map((value) => ({
-            value,
-            label: STATUS_NAMES[value],
-            count: q ? undefined : counts?.[value],
-          })),
+          { value: 'open', label: STATUS_NAMES.open, count: q ? undefined : counts?.open },
+          { value: SNOOZED, label: 'Snoozed' },
+          { value: 'answered', label: STATUS_NAMES.answered },
+          { value: 'closed', label: STATUS_NAMES.closed },
           { value: ALL, label: 'All' },
         ]}
       />
+      <HiddenMatches />
     </>
   );
 }

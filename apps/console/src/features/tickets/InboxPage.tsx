@@ -5,57 +5,23 @@ import {
   TrayIcon,
 } from '@phosphor-icons/react';
 import { countInbox, getAgentTicket, listInbox, type InboxRow } from '@tcscan/contracts/console';
-import { REPORT_NAMES } from '@tcscan/contracts/tickets';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { NavLink, useLocation, useNavigate, useParams } from 'react-router';
+import { useLocation, useNavigate, useParams } from 'react-router';
 import { usePages, useRead, type Pages } from '../../lib/api';
-import { since } from '../../lib/format';
+import { useAgent } from '../../lib/session';
 import { QueueLayout } from '../../ui/layouts';
 import { Button } from '../../ui/Button';
 import { Problem } from '../../ui/fields';
-import { Tag } from '../../ui/parts';
-import { Empty, Loaded, Paged } from '../../ui/states';
+import { Empty, isGone, Loaded, Paged } from '../../ui/states';
+import { AgentMailButton } from './AgentMailButton';
+import { BY_KEY, forgetDrafts } from './drafts';
 import { InboxFilters, useInboxFilters } from './InboxFilters';
-import { ShortcutList, useShortcut } from './shortcuts';
-import { StatusMark } from './StatusMark';
+import { QueueRow } from './QueueRow';
+import { ShortcutList, useShortcut, useStrayTypingGuard } from './shortcuts';
 import { TicketView } from './TicketView';
 
 export const useOpenTickets = (): number | undefined =>
   useRead(countInbox, { query: {} }).data?.open;
-
-function QueueRow({ ticket, chosen }: { ticket: InboxRow; chosen: boolean }): ReactElement {
-  const { search } = useLocation();
-  const { lastMessage, waitingSince, reportKind, assignee } = ticket;
-  const row = useRef<HTMLAnchorElement>(null);
-  useEffect(() => {
-    if (chosen) row.current?.scrollIntoView({ block: 'nearest' });
-  }, [chosen]);
-  return (
-    <NavLink
-      ref={row}
-      to={{ pathname: `/tickets/${ticket.id}`, search }}
-      className="flex flex-col gap-1 border-b border-l-2 border-l-transparent py-3 pr-4 pl-3.5 hover:bg-surface aria-[current=page]:border-l-ink aria-[current=page]:bg-well"
-    >
-      <span className="fact flex justify-between gap-3">
-        <span className="truncate">{ticket.userEmail}</span>
-        <span className="shrink-0">
-          {waitingSince ? `waiting ${since(waitingSince)}` : `${since(lastMessage.at)} ago`}
-        </span>
-      </span>
-      <span className="truncate font-bold">{ticket.subject}</span>
-      <span className="truncate text-ink-soft">
-        {lastMessage.from === 'agent' && 'Support: '}
-        {lastMessage.text}
-      </span>
-      <span className="fact mt-0.5 flex items-center gap-2.5">
-        <StatusMark status={ticket.status} />
-        {ticket.reference}
-        {reportKind && <Tag>{REPORT_NAMES[reportKind]}</Tag>}
-        {assignee && <span className="ml-auto truncate">{assignee.email.split('@')[0]}</span>}
-      </span>
-    </NavLink>
-  );
-}
 
 function useQueueKeys(queue: Pages<InboxRow>, id?: string): void {
   const navigate = useNavigate();
@@ -72,7 +38,7 @@ function useQueueKeys(queue: Pages<InboxRow>, id?: string): void {
     const gap = Math.min(lastIndex.current + Math.min(by, 0), rows.length - 1);
     const target = index >= 0 ? index + by : id ? Math.max(gap, 0) : 0;
     const row = rows[target];
-    if (row) void navigate({ pathname: `/tickets/${row.id}`, search });
+    if (row) void navigate({ pathname: `/tickets/${row.id}`, search }, { state: BY_KEY });
     if (target >= rows.length - 1 && queue.hasNextPage) void queue.fetchNextPage();
   }
   useShortcut('next', () => step(1));
@@ -81,7 +47,16 @@ function useQueueKeys(queue: Pages<InboxRow>, id?: string): void {
 
 function ChosenTicket({ id }: { id: string }): ReactElement {
   const ticket = useRead(getAgentTicket, { params: { id } });
-  return <Loaded query={ticket}>{(loaded) => <TicketView ticket={loaded} />}</Loaded>;
+  const agentId = useAgent().id;
+  const gone = isGone(ticket.error);
+  useEffect(() => {
+    if (gone) forgetDrafts(agentId, id);
+  }, [gone, agentId, id]);
+  return (
+    <Loaded query={ticket} gone="A ticket is erased when its user deletes their account.">
+      {(loaded) => <TicketView ticket={loaded} />}
+    </Loaded>
+  );
 }
 
 export function InboxPage(): ReactElement {
@@ -90,6 +65,7 @@ export function InboxPage(): ReactElement {
   const queue = usePages(listInbox, { query: filters });
   const [helping, setHelping] = useState(false);
   useQueueKeys(queue, id);
+  useStrayTypingGuard();
   useShortcut('help', () => setHelping(true));
   useShortcut('leave', () => (document.activeElement as HTMLElement | null)?.blur());
 
@@ -97,7 +73,7 @@ export function InboxPage(): ReactElement {
     <Empty
       icon={MagnifyingGlassIcon}
       title="No ticket matches"
-      message="Try fewer words, a reference or the user's whole address."
+      message="Try fewer words, a reference, or part of a name or address."
     />
   ) : (
     <Empty icon={TrayIcon} title="Nothing here" message="New tickets appear by themselves." />
@@ -108,13 +84,16 @@ export function InboxPage(): ReactElement {
       title="Tickets"
       chosen={Boolean(id)}
       actions={
-        <Button
-          iconOnly
-          variant="ghost"
-          icon={KeyboardIcon}
-          label="Keyboard shortcuts"
-          onClick={() => setHelping(true)}
-        />
+        <div className="flex">
+          <AgentMailButton />
+          <Button
+            iconOnly
+            variant="ghost"
+            icon={KeyboardIcon}
+            label="Keyboard shortcuts"
+            onClick={() => setHelping(true)}
+          />
+        </div>
       }
       filters={
         <>

@@ -2,21 +2,23 @@ import { LockSimpleIcon } from '@phosphor-icons/react';
 import type { AgentMessage, AgentTicket } from '@tcscan/contracts/console';
 import { openingOf } from '@tcscan/contracts/tickets';
 import { clsx } from 'clsx';
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { dayAndTime } from '../../lib/format';
 import { Picture } from '../../ui/parts';
-import { describeAction } from '../audit/AuditPage';
+import { AuditLine } from '../audit/AuditPage';
+import { ReportPanel } from './ReportPanel';
 
-function Message({
-  message,
-  userEmail,
-}: {
+interface MessageProps {
   message: AgentMessage;
   userEmail: string;
-}): ReactElement {
+  children?: ReactNode;
+}
+
+function Message({ message, userEmail, children }: MessageProps): ReactElement {
   const { from, internal, agentEmail, at, text, attachments } = message;
   return (
     <li
+      id={message.id}
       className={clsx(
         'flex flex-col gap-2 border-b p-4',
         internal ? 'border-l-2 border-l-loss bg-loss/8 pl-3.5' : from === 'agent' && 'bg-well',
@@ -34,7 +36,11 @@ function Message({
         </span>
         <time className="ml-auto">{dayAndTime(at)}</time>
       </p>
-      <p className="typed max-w-prose text-[15px] leading-6">{text}</p>
+      {text && (
+        <p dir="auto" className="typed max-w-prose text-[15px] leading-6">
+          {text}
+        </p>
+      )}
       {attachments.length > 0 && (
         <div className="flex flex-wrap gap-2">
           {attachments.map(({ key, url }, index) => (
@@ -42,30 +48,49 @@ function Message({
           ))}
         </div>
       )}
+      {children}
     </li>
   );
 }
 
-/** Messages, notes and what agents did, in the order in which they happened. */
+/** Where reading begins: the user's first message that has no answer, else the last reply. */
+function startOf(messages: AgentMessage[]): AgentMessage | undefined {
+  const lastReply = messages.findLastIndex(({ from, internal }) => from === 'agent' && !internal);
+  if (lastReply < 0) return undefined;
+  return messages.slice(lastReply).find(({ from }) => from === 'user') ?? messages[lastReply];
+}
+
+function useNewsInView({ messages }: AgentTicket): void {
+  const opening = useRef(true);
+  const first = useRef(startOf(messages)?.id);
+  const newest = messages.at(-1)?.id;
+  useEffect(() => {
+    const id = opening.current ? first.current : newest;
+    opening.current = false;
+    if (id) document.getElementById(id)?.scrollIntoView({ block: 'start' });
+  }, [newest]);
+}
+
+/** Messages, notes and what agents did, in order. A report's evidence follows the user's own words. */
 export function Timeline({ ticket }: { ticket: AgentTicket }): ReactElement {
+  const { userEmail, report } = ticket;
   const opening = { ...openingOf(ticket), internal: false, agentEmail: null };
-  const entries = [opening, ...ticket.messages, ...ticket.events].sort((a, b) =>
-    a.at.localeCompare(b.at),
-  );
+  const entries = [...ticket.messages, ...ticket.events].sort((a, b) => a.at.localeCompare(b.at));
+  useNewsInView(ticket);
   return (
-    <ol>
-      {entries.map((entry) =>
-        'action' in entry ? (
-          <li key={entry.id} className="flex gap-3 border-b px-4 py-2 text-xs text-ink-soft">
-            <span className="wrap-anywhere">
-              {entry.agentEmail} {describeAction(entry)}
-            </span>
-            <time className="fact ml-auto shrink-0">{dayAndTime(entry.at)}</time>
-          </li>
-        ) : (
-          <Message key={entry.id} message={entry} userEmail={ticket.userEmail} />
-        ),
-      )}
-    </ol>
+    <div role="group" aria-label="Thread" tabIndex={0} className="grow overflow-y-auto">
+      <ol>
+        <Message message={opening} userEmail={userEmail}>
+          {report && <ReportPanel ticket={ticket} report={report} />}
+        </Message>
+        {entries.map((entry) =>
+          'action' in entry ? (
+            <AuditLine key={entry.id} entry={entry} />
+          ) : (
+            <Message key={entry.id} message={entry} userEmail={userEmail} />
+          ),
+        )}
+      </ol>
+    </div>
   );
 }

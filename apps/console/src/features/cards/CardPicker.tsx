@@ -1,6 +1,7 @@
 import { MagnifyingGlassIcon } from '@phosphor-icons/react';
-import { valueAt, type Card } from '@tcscan/contracts/cards';
+import type { Card } from '@tcscan/contracts/cards';
 import { MAX_SEARCH_LENGTH, searchCards } from '@tcscan/contracts/catalog';
+import { valueOf } from '@tcscan/contracts/valuation';
 import { useState, type ReactElement } from 'react';
 import { usePages } from '../../lib/api';
 import { dollars } from '../../lib/format';
@@ -47,9 +48,7 @@ export function CardPicker({ start, onPick, onClose }: CardPickerProps): ReactEl
                 className="block w-full border-b p-2 hover:bg-well"
               >
                 <CardLine card={card}>
-                  <span className="font-mono text-[13px]">
-                    {dollars(valueAt(card.prices, 'NM').market)}
-                  </span>
+                  <span className="font-mono text-[13px]">{dollars(valueOf(card).market)}</span>
                 </CardLine>
               </button>
             ))}
