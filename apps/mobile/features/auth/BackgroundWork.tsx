@@ -1,6 +1,8 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
 import { useCollectionSync } from '@/features/collection/useCollection';
+// Posts and comments that were left waiting go out without a visit to their tab.
+import '@/features/community/writes';
 import { useScanListWarning } from '@/features/scan/list/scan-list';
 import { useCorrectionSync } from '@/features/scanner/corrections';
 import { useSupportSync } from '@/features/support/unread';

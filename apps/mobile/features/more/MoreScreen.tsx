@@ -4,6 +4,7 @@ import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/Clock
 import { CrownSimpleIcon } from 'phosphor-react-native/src/icons/CrownSimple';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
+import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
@@ -23,6 +24,7 @@ export function MoreScreen(): ReactElement {
     <Screen title="More" subtitle={user.email}>
       <Section title="Cards">
         <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
+        <Row icon={SealCheckIcon} title="Past grades" href="/grades" />
         <Row icon={HeartIcon} title="Wishlist" href="/wishlist" />
         <Row icon={ArrowsLeftRightIcon} title="Trade check" href="/trade" />
       </Section>

@@ -22,6 +22,8 @@ export interface Effects {
   noise: number;
   glare: number;
   foil: number;
+  /** A foil under a single lamp: burnt out where it mirrors the lamp, with rainbows, and dark elsewhere. */
+  mirror: number;
   darkness: number;
   /** Tinted and uneven light. */
   cast: number;
@@ -46,6 +48,7 @@ export const CLEAR: Effects = {
   noise: 0.12,
   glare: 0,
   foil: 0,
+  mirror: 0,
   darkness: 0,
   cast: 0.15,
   holder: 'none',

@@ -144,6 +144,34 @@ function foilSheen(card: Box, strength: number, random: Random): string {
   );
 }
 
+function mirroredLamp(card: Box, strength: number, random: Random): string {
+  const [x, y] = [random.around(card.width * 0.35), random.around(card.height * 0.25)];
+  const gloom = gradient(
+    'radial',
+    [
+      [0.15, '#000000', 0],
+      [0.55, '#000000', strength * 0.75],
+      [1, '#000000', strength * 0.95],
+    ],
+    (fill) => disc(x, y, 90, fill),
+  );
+  const rainbows = times(9, () =>
+    glow(
+      x + random.around(28),
+      y + random.around(34),
+      random.between(12, 26),
+      random.pick(RAINBOW),
+      strength * 0.7,
+    ),
+  );
+  const lamp = [
+    glow(x, y, 40, WHITE, strength),
+    glow(x, y, 16, WHITE, 1),
+    disc(x, y, 7 * strength, WHITE),
+  ];
+  return clipped('mirror', panel(card, 3, WHITE), rainbows, gloom, lamp);
+}
+
 export function drawGlare(surface: Box, strength: number, random: Random): string {
   const [x, y] = [random.around(surface.width * 0.33), random.around(surface.height * 0.33)];
   const spot = moved(
@@ -189,13 +217,14 @@ function hand(count: number, held: Box, random: Random): string[] {
 
 /** What lies over the card, in millimetres: foil, plastic, glare and fingers. */
 export function drawOverCard(
-  { holder, foil, glare, fingers }: Effects,
+  { holder, foil, mirror, glare, fingers }: Effects,
   card: Box,
   random: Random,
 ): string[] {
   const held = holderBox(holder, card);
   return [
     ...(foil ? [foilSheen(card, foil, random)] : []),
+    ...(mirror ? [mirroredLamp(card, mirror, random)] : []),
     ...drawPlastic(holder, card),
     ...(glare ? [drawGlare(held, glare, random)] : []),
     ...hand(fingers, held, random),
