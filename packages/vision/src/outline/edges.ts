@@ -47,7 +47,8 @@ function findCrests({ width, height, strength, normalX, normalY, crests }: Edges
   }
 }
 
-function edgesOf(planes: Plane[], gain: number): Edges {
+/** The planes are of one size. */
+export function edgesOf(planes: Plane[], gain: number): Edges {
   const { width, height, scale } = planes[0];
   const [strength, normalX, normalY] = [0, 1, 2].map(() => new Float32Array(width * height));
   const edges = { width, height, scale, strength, normalX, normalY, crests: [] };

@@ -5,8 +5,15 @@ export interface Line {
   normalX: number;
   normalY: number;
   offset: number;
-  /** The running total of edge evidence along the line; see `supportBetween`. */
+  start: number;
+  /** The running total of edge evidence along the line from `start`; see `supportBetween`. */
   support: Float32Array;
+}
+
+/** A line, and the places along it between which its own pixels lie. */
+export interface Segment extends Line {
+  from: number;
+  to: number;
 }
 
 /** Sums over a run of edge pixels, from which its best line follows. */
@@ -51,6 +58,14 @@ class Run {
     this.offset = (this.normalX * x + this.normalY * y) / count;
   }
 
+  /** Where these pixels begin and end along a line, taking them to be evenly spread. */
+  extentAlong({ normalX: a, normalY: b }: Run): [from: number, to: number] {
+    const middle = (a * this.y - b * this.x) / this.count;
+    const squares = (b * b * this.xx - 2 * a * b * this.xy + a * a * this.yy) / this.count;
+    const reach = Math.sqrt(3 * Math.max(0, squares - middle * middle));
+    return [middle - reach, middle + reach];
+  }
+
   /** The mean squared distance of these pixels from the other run's line. */
   strayFrom({ normalX: a, normalY: b, offset }: Run): number {
     const squares = a * a * this.xx + 2 * a * b * this.xy + b * b * this.yy;
@@ -61,6 +76,10 @@ class Run {
 const SHORTEST_RUN = 8;
 const SAME_DIRECTION = Math.cos(0.35);
 const MOST_RUNS = 250;
+/** Between two parts of one segment, as a share of their lengths. */
+const WIDEST_GAP = 0.25;
+/** How far past each of its ends a segment's support is known, in its own lengths. */
+const MEASURED_BEYOND = 1.5;
 /** What the photo's own edge counts as evidence, for a card that fills or overflows the frame. */
 const FRAME_SUPPORT = 0.4;
 
@@ -102,40 +121,48 @@ function traceRuns({ width, strength, normalX, normalY, crests }: Edges): Run[] 
   return runs;
 }
 
-function joinCollinear(runs: Run[]): Run[] {
+function areClose(run: Run, host: Run): boolean {
+  const [[from, to], [hostFrom, hostTo]] = [run.extentAlong(host), host.extentAlong(host)];
+  return Math.max(from - hostTo, hostFrom - to) < WIDEST_GAP * (hostTo - hostFrom + to - from);
+}
+
+function joinCollinear(runs: Run[], most: number, onlyClose: boolean): Run[] {
   const joined: Run[] = [];
-  for (const run of runs.sort((a, b) => b.count - a.count).slice(0, MOST_RUNS)) {
+  for (const run of runs.sort((a, b) => b.count - a.count).slice(0, most)) {
     const host = joined.find(
       (other) =>
         Math.abs(other.normalX * run.normalX + other.normalY * run.normalY) > 0.99 &&
-        run.strayFrom(other) < 1.5,
+        run.strayFrom(other) < 1.5 &&
+        (!onlyClose || areClose(run, other)),
     );
     if (host) host.absorb(run);
     else joined.push(run);
   }
-  return joined;
+  return joined.sort((a, b) => b.weight - a.weight);
 }
 
 function lineWith(
   { width, height }: Edges,
-  { normalX, normalY, offset }: Omit<Line, 'support'>,
+  { normalX, normalY, offset }: Omit<Line, 'start' | 'support'>,
   evidenceAt: (at: number) => number,
+  [first, last] = [-Infinity, Infinity],
 ): Line {
   const reach = Math.ceil(Math.hypot(width, height));
-  const support = new Float32Array(2 * reach + 1);
+  const start = Math.max(Math.floor(first), -reach);
+  const support = new Float32Array(Math.min(Math.ceil(last), reach) - start + 1);
   for (let i = 1; i < support.length; i++) {
-    const x = offset * normalX - (i - reach) * normalY;
-    const y = offset * normalY + (i - reach) * normalX;
+    const x = offset * normalX - (i + start) * normalY;
+    const y = offset * normalY + (i + start) * normalX;
     const inside = x >= 0 && y >= 0 && x <= width && y <= height;
     support[i] = support[i - 1] + (inside ? evidenceAt((y | 0) * width + (x | 0)) : 0);
   }
-  return { normalX, normalY, offset, support };
+  return { normalX, normalY, offset, start, support };
 }
 
-function measuredLine(edges: Edges, run: Run): Line {
+function measuredLine(edges: Edges, run: Run, within?: [number, number]): Line {
   const { width, strength, normalX, normalY } = edges;
   const step = Math.abs(run.normalX) > Math.abs(run.normalY) ? 1 : width;
-  return lineWith(edges, run, (centre) => {
+  const evidenceAt = (centre: number): number => {
     let best = 0;
     if (centre < step || centre + step >= strength.length) return 0;
     for (let at = centre - step; at <= centre + step; at += step) {
@@ -143,20 +170,21 @@ function measuredLine(edges: Edges, run: Run): Line {
       if (facing > 0.95 && strength[at] > best) best = strength[at];
     }
     return best / (best + 12);
-  });
+  };
+  return lineWith(edges, run, evidenceAt, within);
 }
 
 /** The evidence, at most 1 a pixel, between two places along the line. */
-export function supportBetween({ support }: Line, from: number, to: number): number {
-  const reach = support.length >> 1;
-  const a = Math.max(0, Math.min(2 * reach, (from + reach) | 0));
-  const b = Math.max(0, Math.min(2 * reach, (to + reach) | 0));
+export function supportBetween({ start, support }: Line, from: number, to: number): number {
+  const last = support.length - 1;
+  const a = Math.max(0, Math.min(last, (from - start) | 0));
+  const b = Math.max(0, Math.min(last, (to - start) | 0));
   return Math.abs(support[b] - support[a]);
 }
 
 /** The longest straight edges, and the four sides of the photo. */
 export function findLines(edges: Edges, most: number): Line[] {
-  const runs = joinCollinear(traceRuns(edges)).sort((a, b) => b.weight - a.weight);
+  const runs = joinCollinear(traceRuns(edges), MOST_RUNS, false);
   const frame = [
     { normalX: 1, normalY: 0, offset: 0 },
     { normalX: 1, normalY: 0, offset: edges.width },
@@ -167,4 +195,19 @@ export function findLines(edges: Edges, most: number): Line[] {
     ...runs.slice(0, most).map((run) => measuredLine(edges, run)),
     ...frame.map((side) => lineWith(edges, side, () => FRAME_SUPPORT)),
   ];
+}
+
+/** The longest straight edges, each kept apart from others far along the same line. */
+export function findSegments(edges: Edges, most: number): Segment[] {
+  return joinCollinear(traceRuns(edges), 2 * most, true)
+    .slice(0, most)
+    .map((run) => {
+      const [from, to] = run.extentAlong(run);
+      const beyond = MEASURED_BEYOND * (to - from);
+      const { normalX, normalY, offset, start, support } = measuredLine(edges, run, [
+        from - beyond,
+        to + beyond,
+      ]);
+      return { normalX, normalY, offset, start, support, from, to };
+    });
 }

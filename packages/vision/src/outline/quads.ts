@@ -53,7 +53,7 @@ function crossings(lines: Line[], { width, height }: Edges): Float64Array {
   return places;
 }
 
-function pointOn({ normalX, normalY, offset }: Line, place: number): Point {
+export function pointOn({ normalX, normalY, offset }: Line, place: number): Point {
   return [offset * normalX - place * normalY, offset * normalY + place * normalX];
 }
 
@@ -129,7 +129,7 @@ function findQuads(lines: Line[], edges: Edges): Quad[] {
 }
 
 /** Positive where the outline bends clockwise. */
-function bendAt(corners: Corners, i: number): number {
+export function bendAt(corners: Corners, i: number): number {
   const [a, b, c] = [corners[i], corners[(i + 1) % 4], corners[(i + 2) % 4]];
   return Math.sign((b[0] - a[0]) * (c[1] - b[1]) - (b[1] - a[1]) * (c[0] - b[0]));
 }

@@ -1,0 +1,129 @@
+import { decodePhoto } from '../decode';
+import { clamp } from '../image/linear';
+import {
+  boxPose,
+  compose,
+  contains,
+  cornersOf,
+  type Point,
+  type Pose,
+  scaled,
+  upsideDown,
+} from '../image/pose';
+import type { RgbImage } from '../types';
+import { showsFace } from './face';
+import type { FindFamiliar } from './familiar';
+import { offsetFrom, overlapOf, shareInView, shifted } from './geometry';
+import { Layout, nearestTo, type Place } from './layout';
+
+/** The part of a photo that holds one card, which any worker can recognise by itself. */
+export interface Region {
+  image: RgbImage;
+  /** Where in `image` the card may lie, likeliest first. Absent when it has to be searched for. */
+  poses?: Pose[];
+  /** From the pixels of `image` to fractions of the photo. */
+  toPhoto: Pose;
+  /** The card as first found, in fractions of the photo. */
+  outline: Pose;
+  /** Whether it is worth showing as a card even if it is not recognised. */
+  showsFace: boolean;
+}
+
+/** Twenty-four cards that fill the photo are still 750 pixels high. */
+const LONGEST_SIDE = 3200;
+const LAYOUT_SIDE = 576;
+/** Somewhat under the share that counts, since recognising a card may move its outline. */
+const WORTH_A_LOOK = 0.74;
+const AROUND_CARD = boxPose(-0.1, -0.08, 1.2, 1.16);
+const SLAB_LABEL = boxPose(-0.2, -0.48, 1.4, 0.44);
+/** A tap can be anywhere on its card. */
+const AROUND_TAP = boxPose(-0.4, -0.4, 1.8, 1.8);
+/** An outline may be the card's edge, the inside of its border, or a sleeve. */
+const SIZES = [1, 1.09, 0.92];
+
+const inFractions = ({ width, height }: RgbImage): Pose => boxPose(0, 0, 1 / width, 1 / height);
+
+/** The upright box of the photo around `areas`, which are in fractions of it. */
+function cut(
+  photo: RgbImage,
+  areas: Pose[],
+): Pick<Region, 'image' | 'toPhoto'> & { fromPhoto: Pose } {
+  const corners = areas.flatMap(cornersOf);
+  const span = (axis: 0 | 1, size: number): [start: number, length: number] => {
+    const places = corners.map((corner) => corner[axis] * size);
+    const start = clamp(Math.floor(Math.min(...places)), 0, size - 1);
+    return [start, clamp(Math.ceil(Math.max(...places)), start + 1, size) - start];
+  };
+  const [[left, width], [top, height]] = [span(0, photo.width), span(1, photo.height)];
+  const data = new Uint8Array(3 * width * height);
+  for (let row = 0; row < height; row++) {
+    const start = 3 * ((top + row) * photo.width + left);
+    data.set(photo.data.subarray(start, start + 3 * width), 3 * row * width);
+  }
+  return {
+    image: { data, width, height },
+    toPhoto: compose(inFractions(photo), boxPose(left, top, 1, 1)),
+    fromPhoto: boxPose(-left, -top, photo.width, photo.height),
+  };
+}
+
+/** A photo of several cards, decoded small to find them and large to read them. */
+export class Page {
+  private constructor(
+    private readonly photo: RgbImage,
+    private readonly layout: Layout,
+    private readonly places: Place[],
+  ) {}
+
+  static async open(bytes: Uint8Array, findFamiliar: FindFamiliar): Promise<Page> {
+    const laidOut = decodePhoto(bytes, LAYOUT_SIDE).then((small) => {
+      const layout = new Layout(small, findFamiliar);
+      return [layout, layout.places()] as const;
+    });
+    const [found, photo] = await Promise.all([laidOut, decodePhoto(bytes, LONGEST_SIDE)]);
+    return new Page(photo, ...found);
+  }
+
+  /** Without any card-like shape, the whole photo: one card may fill it. */
+  regions(): Region[] {
+    const visible = this.places.filter(
+      ({ pose }) => shareInView(this.layout.image, pose) >= WORTH_A_LOOK,
+    );
+    if (visible.length === 0) return [this.searchedRegion(scaled(boxPose(0, 0, 1, 1), 0.8))];
+    return visible.map((place) => this.regionOf(place));
+  }
+
+  /** The card under a point, given in fractions of the photo. */
+  regionAt([x, y]: Point): Region {
+    const { image } = this.layout;
+    if (this.places.length === 0) return this.searchedRegion(boxPose(x - 0.15, y - 0.15, 0.3, 0.3));
+    const point: Point = [x * image.width, y * image.height];
+    const { pose } = nearestTo(point, this.places);
+    const card = contains(pose, point) ? pose : shifted(pose, offsetFrom(pose, point));
+    return this.searchedRegion(compose(inFractions(image), card));
+  }
+
+  private searchedRegion(outline: Pose): Region {
+    const { image, toPhoto } = cut(this.photo, [compose(outline, AROUND_TAP)]);
+    return { image, toPhoto, outline, showsFace: false };
+  }
+
+  private regionOf({ pose, familiar }: Place): Region {
+    const outline = compose(inFractions(this.layout.image), pose);
+    const label = compose(pose, SLAB_LABEL);
+    const hasRoomForLabel = this.places.every((other) => overlapOf(label, other.pose) < 0.2);
+    const areas = hasRoomForLabel ? [AROUND_CARD, SLAB_LABEL] : [AROUND_CARD];
+    const { image, toPhoto, fromPhoto } = cut(
+      this.photo,
+      areas.map((area) => compose(outline, area)),
+    );
+    const card = compose(fromPhoto, outline);
+    return {
+      image,
+      poses: familiar ? [card] : [...SIZES.map((size) => scaled(card, size)), upsideDown(card)],
+      toPhoto,
+      outline,
+      showsFace: familiar ?? showsFace(this.layout.photo, pose),
+    };
+  }
+}
