@@ -1,8 +1,9 @@
 import { fromCents, toCents } from '@tcscan/contracts/money';
-import { getRates, type ExchangeRates } from '@tcscan/contracts/rates';
-import { useEffect, useMemo } from 'react';
-import { useApiQuery } from './api';
-import { createAccountStore } from './session/account-store';
+import { exchangeRatesSchema, getRates, type ExchangeRates } from '@tcscan/contracts/rates';
+import { convert } from '@tcscan/contracts/valuation';
+import { useMemo } from 'react';
+import { keyOf, seedRead, useApiQuery } from './api';
+import { onAccountOpened, takeAccountEntry } from './session/account-store';
 import { useUser } from './session/session';
 
 export const NO_PRICE = '—';
@@ -36,25 +37,25 @@ export function moneyIn(wanted: string, rates: ExchangeRates | null): Money {
     currency,
     perDollar,
     note: rate ? null : `Shown in US dollars: there is no ${wanted} rate yet.`,
-    format: (dollars) => (dollars == null ? NO_PRICE : formatAmount(dollars * perDollar, currency)),
+    format: (dollars) =>
+      dollars == null
+        ? NO_PRICE
+        : formatAmount(convert(dollars, { currency, perDollar }), currency),
   };
 }
 
-const useRates = createAccountStore<{ rates: ExchangeRates | null }>(
-  { name: 'rates', version: 1 },
-  () => ({ rates: null }),
+// Release 0.1 had a copy of its own.
+onAccountOpened(() =>
+  takeAccountEntry('rates', ({ state }: { state: { rates: unknown } }) =>
+    seedRead(keyOf(getRates), exchangeRatesSchema.parse(state.rates)),
+  ),
 );
 
-/** Keeps the device's copy of the rates fresh. Mounted once. */
-export function useRatesRefresh(): void {
-  const { data } = useApiQuery(getRates);
-  useEffect(() => {
-    if (data) useRates.setState({ rates: data });
-  }, [data]);
-}
+/** Keeps the rates fresh, which `useMoney` only reads. Mounted once. */
+export const useRatesRefresh = (): void => void useApiQuery(getRates);
 
 export function useMoney(): Money {
   const { currency } = useUser();
-  const rates = useRates((state) => state.rates);
+  const rates = useApiQuery(getRates, undefined, { enabled: false }).data ?? null;
   return useMemo(() => moneyIn(currency, rates), [currency, rates]);
 }

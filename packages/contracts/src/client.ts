@@ -33,7 +33,10 @@ export type Transport = (
   url: string,
   init: RequestInit,
   onProgress: (uploaded?: number) => void,
-) => Promise<Response>;
+) => Promise<Answer>;
+
+/** A reply that is a file needs the whole Response. */
+type Answer = Pick<Response, 'ok' | 'status' | 'json'>;
 
 export interface ClientOptions {
   baseUrl: string;
@@ -82,7 +85,7 @@ function formOf(body: object): FormData {
   return form;
 }
 
-async function refusalOf(response: Response): Promise<ApiError> {
+async function refusalOf(response: Answer): Promise<ApiError> {
   const reply = errorReplySchema.safeParse(await response.json().catch(() => null));
   if (reply.success) return new ApiError(reply.data.code, reply.data.message, reply.data.fields);
   return response.status === 413

@@ -11,6 +11,7 @@ export const ERROR_STATUS = {
   too_large: 413,
   unsupported_media: 415,
   invalid: 422,
+  key_reused: 422,
   rate_limited: 429,
   internal: 500,
   unavailable: 503,

@@ -2,9 +2,12 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { use, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { PagedQuery } from '@/lib/api';
+import { formatDateTime } from '@/lib/format';
+import { useOnline } from '@/lib/online';
 import { BottomSpaceContext } from './bottom-space';
 import { Spinner } from './Icon';
 import { ErrorState, QueryView } from './states';
+import { Text } from './Text';
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   renderItem: (item: Item, index: number) => ReactElement;
@@ -28,6 +31,17 @@ interface PagedListProps<Item> extends Omit<ListProps<Item>, 'data'> {
   query: PagedQuery<Item>;
   empty: ReactElement;
   header?: ReactElement;
+  /** The header itself says when the list could not be refreshed. */
+  ownSavedNotice?: boolean;
+}
+
+function SavedNotice({ readAt }: { readAt: number }): ReactElement {
+  const trouble = useOnline() ? "Can't reach the server" : "You're offline";
+  return (
+    <Text variant="caption" role="status" className="py-2">
+      {trouble}. This is what the device has, as of {formatDateTime(readAt)}.
+    </Text>
+  );
 }
 
 /** A List that loads the next page near its end and refreshes on a pull. */
@@ -35,13 +49,20 @@ export function PagedList<Item>({
   query,
   empty,
   header,
+  ownSavedNotice,
   ...list
 }: PagedListProps<Item>): ReactElement {
   const [pulled, setPulled] = useState(false);
+  const outdated = !ownSavedNotice && query.data && query.isError && !query.isFetchNextPageError;
   return (
     <List
       data={query.data}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          {header}
+          {outdated && <SavedNotice readAt={query.dataUpdatedAt} />}
+        </>
+      }
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={
         query.isFetchingNextPage ? (

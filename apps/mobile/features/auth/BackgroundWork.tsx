@@ -1,12 +1,13 @@
 import { getMe } from '@tcscan/contracts/account';
 import { useEffect } from 'react';
-import { useCollectionSync } from '@/features/collection/useCollection';
+import { useCollectionOnDevice } from '@/features/collection/useCollection';
 // Posts and comments that were left waiting go out without a visit to their tab.
 import '@/features/community/writes';
-import { useScanListWarning } from '@/features/scan/list/scan-list';
-import { useCorrectionSync } from '@/features/scanner/corrections';
+import { useScannedUpkeep } from '@/features/scanned';
 import { useSupportSync } from '@/features/support/unread';
-import { useLotSync } from '@/features/vendor/lots/lot-queue';
+// These define writes, which an earlier run may have left waiting.
+import '@/features/vendor/deals/drafts';
+import '@/features/vendor/new-records';
 import { queryClient, useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser, useSession } from '@/lib/session/session';
@@ -29,10 +30,8 @@ function useUserRefresh(): void {
 export function BackgroundWork(): null {
   useUserRefresh();
   useRatesRefresh();
-  useCollectionSync();
-  useCorrectionSync();
-  useScanListWarning();
+  useCollectionOnDevice();
+  useScannedUpkeep();
   useSupportSync();
-  useLotSync();
   return null;
 }

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
 import { VariantChooser } from '@/features/cards/VariantChooser';
+import { useScanned } from '@/features/scanned';
 import { ReportLinks } from '@/features/support/ReportButton';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
@@ -16,10 +17,13 @@ import { SavedCopyNotice } from './SavedCopyNotice';
 import { usePricedCard } from './usePricedCard';
 
 export function CardDetailScreen(): ReactElement {
-  const { id, scanId } = useLocalSearchParams<{ id: string; scanId?: string }>();
+  const params = useLocalSearchParams<{ id: string; scan?: string; scanId?: string }>();
+  const { id, scanId } = params;
   const query = usePricedCard(id);
-  const [condition, setCondition] = useState<Condition>('NM');
   const card = query.data?.card;
+  const scanned = useScanned(params.scan ?? scanId);
+  const record = scanned?.chosen?.card.printingId === card?.printingId ? scanned : undefined;
+  const [condition, setCondition] = useState<Condition>(scanned?.copy.condition ?? 'NM');
   return (
     <Screen title={card?.name ?? 'Card'} subtitle={card && GAME_NAMES[card.game]} back="/prices">
       <QueryView query={query}>
@@ -31,7 +35,7 @@ export function CardDetailScreen(): ReactElement {
               scanned={{ variants: detail.variants, chosen: detail, condition }}
               onRevise={({ chosen }) => router.setParams({ id: chosen.card.id })}
             />
-            <CardActions card={detail.card} prices={detail.prices} condition={condition} />
+            <CardActions priced={detail} condition={condition} record={record} />
             <ConditionPrices detail={detail} condition={condition} onChoose={setCondition} />
             <ReportLinks scanId={scanId} cardId={detail.card.id} condition={condition} />
             <Section title="Last 30 days">

@@ -11,13 +11,13 @@ const SHOWN = 4;
 
 export function OtherPrintings({ card }: { card: Card }): ReactElement | null {
   const [open, setOpen] = useState(false);
-  const { data = [], dataUpdatedAt } = usePagedQuery(listPrintings, { params: { id: card.id } });
+  const { data = [] } = usePagedQuery(listPrintings, { params: { id: card.id } });
   const others = data.filter(({ printingId }) => printingId !== card.printingId);
   if (others.length === 0) return null;
   return (
     <Section title="Other printings">
       {others.slice(0, SHOWN).map((other) => (
-        <ListedCardRow key={other.id} listed={other} loadedAt={dataUpdatedAt} />
+        <ListedCardRow key={other.id} listed={other} />
       ))}
       {others.length > SHOWN && (
         <Button label="All printings" variant="ghost" onPress={() => setOpen(true)} />

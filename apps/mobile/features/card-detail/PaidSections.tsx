@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Section, Text } from '@/components/ui';
 import { LatestCrossGrades } from '@/features/grading/LatestCrossGrades';
-import { historyOf } from '@/features/cards/price-cache';
+import { historyOf } from './price-history';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
@@ -85,10 +85,10 @@ export function PaidSections({
         />
       </PaidSection>
       <PaidSection title="Graded sales" offer="Sold prices by company and grade">
-        {pricing ? <GradedSales pricing={pricing} /> : notLoaded}
+        {pricing?.comps ? <GradedSales pricing={pricing} /> : notLoaded}
       </PaidSection>
       <PaidSection title="30-day prediction" offer="Where the price is heading, with a range">
-        {pricing ? <PredictedPrice prediction={pricing.prediction} /> : notLoaded}
+        {pricing?.comps ? <PredictedPrice prediction={pricing.prediction} /> : notLoaded}
       </PaidSection>
     </>
   );

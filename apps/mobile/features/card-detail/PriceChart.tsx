@@ -1,6 +1,6 @@
 import { CONDITION_NAMES, type Condition } from '@tcscan/contracts/cards';
 import type { ReactElement } from 'react';
-import type { History } from '@/features/cards/price-cache';
+import type { History } from './price-history';
 import { ValueChart } from '@/features/prices/ValueChart';
 import { NotLoaded, SectionNote } from '@/features/cards/SectionNote';
 

@@ -1,49 +1,45 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { PricedCard } from '@tcscan/contracts/cards';
 import { getCard, toPriced } from '@tcscan/contracts/catalog';
 import { getCardPrices, RECENT_DAYS, type CardPrices } from '@tcscan/contracts/prices';
-import {
-  historyOf,
-  rememberPrices,
-  useCachedCard,
-  type CardWithVariants,
-} from '@/features/cards/price-cache';
-import { api, keyOf } from '@/lib/api';
-import { useUser } from '@/lib/session/session';
+import { useMemo } from 'react';
+import { knownCard, type KnownCard } from '@/features/cards/known-cards';
+import { PRICES_KEPT_MS, useApiQuery } from '@/lib/api';
+import { historyOf, type History } from './price-history';
 
-export interface CardDetail extends CardWithVariants {
-  /** The server's whole reply. Absent while only the device's copy is at hand. */
+export interface CardDetail extends KnownCard {
+  variants: PricedCard[];
+  /** These two are absent while the device has the card from a scan or a list alone. */
   pricing?: CardPrices;
+  recent?: History;
 }
 
-async function loadCard(id: string, signal: AbortSignal): Promise<CardDetail> {
-  const request = { params: { id }, signal };
-  const [{ variants: listed, prices: _prices, ...card }, pricing] = await Promise.all([
-    api(getCard, request),
-    api(getCardPrices, request),
-  ]);
-  const { prices, history } = pricing;
-  const variants = listed.map(toPriced);
-  const loadedAt = Date.now();
-  rememberPrices(
-    variants.map((variant) => (variant.card.id === card.id ? { card, prices, history } : variant)),
-    loadedAt,
-  );
-  return { card, prices, variants, loadedAt, recent: historyOf(history, RECENT_DAYS), pricing };
+export interface CardDetailQuery {
+  data: CardDetail | undefined;
+  error: Error | null;
+  isFetching: boolean;
+  refetch: () => unknown;
 }
 
-export type CardDetailQuery = Pick<
-  UseQueryResult<CardDetail>,
-  'data' | 'error' | 'isFetching' | 'refetch'
->;
+const isRecent = (readAt: number): boolean => Date.now() - readAt < PRICES_KEPT_MS;
 
 /** A card from the server, or from the device until the server answers. */
 export function usePricedCard(id: string): CardDetailQuery {
-  const { tier } = useUser();
-  const cached = useCachedCard(id);
-  const { data, error, isFetching, refetch } = useQuery({
-    // What the reply holds depends on the tier, so an upgrade loads it again.
-    queryKey: [...keyOf(getCardPrices, { params: { id } }), tier],
-    queryFn: ({ signal }) => loadCard(id, signal),
-  });
-  return { data: data ?? cached, error, isFetching, refetch };
+  const card = useApiQuery(getCard, { params: { id } });
+  const prices = useApiQuery(getCardPrices, { params: { id } });
+  const data = useMemo(() => {
+    // An old id resolves to a card with another.
+    const known = knownCard(card.data?.id ?? id);
+    const listed = isRecent(card.dataUpdatedAt) ? card.data?.variants : undefined;
+    const pricing = isRecent(prices.dataUpdatedAt) ? prices.data : undefined;
+    const recent = pricing && historyOf(pricing.history, RECENT_DAYS);
+    return (
+      known && { ...known, variants: listed?.map(toPriced) ?? known.variants, pricing, recent }
+    );
+  }, [id, card.data, card.dataUpdatedAt, prices.data, prices.dataUpdatedAt]);
+  return {
+    data,
+    error: card.error ?? prices.error,
+    isFetching: card.isFetching || prices.isFetching,
+    refetch: () => Promise.all([card.refetch(), prices.refetch()]),
+  };
 }

@@ -14,8 +14,7 @@ import {
   Text,
   useZodForm,
 } from '@/components/ui';
-import { useUser } from '@/lib/session/session';
-import { useDeviceCopy } from './device-copy';
+import { useBinders } from './useCollection';
 import { addBinder, removeBinder, saveBinderName } from './edits';
 
 async function confirmRemoval(binder: Binder): Promise<void> {
@@ -29,12 +28,11 @@ async function confirmRemoval(binder: Binder): Promise<void> {
 }
 
 function NameSheet({ binder, onClose }: { binder?: Binder; onClose: () => void }): ReactElement {
-  const user = useUser();
   const form = useZodForm(binderFormSchema, { name: binder?.name ?? '' });
   const save = form.submit(({ name }) => {
     onClose();
     if (binder) saveBinderName(binder, name);
-    else addBinder(user.id, name);
+    else addBinder(name);
   });
   return (
     <Sheet
@@ -57,7 +55,7 @@ function NameSheet({ binder, onClose }: { binder?: Binder; onClose: () => void }
 }
 
 export function BindersSheet(sheet: { open: boolean; onClose: () => void }): ReactElement {
-  const binders = useDeviceCopy((copy) => copy.binders);
+  const binders = useBinders();
   const [naming, setNaming] = useState<{ binder?: Binder } | null>(null);
   return (
     <Sheet

@@ -14,17 +14,16 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList } from '@/components/ui';
-import { rememberPrices } from '@/features/cards/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { BindersSheet } from './BindersSheet';
 import { CollectionFilters } from './CollectionFilters';
-import { useDeviceCopy } from './device-copy';
-import { fieldsOf, saveEntry } from './edits';
+import { saveEntry } from './edits';
+import { fieldsOf } from './entry-changes';
 import { EntryRow } from './EntryRow';
 import { EntrySheet } from './EntrySheet';
 import { PortfolioValue } from './PortfolioValue';
 import { SyncNotices } from './SyncNotices';
-import { useCollection } from './useCollection';
+import { useBinders, useCollection } from './useCollection';
 import { useCollectionActions } from './useCollectionActions';
 
 export function CollectionScreen(): ReactElement {
@@ -32,18 +31,12 @@ export function CollectionScreen(): ReactElement {
   const [sheet, setSheet] = useState<'binders' | 'search' | null>(null);
   const [adding, setAdding] = useState<PricedCard | null>(null);
   const [editing, setEditing] = useState<CollectionItem | null>(null);
-  const binders = useDeviceCopy((copy) => copy.binders);
+  const binders = useBinders();
   const binderOf = (id?: string | null): Binder | undefined =>
     binders.find((binder) => binder.id === id);
   const filter = { ...chosen, binderId: binderOf(chosen.binderId)?.id };
   const view = useCollection(filter);
   const { add } = useCollectionActions();
-
-  function edit(entry: CollectionItem): void {
-    // The sheet leads on to Card detail, which must open offline too.
-    rememberPrices([entry], view.asOf);
-    setEditing(entry);
-  }
 
   const empty = view.filtered ? (
     <EmptyState icon={FunnelIcon} title="No cards match">
@@ -83,13 +76,14 @@ export function CollectionScreen(): ReactElement {
     >
       <PagedList
         query={view.entries}
+        ownSavedNotice
         keyExtractor={({ id }) => id}
         extraData={binders}
         renderItem={(entry) => (
           <EntryRow
             entry={entry}
             binderName={binderOf(entry.binderId)?.name}
-            onPress={() => edit(entry)}
+            onPress={() => setEditing(entry)}
           />
         )}
         empty={empty}
@@ -114,7 +108,7 @@ export function CollectionScreen(): ReactElement {
         <EntrySheet
           card={adding.card}
           fields={{ ...NEW_ENTRY, binderId: filter.binderId ?? null }}
-          onSave={(fields) => add({ card: adding.card, prices: adding.prices, ...fields })}
+          onSave={(fields) => add({ ...adding, ...fields })}
           onClose={() => setAdding(null)}
         />
       )}

@@ -24,7 +24,7 @@ import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import { useDeviceCopy } from './device-copy';
+import { useBinders } from './useCollection';
 import { removeEntries } from './edits';
 
 const KINDS = [
@@ -50,7 +50,7 @@ export function EntrySheet({
   onClose,
 }: EntrySheetProps): ReactElement {
   const money = useMoney();
-  const binders = useDeviceCopy((copy) => copy.binders);
+  const binders = useBinders();
   const form = useZodForm(entryFormSchema, {
     ...fields,
     condition: fields.condition ?? 'NM',

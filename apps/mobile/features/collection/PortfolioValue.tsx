@@ -2,15 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Skeleton, Text } from '@/components/ui';
 import { ValueChart } from '@/features/prices/ValueChart';
-import { useMoney } from '@/lib/money';
+import { formatAmount, NO_PRICE, useMoney } from '@/lib/money';
 import { describeCounts, knownValueOf } from './describe-totals';
-import { useDeviceCopy } from './device-copy';
-import type { CollectionView } from './useCollection';
+import { useSnapshots, type CollectionView } from './useCollection';
 
 export function PortfolioValue({ view }: { view: CollectionView }): ReactElement {
   const { totals, filtered, cutOff } = view;
   const money = useMoney();
-  const snapshots = useDeviceCopy((copy) => copy.snapshots);
+  const snapshots = useSnapshots();
   const value = totals && knownValueOf(totals);
 
   // Snapshots are dated in UTC. Today's bar is the live total.
@@ -19,14 +18,16 @@ export function PortfolioValue({ view }: { view: CollectionView }): ReactElement
     .filter(({ date }) => date < today)
     .map(({ date, totalValue }) => ({ date, value: totalValue }))
     .reverse();
-  if (value) points.push({ date: today, value });
+  if (value) points.push({ date: today, value: value / money.perDollar });
 
   return (
     <View className="gap-2">
       <View role="group" aria-label="Total value" className="gap-1">
         <Text variant="label">{filtered ? 'Value of these cards' : 'Total value'}</Text>
         {totals || cutOff ? (
-          <Text variant="figure">{money.format(value)}</Text>
+          <Text variant="figure">
+            {value === null ? NO_PRICE : formatAmount(value, money.currency)}
+          </Text>
         ) : (
           <Skeleton className="h-9 w-40" />
         )}

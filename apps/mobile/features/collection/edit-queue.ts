@@ -1,61 +1,85 @@
 import { createBinder, deleteBinder, listBinders, renameBinder } from '@tcscan/contracts/binders';
+import { ApiError } from '@tcscan/contracts/client';
 import {
   editEntries,
   getCollectionTotals,
   listCollection,
   updateEntry,
-  type EntryFields,
-  type NewEntry,
+  type CollectionItem,
 } from '@tcscan/contracts/collection';
-import { showError } from '@/components/ui';
-import { api, invalidate, queryClient } from '@/lib/api';
-import { createOutbox } from '@/lib/queue';
+import { defineWrite, useOutbox, type Attempt } from '@/lib/outbox';
+import { cacheEdit } from './cached-entries';
+import { entryIdsOf, type Edit } from './entry-changes';
 
-/** Version 1 of what waits on the device. `label` names the edit to the user if it is refused. */
-export type Edit = { label: string } & (
-  | { type: 'add-entries'; entries: NewEntry[] }
-  | { type: 'update-entry'; id: string; changes: Partial<EntryFields> }
-  | { type: 'remove-entries'; ids: string[] }
-  | { type: 'create-binder'; id: string; name: string }
-  | { type: 'rename-binder'; id: string; name: string }
-  | { type: 'delete-binder'; id: string }
-);
+interface EntryWatcher {
+  /** The user has edited it in the collection. */
+  onEdited: (entry: CollectionItem) => void;
+  /** The server has said whether it has these entries. */
+  onConfirmed: (ids: string[], present: boolean) => void;
+}
 
-const EDITED_READS = [listCollection, getCollectionTotals, listBinders];
+export const entryWatchers: EntryWatcher[] = [];
 
-function send(edit: Edit, idempotencyKey: string): Promise<unknown> {
-  if (edit.type === 'add-entries')
-    return api(editEntries, { body: { add: edit.entries }, idempotencyKey });
-  if (edit.type === 'remove-entries')
-    return api(editEntries, { body: { remove: edit.ids }, idempotencyKey });
+function confirm(edit: Edit, present: boolean): void {
+  const ids = entryIdsOf(edit);
+  if (ids.length > 0) for (const { onConfirmed } of entryWatchers) onConfirmed(ids, present);
+}
 
-  const request = { params: { id: edit.id }, idempotencyKey };
+function send(edit: Edit, { call }: Attempt): Promise<unknown> {
   switch (edit.type) {
+    case 'add-entries':
+      return call(editEntries, { body: { add: edit.entries } });
+    case 'remove-entries':
+      return call(editEntries, { body: { remove: edit.ids } });
     case 'update-entry':
-      return api(updateEntry, { ...request, body: edit.changes });
+      return call(updateEntry, { params: { id: edit.id }, body: edit.changes });
     case 'create-binder':
-      return api(createBinder, { body: { id: edit.id, name: edit.name }, idempotencyKey });
+      return call(createBinder, { body: { id: edit.id, name: edit.name } });
     case 'rename-binder':
-      return api(renameBinder, { ...request, body: { name: edit.name } });
+      return call(renameBinder, { params: { id: edit.id }, body: { name: edit.name } });
     case 'delete-binder':
-      return api(deleteBinder, request);
+      return call(deleteBinder, { params: { id: edit.id } });
   }
 }
 
-export const editQueue = createOutbox<Edit>({
-  name: 'collection',
-  version: 1,
-  // Reads rest while edits wait, so this only marks them; they run once the queue is empty.
-  send: (edit, key) => send(edit, key).finally(() => void invalidate(...EDITED_READS)),
-  onRefused: ({ label }, reason) => showError(`Not saved: ${label}. ${reason}`),
-});
-
-export function queueEdit(edit: Edit): void {
-  // A read under way would come back without this edit and wipe it from the screen.
-  for (const { path } of EDITED_READS) void queryClient.cancelQueries({ queryKey: [path] });
-  editQueue.add(edit);
+function bindersNamedBy(edit: Edit): string[] {
+  const fields =
+    edit.type === 'add-entries' ? edit.entries : edit.type === 'update-entry' ? [edit.changes] : [];
+  return [...new Set(fields.flatMap(({ binderId }) => (binderId ? [`binder:${binderId}`] : [])))];
 }
 
-export function useWaitingEditCount(): number {
-  return editQueue.usePending().filter(({ refusal }) => !refusal).length;
+export const editWrite = defineWrite<Edit, unknown>({
+  name: 'collection',
+  label: ({ label }) => label,
+  changes: (edit) =>
+    'id' in edit && edit.type !== 'update-entry'
+      ? [`binder:${edit.id}`]
+      : entryIdsOf(edit).map((id) => `entry:${id}`),
+  needs: bindersNamedBy,
+  invalidates: [listCollection, getCollectionTotals, listBinders],
+  send,
+  onSent(_, edit) {
+    cacheEdit(edit);
+    confirm(edit, edit.type !== 'remove-entries');
+  },
+  onRefused(error, edit) {
+    if (!(error instanceof ApiError && error.code === 'not_found')) return false;
+    if (edit.type !== 'update-entry') return edit.type === 'delete-binder';
+    confirm(edit, false);
+    return edit.ifThere === true;
+  },
+});
+
+const presences = new WeakMap<object, Map<string, boolean>>();
+
+/** Whether the waiting edits leave the collection with this entry. Undefined if they do not say. */
+export function waitingPresenceOf(id: string): boolean | undefined {
+  const { writes } = useOutbox.getState();
+  const presence = presences.get(writes) ?? new Map<string, boolean>();
+  if (!presences.has(writes)) {
+    for (const edit of editWrite.jobs().filter(({ type }) => type !== 'update-entry'))
+      for (const touched of entryIdsOf(edit)) presence.set(touched, edit.type === 'add-entries');
+    presences.set(writes, presence);
+  }
+  return presence.get(id);
 }

@@ -8,6 +8,7 @@ import { SealCheckIcon } from 'phosphor-react-native/src/icons/SealCheck';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
+import { WaitingChanges } from '@/components/shell/WaitingChanges';
 import { Row, Section } from '@/components/ui';
 import { DeleteAccountRow } from '@/features/account/DeleteAccountRow';
 import { DisplayNameRow } from '@/features/account/DisplayNameRow';
@@ -16,12 +17,15 @@ import { signOut } from '@/features/account/sign-out';
 import { CurrencySetting } from '@/features/prices/CurrencySetting';
 import { SupportRow } from '@/features/support/SupportRow';
 import { BuyPercentSetting } from '@/features/vendor/BuyPercentSetting';
+import { useOutbox } from '@/lib/outbox';
 import { useUser } from '@/lib/session/session';
 
 export function MoreScreen(): ReactElement {
   const user = useUser();
+  const { writes } = useOutbox();
   return (
     <Screen title="More" subtitle={user.email}>
+      <WaitingChanges writes={writes.filter(({ lane }) => lane === 'edits')} />
       <Section title="Cards">
         <Row icon={ClockCounterClockwiseIcon} title="Scan history" href="/scans" />
         <Row icon={SealCheckIcon} title="Past grades" href="/grades" />

@@ -36,7 +36,7 @@ export function Movers({ game }: { game: Game | undefined }): ReactElement {
               </Text>
             )}
             {items.slice(0, expanded ? undefined : SHOWN_AT_FIRST).map((listed) => (
-              <ListedCardRow key={listed.id} listed={listed} loadedAt={movers.dataUpdatedAt} />
+              <ListedCardRow key={listed.id} listed={listed} />
             ))}
             {items.length > SHOWN_AT_FIRST && (
               <Button

@@ -4,7 +4,6 @@ import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import type { ReactElement } from 'react';
 import { Button, IconButton } from '@/components/ui';
 import { GradeButton } from '@/features/grading/GradeButton';
-import { AddToLotButton } from '@/features/vendor/lots/OpenLot';
 import { useWishlistActions } from '@/features/wishlist/useWishlistActions';
 import type { ScannedCard } from '@/features/cards/scanned-card';
 import { collect, uncollect } from './list/collecting';
@@ -16,7 +15,6 @@ export function ResultActions({ scanned }: { scanned: ScannedCard }): ReactEleme
   const wishlist = useWishlistActions();
   return (
     <>
-      <AddToLotButton scanned={scanned} />
       {line?.entryId ? (
         <Button
           compact

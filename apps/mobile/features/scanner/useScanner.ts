@@ -4,7 +4,6 @@ import type { Game } from '@tcscan/contracts/games';
 import { listScans, scanPhoto, type ScanReply } from '@tcscan/contracts/scan';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useRef, useState } from 'react';
-import { rememberPrices } from '@/features/cards/price-cache';
 import { api, invalidate } from '@/lib/api';
 import { discardPhoto, type Photo } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
@@ -28,7 +27,6 @@ async function identify({ key, photo, game, handsFree }: Shot): Promise<ScanRepl
   const reply = await api(scanPhoto, { body, idempotencyKey: key });
   if (reply.scanId) {
     void invalidate(listScans);
-    rememberPrices(reply.candidates.flatMap((plainest) => [plainest, ...plainest.otherVariants]));
   }
   return reply;
 }
@@ -36,7 +34,6 @@ async function identify({ key, photo, game, handsFree }: Shot): Promise<ScanRepl
 async function variantsOf({ id }: Card): Promise<PricedCard[]> {
   const { variants } = await api(getCard, { params: { id } });
   const priced = variants.map(toPriced);
-  rememberPrices(priced);
   return priced;
 }
 

@@ -4,20 +4,17 @@ import type { ReactElement } from 'react';
 import { PagedList, PriceChange } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { priceAt, priceDateOf } from '@/features/cards/describe';
-import { rememberPrices } from '@/features/cards/price-cache';
 import type { PagedQuery } from '@/lib/api';
 
 export type PickCard = (picked: PricedCard) => void;
 
 interface ListedCardRowProps {
   listed: ListedCard;
-  /** When the list came from the server, in epoch milliseconds. */
-  loadedAt: number;
   onPick?: PickCard;
 }
 
 /** A card with its Near Mint price. A tap opens it, unless `onPick` takes it. */
-export function ListedCardRow({ listed, loadedAt, onPick }: ListedCardRowProps): ReactElement {
+export function ListedCardRow({ listed, onPick }: ListedCardRowProps): ReactElement {
   const priced = toPriced(listed);
   const { card, prices } = priced;
   const nearMint = priceAt(prices, 'NM');
@@ -28,7 +25,6 @@ export function ListedCardRow({ listed, loadedAt, onPick }: ListedCardRowProps):
       priceNote={<PriceChange percent={nearMint?.trendPct} />}
       detail={nearMint?.market == null ? undefined : priceDateOf(nearMint)}
       onPress={() => {
-        rememberPrices([priced], loadedAt);
         if (onPick) onPick(priced);
         else showCardDetail(card);
       }}
@@ -47,9 +43,7 @@ export function CardList({ onPick, ...list }: CardListProps): ReactElement {
     <PagedList
       {...list}
       keyExtractor={(listed) => listed.id}
-      renderItem={(listed) => (
-        <ListedCardRow listed={listed} loadedAt={list.query.dataUpdatedAt} onPick={onPick} />
-      )}
+      renderItem={(listed) => <ListedCardRow listed={listed} onPick={onPick} />}
     />
   );
 }

@@ -1,7 +1,9 @@
-import { searchCards, type ListedCard } from '@tcscan/contracts/catalog';
+import { searchCards, toListed, type ListedCard } from '@tcscan/contracts/catalog';
 import type { Game } from '@tcscan/contracts/games';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useDebounce } from 'use-debounce';
+import { knownCards } from '@/features/cards/known-cards';
+import { matchesWords } from '@/features/cards/match-words';
 import { usePagedQuery, type PagedQuery } from '@/lib/api';
 
 export const TYPING_PAUSE_MS = 150;
@@ -16,7 +18,19 @@ export interface CardSearch {
   results: PagedQuery<ListedCard>;
 }
 
-/** Searches as the user types. */
+/** Null when none of the cards that the device has is a match. */
+function searchDevice(
+  query: string,
+  game: Game | undefined,
+): { data: ListedCard[]; dataUpdatedAt: number } | null {
+  const found = [...knownCards().values()]
+    .filter(({ card }) => (!game || card.game === game) && matchesWords(query, card))
+    .sort((a, b) => a.card.name.localeCompare(b.card.name));
+  const dataUpdatedAt = Math.min(...found.map(({ loadedAt }) => loadedAt));
+  return found.length > 0 ? { data: found.map(toListed), dataUpdatedAt } : null;
+}
+
+/** Searches as the user types. While the server is out of reach, it looks through the device. */
 export function useSearchBox(initialText = '', initialGame?: Game): CardSearch {
   const [text, setText] = useState(initialText);
   const [game, setGame] = useState(initialGame);
@@ -27,5 +41,11 @@ export function useSearchBox(initialText = '', initialGame?: Game): CardSearch {
     { query: { q: asked, game } },
     { enabled: asked !== '', keepPrevious: asked !== '' },
   );
-  return { text, setText, game, setGame, asked, results };
+  const failed = results.isError && !results.data;
+  const onDevice = useMemo(
+    () => (failed ? searchDevice(asked, game) : null),
+    [failed, asked, game],
+  );
+  const shown = { ...results, ...onDevice } as CardSearch['results'];
+  return { text, setText, game, setGame, asked, results: shown };
 }

@@ -21,7 +21,7 @@ import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import { Platform } from 'react-native';
 import { finishOf, joinFacts, placeOf, priceAt } from '@/features/cards/describe';
-import { useCachedCard } from '@/features/cards/price-cache';
+import { knownCard } from '@/features/cards/known-cards';
 import { useApiQuery } from '@/lib/api';
 import { BLANK, NEW_TICKET, type Draft, type ReportPart } from './drafts';
 
@@ -64,7 +64,7 @@ function thisDevice(): Device {
 export function useReport(target: ReportTarget): Report | 'loading' | null {
   const { scanId, cardId } = target;
   const scan = useApiQuery(getScan, { params: { id: scanId ?? '' } }, { enabled: !!scanId });
-  const cached = useCachedCard(cardId ?? '');
+  const cached = knownCard(cardId ?? '');
   const enabled = !!cardId && !cached;
   const fetched = useApiQuery(getCard, { params: { id: cardId ?? '' } }, { enabled });
   if (!scanId && !cardId) return null;

@@ -4,10 +4,10 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components/ui';
+import { addCard, type Destination } from '@/features/scanned';
 import { CardScanner } from '@/features/scanner/CardScanner';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { cn } from '@/lib/cn';
-import type { CardCopy } from './lots/lot-edits';
 import { StockList } from './stock/StockList';
 
 const SOURCES = [
@@ -22,8 +22,7 @@ interface AddCardsProps {
   /** Over the camera: what the cards so far come to. */
   summary: ReactNode;
   fromStock?: boolean;
-  /** A scan has a `key`, and comes again with the same one whenever it is corrected. */
-  onCard: (line: CardCopy, key?: string) => void;
+  destination: Destination;
   className?: string;
 }
 
@@ -32,7 +31,7 @@ export function AddCards({
   title,
   summary,
   fromStock,
-  onCard,
+  destination,
   className,
 }: AddCardsProps): ReactElement {
   const [source, setSource] = useState<(typeof SOURCES)[number]['label'] | null>(null);
@@ -51,22 +50,23 @@ export function AddCards({
       ))}
       <Sheet open={source === 'From stock'} onClose={close} title="From stock" scroll={false}>
         <StockList
-          onPick={({ card, prices, condition }) => {
+          onPick={(item) => {
             close();
-            onCard({ card, prices, condition });
+            addCard(item, destination, item);
           }}
         />
       </Sheet>
       <Sheet open={source === 'Scan'} onClose={close} title={title} scroll={false}>
         <View className="px-4 pb-2">{summary}</View>
         <CardScanner
-          onCard={({ card, prices }, condition, key) => onCard({ card, prices, condition }, key)}
+          action="Add"
+          onCard={(priced, condition) => addCard(priced, destination, { condition })}
         />
       </Sheet>
       <CardSearchSheet
         open={source === 'Search'}
         onClose={close}
-        onPick={({ card, prices }) => onCard({ card, prices, condition: 'NM' })}
+        onPick={(priced) => addCard(priced, destination)}
       />
     </View>
   );

@@ -11,7 +11,6 @@ import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList, Tag, Text } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { valuationNoteOf } from '@/features/cards/describe';
-import { rememberPrices } from '@/features/cards/price-cache';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { usePagedQuery } from '@/lib/api';
 import { formatAmount, useMoney, type Money } from '@/lib/money';
@@ -82,7 +81,6 @@ export function WishlistScreen(): ReactElement {
   const search = (): void => setSearching(true);
 
   function showDetail(wish: WishlistItem): void {
-    rememberPrices([wish], wishes.dataUpdatedAt);
     showCardDetail(wish.card);
   }
   return (

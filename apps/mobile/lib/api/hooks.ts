@@ -14,21 +14,21 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { announceFailure } from '@/lib/failures';
 import { api } from './client';
-import { invalidate } from './query-client';
+import { invalidate, queryClient } from './query-client';
 
 export function useApiQuery<E extends Endpoint>(
   endpoint: E,
   request?: RequestOf<E>,
   options?: Omit<UseQueryOptions<ReplyOf<E>>, 'queryKey' | 'queryFn'>,
 ): UseQueryResult<ReplyOf<E>> {
-  return useQuery({ ...readOptions(api, endpoint, request), ...options });
+  return useQuery({ ...readOptions(api, endpoint, request), ...options }, queryClient);
 }
 
 /** `data` holds the items of every page loaded so far. */
 export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
 
 interface PagedOptions {
-  enabled?: boolean;
+  enabled?: boolean | ((query: { state: { dataUpdatedAt: number } }) => boolean);
   staleTime?: number;
   refetchInterval?: number;
   /** Keep showing the last list while one with another filter loads. */
@@ -67,6 +67,10 @@ export function useApiMutation<E extends Endpoint>(
       void invalidate(...invalidates);
       return onSuccess?.(reply, request);
     },
-    onError: quiet ? undefined : announceFailure,
+    onError(error) {
+      // The write may have had its effect, and only the reply been lost.
+      void invalidate(...invalidates);
+      if (!quiet) announceFailure(error);
+    },
   });
 }

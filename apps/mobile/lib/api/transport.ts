@@ -25,8 +25,11 @@ export const transport: Transport = (url, init, onProgress) => {
     if (body)
       request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
     request.onprogress = () => onProgress();
-    request.onload = () =>
-      resolve(new Response(request.responseText || null, { status: request.status }));
+    request.onload = () => {
+      const { status, responseText } = request;
+      const json = async (): Promise<unknown> => JSON.parse(responseText);
+      resolve({ ok: status >= 200 && status < 300, status, json });
+    };
     request.onerror = request.onabort = () => reject(new Error('The request did not get through.'));
     signal?.addEventListener('abort', () => request.abort());
     request.send(body instanceof FormData ? withFileAddresses(body) : (body as string | undefined));

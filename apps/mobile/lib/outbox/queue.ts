@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { ApiError, REQUEST_TIMEOUT_MS, type Client } from '@tcscan/contracts/client';
 import type { Endpoint } from '@tcscan/contracts/endpoint';
 import { create } from 'zustand';
-import { backgroundApi } from '@/lib/api/client';
+import { api, backgroundApi } from '@/lib/api/client';
 import { invalidate } from '@/lib/api/query-client';
 import { messageOf } from '@/lib/errors';
 import { announceFailure } from '@/lib/failures';
@@ -139,7 +139,7 @@ async function attempt(write: PendingWrite, kind: Kind): Promise<void> {
     if (!signal.aborted) show(key, { progress });
   };
   const call = (endpoint: Endpoint, options?: object): Promise<unknown> =>
-    backgroundApi(endpoint, {
+    (waiters.has(key) ? api : backgroundApi)(endpoint, {
       idempotencyKey: endpoint.method === 'GET' ? undefined : key,
       timeoutMs: timeouts.get(key),
       onProgress: endpoint.multipart && onProgress,

@@ -17,7 +17,7 @@ export interface ScanListItem extends ScannedCard {
 
 /** The cards scanned since the list was last emptied, newest first. */
 export const useScanList = createAccountStore<{ lines: ScanListItem[] }>(
-  { name: 'scan-sitting', version: 1 },
+  { name: 'scan-lines', version: 1 },
   () => ({ lines: [] }),
 );
 

@@ -1,11 +1,11 @@
 import { centsIn } from '@tcscan/contracts/books';
 import { DEAL_TYPES, DIRECTIONS_OF, type Direction } from '@tcscan/contracts/deals';
 import { fromCents } from '@tcscan/contracts/money';
-import { router, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
-import { useLeaveGuard } from '@/components/shell/useLeaveGuard';
+import { Notice } from '@/components/shell/WaitingChanges';
 import { Button, NumberField, Section, Text } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
 import { countOf } from '@/lib/format';
@@ -13,7 +13,8 @@ import { AddCards } from '../AddCards';
 import { formatBooked } from '../amounts';
 import { ShowSelect } from '../shows/ShowSelect';
 import { DEAL_NAMES, SIDE_NAMES } from './deal-parts';
-import { copiesOf, priceOf } from './draft';
+import { copiesOf, priceOf, sideOf } from './draft';
+import { useRecordedDeals } from './drafts';
 import { DraftRow } from './DraftRow';
 import { useDealDraft, type DealDraft } from './useDealDraft';
 
@@ -30,12 +31,14 @@ function Side({ draft, direction }: { draft: DealDraft; direction: Direction }):
   return (
     <View role="group" aria-label={SIDE_NAMES[direction]}>
       <Section title={SIDE_NAMES[direction]} action={summary}>
-        <AddCards
-          title={SIDE_NAMES[direction]}
-          summary={summary}
-          fromStock={direction === 'out'}
-          onCard={(line, key) => draft.put(direction, line, key)}
-        />
+        {!draft.write && (
+          <AddCards
+            title={SIDE_NAMES[direction]}
+            summary={summary}
+            fromStock={direction === 'out'}
+            destination={sideOf(draft, direction)}
+          />
+        )}
         {lines.map((line) => (
           <DraftRow key={line.key} draft={draft} line={line} />
         ))}
@@ -45,11 +48,16 @@ function Side({ draft, direction }: { draft: DealDraft; direction: Direction }):
 }
 
 export function NewDealScreen(): ReactElement {
-  const params = useLocalSearchParams<{ type?: string }>();
+  const params = useLocalSearchParams<{ type?: string; draft?: string }>();
   const type = DEAL_TYPES.find((known) => known === params.type) ?? 'sell';
-  const draft = useDealDraft(type, ({ id }) => router.replace(`/deals/${id}`));
+  const draft = useDealDraft(type, params.draft);
   const { verb, noun } = DEAL_NAMES[type];
-  useLeaveGuard(draft.lines.length > 0);
+  const recorded = useRecordedDeals((ids) => ids[draft.id]);
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (recorded && focused) router.replace(`/deals/${draft.id}`);
+  }, [recorded, focused, draft.id]);
+  const waiting = draft.write && !draft.recording;
   return (
     <Screen
       title={verb}
@@ -61,6 +69,19 @@ export function NewDealScreen(): ReactElement {
               {draft.faults.deal}
             </Text>
           ) : null}
+          {waiting && (
+            <Notice
+              title="Not confirmed yet"
+              text={`${draft.write?.reason ?? ''} It is kept on this device and recorded once, by itself.`.trim()}
+            >
+              <Button
+                compact
+                label="Next deal"
+                variant="ghost"
+                onPress={() => router.dismissTo('/vendor')}
+              />
+            </Notice>
+          )}
           <Button
             label={`Record ${noun.toLowerCase()}`}
             disabled={draft.lines.length === 0}

@@ -7,6 +7,7 @@ import { Button, EmptyState, PagedList } from '@/components/ui';
 import { usePagedQuery } from '@/lib/api';
 import { ShowSelect } from '../shows/ShowSelect';
 import { DEAL_NAMES, DealRow } from './deal-parts';
+import { UnrecordedDeals } from './UnrecordedDeals';
 
 export function PointOfSale(): ReactElement {
   return (
@@ -26,6 +27,7 @@ export function PointOfSale(): ReactElement {
       </View>
       <PagedList
         query={usePagedQuery(listDeals)}
+        header={<UnrecordedDeals />}
         keyExtractor={({ id }) => id}
         empty={
           <EmptyState

@@ -1,15 +1,11 @@
-import { listDeals, type Deal, type DealType, type Direction } from '@tcscan/contracts/deals';
+import type { Deal, DealType, Direction } from '@tcscan/contracts/deals';
 import { fromCents, toCents } from '@tcscan/contracts/money';
-import { getShow, listShows } from '@tcscan/contracts/shows';
-import { listStock } from '@tcscan/contracts/stock';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
 import { countOf, formatDateTime } from '@/lib/format';
 import { formatBooked } from '../amounts';
 import { RowAmount } from '../parts';
-
-export const CHANGED_BY_A_DEAL = [listDeals, listStock, listShows, getShow];
 
 export const DEAL_NAMES: Record<DealType, { verb: string; noun: string }> = {
   buy: { verb: 'Buy', noun: 'Buy' },

@@ -1,120 +1,85 @@
-import { ApiError } from '@tcscan/contracts/client';
-import {
-  cashFor,
-  newDealSchema,
-  recordDeal,
-  type Cash,
-  type Deal,
-  type DealType,
-  type Direction,
-} from '@tcscan/contracts/deals';
-import type { Terms } from '@tcscan/contracts/offer';
-import { listShows } from '@tcscan/contracts/shows';
+import type { DealType } from '@tcscan/contracts/deals';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { invalidate, useApiMutation } from '@/lib/api';
-import { messageOf } from '@/lib/errors';
+import { useEffect, useState } from 'react';
+import { removeScanned, revise, useScannedFor } from '@/features/scanned';
 import { useMoney } from '@/lib/money';
+import type { PendingWrite } from '@/lib/outbox';
 import { useUser } from '@/lib/session/session';
-import type { CardCopy } from '../lots/lot-edits';
 import { useShowChoice } from '../shows/ShowSelect';
-import { CHANGED_BY_A_DEAL } from './deal-parts';
-import { copiesOf, faultsByLine, priceOf, type DraftLine } from './draft';
+import {
+  cashOf,
+  linesOf,
+  recordsOf,
+  sideOf,
+  type Draft,
+  type DraftLine,
+  type TypedCash,
+} from './draft';
+import { dealWrite, draftOf, isSubmitted, saveDraft, submitDraft, useDealDrafts } from './drafts';
 
-type TypedCash = Record<keyof Cash, number | null>;
-
-export interface DealDraft {
-  terms: Terms;
+export interface DealDraft extends Pick<Draft, 'id' | 'type' | 'terms' | 'faults'> {
   lines: DraftLine[];
   /** It follows the prices until it is typed. */
   cash: TypedCash;
-  /** By "cashIn", "cashOut", "<line's key>.price" and ".cost"; "deal" sums them up. */
-  faults: Record<string, string | undefined>;
+  /** The deal in the outbox, from Record until the server has answered. */
+  write: PendingWrite | undefined;
   recording: boolean;
-  put: (direction: Direction, line: CardCopy, key?: string) => void;
   change: (key: string, changes: Partial<DraftLine>) => void;
   remove: (key: string) => void;
   typeCash: (changes: Partial<TypedCash>) => void;
-  record: () => void;
+  record: () => Promise<void>;
 }
 
-export function useDealDraft(type: DealType, onRecorded: (deal: Deal) => void): DealDraft {
+/** The draft with this id; else the newest of this type that is not on its way, or a new one. */
+export function useDealDraft(type: DealType, wantedId?: string): DealDraft {
   const { currency, perDollar } = useMoney();
   const buyPct = useUser().defaultBuyPct;
-  // From the first card on, prices must not change their currency under the vendor's hands.
-  const [pinnedTerms, pinTerms] = useState<Terms | null>(null);
-  const terms = pinnedTerms ?? { currency, perDollar, buyPct };
-  const { show } = useShowChoice();
-  const [lines, setLines] = useState<DraftLine[]>([]);
-  const [typedCash, setTypedCash] = useState<TypedCash | null>(null);
-  const [faults, setFaults] = useState<DealDraft['faults']>({});
-  const write = useApiMutation(recordDeal, {
-    invalidates: CHANGED_BY_A_DEAL,
-    onSuccess: onRecorded,
-    quiet: true,
+  const [first] = useState((): Draft => {
+    const unfinished = useDealDrafts
+      .getState()
+      .drafts.findLast((draft) => draft.type === type && !isSubmitted(draft.id));
+    const found = draftOf(wantedId ?? '') ?? unfinished;
+    if (found && recordsOf(found).length > 0) return found;
+    const terms = { currency, perDollar, buyPct };
+    return { id: found?.id ?? randomUUID(), type, terms, amounts: {}, cash: null, faults: {} };
   });
+  useEffect(() => saveDraft(first), [first]);
 
-  const copies = copiesOf(lines);
-  const items = copies.map((line) => ({
-    cardId: line.card.id,
-    condition: line.condition,
-    direction: line.direction,
-    price: priceOf(line, terms),
-    cost: line.cost,
-  }));
-  const cash = typedCash ?? cashFor(items);
-
-  function edit(change: (lines: DraftLine[]) => DraftLine[]): void {
-    pinTerms(terms);
-    setLines(change);
-    setFaults({});
-  }
-
-  function showRefusal(error: Error): void {
-    const fields = Object.entries(error instanceof ApiError ? error.fields : {});
-    const named = faultsByLine(fields, copies);
-    const askCost = (line: DraftLine): DraftLine =>
-      named[`${line.key}.cost`] ? { cost: null, ...line } : line;
-    setLines((current) => current.map(askCost));
-    setFaults({ ...named, deal: messageOf(error) });
-    void invalidate(listShows);
-  }
-
-  function record(): void {
-    const parsed = newDealSchema.safeParse({
-      type,
-      items,
-      showId: show?.id,
-      currency: terms.currency,
-      ...(typedCash && { cashIn: typedCash.cashIn ?? 0, cashOut: typedCash.cashOut ?? 0 }),
-    });
-    if (parsed.success) return write.mutate({ body: parsed.data }, { onError: showRefusal });
-    const named = faultsByLine(
-      parsed.error.issues.map(({ path, message }) => [path.join('.'), message]),
-      copies,
-    );
-    setFaults({ ...named, deal: named.items ?? 'Check the amounts that are marked.' });
-  }
+  const draft = useDealDrafts(({ drafts }) => drafts.find(({ id }) => id === first.id)) ?? first;
+  const records = [...useScannedFor(sideOf(draft, 'in')), ...useScannedFor(sideOf(draft, 'out'))];
+  const lines = linesOf(draft, records.reverse());
+  const cash = cashOf(draft, lines);
+  const { show } = useShowChoice();
+  const [recording, setRecording] = useState(false);
+  const latest = (): Draft => draftOf(draft.id) ?? draft;
+  const edit = (changes: Partial<Draft>): void => {
+    if (draftOf(draft.id)) saveDraft({ ...latest(), ...changes, faults: {} });
+  };
 
   return {
-    terms,
+    ...draft,
     lines,
     cash,
-    faults,
-    recording: write.isPending,
-    put: (direction, line, key = randomUUID()) =>
-      edit((current) =>
-        current.some((other) => other.key === key)
-          ? current.map((other) => (other.key === key ? { ...other, ...line } : other))
-          : [...current, { ...line, key, direction, quantity: 1 }],
-      ),
-    change: (key, changes) =>
-      edit((current) => current.map((line) => (line.key === key ? { ...line, ...changes } : line))),
-    remove: (key) => edit((current) => current.filter((line) => line.key !== key)),
-    typeCash(changes) {
-      setTypedCash({ ...cash, ...changes });
-      setFaults({});
+    recording,
+    write: dealWrite.usePending().find(({ key }) => key === draft.id),
+    change(key, changes) {
+      const { card, prices, estimates, slabValue, price, cost, ...rest } = changes;
+      const { condition, language, unlistedVariant, slab, quantity } = rest;
+      const chosen = card && prices && { card, prices, estimates, slabValue };
+      revise(key, { chosen, condition, language, unlistedVariant, slab, quantity });
+      const { amounts } = latest();
+      const typed = { ...('price' in changes && { price }), ...('cost' in changes && { cost }) };
+      edit({ amounts: { ...amounts, [key]: { ...amounts[key], ...typed } } });
     },
-    record,
+    remove(key) {
+      removeScanned([key]);
+      edit({});
+    },
+    typeCash: (changes) => edit({ cash: { ...cash, ...changes } }),
+    async record() {
+      setRecording(true);
+      await submitDraft(latest(), show?.id);
+      setRecording(false);
+    },
   };
 }

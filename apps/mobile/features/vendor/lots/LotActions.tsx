@@ -16,7 +16,7 @@ import { Button, confirm, showError } from '@/components/ui';
 import { invalidate, useApiMutation } from '@/lib/api';
 import { countOf } from '@/lib/format';
 import { formatBooked } from '../amounts';
-import { CHANGED_BY_A_DEAL } from '../deals/deal-parts';
+import { CHANGED_BY_A_DEAL } from '../deals/drafts';
 import { useShowChoice } from '../shows/ShowSelect';
 import { rememberLot } from './lot-queue';
 import { offerText } from './offer-text';

@@ -8,6 +8,7 @@ import { joinFacts } from '@/features/cards/describe';
 import { usePagedQuery } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { formatBooked } from '../amounts';
+import { newLot } from '../new-records';
 import { RowAmount } from '../parts';
 import { contentsOf, STATUS_NAMES } from './describe-lot';
 import { LotSheet } from './LotSheet';
@@ -15,6 +16,9 @@ import { LotSheet } from './LotSheet';
 export function LotList(): ReactElement {
   // Every scanned card changes this list, so it catches up only when it is looked at.
   const lots = usePagedQuery(listLots, undefined, { enabled: useIsFocused() });
+  const unlisted = newLot
+    .usePending()
+    .filter(({ key }) => !lots.data?.some(({ id }) => id === key));
   const [starting, setStarting] = useState(false);
   return (
     <>
@@ -26,6 +30,22 @@ export function LotList(): ReactElement {
       />
       <PagedList
         query={lots}
+        header={
+          <>
+            {unlisted.map(({ key, job, state, reason }) => (
+              <Row
+                key={key}
+                title={job.body.customerLabel}
+                detail={
+                  state === 'refused'
+                    ? `Not saved. ${reason}`
+                    : 'Kept on this device, and sent by itself'
+                }
+                href={`/lots/${key}`}
+              />
+            ))}
+          </>
+        }
         keyExtractor={({ id }) => id}
         empty={
           <EmptyState

@@ -1,19 +1,20 @@
 import { isUndecided, type Lot, type LotStatus } from '@tcscan/contracts/lots';
-import { randomUUID } from 'expo-crypto';
 import { useLocalSearchParams } from 'expo-router';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
+import { WaitingChanges } from '@/components/shell/WaitingChanges';
 import { EmptyState, IconButton, List, QueryView, Text } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
-import { countOf, formatDate } from '@/lib/format';
+import { formatDate } from '@/lib/format';
 import { AddCards } from '../AddCards';
+import { newLot } from '../new-records';
 import { useVendorSelection } from '../selection';
 import { ShowSelect } from '../shows/ShowSelect';
 import { contentsOf, STATUS_NAMES } from './describe-lot';
-import { addToLot, correctInLot, useLot } from './lot-queue';
+import { useLot, useLotWrites } from './lot-queue';
 import { LotActions } from './LotActions';
 import { LotItemRow, LotItemSheet } from './LotItemRow';
 import { LotSheet } from './LotSheet';
@@ -59,9 +60,7 @@ function LotBody({ lot }: { lot: Lot }): ReactElement {
           title="Scan into the lot"
           className="mx-4 mb-3"
           summary={<TotalsBar lot={lot} />}
-          onCard={(line, key = randomUUID()) =>
-            correctInLot(key, line) || addToLot(lot.id, key, line)
-          }
+          destination={{ kind: 'lot', id: lot.id, reopen: lot.status === 'offered' }}
         />
       )}
       <List
@@ -88,7 +87,8 @@ function LotBody({ lot }: { lot: Lot }): ReactElement {
 
 export function LotScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { query, lot, unsaved, delay } = useLot(id);
+  const { query, lot } = useLot(id);
+  const writes = [...newLot.usePending().filter(({ key }) => key === id), ...useLotWrites(id)];
   const [editing, setEditing] = useState(false);
   return (
     <Screen
@@ -107,13 +107,9 @@ export function LotScreen(): ReactElement {
       footer={
         lot && (
           <>
-            {unsaved > 0 && delay ? (
-              <Text variant="small" tone="loss" role="status">
-                {countOf(unsaved, 'change')} kept on this device, waiting to be saved. {delay}
-              </Text>
-            ) : null}
+            <WaitingChanges writes={writes} />
             <TotalsBar lot={lot} />
-            <LotActions lot={lot} saving={unsaved > 0} />
+            <LotActions lot={lot} saving={writes.some(({ state }) => state !== 'refused')} />
           </>
         )
       }

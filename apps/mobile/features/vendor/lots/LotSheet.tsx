@@ -1,17 +1,13 @@
-import {
-  createLot,
-  listLots,
-  lotFormSchema,
-  updateLot,
-  type Lot,
-  type LotForm,
-} from '@tcscan/contracts/lots';
+import { listLots, lotFormSchema, updateLot, type Lot, type LotForm } from '@tcscan/contracts/lots';
+import { totalsOf } from '@tcscan/contracts/offer';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FormField, FormNumberField, useZodForm } from '@/components/ui';
 import { useApiMutation } from '@/lib/api';
 import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
+import { newLot } from '../new-records';
 import { FormSheet } from '../parts';
 import { rememberLot } from './lot-queue';
 
@@ -19,20 +15,30 @@ const SAVING = { invalidates: [listLots], onSuccess: rememberLot, quiet: true };
 
 /** Starts a lot, or changes the terms of `lot`. */
 export function LotSheet({ lot, onClose }: { lot?: Lot; onClose: () => void }): ReactElement {
-  const { defaultBuyPct } = useUser();
-  const { currency } = useMoney();
+  const { id: userId, defaultBuyPct } = useUser();
+  const { currency, perDollar } = useMoney();
+  const [id] = useState(randomUUID);
   const form = useZodForm(lotFormSchema, {
     customerLabel: lot?.customerLabel ?? '',
     buyPct: lot?.buyPct ?? defaultBuyPct,
     useEstimates: lot?.useEstimates ?? false,
   });
-  const create = useApiMutation(createLot, SAVING);
   const update = useApiMutation(updateLot, SAVING);
 
-  async function save(body: LotForm): Promise<void> {
-    if (lot) await update.mutateAsync({ params: { id: lot.id }, body });
-    else router.push(`/lots/${(await create.mutateAsync({ body: { ...body, currency } })).id}`);
+  async function start(terms: LotForm): Promise<void> {
+    const label = `starting the lot of ${terms.customerLabel}`;
+    const started = await newLot.submit({ body: { ...terms, id, currency }, label }, id);
+    // Cards can go into it before the server has it.
+    if (!started)
+      rememberLot({
+        ...{ ...terms, id, userId, currency, perDollar, createdAt: new Date().toISOString() },
+        ...{ status: 'open', items: [], totals: totalsOf([]), dealId: null, dealVoided: false },
+      });
+    router.push(`/lots/${id}`);
   }
+
+  const save = (body: LotForm): Promise<unknown> =>
+    lot ? update.mutateAsync({ params: { id: lot.id }, body }) : start(body);
 
   return (
     <FormSheet

@@ -1,13 +1,11 @@
 import { hasAccess } from '@tcscan/contracts/account';
-import { isUndecided, listLots, type Lot } from '@tcscan/contracts/lots';
+import { listLots, type Lot } from '@tcscan/contracts/lots';
 import { router } from 'expo-router';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
-import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
-import { StackPlusIcon } from 'phosphor-react-native/src/icons/StackPlus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, Icon, Tappable, Text } from '@/components/ui';
-import type { ScannedCard } from '@/features/cards/scanned-card';
+import { Icon, Tappable, Text } from '@/components/ui';
+import { isSettled, type Scanned } from '@/features/scanned';
 import { useApiQuery } from '@/lib/api';
 import { useUser } from '@/lib/session/session';
 import { useVendorSelection } from '../selection';
@@ -17,19 +15,20 @@ import { TotalsBar } from './TotalsBar';
 
 // The Scan tab's part of a lot.
 
-const NEWEST_UNDECIDED = { query: { undecided: 'true', limit: 1 } } as const;
+const UNDECIDED = { query: { undecided: 'true' } } as const;
 
-/** The lot last opened on this device while it is undecided, or else the newest such lot. */
+const isOpen = ({ status }: Pick<Lot, 'status'>): boolean => status === 'open';
+
+/** The lot last opened on this device while it is open, or else the newest open one. */
 export function useOpenLot(): Lot | undefined {
   const pro = hasAccess(useUser(), 'pro');
   const chosenId = useVendorSelection((selection) => selection.lotId);
   const chosen = useLot(pro ? chosenId : null);
-  const lacksOne =
-    pro && (chosen.lot ? !isUndecided(chosen.lot) : !chosenId || chosen.query.isError);
-  const newest = useApiQuery(listLots, NEWEST_UNDECIDED, { enabled: lacksOne });
-  const fallback = useLot(lacksOne ? newest.data?.items[0]?.id : null);
+  const lacksOne = pro && (chosen.lot ? !isOpen(chosen.lot) : !chosenId || chosen.query.isError);
+  const newest = useApiQuery(listLots, UNDECIDED, { enabled: lacksOne });
+  const fallback = useLot(lacksOne ? newest.data?.items.find(isOpen)?.id : null);
   const { lot } = lacksOne ? fallback : chosen;
-  return lot && isUndecided(lot) ? lot : undefined;
+  return lot && isOpen(lot) ? lot : undefined;
 }
 
 export function OpenLotBar({ lot }: { lot: Lot }): ReactElement {
@@ -60,19 +59,21 @@ export function OpenLotBar({ lot }: { lot: Lot }): ReactElement {
   );
 }
 
-export function AddToLotButton({ scanned }: { scanned: ScannedCard }): ReactElement | null {
-  const lot = useOpenLot();
-  if (!lot) return null;
-  const { key, chosen, condition } = scanned;
-  const item = lot.items.find(({ id }) => id === key);
-  return (
-    <Button
-      compact
-      label={item ? 'In lot · Undo' : 'Add to lot'}
-      icon={item ? CheckIcon : StackPlusIcon}
-      variant={item ? 'outline' : 'primary'}
-      className="w-full"
-      onPress={() => (item ? removeItem(item) : addToLot(lot.id, key, { ...chosen, condition }))}
-    />
-  );
+export interface LotToggle {
+  inLot: boolean;
+  /** Absent once the card's lot has been offered or decided. */
+  toggle?: () => void;
+}
+
+/** A card that has gone into a lot stays that lot's, whichever one is open by now. */
+export function useLotToggle(record: Scanned): LotToggle | null {
+  const open = useOpenLot();
+  const { lot: own } = useLot(record.lotId);
+  const lot = record.lotId ? own : open;
+  if (!lot || !isSettled(record)) return null;
+  const inLot = lot.items.some(({ id }) => id === record.key);
+  if (!isOpen(lot)) return inLot ? { inLot } : null;
+  const toggle = (): void =>
+    inLot ? removeItem({ lotId: lot.id, id: record.key }) : addToLot(lot.id, record);
+  return { inLot, toggle };
 }

@@ -1,4 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { ApiError } from '@tcscan/contracts/client';
+import { copyOf } from '@tcscan/contracts/copy';
 import {
   addLotItem,
   getLot,
@@ -10,106 +12,136 @@ import {
   type LotItem,
 } from '@tcscan/contracts/lots';
 import { useMemo } from 'react';
-import { showError } from '@/components/ui';
-import { api, invalidate, keyOf, queryClient, useApiQuery } from '@/lib/api';
-import { countOf } from '@/lib/format';
-import { createOutbox } from '@/lib/queue';
-import { useUnsentWork } from '@/lib/session/unsent-work';
-import { withEdits, type CardCopy, type LineChanges, type LotEdit } from './lot-edits';
+import {
+  defineDestination,
+  followers,
+  revise,
+  scannedOf,
+  updateRecords,
+  type Settled,
+} from '@/features/scanned';
+import { changeReads, keyOf, queryClient, useApiQuery } from '@/lib/api';
+import { messageOf } from '@/lib/errors';
+import { announceFailure } from '@/lib/failures';
+import { defineWrite, outdate, type Attempt, type PendingWrite } from '@/lib/outbox';
+import { withEdits, type LineChanges, type LotEdit } from './lot-edits';
 
-// Edits of a lot's items show at once and reach the server in order, so a weak connection at a
-// show neither slows the counting nor drops a card.
+// Edits of a lot's items show at once and wait in the outbox, so a weak connection at a show
+// neither slows the counting nor drops a card. A scanned card's key is its item's id.
 
-const lotKey = (id: string): unknown[] => keyOf(getLot, { params: { id } });
+const lotRequest = (id: string) => ({ params: { id } });
 
 export function rememberLot(lot: Lot): void {
-  void queryClient.cancelQueries({ queryKey: lotKey(lot.id) });
-  queryClient.setQueryData(lotKey(lot.id), lot);
+  const queryKey = keyOf(getLot, lotRequest(lot.id));
+  void queryClient.cancelQueries({ queryKey });
+  queryClient.setQueryData(queryKey, lot);
 }
 
-async function deliver(edit: LotEdit, idempotencyKey: string): Promise<LotItem | null> {
-  const params = { id: edit.lotId, itemId: edit.itemId };
-  if (edit.kind === 'remove')
-    return api(removeLotItem, { params, idempotencyKey }).then(() => null);
-  if (edit.kind === 'add') {
-    const body = { id: edit.itemId, cardId: edit.line.card.id, condition: edit.line.condition };
-    return api(addLotItem, { params, body, idempotencyKey });
-  }
-  const { card, condition, offerOverride } = edit.line;
-  const body = { cardId: card?.id, condition, offerOverride };
-  return api(updateLotItem, { params, body, idempotencyKey });
+async function send(edit: LotEdit, { call }: Attempt): Promise<LotItem | null> {
+  const { lotId: id, itemId, onlyIfOpen } = edit;
+  const params = { id, itemId };
+  if (edit.kind === 'remove') return call(removeLotItem, { params }).then(() => null);
+  const { card, condition, language, unlistedVariant, slab } = edit.line;
+  const body = { cardId: card?.id, condition, language, unlistedVariant, slab, onlyIfOpen };
+  return edit.kind === 'add'
+    ? call(addLotItem, { params, body: { ...body, id: itemId, cardId: edit.line.card.id } })
+    : call(updateLotItem, { params, body: { ...body, offerOverride: edit.line.offerOverride } });
 }
 
-async function send(edit: LotEdit, idempotencyKey: string): Promise<void> {
-  const saved = await deliver(edit, idempotencyKey);
-  const queryKey = lotKey(edit.lotId);
-  const lot = queryClient.getQueryData<Lot>(queryKey);
-  // Reading the whole lot after each card would cost more with every card, so only when in doubt.
-  const inDoubt = lot?.status !== 'open' || queryClient.isFetching({ queryKey }) > 0;
-  await queryClient.cancelQueries({ queryKey });
-  const settled = saved ? { ...edit, line: saved } : edit;
-  queryClient.setQueryData<Lot>(queryKey, (known) => known && withEdits(known, [settled]));
-  if (inDoubt) void queryClient.invalidateQueries({ queryKey });
-  void queryClient.invalidateQueries({ queryKey: [...keyOf(listLots), 'pages'] });
-}
-
-const outbox = createOutbox<LotEdit>({
+const lotWrite = defineWrite<LotEdit, LotItem | null>({
   name: 'lot-edits',
-  version: 1,
+  label: (edit) =>
+    edit.kind === 'add' ? `adding ${edit.line.card.name} to a lot` : 'changing a card in a lot',
+  changes: ({ itemId }) => [`lot-item:${itemId}`],
+  needs: ({ lotId }) => [`lot:${lotId}`],
+  invalidates: [listLots],
   send,
-  onRefused(_, reason) {
-    showError(`A change to the lot was not saved. ${reason}`);
-    for (const { key, refusal } of outbox.letters()) if (refusal) outbox.discard(key);
-    void invalidate(getLot, listLots);
+  onSent(saved, edit) {
+    const request = lotRequest(edit.lotId);
+    const wasOpen = queryClient.getQueryData<Lot>(keyOf(getLot, request))?.status === 'open';
+    const done = saved ? { ...edit, line: saved } : edit;
+    const interrupted = changeReads<Lot>(getLot, (lot) => withEdits(lot, [done]), request);
+    // Reading the whole lot after each card would cost more with every card, so only when in doubt.
+    if (interrupted || !wasOpen) outdate(getLot);
+    if (edit.kind === 'add') updateRecords([edit.itemId], { lotConfirmed: true });
+  },
+  onRefused(error, { kind, itemId, onlyIfOpen }) {
+    outdate(getLot);
+    const gone = error instanceof ApiError && error.code === 'not_found';
+    const record = scannedOf(itemId);
+    // A correction is of no concern to a lot that never took the card.
+    if (kind !== 'add')
+      return (gone && (kind === 'remove' || onlyIfOpen)) || record?.lotId === null;
+    if (!record) return false;
+    if (record.lotId === null) return true;
+    updateRecords([itemId], { lotId: null, stranded: messageOf(error), removed: false });
+    announceFailure(`${record.chosen?.card.name} waits in your scanned cards. ${messageOf(error)}`);
+    return true;
   },
 });
 
-export function addToLot(lotId: string, itemId: string, line: CardCopy): void {
-  outbox.add({ kind: 'add', lotId, itemId, line });
+/** As the device knows it, with the edits that are still on their way. */
+export function lotOf(id: string): Lot | undefined {
+  const lot = queryClient.getQueryData<Lot>(keyOf(getLot, lotRequest(id)));
+  return lot && withEdits(lot, lotWrite.jobs());
+}
+
+export function addToLot(lotId: string, record: Settled, onlyIfOpen = true): void {
+  const { key: itemId, chosen, copy } = record;
+  lotWrite.add({ kind: 'add', lotId, itemId, onlyIfOpen, line: { ...chosen, ...copyOf(copy) } });
+  updateRecords([itemId], { lotId, lotConfirmed: false });
 }
 
 export function changeItem({ lotId, id }: LotItem, line: LineChanges): void {
-  outbox.add({ kind: 'change', lotId, itemId: id, line });
+  lotWrite.add({ kind: 'change', lotId, itemId: id, line });
+  const { card, prices, estimates, slabValue, condition, language, unlistedVariant, slab } = line;
+  const chosen = card && prices && { card, prices, estimates, slabValue };
+  if (scannedOf(id)?.lotId === lotId)
+    revise(id, { chosen, condition, language, unlistedVariant, slab }, 'lot');
 }
 
-export function removeItem({ lotId, id }: LotItem): void {
-  outbox.add({ kind: 'remove', lotId, itemId: id });
+export function removeItem({ lotId, id }: Pick<LotItem, 'lotId' | 'id'>): void {
+  lotWrite.add({ kind: 'remove', lotId, itemId: id });
+  const to = scannedOf(id)?.destination;
+  updateRecords([id], { lotId: null, ...(to?.kind === 'lot' && !to.inList && { removed: true }) });
 }
 
-/** A scan's key is its item's id, so a correction of the scan corrects the lot. False if it is in none. */
-export function correctInLot(key: string, line: CardCopy): boolean {
-  const edits = outbox.letters().map(({ job }) => job);
-  const items = queryClient
-    .getQueriesData<Lot>({ queryKey: [getLot.path] })
-    .flatMap(([, lot]) => (lot && isUndecided(lot) ? withEdits(lot, edits).items : []))
-    .filter(({ id }) => id === key);
-  for (const item of items)
-    if (item.cardId !== line.card.id || item.condition !== line.condition) changeItem(item, line);
-  return items.length > 0;
-}
+defineDestination('lot', {
+  refusalOf({ id, reopen }) {
+    const lot = lotOf(id);
+    if (!lot || lot.status === 'open' || (reopen && isUndecided(lot))) return null;
+    return `The lot of ${lot.customerLabel} has been ${lot.status} since.`;
+  },
+  receive: (record, { id, reopen }) => addToLot(id, record, !reopen),
+});
+
+followers.set('lot', {
+  follow({ key: itemId, lotId, chosen: priced }, { chosen, quantity: _, ...copy }) {
+    const lot = lotId ? lotOf(lotId) : undefined;
+    const line = { ...copy, ...chosen, ...(copy.slab && { slabValue: priced.slabValue }) };
+    if (!lotId || (lot && !isUndecided(lot)) || Object.keys(line).length === 0) return;
+    lotWrite.add({ kind: 'change', lotId, itemId, line, onlyIfOpen: true });
+  },
+  release(records) {
+    const items = records.flatMap(({ key, lotId }) => (lotId ? [{ id: key, lotId }] : []));
+    items.forEach(removeItem);
+    return () => {
+      for (const { id, lotId } of items) addToLot(lotId, scannedOf(id) as Settled);
+    };
+  },
+});
 
 interface LotView {
   query: UseQueryResult<Lot>;
   /** With the edits that are still on their way. */
   lot: Lot | undefined;
-  unsaved: number;
-  /** Why they have not arrived. */
-  delay: string | null;
 }
 
 export function useLot(id: string | null | undefined): LotView {
-  const query = useApiQuery(getLot, { params: { id: id ?? '' } }, { enabled: Boolean(id) });
-  const letters = outbox.usePending();
-  const { data } = query;
-  const view = useMemo(() => {
-    const edits = letters.map(({ job }) => job).filter(({ lotId }) => lotId === id);
-    return { lot: data && withEdits(data, edits), unsaved: edits.length };
-  }, [data, id, letters]);
-  return { ...view, query, delay: outbox.useDelay() };
+  const query = useApiQuery(getLot, lotRequest(id ?? ''), { enabled: Boolean(id) });
+  const [{ data }, edits] = [query, lotWrite.useJobs()];
+  return { query, lot: useMemo(() => data && withEdits(data, edits), [data, edits]) };
 }
 
-export function useLotSync(): void {
-  outbox.useDelivery();
-  const waiting = outbox.usePending().length;
-  useUnsentWork(waiting > 0 ? `${countOf(waiting, 'change')} to a lot would be lost.` : null);
-}
+export const useLotWrites = (id: string): PendingWrite[] =>
+  lotWrite.usePending().filter(({ job }) => job.lotId === id);

@@ -1,5 +1,4 @@
 import {
-  addExpense,
   EXPENSE_CATEGORIES,
   getShow,
   listExpenses,
@@ -10,10 +9,12 @@ import {
   type ExpenseCategory,
   type Show,
 } from '@tcscan/contracts/shows';
+import { randomUUID } from 'expo-crypto';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { WaitingChanges } from '@/components/shell/WaitingChanges';
 import {
   Button,
   confirm,
@@ -30,6 +31,7 @@ import {
 } from '@/components/ui';
 import { useApiMutation, useApiQuery } from '@/lib/api';
 import { formatBooked } from '../amounts';
+import { newExpense } from '../new-records';
 import { FormSheet } from '../parts';
 
 const CHANGED = [listExpenses, getShow, listShows];
@@ -41,13 +43,20 @@ const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({ value, label: name
 function ExpenseSheet({ show, onClose }: { show: Show; onClose: () => void }): ReactElement {
   const form = useZodForm(newExpenseSchema, { category: 'table', note: '' });
   const { field: category } = useController({ control: form.control, name: 'category' });
-  const add = useApiMutation(addExpense, { invalidates: CHANGED, quiet: true });
+  const [id] = useState(randomUUID);
+  const labelOf = ({ amount, category }: Pick<Expense, 'amount' | 'category'>): string =>
+    `${formatBooked(amount, show)} for ${category}`;
   return (
     <FormSheet
       title="New expense"
       action="Save expense"
       form={form}
-      save={(body) => add.mutateAsync({ params: { id: show.id }, body })}
+      save={(body) =>
+        newExpense.submit(
+          { params: { id: show.id }, body: { ...body, id }, label: labelOf(body) },
+          id,
+        )
+      }
       onClose={onClose}
     >
       <Select
@@ -67,6 +76,12 @@ export function Expenses({ show }: { show: Show }): ReactElement {
   const expenses = useApiQuery(listExpenses, { params }, { staleTime: 0 });
   const remove = useApiMutation(removeExpense, { invalidates: CHANGED });
   const [adding, setAdding] = useState(false);
+  const waiting = newExpense
+    .usePending()
+    .filter(
+      ({ key, job }) =>
+        job.params.id === show.id && !expenses.data?.items.some(({ id }) => id === key),
+    );
   const active = show.status === 'active';
 
   async function askToDelete({ id, category, amount }: Expense): Promise<void> {
@@ -109,8 +124,11 @@ export function Expenses({ show }: { show: Show }): ReactElement {
         />
       }
     >
+      <WaitingChanges writes={waiting} />
       <QueryView query={expenses} loading={<Skeleton className="h-13" />}>
-        {({ items }) => (items.length > 0 ? items.map(rowOf) : <Text tone="soft">None.</Text>)}
+        {({ items }) =>
+          items.length + waiting.length > 0 ? items.map(rowOf) : <Text tone="soft">None.</Text>
+        }
       </QueryView>
       {adding && <ExpenseSheet show={show} onClose={() => setAdding(false)} />}
     </Section>

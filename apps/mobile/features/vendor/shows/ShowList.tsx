@@ -1,16 +1,20 @@
 import { createShow, listShows } from '@tcscan/contracts/shows';
 import { lightFormat } from 'date-fns/lightFormat';
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import type { z } from 'zod';
+import { WaitingChanges } from '@/components/shell/WaitingChanges';
 import { Button, EmptyState, Field, FormField, PagedList, Row, useZodForm } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
-import { useApiMutation, usePagedQuery } from '@/lib/api';
+import { usePagedQuery } from '@/lib/api';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
 import { formatBooked } from '../amounts';
+import { newShow } from '../new-records';
 import { FormSheet, RowAmount } from '../parts';
 import { DayPicker } from './DayPicker';
 import { selectShow } from './ShowSelect';
@@ -20,23 +24,18 @@ function NewShowSheet({ onClose }: { onClose: () => void }): ReactElement {
   const [today] = useState(() => lightFormat(new Date(), 'yyyy-MM-dd'));
   const form = useZodForm(createShow.body, { name: '', startDate: today, currency });
   const { field: day, fieldState } = useController({ control: form.control, name: 'startDate' });
-  const create = useApiMutation(createShow, {
-    invalidates: [listShows],
-    quiet: true,
-    onSuccess(show) {
-      // One that is only planned must not start collecting today's deals.
-      if (show.startDate === today) selectShow(show);
-      router.push(`/shows/${show.id}`);
-    },
-  });
+  const [id] = useState(randomUUID);
+
+  async function create(show: z.output<typeof createShow.body>): Promise<void> {
+    const label = `creating the show ${show.name}`;
+    const created = await newShow.submit({ body: { ...show, id }, label }, id);
+    // One that is only planned must not start collecting today's deals.
+    if (show.startDate === today) selectShow({ id, name: show.name });
+    if (created) router.push(`/shows/${id}`);
+  }
+
   return (
-    <FormSheet
-      title="New show"
-      action="Create show"
-      form={form}
-      save={(body) => create.mutateAsync({ body })}
-      onClose={onClose}
-    >
+    <FormSheet title="New show" action="Create show" form={form} save={create} onClose={onClose}>
       <FormField control={form.control} name="name" label="Name" autoFocus />
       <Field label="Start date" error={fieldState.error?.message}>
         <DayPicker label="Start date" value={day.value} onChange={day.onChange} />
@@ -57,6 +56,7 @@ export function ShowList(): ReactElement {
       />
       <PagedList
         query={usePagedQuery(listShows)}
+        header={<WaitingChanges writes={newShow.usePending()} />}
         keyExtractor={({ id }) => id}
         empty={
           <EmptyState

@@ -8,6 +8,7 @@ import { Button, confirm, PagedList, QueryView, Section, Switch, Text } from '@/
 import { joinFacts } from '@/features/cards/describe';
 import { useApiMutation, useApiQuery, usePagedQuery } from '@/lib/api';
 import { countOf, formatDate, formatDateTime } from '@/lib/format';
+import { useOutbox } from '@/lib/outbox';
 import { formatBooked } from '../amounts';
 import { DealRow } from '../deals/deal-parts';
 import { Figure } from '../parts';
@@ -75,6 +76,10 @@ export function ShowScreen(): ReactElement {
     invalidates: [getShow, listShows, listDeals, listExpenses],
   });
   const show = query.data;
+  // A closed show would refuse them.
+  const unsent = useOutbox(({ writes }) =>
+    writes.some(({ needs, state }) => state !== 'refused' && needs.includes(`show:${id}`)),
+  );
 
   async function askToClose(): Promise<void> {
     const agreed = await confirm({
@@ -93,7 +98,12 @@ export function ShowScreen(): ReactElement {
       scroll={false}
       footer={
         show?.status === 'active' && (
-          <Button label="Close show" loading={close.isPending} onPress={askToClose} />
+          <Button
+            label={unsent ? 'Waiting for unsent changes' : 'Close show'}
+            disabled={unsent}
+            loading={close.isPending}
+            onPress={askToClose}
+          />
         )
       }
     >

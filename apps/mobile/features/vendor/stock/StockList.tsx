@@ -5,7 +5,6 @@ import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EmptyState, PagedList, TextField } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
-import { rememberPrices } from '@/features/cards/price-cache';
 import { TYPING_PAUSE_MS } from '@/features/search/useSearchBox';
 import { usePagedQuery } from '@/lib/api';
 import { formatBooked } from '../amounts';
@@ -17,8 +16,7 @@ export function StockList({ onPick }: { onPick?: (item: StockItem) => void }): R
   const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
   const stock = usePagedQuery(listStock, { query: { q } }, { keepPrevious: true, staleTime: 0 });
 
-  function showDetail({ card, prices }: StockItem): void {
-    rememberPrices([{ card, prices }], stock.dataUpdatedAt);
+  function showDetail({ card }: StockItem): void {
     showCardDetail(card);
   }
 
