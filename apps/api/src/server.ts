@@ -38,6 +38,7 @@ export function startServer(services: Services, hostname: string, tls?: Tls): Se
       await jobs.work();
       await services.scanner.start(settings.SCAN_WORKERS, onProgress);
       services.pictureIndex.watch();
+      await services.scanner.loadNames();
     },
     async stop() {
       const listener = app.server;

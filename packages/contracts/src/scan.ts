@@ -52,11 +52,15 @@ export type CardCorners = z.infer<typeof cornersSchema>;
 
 export const identificationSchema = z.object({
   candidates: z.array(candidateSchema),
-  /** How many printings share the top candidate's artwork, itself included. */
+  /** How many printings have, or may have, the top candidate's artwork, itself included. */
   twinCount: z.number(),
   /** The likely reason, when nothing was recognized. */
   failure: z.enum(SCAN_FAILURES).nullable(),
   seen: seenSchema,
+  /** Where the top candidates differ, in fractions of the card as `corners` outlines it. */
+  difference: z
+    .object({ x: z.number(), y: z.number(), width: z.number(), height: z.number() })
+    .nullish(),
 });
 export type Identification = z.infer<typeof identificationSchema>;
 

@@ -1,26 +1,53 @@
+import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import { decodePhoto } from './decode';
 import { workingLayersOf } from './image/layers';
-import { cornersOf } from './image/pose';
+import { cornersOf, type Pose, upsideDown } from './image/pose';
 import { IndexReader } from './index/reader';
-import { asPrinted } from './index/thumbnail';
-import { confidenceCeiling, LONE_PRINTING, PICKER } from './match/confidence';
+import { confidenceCeiling, PICKER } from './match/confidence';
 import { diagnose } from './match/diagnose';
+import { isArtworkInView } from './match/evidence';
 import { Search } from './match/search';
 import { Outlines } from './outline/outlines';
-import { rankTwins } from './twins/rank';
-import type { PictureLoader, Recognition, SearchScope } from './types';
+import type { Contest } from './printing/contest';
+import { identifyByArtwork, identifyByPrint, isNumberFound, type Scene } from './printing/identify';
+import { matchesOf } from './printing/matches';
+import type { CardGuess } from './printing/read-name';
+import { weighHints } from './printing/weigh-facts';
+import type { Catalog, Hints, PictureLoader, Recognition, RgbImage, SearchScope } from './types';
 
-const MOST_MATCHES = 5;
+export interface RecognizeOptions {
+  hints?: Hints;
+  /** Where the card may lie, in place of the usual search. */
+  poses?: Pose[];
+  /** Is shown the printings' evidence, for fitting its weights. */
+  onContest?: (contest: Contest) => void;
+}
+
+const OUTLINES_READ = 2;
+
+/** Where to look for a name: on the frame that fitted best, then in the best outlines. */
+function cardGuesses(search: Search | null, outlines: Outlines, poses?: Pose[]): CardGuess[] {
+  const outlined =
+    poses?.slice(0, 1) ?? outlines.thorough.slice(0, OUTLINES_READ).map(({ pose }) => pose);
+  const frame = search?.bestFrame;
+  const unframed = outlined.flatMap((pose) => [pose, upsideDown(pose)]).map((pose) => ({ pose }));
+  return frame ? [frame, ...unframed] : unframed;
+}
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
 export class Recognizer {
   private constructor(
-    private readonly index: IndexReader,
+    readonly index: IndexReader,
     private readonly loadPicture: PictureLoader,
+    private readonly catalog: Catalog,
   ) {}
 
-  static async open(dir: string, loadPicture: PictureLoader): Promise<Recognizer> {
-    const recognizer = new Recognizer(new IndexReader(dir), loadPicture);
+  static async open(
+    dir: string,
+    loadPicture: PictureLoader,
+    catalog: Catalog,
+  ): Promise<Recognizer> {
+    const recognizer = new Recognizer(new IndexReader(dir), loadPicture, catalog);
     await recognizer.refresh();
     return recognizer;
   }
@@ -30,37 +57,67 @@ export class Recognizer {
     this.index.refresh();
   }
 
-  async recognize(bytes: Uint8Array, scope: SearchScope): Promise<Recognition> {
-    const image = await decodePhoto(bytes);
+  async recognize(
+    bytes: Uint8Array,
+    scope: SearchScope,
+    options?: RecognizeOptions,
+  ): Promise<Recognition> {
+    return this.recognizeImage(await decodePhoto(bytes), scope, options);
+  }
+
+  async recognizeImage(
+    image: RgbImage,
+    scope: SearchScope,
+    { hints = {}, poses, onContest }: RecognizeOptions = {},
+  ): Promise<Recognition> {
     const photo = workingLayersOf(image);
     const outlines = new Outlines(photo);
-    const finding = this.index.projection && new Search(this.index, scope, photo).run(outlines);
-    if (!finding || finding.evidence.chance < PICKER) {
+    const search = this.index.projection && new Search(this.index, scope, photo);
+    const found = search?.run(outlines, poses);
+    const finding = found && found.evidence.chance >= PICKER ? found : null;
+    const scene: Scene = {
+      image,
+      photo,
+      scope,
+      catalog: this.catalog,
+      loadPicture: this.loadPicture,
+      label: [],
+    };
+    const size: Recognition['size'] = [image.width, image.height];
+
+    const identified = finding
+      ? await identifyByArtwork(scene, finding)
+      : await identifyByPrint(scene, cardGuesses(search, outlines, poses));
+    if (!identified || identified.chance < PICKER) {
+      const failure = diagnose(photo, outlines.thorough[0]);
       return {
         matches: [],
         twinCount: 0,
         corners: null,
-        failure: diagnose(photo, outlines.thorough[0]),
+        size,
+        difference: null,
+        seen: NOTHING_SEEN,
+        failure,
       };
     }
-    const group = [finding.picture.reference, ...finding.family.twins];
-    const { loadPicture } = this;
-    const ranked =
-      group.length === 1
-        ? [{ id: group[0].id, probability: LONE_PRINTING }]
-        : await rankTwins({ image, photo, pose: finding.pose, twins: group, loadPicture });
-    const printing = this.index.picture(ranked[0].id) ?? finding.picture;
-    const ceiling = confidenceCeiling(photo, outlines, finding, printing);
-    const share = Math.min(finding.evidence.chance, ceiling / ranked[0].probability);
-    const matches = ranked.slice(0, MOST_MATCHES).map(({ id, probability }, place) => ({
-      id,
-      // The artwork is known, so the picker opens however many twins share the chance.
-      confidence: Math.max(share * probability, place === 0 ? PICKER : 0),
-    }));
+
+    const { contest, print, pose } = identified;
+    onContest?.(contest);
+    weighHints(contest, hints);
+    const { printing } = contest.leader;
+    const own =
+      finding &&
+      printing.pictureIds.map((id) =>
+        id === finding.picture.reference.id ? finding.picture : this.index.picture(id),
+      )[0];
+    const ceiling = finding
+      ? confidenceCeiling(photo, outlines, finding, own ?? null, isNumberFound(contest))
+      : 1;
     return {
-      matches,
-      twinCount: group.length,
-      corners: cornersOf(asPrinted(finding.pose, finding.picture.thumbnail)),
+      ...matchesOf(identified, ceiling, finding !== null && isArtworkInView(finding.comparison)),
+      corners: pose && cornersOf(pose),
+      size,
+      seen: { ...NOTHING_SEEN, number: print.numberSeen(printing) },
       failure: null,
     };
   }

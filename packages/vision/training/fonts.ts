@@ -18,7 +18,8 @@ export type Typeface = Map<string, Glyph>;
 /** Symbols, hairlines and handwriting are not what cards are set in. */
 const UNSUITABLE = /Hairline|Thin|ExtraLight|D050000L|Symbols|Z003|_K\.|Libertine_I\.|Mono|Coding/;
 /** Look-alikes of the faces that most cards use, which are drawn more often. */
-const COMMON = /Gillius|Cabin|Spartan|Gothic-|Charis|P052|Caladea|OpenSans-(Semi|Reg|Bold\.)/;
+const COMMON =
+  /Gillius|Cabin|Spartan|Gothic-|Charis|P052|Caladea|NimbusSans-|LiberationSerif-Bold|OpenSans-(Semi|Reg|Bold\.)/;
 
 function star(): Path {
   const path = new Path();

@@ -70,8 +70,8 @@ function setLine(
     const face = pick(faces[script]);
     const height = capHeight * between(0.88, 1.12);
     const sy = height / CAP_HEIGHT;
-    const sx = Math.max(0.36, sy * between(0.74, 1.15));
-    const tracking = chance(0.2) ? between(0, 2) : between(-0.3, 0.4);
+    const sx = Math.max(0.36, sy * between(0.72, chance(0.2) ? 1.45 : 1.15));
+    const tracking = chance(0.2) ? between(0, 2) : between(-0.5, 0.4);
     const slant = 0.05 * bell();
     const smallCaps = script === 'latin' && chance(0.08);
     const base = middle + height / 2 + 0.4 * bell();
@@ -142,7 +142,7 @@ function ground(middle: number, capHeight: number, slope: number): Float32Array 
   const data = new Float32Array(WIDTH * HEIGHT);
   for (const [grain, strength] of [
     [between(20, 70), 0.3],
-    [between(2, 9), chance(0.3) ? 0.2 : 0.04],
+    [between(2, 9), chance(0.25) ? 0.16 : 0.03],
   ]) {
     const coarse = blankPlane(Math.ceil(WIDTH / grain) + 1, Math.ceil(HEIGHT / grain) + 1, 1);
     const amount = strength * random();
@@ -164,7 +164,7 @@ function ground(middle: number, capHeight: number, slope: number): Float32Array 
     const near = middle + side * (capHeight / 2 + between(1, 8));
     const far = near + side * (chance(0.5) ? between(1, 3) : 20);
     const [left, right] = chance(0.7) ? [0, WIDTH] : [between(-90, 120), between(120, 280)];
-    fill(left, right, Math.min(near, far), Math.max(near, far), between(-1.2, 1.6));
+    fill(left, right, Math.min(near, far), Math.max(near, far), between(-1, 1.3));
   }
   if (chance(0.3)) {
     const left = between(-20, WIDTH);
@@ -191,7 +191,7 @@ function addClutter(ink: Float32Array, labels: Label[]): void {
 
 /** A printed line, as the camera's sensor takes it. `ease` runs from 1, all sharp, to 0. */
 function expose(faces: Faces, ease: number): Strip {
-  const capHeight = between(9, 14.5);
+  const capHeight = between(8.5, 15);
   const middle = HEIGHT / 2 + clamp(1.6 * bell(), -4, 4);
   const slope = 0.009 * bell();
   let ink: Float32Array = new Float32Array(WIDTH * HEIGHT);
@@ -200,9 +200,9 @@ function expose(faces: Faces, ease: number): Strip {
     if (chance(0.35))
       setLine(ink, faces, middle + side * capHeight * between(1.35, 2), capHeight, slope);
   }
-  const weight = between(0.9, 1.5);
-  if (chance(0.3)) ink = blur(ink, 0.5, 0.5).map((level) => Math.min(1, level * weight));
-  const outline = chance(0.15) ? blur(ink, 1.1, 1.1) : null;
+  const weight = between(0.9, 1.9);
+  if (chance(0.4)) ink = blur(ink, 0.5, 0.5).map((level) => Math.min(1, level * weight));
+  const outline = chance(0.12) ? blur(ink, 1.1, 1.1) : null;
   addClutter(ink, labels);
   const scene = ground(middle, capHeight, slope);
   const behind = outline ? between(0.2, 1) : 0;
@@ -214,8 +214,8 @@ function expose(faces: Faces, ease: number): Strip {
   const seenHeight = 4.2 + 9 * ease + 10 * random() ** 2;
   const scale = Math.min(1, seenHeight / capHeight);
   const softness = Math.min(
-    0.17 * capHeight,
-    between(0.3, 0.75) / scale + (chance(0.25 * (1 - ease)) ? random() : 0),
+    0.145 * capHeight,
+    between(0.28, 0.65) / scale + (chance(0.18 * (1 - ease)) ? random() : 0),
   );
   const soft = blur(scene, softness * between(0.75, 1.2), softness * between(0.75, 1.2));
   if (chance(0.08)) {
@@ -228,8 +228,8 @@ function expose(faces: Faces, ease: number): Strip {
     Math.round(WIDTH * scale),
     Math.round(HEIGHT * scale),
   );
-  const contrast = pick([-1, 1, -1]) * between(22, 150);
-  const paper = 128 - contrast / 2 + between(-45, 45);
+  const contrast = pick([-1, 1, -1]) * between(32, 170);
+  const paper = 128 - contrast / 2 + between(-38, 38);
   const noise = 0.5 + Math.abs(contrast) * 0.07 * random() ** 2;
   for (let at = 0; at < plane.data.length; at++)
     plane.data[at] = paper + contrast * plane.data[at] + noise * bell();
@@ -253,7 +253,7 @@ export async function drawStrips(faces: Faces, count: number, ease: number): Pro
   });
   const jpeg = await sharp(sheet, { raw: { width: WIDTH, height: pitch * count, channels: 1 } })
     .toColourspace('b-w')
-    .jpeg({ quality: whole(60, 95), optimiseCoding: false })
+    .jpeg({ quality: whole(68, 96), optimiseCoding: false })
     .toBuffer();
   const saved = await sharp(jpeg).toColourspace('b-w').raw().toBuffer();
   return strips.map(({ plane, labels }, index) => {

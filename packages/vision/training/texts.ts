@@ -36,7 +36,8 @@ const NUMBERS: (() => string)[] = [
   () => `${code()}-${some(CAPITALS, 2, 2)}${digits(3, 3)}`,
   () => `${code()}${pick([' • ', '•', ' ★ ', '★', ' '])}${some(CAPITALS, 2, 2)}`,
   () => `${pick(['©', '© ', '#', ''])}${digits(1, 4)}${pick(['', '-', '.', ', '])}${digits(0, 4)}`,
-  () => digits(1, 10),
+  () => digits(1, 13),
+  () => digits(1, 2) + pick(['', '.5']),
   () => code() + digits(0, 3),
 ];
 
@@ -46,8 +47,8 @@ export type Script = 'latin' | 'japanese' | 'korean' | 'cyrillic';
 export function phrase(): { text: string; script: Script } {
   const kind = random();
   const words = (make: () => string): string => Array.from({ length: whole(1, 4) }, make).join(' ');
-  if (kind < 0.62) return { text: pick(NUMBERS)(), script: 'latin' };
-  if (kind < 0.86) return { text: words(word), script: 'latin' };
+  if (kind < 0.6) return { text: pick(NUMBERS)(), script: 'latin' };
+  if (kind < 0.83) return { text: words(word), script: 'latin' };
   if (kind < 0.955) return { text: words(word).toUpperCase(), script: 'latin' };
   if (kind < 0.98) {
     return { text: words(() => some(chance(0.6) ? KANA : HAN, 1, 4)), script: 'japanese' };

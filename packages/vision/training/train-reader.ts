@@ -61,7 +61,7 @@ for (let step = 1, loss = 0, characters = 0; step <= steps; step++) {
   const strips = await drawStrips(faces, batch, options.from ? 0 : Math.max(0, 1 - step / 300));
   for (let at = 0; at < batch; at += AT_ONCE) loss += learn(strips.slice(at, at + AT_ONCE));
   for (const { labels } of strips) characters += labels.length;
-  const rate = peakRate * Math.min(step / 20, 1, 0.02 + (1.4 * (steps - step)) / steps);
+  const rate = peakRate * Math.min(step / 20, 1, 0.02 + (1.1 * (steps - step)) / steps);
   for (const layer of layers) layer.update(rate);
   if (step % REPORT_EVERY === 0 || step === steps) {
     const seconds = Math.round(process.uptime());

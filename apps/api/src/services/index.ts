@@ -60,7 +60,7 @@ export function createServices(platform: Platform) {
 
   const scanner = new Scanner(platform, pictureIndex);
   const scanHistory = new ScanHistory(db, cards, media);
-  const scanning = new Scanning(db, scanner, new Candidates(db, cards), media, scanHistory);
+  const scanning = new Scanning(db, scanner, new Candidates(cards), media, scanHistory);
 
   const binders = new Binders(db);
   const entries = new Entries(db, cards, binders);

@@ -11,9 +11,7 @@ import { type Finding, middleOf, upstages } from './search';
 /** From here the user is asked to choose; below it the card is not recognised. */
 export const PICKER = 0.3;
 /** The most that a result with a reason for doubt may claim: it still opens the picker. */
-const DOUBTFUL = 0.5;
-/** The catalog may lack the printing and hold only another one with the same artwork. */
-export const LONE_PRINTING = 0.98;
+export const DOUBTFUL = 0.5;
 
 const OTHER_BORDER = 0.65;
 const NEAR_BLANK_AGREEMENT = 0.75;
@@ -48,23 +46,21 @@ function isUpstaged(photo: Layers, { pose }: Finding, outlines: Outlines): boole
   });
 }
 
-/** The most confidence that the finding can support, whichever twin `printing` is. */
+/** The most confidence that the finding can support, given the likeliest printing's picture. */
 export function confidenceCeiling(
   photo: Layers,
   outlines: Outlines,
   finding: Finding,
-  printing: Picture,
+  printing: Picture | null,
+  numberFound: boolean,
 ): number {
   // A twin that won on its own marks need not share the frame of the picture that was matched.
-  const matched = printing.reference.id === finding.picture.reference.id;
-  if (
+  const matched = printing?.reference.id === finding.picture.reference.id;
+  const looksUnlike = (): boolean =>
     (matched && !hasSameFrame(finding.comparison)) ||
     isUnclearBlank(finding) ||
-    hasOtherBorder(photo, finding, printing.thumbnail) ||
-    isUpstaged(photo, finding, outlines)
-  ) {
-    return DOUBTFUL;
-  }
+    (printing !== null && hasOtherBorder(photo, finding, printing.thumbnail));
+  if ((!numberFound && looksUnlike()) || isUpstaged(photo, finding, outlines)) return DOUBTFUL;
   // Name and text alone do not rule out an alternate artwork.
   return DOUBTFUL + (1 - DOUBTFUL) * ramp(finding.evidence.artwork, 0.33, 0.45);
 }

@@ -1,3 +1,4 @@
+import fitted from '../fitted.json';
 import type { Layers } from '../image/layers';
 import { weightedMean } from '../image/linear';
 import type { Pose } from '../image/pose';
@@ -22,6 +23,8 @@ export interface Comparison {
 export interface Evidence {
   /** The chance that the photo shows the reference's artwork. */
   chance: number;
+  /** What that rests on, with the colour. */
+  agreement: number;
   artwork: number;
   rest: number;
   /** How many blocks' worth of artwork that rests on. */
@@ -34,10 +37,14 @@ const REST_WEIGHT = 0.25;
 export const NEAR_BLANK = 8;
 /** As if this many more blocks had been seen and said nothing, so that a few cannot convince. */
 const DOUBT_BLOCKS = 4;
-/** A logistic regression on simulated photos, with and without their card in the index. */
-const LOG_ODDS = { base: -12, agreement: 23, colour: 5 };
+/** A logistic regression on photos with and without their card in the index. */
+const LOG_ODDS = fitted.artwork;
 /** Low enough for a foil in another language. */
 const SAME_FRAME = 0.5;
+/** More than a reprint in the game's next frame reaches. */
+const CLEAR_FRAME = 0.66;
+const BLOCK_IN_VIEW = 0.25;
+const ARTWORK_IN_VIEW = 0.8;
 
 export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparison {
   const { thumbnail } = likeness;
@@ -75,6 +82,7 @@ function evidenceAgainst(comparison: Comparison, difference?: Float32Array): Evi
     LOG_ODDS.base + LOG_ODDS.agreement * agreement + LOG_ODDS.colour * comparison.colour;
   return {
     chance: 1 / (1 + Math.exp(-logOdds)),
+    agreement,
     artwork: inside.agreement,
     rest: outside.agreement,
     blocks: inside.blocks,
@@ -91,4 +99,14 @@ export function weigh(comparison: Comparison, differences: Float32Array[] = []):
 /** False when the artwork may be the same but the card around it is another. */
 export function hasSameFrame({ frame, colour }: Comparison): boolean {
   return (2 * frame + colour) / 3 >= SAME_FRAME;
+}
+
+export function hasClearFrame({ frame }: Comparison): boolean {
+  return frame >= CLEAR_FRAME;
+}
+
+/** False when glare or a finger hides enough of the artwork to hide a stamp. */
+export function isArtworkInView({ agreement, artwork }: Comparison): boolean {
+  const shown = agreement.map((each) => Number(each >= BLOCK_IN_VIEW));
+  return weightedMean(shown, artwork) >= ARTWORK_IN_VIEW;
 }

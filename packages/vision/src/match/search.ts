@@ -10,11 +10,12 @@ import {
 } from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
+import { asPrinted } from '../index/thumbnail';
 import type { Outlines } from '../outline/outlines';
 import type { Corners, SearchScope } from '../types';
 import { compare, type Comparison, type Evidence, hasSameFrame, weigh } from './evidence';
 import { type Family, findFamily } from './family';
-import { guessPoses } from './guesses';
+import { guessPoses, type Round } from './guesses';
 import { Likeness } from './likeness';
 
 export interface Finding {
@@ -32,6 +33,7 @@ interface Lead extends Hit {
 const CERTAIN = 0.97;
 const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
+const GIVEN_TRIES = 4;
 /** Below these, a lead is not worth the next, dearer step. */
 const FITS_A_FRAME = 0.22;
 const WORTH_WEIGHING = 0.05;
@@ -59,6 +61,8 @@ export function upstages(photo: Layers, pose: Pose, found: Pose): boolean {
 
 /** One photo's search: guess where the card is, look the guess up, align, weigh the evidence. */
 export class Search {
+  /** Of the pictures tried, the one that fitted best. Even another card's shows the frame and game. */
+  bestFrame: { pose: Pose; game: string; fit: number } | null = null;
   private best: Finding | null = null;
   private readonly tried = new Map<number, Corners[]>();
   private readonly lookedUp: Corners[] = [];
@@ -70,8 +74,12 @@ export class Search {
     private readonly photo: Layers,
   ) {}
 
-  run(outlines: Outlines): Finding | null {
-    for (const { poses, tries, longShots } of guessPoses(this.photo, outlines)) {
+  /** `given` are the only poses to try. */
+  run(outlines: Outlines, given?: Pose[]): Finding | null {
+    const rounds: Iterable<Round> = given
+      ? [{ poses: given, tries: GIVEN_TRIES }]
+      : guessPoses(this.photo, outlines);
+    for (const { poses, tries, longShots } of rounds) {
       const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
       const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
       for (let left = tries; left > 0 && leads.length > 0;) {
@@ -119,7 +127,15 @@ export class Search {
     const earlier = this.tried.get(lead.id) ?? [];
     this.tried.set(lead.id, [...earlier, cornersOf(lead.pose), cornersOf(pose)]);
     if (!(fit >= FITS_A_FRAME)) return [];
-    this.examine(picture, likeness, likeness.settle(this.photo, pose).pose);
+    const settled = likeness.settle(this.photo, pose).pose;
+    if (fit > (this.bestFrame?.fit ?? 0)) {
+      this.bestFrame = {
+        pose: asPrinted(settled, picture.thumbnail),
+        game: picture.reference.game,
+        fit,
+      };
+    }
+    this.examine(picture, likeness, settled);
     return this.lookUp(pose, 1);
   }
 

@@ -1,14 +1,8 @@
 import { blankPlane, type Plane } from '../image/layers';
 import { boxPose, compose, type Pose, sizeOf } from '../image/pose';
-import type { RgbImage } from '../types';
+import type { Box, RgbImage } from '../types';
 
-/** Part of a card, in fractions of its size. It may reach outside the card. */
-export interface Box {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
+export type { Box };
 
 export function poseOfBox(pose: Pose, { left, top, right, bottom }: Box): Pose {
   return compose(pose, boxPose(left, top, right - left, bottom - top));

@@ -1,10 +1,12 @@
 import { type Layers, lumaOf } from '../image/layers';
 import type { Pose } from '../image/pose';
 import type { PictureLoader, Reference, RgbImage } from '../types';
-import { type AlignedTwins, alignTwins } from './aligned-twins';
+import { type AlignedTwin, alignTwins } from './aligned-twins';
+import { finalOf } from './final';
 import { openPicture } from './pictures';
+import { NUMBER_PLACES, SYMBOL_PLACE } from './places';
 import { isProven } from './proof';
-import { probabilitiesOf } from './probabilities';
+import type { CardView } from './view';
 
 export interface TwinQuestion {
   image: RgbImage;
@@ -12,65 +14,53 @@ export interface TwinQuestion {
   photo: Layers;
   /** Where the card lies, held upright. It may be a few percent off. */
   pose: Pose;
-  /** Printings of the photographed artwork, likeliest first. */
+  /** Pictures of the photographed artwork, likeliest first. */
   twins: Reference[];
   loadPicture: PictureLoader;
 }
 
-export interface RankedTwin {
-  id: number;
-  probability: number;
+export interface TwinRanking {
+  /** The picture that the photo is most like. */
+  winner: number;
+  /** How well the winner's set symbol and number show in the photo, from 0 to 1. */
+  marksFit: number;
+  /** By picture. One that is missing here could not be opened. */
+  rivals: Map<number, { deficit: number; disproven: boolean }>;
 }
 
-/** Bounds the time. Twins past it are listed unexamined, and then nothing counts as proven. */
-const MOST_EXAMINED = 32;
-const PROVEN = 0.97;
-/** Below the confidence at which a result shows without the picker. */
-const MOST_UNPROVEN = 0.55;
-/** The lead that makes one twin e times as likely as another. */
-const LEAD_SCALE = 0.15;
+const BOLDEST_MARKS = 4;
 
-async function openAndAlign(question: TwinQuestion): Promise<AlignedTwins | null> {
-  const { image, photo, pose, twins, loadPicture } = question;
-  const pictures = await Promise.all(
-    twins.slice(0, MOST_EXAMINED).map((twin) => openPicture(twin, loadPicture)),
+function marksFit(photo: CardView, { view }: AlignedTwin): number {
+  const fits = [SYMBOL_PLACE, ...NUMBER_PLACES].flatMap((place) =>
+    view
+      .marks(place)
+      .slice(0, BOLDEST_MARKS)
+      .map((mark) => photo.sight(mark).fit),
   );
+  return fits.reduce((sum, fit) => sum + fit / fits.length, 0);
+}
+
+/** Compares the small marks of pictures that share an artwork. Null when none can be opened. */
+export async function rankTwins(question: TwinQuestion): Promise<TwinRanking | null> {
+  const { image, photo, pose, twins, loadPicture } = question;
+  const pictures = await Promise.all(twins.map((twin) => openPicture(twin, loadPicture)));
   const opened = pictures.flatMap((picture, at) =>
     picture ? { reference: twins[at], picture } : [],
   );
   if (opened.length === 0) return null;
   const luma = photo.luma[0].scale === 1 ? photo.luma : [lumaOf(image), ...photo.luma];
-  return alignTwins({ ...photo, luma }, pose, opened);
-}
-
-/** The twins, likeliest first, each with its odds against the first. */
-function oddsOf(
-  twins: Reference[],
-  aligned: AlignedTwins | null,
-): { odds: Map<Reference, number>; proven: boolean } {
-  if (!aligned) return { odds: new Map(twins.map((twin) => [twin, 1])), proven: false };
-  const { winner, deficits } = probabilitiesOf(aligned);
-  const odds = new Map([[winner.reference, 1]]);
-  let leastOdds = 1;
-  for (const [{ reference }, deficit] of [...deficits].sort((a, b) => a[1] - b[1])) {
-    leastOdds = Math.exp(-Math.max(0, deficit) / LEAD_SCALE);
-    odds.set(reference, leastOdds);
-  }
-  for (const twin of twins) odds.getOrInsert(twin, leastOdds);
-  const proven =
-    aligned.candidates.length === twins.length &&
-    aligned.candidates.every((rival) => rival === winner || isProven(aligned.photo, winner, rival));
-  return { odds, proven };
-}
-
-/** Orders printings that share an artwork, likeliest first. The first reaches 0.6 only on proof. */
-export async function rankTwins(question: TwinQuestion): Promise<RankedTwin[]> {
-  const { odds, proven } = oddsOf(question.twins, await openAndAlign(question));
-  const [[winner], ...others] = odds;
-  const oddsAgainst = others.reduce((sum, [, each]) => sum + each, 0);
-  const top = proven ? PROVEN : Math.min(MOST_UNPROVEN, 1 / (1 + oddsAgainst));
-  return [
-    { id: winner.id, probability: top },
-    ...others.map(([{ id }, each]) => ({ id, probability: ((1 - top) * each) / oddsAgainst })),
-  ];
+  const aligned = alignTwins({ ...photo, luma }, pose, opened);
+  const fits = new Map(aligned.candidates.map((twin) => [twin, marksFit(aligned.photo, twin)]));
+  const { winner, deficits } = finalOf(aligned, fits);
+  const worst = Math.max(0, ...deficits.values());
+  const rivals = aligned.candidates
+    .filter((rival) => rival !== winner)
+    .map((rival) => {
+      const deficit = deficits.get(rival) ?? worst;
+      return [
+        rival.reference.id,
+        { deficit, disproven: isProven(aligned.photo, winner, rival) },
+      ] as const;
+    });
+  return { winner: winner.reference.id, marksFit: fits.get(winner)!, rivals: new Map(rivals) };
 }

@@ -1,10 +1,11 @@
-import type { Game } from '@tcscan/contracts/games';
+import type { ScanHints } from '@tcscan/contracts/scan';
 import type { Recognition } from '@tcscan/vision/types';
 import { Refusal } from '../../errors';
 import { PATHS } from '../../paths';
 import type { Platform } from '../../platform';
 import { refuseUnreadable } from '../media/photo-faults';
 import type { IndexProgress, PictureIndex } from './picture-index';
+import { PrintingCatalog } from './printing-catalog';
 import type { ScanTasks } from './scan-worker';
 import { WorkerPool } from './worker-pool';
 
@@ -16,6 +17,7 @@ const busy = (message: string): Refusal =>
 /** The bounded pool of workers that look at photos. */
 export class Scanner {
   readonly pool: WorkerPool<ScanTasks>;
+  private readonly catalog: PrintingCatalog;
   private loaded = false;
 
   constructor(
@@ -23,7 +25,8 @@ export class Scanner {
     private readonly index: PictureIndex,
   ) {
     const size = platform.settings.SCAN_WORKERS;
-    this.pool = new WorkerPool(PATHS.scanWorker, index.setup, size, TASK_TIMEOUT_MS);
+    this.catalog = new PrintingCatalog(platform.db);
+    this.pool = new WorkerPool(PATHS.scanWorker, index.setup, size, TASK_TIMEOUT_MS, this.catalog);
   }
 
   /** Brings the index up to date and loads it into `workers` workers; others start on demand. */
@@ -35,6 +38,11 @@ export class Scanner {
     this.loaded = true;
   }
 
+  /** Spares the first card that is named by its print the wait for the catalog's names. */
+  loadNames(): Promise<void> {
+    return this.catalog.loadNames();
+  }
+
   /** A half-built index could name a card's twin with confidence, so scans wait for all of it. */
   requireReady(): void {
     if (!this.loaded || !this.index.complete)
@@ -42,10 +50,12 @@ export class Scanner {
   }
 
   /** Throws at once, not through its promise, when there is no room for the photo. */
-  recognize(photo: Uint8Array, game?: Game): Promise<Recognition> {
+  recognize(photo: Uint8Array, { game, setCode, language }: ScanHints = {}): Promise<Recognition> {
     this.requireReady();
     this.pool.requireRoom();
     const scope = { game, includeSamples: this.platform.demo };
-    return this.pool.run('recognize', this.index.commit, photo, scope).catch(refuseUnreadable);
+    return this.pool
+      .run('recognize', this.index.commit, photo, scope, { setCode, language })
+      .catch(refuseUnreadable);
   }
 }

@@ -11,28 +11,62 @@ export interface WorkerSetup {
 type Tasks = Record<string, (...input: never[]) => Promise<unknown>>;
 type Request = { name: string; input: never[] };
 type Outcome = { result: unknown } | { error: object };
+/** A worker's question to the pool's thread, in the middle of a task, and its answer. */
+type Question = Request & { question: number };
+type Answer = Outcome & { question: number };
+
+async function perform(tasks: object, { name, input }: Request): Promise<Outcome> {
+  try {
+    return { result: await Reflect.apply(Reflect.get(tasks, name), tasks, input) };
+  } catch (thrown) {
+    const error = thrown as Error;
+    // Cloning an Error would drop its name and its own fields.
+    return { error: { ...error, name: error.name, message: error.message, stack: error.stack } };
+  }
+}
+
+function resultOf(outcome: Outcome): unknown {
+  if ('error' in outcome) throw Object.assign(new Error(), outcome.error);
+  return outcome.result;
+}
+
+const awaited = new Map<number, (answer: Answer) => void>();
+let questions = 0;
+
+/** In a worker: a method of the pool's `host`, which runs in the pool's thread. */
+export function hostMethod<Method>(name: string): Method {
+  return ((...input: never[]) => {
+    const question = questions++;
+    parentPort?.postMessage({ question, name, input } satisfies Question);
+    return new Promise<Answer>((resolve) => awaited.set(question, resolve))
+      .finally(() => awaited.delete(question))
+      .then(resultOf);
+  }) as Method;
+}
 
 /** A worker script's last line. */
 export function serveTasks(tasks: Tasks): void {
-  parentPort?.on('message', async ({ name, input }: Request) => {
-    const outcome: Outcome = await tasks[name](...input).then(
-      (result) => ({ result }),
-      // Cloning an Error would drop its name and its own fields.
-      (error: Error) => ({
-        error: { ...error, name: error.name, message: error.message, stack: error.stack },
-      }),
-    );
-    parentPort?.postMessage(outcome);
+  parentPort?.on('message', (message: Request | Answer) => {
+    if ('question' in message) awaited.get(message.question)?.(message);
+    else void perform(tasks, message).then((outcome) => parentPort?.postMessage(outcome));
   });
 }
 
-function ask(worker: Worker, request: Request): Promise<Outcome> {
+function ask(worker: Worker, request: Request, host: object): Promise<Outcome> {
   const { promise, resolve, reject } = Promise.withResolvers<Outcome>();
   const exited = (code: number): void => reject(new Error(`A worker exited with code ${code}`));
-  worker.on('message', resolve).on('error', reject).on('exit', exited).postMessage(request);
-  return promise.finally(() =>
-    worker.off('message', resolve).off('error', reject).off('exit', exited),
-  );
+  let open = true;
+  const heard = (message: Outcome | Question): void => {
+    if (!('question' in message)) return resolve(message);
+    perform(host, message)
+      .then((outcome) => open && worker.postMessage({ ...outcome, question: message.question }))
+      .catch(reject);
+  };
+  worker.on('message', heard).on('error', reject).on('exit', exited).postMessage(request);
+  return promise.finally(() => {
+    open = false;
+    worker.off('message', heard).off('error', reject).off('exit', exited);
+  });
 }
 
 /**
@@ -48,6 +82,7 @@ export class WorkerPool<T extends Tasks> {
     private readonly setup: WorkerSetup,
     readonly size: number,
     private readonly timeoutMs: number,
+    private readonly host: object = {},
   ) {
     this.queue = new FairQueue(size);
   }
@@ -63,15 +98,14 @@ export class WorkerPool<T extends Tasks> {
     return this.queue.run(async (): Promise<Awaited<ReturnType<T[Name]>>> => {
       // The worker used last has the warmest caches.
       const worker = this.idle.pop() ?? this.spawn();
-      const outcome = await pTimeout(ask(worker, { name, input }), {
+      const outcome = await pTimeout(ask(worker, { name, input }, this.host), {
         milliseconds: this.timeoutMs,
       }).catch((error: unknown) => {
         void worker.terminate();
         throw error;
       });
       this.idle.push(worker);
-      if ('error' in outcome) throw Object.assign(new Error(), outcome.error);
-      return outcome.result as Awaited<ReturnType<T[Name]>>;
+      return resultOf(outcome) as Awaited<ReturnType<T[Name]>>;
     });
   }
 

@@ -45,7 +45,7 @@ export class Scanning {
   ) {}
 
   identify(photo: Uint8Array, hints: ScanHints = {}): Promise<ScanAnswer> {
-    return this.scanner.recognize(photo, hints.game).then((found) => this.answerTo(found));
+    return this.scanner.recognize(photo, hints).then((found) => this.answerTo(found, hints));
   }
 
   /** The slow half of a scan, which runs outside any transaction. */
@@ -75,12 +75,13 @@ export class Scanning {
     return { ...answer, scanId: photo ? id : null, certHeldIn: [] };
   }
 
-  private async answerTo(recognition: Recognition): Promise<ScanAnswer> {
-    const identified = await this.candidates.of(recognition);
+  private async answerTo(recognition: Recognition, hints: ScanHints): Promise<ScanAnswer> {
+    const identified = await this.candidates.of(recognition, hints);
+    const [width, height] = recognition.size;
     return {
       ...identified,
       candidates: await withSlabValues(this.db, identified.candidates, identified.seen.slab),
-      corners: null,
+      corners: recognition.corners?.map(([x, y]) => [x / width, y / height]) ?? null,
       severalCards: false,
     };
   }

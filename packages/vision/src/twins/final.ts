@@ -1,9 +1,7 @@
 import { leadOver } from './pairwise';
 import type { AlignedTwins, AlignedTwin } from './aligned-twins';
-import { NUMBER_PLACES, SYMBOL_PLACE } from './places';
-import type { CardView } from './view';
 
-export interface TwinProbabilities {
+export interface Final {
   winner: AlignedTwin;
   /** How far each other finalist trails the winner. */
   deficits: Map<AlignedTwin, number>;
@@ -11,26 +9,15 @@ export interface TwinProbabilities {
 
 /** As many as the picker holds. */
 const MOST_FINALISTS = 5;
-const MARKS_AT_A_GLANCE = 4;
 
-/** How well the twin's boldest marks show in the photo, without asking whether others have them. */
-function glance(photo: CardView, { view }: AlignedTwin): number {
-  const marks = [SYMBOL_PLACE, ...NUMBER_PLACES].flatMap((place) =>
-    view.marks(place).slice(0, MARKS_AT_A_GLANCE),
-  );
-  return marks.reduce((sum, mark) => sum + photo.sight(mark).fit / marks.length, 0);
-}
-
-function finalistsOf({ photo, candidates }: AlignedTwins): AlignedTwin[] {
+function finalistsOf({ candidates }: AlignedTwins, fits: Map<AlignedTwin, number>): AlignedTwin[] {
   if (candidates.length <= MOST_FINALISTS) return candidates;
-  return candidates
-    .toSorted((a, b) => glance(photo, b) - glance(photo, a))
-    .slice(0, MOST_FINALISTS);
+  return candidates.toSorted((a, b) => fits.get(b)! - fits.get(a)!).slice(0, MOST_FINALISTS);
 }
 
-/** The finalists meet in turn, and the winner stays on. */
-export function probabilitiesOf(aligned: AlignedTwins): TwinProbabilities {
-  const finalists = finalistsOf(aligned);
+/** The twins whose marks fit best meet in turn, and the winner stays on. */
+export function finalOf(aligned: AlignedTwins, fits: Map<AlignedTwin, number>): Final {
+  const finalists = finalistsOf(aligned, fits);
   const leads = new Map<AlignedTwin, number>();
   let [winner] = finalists;
   for (const challenger of finalists.slice(1)) {

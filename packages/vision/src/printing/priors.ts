@@ -1,0 +1,94 @@
+import type { Printing } from '../types';
+import { Contest, type Listed } from './contest';
+import { imprintOf, shareImprint } from './imprint';
+import { framesApart, layoutOf } from './layouts';
+import { rarityOf } from './rarity';
+
+/** The catalog may lack the printing and hold only another one with the same artwork. */
+const UNLISTED = 0.015;
+/** A namesake whose picture looked like another artwork. Only its number can speak for it. */
+const OTHER_PICTURE = 3e-4;
+/** Namesakes without a picture, all together, against the pictured printing. */
+const UNPICTURED = { least: 0.75, perSameArtwork: 8 };
+/** For each change of frame between a namesake and a picture whose frame the photo shows. */
+const OTHER_FRAME = 0.04;
+const OTHER_ARTWORK_NOTE = 0.02;
+/** Without a matching picture, a printing that has one is the less likely. */
+const PICTURE_MISSED = 0.1;
+
+const contender = (printing: Printing, odds: number): Listed => ({
+  printing,
+  prior: Math.log(odds),
+  facts: 0,
+  clues: {},
+});
+
+/** A row without set or number among namesakes that have them stands for their artwork. */
+function withoutStandIns(printings: Printing[]): Printing[] {
+  const real = printings.filter(({ setCode, setName, number }) => setCode || setName || number);
+  return real.length > 0 ? real : printings;
+}
+
+function yearsApart({ releaseDate: a }: Printing, { releaseDate: b }: Printing): number {
+  return a && b ? Math.abs(Date.parse(a) - Date.parse(b)) / (365 * 864e5) : 0;
+}
+
+/** From 0 to 1: how far an unpictured printing could look like a pictured one. */
+function resemblance(printing: Printing, pictured: Printing, framed?: Printing): number {
+  if (rarityOf(printing).alternate !== rarityOf(pictured).alternate) return OTHER_ARTWORK_NOTE;
+  if (imprintOf(printing).number && shareImprint(printing, pictured)) return 1;
+  const frame = framed ? OTHER_FRAME ** Math.min(2, framesApart(printing, framed)) : 1;
+  return frame / (1 + yearsApart(printing, pictured) / 10);
+}
+
+/** The contest among a matched artwork's printings and their namesakes. The photo plainly has `framed`'s frame. */
+export function contestOfArtwork(
+  relatives: Printing[],
+  twins: Printing[],
+  framed?: Printing,
+): Contest {
+  const printings = withoutStandIns(relatives);
+  const { sameArtwork } = layoutOf(twins[0].game);
+  const commonest = Math.max(...twins.map((twin) => rarityOf(twin).share));
+  const unpictured = new Map(
+    printings
+      .filter(({ pictureIds }) => pictureIds.length === 0)
+      .map((each) => [each, Math.max(...twins.map((twin) => resemblance(each, twin, framed)))]),
+  );
+  // One namesake in the same frame is enough for doubt, and a hundred mostly have other artworks.
+  const alike = [...unpictured.values()].reduce((sum, each) => sum + each, 0);
+  const together = Math.max(
+    UNPICTURED.least,
+    Math.min(alike, UNPICTURED.perSameArtwork * sameArtwork) * sameArtwork,
+  );
+  const each = Math.min(UNPICTURED.least, together / alike);
+
+  const listed = printings.map((printing) => {
+    const { share } = rarityOf(printing);
+    if (twins.includes(printing)) return contender(printing, share);
+    const likeness = unpictured.get(printing);
+    if (likeness === undefined) return contender(printing, share * OTHER_PICTURE);
+    return contender(
+      printing,
+      share * likeness * (likeness === 1 ? Math.max(each, sharedNumber(printing, twins)) : each),
+    );
+  });
+  const total = listed.reduce((sum, { prior }) => sum + Math.exp(prior), 0);
+  return new Contest(listed, Math.log(UNLISTED * Math.min(commonest, total)));
+}
+
+function sharedNumber(printing: Printing, twins: Printing[]): number {
+  return twins.some((twin) => shareImprint(printing, twin)) ? 0.9 : 0;
+}
+
+/** The contest among the printings of a name that was read. */
+export function contestOfName(named: Printing[]): Contest {
+  const listed = withoutStandIns(named).map((printing) =>
+    contender(
+      printing,
+      rarityOf(printing).share * (printing.pictureIds.length > 0 ? PICTURE_MISSED : 1),
+    ),
+  );
+  const total = listed.reduce((sum, { prior }) => sum + Math.exp(prior), 0);
+  return new Contest(listed, Math.log(0.1 * Math.max(1, total)));
+}

@@ -1,0 +1,88 @@
+import { type Pose, sizeOf } from '../image/pose';
+import { readLine } from '../reading/read-line';
+import type { RgbImage } from '../types';
+import type { Contest } from './contest';
+import { shareImprint } from './imprint';
+import { layoutOf, showsNumber, type TextPlace, usesPlace } from './layouts';
+import { readPlace, SmallPrint } from './small-print';
+
+/** Printings with another number have so little chance left that nothing more need be read. */
+const SETTLED = 0.04;
+/** In nats: the leader's number is there, rather than the least bad guess. */
+export const NUMBER_FOUND = 6;
+/** In the photo's pixels. Under the first, capitals are past reading; under the second, past a second try. */
+const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5 };
+/** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
+const MISREAD_DIGIT = 3;
+
+/** The chance that the card has another number than the leader's. */
+export function doubtOfNumber(contest: Contest): number {
+  const standings = contest.standings();
+  const leader = standings[0].contender.printing;
+  return standings.reduce(
+    (left, { contender, chance }) => left - (shareImprint(contender.printing, leader) ? chance : 0),
+    1,
+  );
+}
+
+function score(contest: Contest, print: SmallPrint): void {
+  for (const contender of contest.listed)
+    Object.assign(contender.clues, print.evidenceFor(contender.printing));
+  const { printing, clues } = contest.leader;
+  const clash = print.clashWith(printing) - MISREAD_DIGIT;
+  contest.unlisted.clues = clash > 0 ? { ...clues, otherNumber: clash } : {};
+}
+
+/** Reads where the contenders have their numbers, likeliest place first, until one of them is found. */
+export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): SmallPrint {
+  const print = new SmallPrint();
+  const numbered = contest.standings().filter(({ contender }) => showsNumber(contender.printing));
+  const chanceAt = (place: TextPlace): number =>
+    numbered.reduce(
+      (sum, { contender, chance }) => sum + (usesPlace(contender.printing, place) ? chance : 0),
+      0,
+    );
+  const [, cardHeight] = sizeOf(pose);
+  const places = layoutOf(contest.leader.printing.game)
+    .numbers.map((place) => ({
+      place,
+      chance: chanceAt(place),
+      pixels: place.capHeight * cardHeight,
+    }))
+    .filter(({ chance, pixels }) => chance > 0 && pixels >= CAP_HEIGHT.least)
+    .sort((a, b) => b.chance - a.chance);
+  const isFound = (): boolean => (contest.leader.clues.number ?? 0) >= NUMBER_FOUND;
+
+  for (const { place, chance, pixels } of places) {
+    if (chance < SETTLED && pixels < CAP_HEIGHT.worthRetrying) break;
+    print.add(readPlace(image, pose, place));
+    score(contest, print);
+    if (isFound()) break;
+  }
+
+  // Type differs in size and width within a game, and the line finder is a little off on foil.
+  const [best] = print.lines.toSorted((a, b) => digitsIn(b.text) - digitsIn(a.text));
+  if (!best || ((best.box.bottom - best.box.top) / 2) * cardHeight < CAP_HEIGHT.worthRetrying)
+    return print;
+  for (const [margin, stretch] of [
+    [-0.1, 1.15],
+    [0.08, 1.25],
+  ]) {
+    if (doubtOfNumber(contest) < SETTLED) break;
+    const grown = margin * (best.box.bottom - best.box.top);
+    print.add([
+      readLine(
+        image,
+        pose,
+        { ...best.box, top: best.box.top - grown, bottom: best.box.bottom + grown },
+        stretch,
+      ),
+    ]);
+    score(contest, print);
+  }
+  return print;
+}
+
+function digitsIn(text: string): number {
+  return text.replace(/[^\d/-]/g, '').length;
+}
