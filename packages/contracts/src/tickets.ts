@@ -182,6 +182,3 @@ export const rateTicket = endpoint({
   body: z.object({ helped: z.boolean() }),
   reply: ticketSchema,
 });
-
-export { REPORT_NAMES } from './ticket-reports';
-export type { Device, ReportKind, ReportRequest, ShownPrice, TicketReport } from './ticket-reports';

@@ -60,6 +60,7 @@ export function decodePhoto(bytes: Uint8Array, maxSide = 1600): Promise<RgbImage
 /** The photo as an upright JPEG with no metadata: no location, device or time. */
 export function cleanPhoto(bytes: Uint8Array, maxSide: number): Promise<Uint8Array<ArrayBuffer>> {
   return readPhoto(bytes, maxSide, (photo) =>
-    photo.jpeg({ quality: 88, optimiseCoding: false }).toBuffer(),
+    // A transparent screenshot is drawn for a white page.
+    photo.flatten({ background: 'white' }).jpeg({ quality: 88, optimiseCoding: false }).toBuffer(),
   );
 }

@@ -1,11 +1,11 @@
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from '@/components/ui/keyboard';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DemoMark } from '@/components/shell/DemoMark';
 import { Mark } from '@/components/shell/Mark';
-import { Text } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { useWide } from '@/lib/layout';
 import { useSession } from '@/lib/session/session';
@@ -68,6 +68,13 @@ export function SignInScreen(): ReactElement {
               <EmailForm email={email} onSent={codeWasSent} />
             )}
             {!sentAt && <SocialSignIn />}
+            <Button
+              compact
+              variant="ghost"
+              label="Can’t get in? Write to support"
+              className="-my-2"
+              onPress={() => router.push('/support/guest')}
+            />
           </View>
         </View>
       </View>

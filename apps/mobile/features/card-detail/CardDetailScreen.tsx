@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
 import { VariantChooser } from '@/features/cards/VariantChooser';
-import { useScanned } from '@/features/scanned';
+import { scanIdOf, useScanned } from '@/features/scanned';
 import { ReportLinks } from '@/features/support/ReportButton';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
@@ -37,7 +37,11 @@ export function CardDetailScreen(): ReactElement {
             />
             <CardActions priced={detail} condition={condition} record={record} />
             <ConditionPrices detail={detail} condition={condition} onChoose={setCondition} />
-            <ReportLinks scanId={scanId} cardId={detail.card.id} condition={condition} />
+            <ReportLinks
+              scanId={record?.inHistory ? scanIdOf(record) : scanId}
+              shown={detail}
+              copy={{ condition }}
+            />
             <Section title="Last 30 days">
               <PriceChart
                 label="30-day price"

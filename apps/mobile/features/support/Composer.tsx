@@ -1,12 +1,65 @@
-import { MAX_ATTACHMENTS, messageTextSchema } from '@tcscan/contracts/tickets';
+import { MAX_ATTACHMENTS, messageSchema } from '@tcscan/contracts/tickets';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton, Text, TextField } from '@/components/ui';
 import { threadPath, useDraft } from './drafts';
 import { StoredPictures } from './Pictures';
 import { sendDraft } from './support-outbox';
+
+interface ReplyBoxProps {
+  text: string;
+  closed: boolean;
+  fault?: string;
+  sending?: boolean;
+  /** Stands before the field. */
+  children?: ReactNode;
+  onChange: (text: string) => void;
+  onSend: () => void;
+}
+
+export function ReplyBox({
+  text,
+  closed,
+  fault,
+  sending,
+  children,
+  onChange,
+  onSend,
+}: ReplyBoxProps): ReactElement {
+  return (
+    <>
+      <View className="flex-row items-end gap-2">
+        {children}
+        <TextField
+          multiline
+          hideLabel
+          label="Reply"
+          placeholder={closed ? 'Write to reopen' : 'Write a reply'}
+          className="flex-1"
+          inputClassName="max-h-36 min-h-12 web:field-sizing-content web:resize-none"
+          value={text}
+          readOnly={sending}
+          onChangeText={onChange}
+        />
+        <IconButton
+          icon={PaperPlaneRightIcon}
+          label="Send"
+          variant="primary"
+          className="size-12"
+          disabled={sending}
+          onPress={onSend}
+        />
+      </View>
+      {fault ? (
+        <Text variant="small" tone="danger" role="alert">
+          {fault}
+        </Text>
+      ) : null}
+    </>
+  );
+}
 
 export function Composer({
   ticketId,
@@ -18,7 +71,8 @@ export function Composer({
   const draftPath = threadPath(ticketId);
   const { draft, change, addPicture, removePicture } = useDraft(draftPath);
   const [refused, setRefused] = useState(false);
-  const fault = messageTextSchema.safeParse(draft.text).error?.issues[0]?.message;
+  const fault = messageSchema.safeParse({ text: draft.text, attachmentKeys: draft.pictures }).error
+    ?.issues[0]?.message;
 
   function send(): void {
     setRefused(fault !== undefined);
@@ -28,7 +82,13 @@ export function Composer({
   return (
     <>
       <StoredPictures names={draft.pictures} onRemove={removePicture} />
-      <View className="flex-row items-end gap-2">
+      <ReplyBox
+        text={draft.text}
+        closed={closed}
+        fault={refused ? fault : undefined}
+        onChange={(text) => change({ text })}
+        onSend={send}
+      >
         <IconButton
           icon={ImageIcon}
           label="Attach a picture"
@@ -37,29 +97,7 @@ export function Composer({
           disabled={draft.pictures.length >= MAX_ATTACHMENTS}
           onPress={addPicture}
         />
-        <TextField
-          multiline
-          hideLabel
-          label="Reply"
-          placeholder={closed ? 'Write to reopen' : 'Write a reply'}
-          className="flex-1"
-          inputClassName="max-h-36 min-h-12 web:field-sizing-content web:resize-none"
-          value={draft.text}
-          onChangeText={(text) => change({ text })}
-        />
-        <IconButton
-          icon={PaperPlaneRightIcon}
-          label="Send"
-          variant="primary"
-          className="size-12"
-          onPress={send}
-        />
-      </View>
-      {refused && fault ? (
-        <Text variant="small" tone="danger" role="alert">
-          {fault}
-        </Text>
-      ) : null}
+      </ReplyBox>
     </>
   );
 }

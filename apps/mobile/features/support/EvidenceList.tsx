@@ -1,5 +1,5 @@
 import { CONDITION_NAMES } from '@tcscan/contracts/cards';
-import type { TicketReport } from '@tcscan/contracts/tickets';
+import type { ShownPrice, TicketReport } from '@tcscan/contracts/ticket-reports';
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -11,16 +11,25 @@ import { CardArt } from '@/features/cards/CardArt';
 import { joinFacts, placeOf } from '@/features/cards/describe';
 import { cn } from '@/lib/cn';
 import { formatDate } from '@/lib/format';
-import { useMoney, type Money } from '@/lib/money';
-import type { ReportPart } from './drafts';
+import { formatAmount } from '@/lib/money';
 import { Picture } from './Pictures';
-import type { Evidence } from './report';
+import type { Evidence, ReportPart } from './report';
 
-export function evidenceOf({ card, price, photoUrl, candidates, device }: TicketReport): Evidence {
+export function evidenceOf({
+  card,
+  price,
+  photoUrl,
+  candidates,
+  seen,
+  device,
+}: TicketReport): Evidence {
   return {
     card: card ? { card, price } : undefined,
     photo: photoUrl ? { url: photoUrl } : undefined,
-    candidates: candidates.length > 0 ? candidates.map((offered) => offered.card) : undefined,
+    candidates:
+      candidates.length > 0 || seen
+        ? { cards: candidates.map((offered) => offered.card), seen }
+        : undefined,
     device: device ?? undefined,
   };
 }
@@ -32,7 +41,17 @@ interface EvidenceRow {
   picture: ReactElement;
 }
 
-function linesOf({ card, photo, candidates, device }: Evidence, money: Money): EvidenceRow[] {
+/** As it stood on screen, whatever the rate is today. */
+function describePrice({ condition, market, converted, estimated, copy }: ShownPrice): string {
+  const state = copy?.slab
+    ? [copy.slab.company ?? 'Slab', copy.slab.grade].join(' ')
+    : CONDITION_NAMES[condition];
+  if (market === null) return `${state}, no price`;
+  const amount = formatAmount(converted?.amount ?? market, converted?.currency ?? 'USD');
+  return `${state} ${amount}${estimated ? ', estimated' : ''}`;
+}
+
+function linesOf({ card, photo, candidates, device }: Evidence): EvidenceRow[] {
   const price = card?.price;
   const lines: (EvidenceRow | undefined)[] = [
     photo && {
@@ -43,10 +62,10 @@ function linesOf({ card, photo, candidates, device }: Evidence, money: Money): E
     },
     card && {
       part: 'card',
-      title: 'Card and price shown',
+      title: price ? 'Card and price shown' : 'Card shown',
       detail: joinFacts(
         card.card.name,
-        price && `${CONDITION_NAMES[price.condition]} ${money.format(price.market)}`,
+        price && describePrice(price),
         price?.date && formatDate(price.date),
       ),
       picture: <CardArt card={card.card} />,
@@ -55,8 +74,10 @@ function linesOf({ card, photo, candidates, device }: Evidence, money: Money): E
       part: 'candidates',
       title: 'Possible matches',
       detail:
-        candidates.map((match) => joinFacts(match.name, placeOf(match))).join(', ') ||
-        'The cards that the scanner considered',
+        joinFacts(
+          candidates.seen?.number && `Read as ${candidates.seen.number}`,
+          candidates.cards.map((match) => `${match.name} (${placeOf(match)})`).join(', '),
+        ) || 'What the scanner read and considered',
       picture: <Icon icon={CardsIcon} tone="soft" />,
     },
     device && {
@@ -81,7 +102,7 @@ export function EvidenceList({
   leftOut = [],
   onLeftOut,
 }: EvidenceListProps): ReactElement {
-  const lines = linesOf(evidence, useMoney());
+  const lines = linesOf(evidence);
   return (
     <View role="list" aria-label="Attached" className="rounded-card border border-rule bg-surface">
       {lines.map(({ part, title, detail, picture }, index) => {

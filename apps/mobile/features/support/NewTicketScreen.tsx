@@ -1,11 +1,20 @@
-import { ticketFieldsSchema, type ReportKind } from '@tcscan/contracts/tickets';
+import type { ReportKind } from '@tcscan/contracts/ticket-reports';
+import { createTicket } from '@tcscan/contracts/tickets';
 import { router, useLocalSearchParams } from 'expo-router';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { PaperPlaneRightIcon } from 'phosphor-react-native/src/icons/PaperPlaneRight';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { z } from 'zod';
 import { goBack, Screen } from '@/components/shell/Screen';
-import { Button, confirmDiscard, Section, SkeletonRows, TextField } from '@/components/ui';
+import {
+  Button,
+  confirmDiscard,
+  Section,
+  Segmented,
+  SkeletonRows,
+  TextField,
+} from '@/components/ui';
 import {
   BLANK,
   forgetPictures,
@@ -16,8 +25,10 @@ import {
   type Draft,
 } from './drafts';
 import { EvidenceList } from './EvidenceList';
+import { HelpAnswers } from './HelpAnswers';
 import { StoredPictures } from './Pictures';
-import { draftOf, requestOf, useReport, type Report, type ReportTarget } from './report';
+import { evidenceFor, requestOf, wordingOf, type Complaint, type ReportedScan } from './report';
+import { useReported, type ReportParams } from './start-report';
 import { sendDraft } from './support-outbox';
 
 const TITLES: Record<ReportKind, string> = {
@@ -25,23 +36,49 @@ const TITLES: Record<ReportKind, string> = {
   'wrong-price': 'Report wrong price',
 };
 
+const KINDS = [
+  { value: 'wrong-card', label: 'The card is wrong' },
+  { value: 'wrong-price', label: 'The price is wrong' },
+] as const;
+
 interface FormProps {
   draftPath: string;
   start: Draft;
-  report: Report | null;
+  scan?: ReportedScan;
 }
 
-function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
+function TicketForm({ draftPath, start, scan }: FormProps): ReactElement {
   const { draft, saved, change, addPicture, removePicture } = useDraft(draftPath, start);
+  // A draft of release 0.1 has no complaint of its own.
+  const complaint = draft.complaint ?? start.complaint;
   const [attempt, setAttempt] = useState<'none' | 'faulty' | 'sent'>('none');
-  const { error } = ticketFieldsSchema.safeParse({ subject: draft.subject, body: draft.text });
-  const faults = error && attempt === 'faulty' ? z.flattenError(error).fieldErrors : {};
+  const subjectField = useRef<TextInput>(null);
+  const messageField = useRef<TextInput>(null);
+  const { error } = createTicket.body.safeParse({
+    subject: draft.subject,
+    body: draft.text,
+    screenshotKey: draft.pictures[0],
+  });
+  const errors = error ? z.flattenError(error).fieldErrors : {};
+  const faults = attempt === 'faulty' ? errors : {};
 
   function send(): void {
     setAttempt(error ? 'faulty' : 'sent');
-    if (error) return;
-    const request = report ? requestOf(report, draft.leftOut) : undefined;
-    router.replace(threadPath(sendDraft({ draft, draftPath, report: request })));
+    // The focus scrolls its field into view.
+    if (error) return (errors.subject ? subjectField : messageField).current?.focus();
+    const report = complaint && requestOf(complaint, scan, draft.leftOut);
+    router.replace(threadPath(sendDraft({ draft, draftPath, report })));
+  }
+
+  /** The words follow the kind, unless they are the user's own. */
+  function changeKind(before: Complaint, kind: ReportKind): void {
+    const after = { ...before, kind };
+    const [old, next] = [wordingOf(before, scan), wordingOf(after, scan)];
+    change({
+      complaint: after,
+      subject: draft.subject === old.subject ? next.subject : draft.subject,
+      text: draft.text === old.text ? next.text : draft.text,
+    });
   }
 
   async function discard(): Promise<void> {
@@ -53,7 +90,7 @@ function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
 
   return (
     <Screen
-      title={report ? TITLES[report.kind] : 'New ticket'}
+      title={complaint ? TITLES[complaint.kind] : 'New ticket'}
       subtitle={saved ? 'Draft saved' : 'We answer here and by e-mail'}
       back="/support"
       actions={saved && <Button compact label="Discard" variant="ghost" onPress={discard} />}
@@ -66,25 +103,37 @@ function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
         />
       }
     >
+      {scan && complaint?.shown && (
+        <Segmented<ReportKind>
+          label="What is wrong"
+          options={KINDS}
+          value={complaint.kind}
+          onChange={(kind) => changeKind(complaint, kind)}
+        />
+      )}
       <TextField
+        ref={subjectField}
         label="Subject"
+        inputClassName="web:scroll-my-12"
         value={draft.subject}
         error={faults.subject?.[0]}
         onChangeText={(subject) => change({ subject })}
       />
       <TextField
+        ref={messageField}
         multiline
         label="Message"
         placeholder="What happened, and what did you expect?"
-        inputClassName="web:field-sizing-content web:resize-none"
+        inputClassName="max-h-64 web:field-sizing-content web:resize-none web:scroll-my-12"
         value={draft.text}
         error={faults.body?.[0]}
         onChangeText={(text) => change({ text })}
       />
-      {report && (
+      <HelpAnswers subject={draft.subject} text={draft.text} />
+      {complaint && (
         <Section title="Sent with this report">
           <EvidenceList
-            evidence={report.evidence}
+            evidence={evidenceFor(complaint, scan)}
             leftOut={draft.leftOut}
             onLeftOut={(leftOut) => change({ leftOut })}
           />
@@ -107,21 +156,23 @@ function TicketForm({ draftPath, start, report }: FormProps): ReactElement {
 
 /** `?scanId=` and `?cardId=` make it a report; `?subject=` and `?body=` fill in a plain ticket. */
 export function NewTicketScreen(): ReactElement {
-  const { scanId, cardId, condition, subject, body } = useLocalSearchParams<
-    ReportTarget & { subject?: string; body?: string }
+  const { scanId, cardId, condition, kind, subject, body } = useLocalSearchParams<
+    ReportParams & { subject?: string; body?: string }
   >();
-  const report = useReport({ scanId, cardId, condition });
-  if (report === 'loading') {
+  const reported = useReported({ scanId, cardId, condition, kind });
+  if (reported === 'loading') {
     return (
-      <Screen title={TITLES[scanId ? 'wrong-card' : 'wrong-price']} back="/support">
+      <Screen title="Report" back="/support">
         <SkeletonRows />
       </Screen>
     );
   }
-  const given = Object.entries({ scanId, cardId, condition, subject, body }).flatMap(
+  const given = Object.entries({ scanId, cardId, condition, kind, subject, body }).flatMap(
     ([name, value]) => (value ? [`${name}=${encodeURIComponent(value)}`] : []),
   );
   const draftPath = given.length > 0 ? `${NEW_TICKET}?${given.join('&')}` : NEW_TICKET;
-  const start = report ? draftOf(report) : { ...BLANK, subject: subject ?? '', text: body ?? '' };
-  return <TicketForm key={draftPath} {...{ draftPath, start, report }} />;
+  const start = reported
+    ? { ...BLANK, ...wordingOf(reported.complaint, reported.scan), complaint: reported.complaint }
+    : { ...BLANK, subject: subject ?? '', text: body ?? '' };
+  return <TicketForm key={draftPath} draftPath={draftPath} start={start} scan={reported?.scan} />;
 }

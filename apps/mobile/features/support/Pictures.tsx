@@ -1,12 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, Sheet, Tappable } from '@/components/ui';
+import { IconButton, Tappable } from '@/components/ui';
 import { CardFrame } from '@/features/cards/CardArt';
 import { serverUrl } from '@/lib/server';
 import { loadPhoto } from '@/lib/storage/photos';
+import { PictureViewer } from './PictureViewer';
 
 interface PictureProps {
   uri: string | null;
@@ -22,14 +22,9 @@ export function Picture({ uri, label, width = 72 }: PictureProps): ReactElement 
       <Tappable aria-label={label} disabled={!uri} onPress={() => setOpen(true)}>
         <CardFrame uri={uri} width={width} />
       </Tappable>
-      <Sheet open={open} onClose={() => setOpen(false)} title={label} scroll={false}>
-        <Image
-          source={uri && serverUrl(uri)}
-          accessibilityLabel={label}
-          contentFit="contain"
-          style={{ flex: 1, margin: 16 }}
-        />
-      </Sheet>
+      {open && uri && (
+        <PictureViewer uri={serverUrl(uri)} label={label} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

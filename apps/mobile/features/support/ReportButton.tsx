@@ -2,37 +2,40 @@ import { FlagIcon } from 'phosphor-react-native/src/icons/Flag';
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
-import { startReport, type OnScreen, type ReportTarget } from './report';
+import { startReport, type OnScreen } from './start-report';
 
-type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'className'>;
+type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'className'> & {
+  cardId?: string;
+  condition?: string;
+};
 
 export function ReportScanButton({
   variant,
   className,
-  ...target
-}: ReportTarget & OnScreen & Look): ReactElement {
+  ...onScreen
+}: OnScreen & Look): ReactElement {
   return (
     <IconButton
       icon={FlagIcon}
-      label="Report wrong card"
-      onPress={() => startReport(target)}
+      label={onScreen.shown ? 'Report wrong card or price' : 'Report this scan'}
+      onPress={() => startReport(onScreen)}
       {...{ variant, className }}
     />
   );
 }
 
-/** For Card detail, which knows a scan only when it was opened from history. */
-export function ReportLinks({ scanId, ...shown }: ReportTarget & OnScreen): ReactElement {
+/** For Card detail, which knows a scan only when it was opened from one. */
+export function ReportLinks(onScreen: OnScreen): ReactElement {
   const link = { compact: true, icon: FlagIcon, variant: 'ghost' } as const;
   return (
     <View className="-mx-3 -my-2 flex-row flex-wrap">
-      <Button {...link} label="Report wrong price" onPress={() => startReport(shown)} />
-      {scanId && (
-        <Button
-          {...link}
-          label="Report wrong card"
-          onPress={() => startReport({ scanId, ...shown })}
-        />
+      <Button
+        {...link}
+        label="Report wrong price"
+        onPress={() => startReport(onScreen, onScreen.scanId ? 'wrong-price' : undefined)}
+      />
+      {onScreen.scanId && (
+        <Button {...link} label="Report wrong card" onPress={() => startReport(onScreen)} />
       )}
     </View>
   );

@@ -11,13 +11,14 @@ const STATES = {
   closed: { word: STATUS_NAMES.closed, dot: 'border border-ink-soft' },
   draft: { word: 'Draft', dot: 'border border-ink-soft' },
   waiting: { word: 'Waiting to send', dot: 'border border-loss' },
+  sending: { word: 'Sending', dot: 'border border-loss' },
   refused: { word: 'Not sent', dot: 'bg-danger' },
 };
 
 export type State = keyof typeof STATES;
 
-export const stateOfWrite = ({ state }: PendingWrite): State =>
-  state === 'refused' ? 'refused' : 'waiting';
+export const stateOfWrite = ({ state, progress }: PendingWrite): State =>
+  state === 'refused' ? 'refused' : state === 'sending' && progress > 0 ? 'sending' : 'waiting';
 
 export function Status({ state }: { state: State }): ReactElement {
   const { word, dot } = STATES[state];

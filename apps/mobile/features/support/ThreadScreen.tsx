@@ -1,56 +1,18 @@
 import { ApiError } from '@tcscan/contracts/client';
-import {
-  closeTicket,
-  getTicket,
-  openingOf,
-  STATUS_NAMES,
-  type Ticket,
-} from '@tcscan/contracts/tickets';
+import { closeTicket, getTicket, rateTicket, STATUS_NAMES } from '@tcscan/contracts/tickets';
 import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
 import { LifebuoyIcon } from 'phosphor-react-native/src/icons/Lifebuoy';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
-import { Button, EmptyState, QueryView, Section, SkeletonRows, Text } from '@/components/ui';
-import { CardRow, showCardDetail } from '@/features/cards/CardRow';
+import { Button, EmptyState, QueryView, SkeletonRows } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
 import { useApiMutation, useApiQuery } from '@/lib/api';
 import { Composer } from './Composer';
-import { EvidenceList, evidenceOf } from './EvidenceList';
-import { Message, UnsentMessage } from './Messages';
+import { Conversation, ThreadEnd, ThreadScroller, useThreadScroll } from './Conversation';
+import { UnsentMessage } from './Messages';
 import { showTicket, supportOutbox, useArrivals } from './support-outbox';
 import { OPEN_POLL_MS, useMarkRead } from './unread';
-
-function whatNext({ status, closedBy }: Ticket): string {
-  if (status === 'open') return 'Support has your message. We will answer here and by e-mail.';
-  if (status === 'answered') return 'All sorted? You can close the ticket without writing.';
-  return `${closedBy === 'user' ? 'You' : 'Support'} closed this ticket. Writing reopens it.`;
-}
-
-const Conversation = memo(function Conversation({ ticket }: { ticket: Ticket }): ReactElement {
-  const { report, messages } = ticket;
-  const evidence = report && evidenceOf(report);
-  const corrected = report?.correctedCard;
-  return (
-    <View role="log" aria-label="Messages">
-      <Message message={openingOf(ticket)}>
-        {evidence && Object.values(evidence).some(Boolean) && <EvidenceList evidence={evidence} />}
-        {corrected && (
-          <Section title="Support corrected your scan to">
-            <CardRow
-              card={corrected}
-              className="border-b-0 py-0"
-              onPress={() => showCardDetail(corrected)}
-            />
-          </Section>
-        )}
-      </Message>
-      {messages.map((message) => (
-        <Message key={message.id} message={message} />
-      ))}
-    </View>
-  );
-});
 
 function Thread({ id }: { id: string }): ReactElement {
   const focused = useIsFocused();
@@ -68,6 +30,7 @@ function Thread({ id }: { id: string }): ReactElement {
   const ticket = query.data;
   useMarkRead(focused ? ticket : undefined, query.dataUpdatedAt);
   const close = useApiMutation(closeTicket, { onSuccess: showTicket });
+  const rate = useApiMutation(rateTicket, { onSuccess: showTicket });
 
   // A message whose reply was lost is in the thread and still in the outbox.
   const stored = new Set(ticket?.messages.map(({ clientId }) => clientId));
@@ -75,11 +38,7 @@ function Thread({ id }: { id: string }): ReactElement {
     .usePending()
     .filter(({ job }) => job.ticketId === id && !stored.has(job.clientId));
 
-  const scroller = useRef<ScrollView>(null);
-  const showLatest = (): void => {
-    if (ticket?.messages.length || unsent.length)
-      scroller.current?.scrollToEnd({ animated: false });
-  };
+  const { scroller, reveal } = useThreadScroll();
 
   if (query.error instanceof ApiError && query.error.code === 'not_found') {
     return (
@@ -116,14 +75,7 @@ function Thread({ id }: { id: string }): ReactElement {
         )
       }
     >
-      <ScrollView
-        ref={scroller}
-        tabIndex={0}
-        className="border-t border-rule"
-        keyboardShouldPersistTaps="handled"
-        onContentSizeChange={showLatest}
-        onLayout={showLatest}
-      >
+      <ThreadScroller scroller={scroller}>
         <QueryView
           query={query}
           loading={
@@ -132,17 +84,20 @@ function Thread({ id }: { id: string }): ReactElement {
             </View>
           }
         >
-          {(loaded) => <Conversation ticket={loaded} />}
+          {(loaded) => <Conversation ticket={loaded} onFirstNew={reveal} />}
         </QueryView>
         {unsent.map((write) => (
-          <UnsentMessage key={write.key} write={write} />
+          <View key={write.key} onLayout={write === unsent.at(-1) ? reveal : undefined}>
+            <UnsentMessage write={write} />
+          </View>
         ))}
         {ticket && unsent.length === 0 && (
-          <Text variant="caption" className="p-4 text-center">
-            {whatNext(ticket)}
-          </Text>
+          <ThreadEnd
+            ticket={ticket}
+            onRate={(helped) => rate.mutate({ params, body: { helped } })}
+          />
         )}
-      </ScrollView>
+      </ThreadScroller>
     </Screen>
   );
 }

@@ -4,8 +4,7 @@ import { discardPhoto, pickPhoto } from '@/lib/photo';
 import { createAccountStore } from '@/lib/session/account-store';
 import { useSession } from '@/lib/session/session';
 import { deletePhotos, storePhoto } from '@/lib/storage/photos';
-
-export type ReportPart = 'card' | 'photo' | 'candidates' | 'device';
+import type { Complaint, ReportPart } from './report';
 
 export interface Draft {
   subject: string;
@@ -13,6 +12,7 @@ export interface Draft {
   /** Names of stored photos. */
   pictures: string[];
   leftOut: ReportPart[];
+  complaint?: Complaint;
 }
 
 export const BLANK: Draft = { subject: '', text: '', pictures: [], leftOut: [] };

@@ -1,58 +1,76 @@
+import type { Denomination } from '@tcscan/contracts/books';
+import type { Card, PricedCard } from '@tcscan/contracts/cards';
+import { copyOf, type Copy } from '@tcscan/contracts/copy';
+import type { ScanDetail } from '@tcscan/contracts/scan';
+import type { Seen } from '@tcscan/contracts/seen';
 import {
-  conditionSchema,
-  type Card,
-  type Condition,
-  type PricedCard,
-} from '@tcscan/contracts/cards';
-import type { Copy } from '@tcscan/contracts/copy';
-import type { Pricing } from '@tcscan/contracts/valuation';
-import { getCard } from '@tcscan/contracts/catalog';
-import { ApiError } from '@tcscan/contracts/client';
-import { getScan } from '@tcscan/contracts/scan';
-import {
-  MAX_SUBJECT_LENGTH,
   REPORT_NAMES,
   type Device,
   type ReportKind,
   type ReportRequest,
   type ShownPrice,
-} from '@tcscan/contracts/tickets';
+} from '@tcscan/contracts/ticket-reports';
+import { MAX_SUBJECT_LENGTH } from '@tcscan/contracts/tickets';
+import { valueOf, type Pricing } from '@tcscan/contracts/valuation';
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { Platform } from 'react-native';
-import { finishOf, joinFacts, placeOf, priceAt } from '@/features/cards/describe';
-import { knownCard } from '@/features/cards/known-cards';
-import { useApiQuery } from '@/lib/api';
-import { BLANK, NEW_TICKET, type Draft, type ReportPart } from './drafts';
+import { finishOf, joinFacts, placeOf } from '@/features/cards/describe';
 
-/** A scan makes it a wrong-card report, and a card alone a wrong-price report. */
-export type ReportTarget = { scanId?: string; cardId?: string; condition?: Condition };
+export type ReportPart = 'card' | 'photo' | 'candidates' | 'device';
 
-/** What is on screen. The picker and "not recognized" have a scan alone. */
-export interface OnScreen {
-  scanId?: string;
-  shown?: PricedCard & Pricing;
-  copy?: Partial<Copy>;
+export interface ShownCard {
+  card: Card;
+  price: ShownPrice | null;
 }
 
-export function startReport({ shown, copy, ...target }: ReportTarget & OnScreen): void {
-  const params = { cardId: shown?.card.id, condition: copy?.condition, ...target };
-  router.push({ pathname: NEW_TICKET, params });
+/** It is stored with the draft, so that the report keeps the price that its user saw. */
+export interface Complaint {
+  kind: ReportKind;
+  shown?: ShownCard;
 }
 
 /** What goes, or went, with a report. A part that is absent is not attached. */
 export interface Evidence {
-  card?: { card: Card; price: ShownPrice | null };
+  card?: ShownCard;
   /** Offline, a scan's parts have no preview; the server adds them all the same. */
   photo?: { url: string | null };
-  candidates?: Card[];
+  candidates?: { cards: Card[]; seen: Seen | null };
   device?: Device;
 }
 
-export interface Report {
-  kind: ReportKind;
-  scanId?: string;
-  evidence: Evidence;
+/** A scan that is still in history. `detail` is absent until it has been read. */
+export interface ReportedScan {
+  id: string;
+  detail?: ScanDetail;
+}
+
+export function shownCardOf(
+  priced: PricedCard & Pricing,
+  given: Partial<Copy>,
+  money: Denomination,
+): ShownCard {
+  const { condition, ...copy } = copyOf(given);
+  const { market, source, estimated } = valueOf(priced, given);
+  const amount = valueOf(priced, given, money).market;
+  const basis = source === 'price' ? condition : 'NM';
+  const date = copy.slab
+    ? priced.slabValue?.soldOn[0]
+    : priced.prices.find((price) => price.condition === basis)?.date;
+  const converted =
+    amount !== null && money.currency !== 'USD' ? { amount, currency: money.currency } : undefined;
+  return {
+    card: priced.card,
+    price: { condition, market, date: date ?? null, estimated, converted, copy },
+  };
+}
+
+/** A wrong card is the scan's first answer, also when its user has put another in its place. */
+function blamedCard({ kind, shown }: Complaint, scan?: ReportedScan): ShownCard | undefined {
+  if (kind === 'wrong-price' || !shown || !scan?.detail) return shown;
+  const { firstCardId, candidates } = scan.detail;
+  if (firstCardId === shown.card.id) return shown;
+  const first = candidates.find(({ card }) => card.id === firstCardId);
+  return first && { card: first.card, price: null };
 }
 
 function thisDevice(): Device {
@@ -60,50 +78,35 @@ function thisDevice(): Device {
   return { appVersion: Constants.expoConfig?.version ?? 'unknown', platform: system };
 }
 
-/** Gathers what the user saw: from the device's price cache if it can, so it works offline. */
-export function useReport(target: ReportTarget): Report | 'loading' | null {
-  const { scanId, cardId } = target;
-  const scan = useApiQuery(getScan, { params: { id: scanId ?? '' } }, { enabled: !!scanId });
-  const cached = knownCard(cardId ?? '');
-  const enabled = !!cardId && !cached;
-  const fetched = useApiQuery(getCard, { params: { id: cardId ?? '' } }, { enabled });
-  if (!scanId && !cardId) return null;
-  const source = cardId ? fetched : scan;
-  if (!cached && source.isLoading && !source.isFetched) return 'loading';
-
-  const shown = cardId
-    ? (cached ?? (fetched.data && { card: fetched.data, prices: fetched.data.prices }))
-    : scan.data;
-  const condition = conditionSchema.catch('NM').parse(target.condition);
-  const { market = null, date = null } = priceAt(shown?.prices ?? [], condition) ?? {};
-  const cleared = scan.error instanceof ApiError && scan.error.code === 'not_found';
-  const attachedScan = cleared ? undefined : scanId;
-  const candidates = scan.data?.candidates.map(({ card }) => card);
+export function evidenceFor(complaint: Complaint, scan?: ReportedScan): Evidence {
+  const detail = scan?.detail;
   return {
-    kind: scanId ? 'wrong-card' : 'wrong-price',
-    scanId: attachedScan,
-    evidence: {
-      card: shown?.card ? { card: shown.card, price: { condition, market, date } } : undefined,
-      photo: attachedScan ? { url: scan.data?.photoUrl ?? null } : undefined,
-      candidates: attachedScan && candidates?.length !== 0 ? (candidates ?? []) : undefined,
-      device: thisDevice(),
+    card: blamedCard(complaint, scan),
+    photo: scan && detail?.photoUrl !== null ? { url: detail?.photoUrl ?? null } : undefined,
+    candidates: scan && {
+      cards: detail?.candidates.map(({ card }) => card) ?? [],
+      seen: detail?.seen ?? null,
     },
+    device: thisDevice(),
   };
 }
 
-export function draftOf({ kind, evidence }: Report): Draft {
-  const card = evidence.card?.card;
-  if (!card) {
-    const text = kind === 'wrong-card' ? 'The scan did not find my card.' : 'A price looks wrong.';
-    return {
-      ...BLANK,
-      subject: kind === 'wrong-card' ? 'Card not found' : REPORT_NAMES[kind],
-      text,
-    };
+/** The words that a report begins with. */
+export function wordingOf(
+  complaint: Complaint,
+  scan?: ReportedScan,
+): { subject: string; text: string } {
+  const { kind } = complaint;
+  const card = blamedCard(complaint, scan)?.card;
+  if (kind === 'wrong-card') {
+    if (!card) return { subject: 'Card not found', text: 'The scan did not find my card.' };
+    // Without the scan, the card on screen may be the user's own correction.
+    if (scan && !scan.detail)
+      return { subject: REPORT_NAMES[kind], text: 'The scan named the wrong card.' };
   }
+  if (!card) return { subject: REPORT_NAMES[kind], text: 'A price looks wrong.' };
   const named = `${card.name} (${joinFacts(placeOf(card), finishOf(card))})`;
   return {
-    ...BLANK,
     subject: `${REPORT_NAMES[kind]}: ${card.name}`.slice(0, MAX_SUBJECT_LENGTH),
     text:
       kind === 'wrong-card'
@@ -112,13 +115,17 @@ export function draftOf({ kind, evidence }: Report): Draft {
   };
 }
 
-export function requestOf(report: Report, leftOut: ReportPart[]): ReportRequest {
-  const kept = { ...report.evidence };
+export function requestOf(
+  complaint: Complaint,
+  scan: ReportedScan | undefined,
+  leftOut: ReportPart[],
+): ReportRequest {
+  const kept = evidenceFor(complaint, scan);
   for (const part of leftOut) delete kept[part];
   return {
-    kind: report.kind,
+    kind: complaint.kind,
     // With both of its parts taken off, the scan is not named at all.
-    scanId: (kept.photo ?? kept.candidates) && report.scanId,
+    scanId: (kept.photo ?? kept.candidates) && scan?.id,
     withPhoto: !!kept.photo,
     withCandidates: !!kept.candidates,
     cardId: kept.card?.card.id,

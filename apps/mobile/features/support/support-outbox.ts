@@ -1,11 +1,11 @@
 import { uploadMedia } from '@tcscan/contracts/media';
+import type { ReportRequest } from '@tcscan/contracts/ticket-reports';
 import {
   countTickets,
   createTicket,
   getTicket,
   listTickets,
   sendTicketMessage,
-  type ReportRequest,
   type Ticket,
 } from '@tcscan/contracts/tickets';
 import { randomUUID } from 'expo-crypto';

@@ -1,4 +1,6 @@
 import { getMe } from '@tcscan/contracts/account';
+import { getCard } from '@tcscan/contracts/catalog';
+import { getCardPrices } from '@tcscan/contracts/prices';
 import { listScans } from '@tcscan/contracts/scan';
 import { countTickets, listTickets, markTicketRead, type Ticket } from '@tcscan/contracts/tickets';
 import { useEffect } from 'react';
@@ -32,8 +34,8 @@ export function useMarkRead(shown: Ticket | undefined, polledAt: number): void {
     if (!shown?.unread) return;
     const replies = shown.messages.filter(({ from }) => from === 'agent').length;
     api(markTicketRead, { params: { id: shown.id }, body: { replies } }).then(
-      // A reply often comes with a corrected scan or a new tier.
-      () => invalidate(listTickets, countTickets, listScans, getMe),
+      // A reply often comes with a corrected scan, a new price or a new tier.
+      () => invalidate(listTickets, countTickets, listScans, getCard, getCardPrices, getMe),
       () => undefined,
     );
   }, [shown, polledAt]);

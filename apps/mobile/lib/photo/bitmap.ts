@@ -17,14 +17,15 @@ export async function openBitmap(source: string | PictureRef): Promise<Bitmap> {
     })
     .finally(() => loading.release());
 
-  const jpeg: Bitmap['jpeg'] = async ({ maxSide, quality }, crop = WHOLE) => {
+  const jpeg: Bitmap['jpeg'] = async ({ maxSide, quality, keepsPng }, crop = WHOLE) => {
+    const png = keepsPng && typeof source === 'string' && /\.png$/i.test(source);
     const { x, y, width, height } = inPixels(crop, image);
     const context = ImageManipulator.manipulate(image)
       .crop({ originX: x, originY: y, width, height })
       .resize(fitWithin(width, height, maxSide));
     const scaled = await context.renderAsync().finally(() => context.release());
     const saved = await scaled
-      .saveAsync({ format: SaveFormat.JPEG, compress: quality })
+      .saveAsync({ format: png ? SaveFormat.PNG : SaveFormat.JPEG, compress: quality })
       .finally(() => scaled.release());
     return { uri: saved.uri, file: new File(saved.uri), width: saved.width, height: saved.height };
   };

@@ -14,6 +14,8 @@ export interface PhotoSize {
   maxSide: number;
   /** JPEG quality, from 0 to 1. */
   quality: number;
+  /** A phone cannot paint a ground under a PNG, so it hands that on for the server to do. */
+  keepsPng?: true;
 }
 
 /** An upright, decoded picture. It takes many megabytes, so release it once its photos are made. */
@@ -25,7 +27,7 @@ export interface Bitmap {
   release(): void;
 }
 
-export const ATTACHMENT_SIZE: PhotoSize = { maxSide: 2048, quality: 0.8 };
+export const ATTACHMENT_SIZE: PhotoSize = { maxSide: 2048, quality: 0.8, keepsPng: true };
 
 export function fitWithin(
   width: number,

@@ -1,0 +1,1 @@
+export { GuestThreadScreen as default } from '@/features/support/GuestThreadScreen';
