@@ -25,7 +25,7 @@ test('acceptance 12: a deleted account is signed out, and its address starts an 
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await expect(page).toHaveURL('/sign-in');
-  await expect(otherDevice(getMe)).rejects.toMatchObject({ code: 'unauthenticated' });
+  await expect(otherDevice(getMe)).rejects.toMatchObject({ code: 'account_deleted' });
 
   await signInByMail(page, user.email);
   await page.getByRole('tab', { name: 'Collection' }).click();

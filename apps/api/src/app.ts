@@ -1,7 +1,7 @@
-import { cors } from '@elysiajs/cors';
 import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { Elysia, type AnyElysia } from 'elysia';
 import { PATHS } from './paths';
+import { allowPreflight, ANY_ORIGIN } from './plugins/cross-origin';
 import { answerUnknownPath, errorReply } from './plugins/error-reply';
 import { mountRoutes } from './plugins/mount-routes';
 import { describeRoutes } from './plugins/openapi';
@@ -47,21 +47,17 @@ export function createApp(services: Services): AnyElysia {
   const routes = routeTable(services);
   const consoleSite = staticSite('/console', PATHS.console);
   const appSite = staticSite('', PATHS.webApp);
-  return (
-    new Elysia()
-      .onError(({ code, error }) =>
-        code === 'NOT_FOUND'
-          ? answerUnknownPath()
-          : errorReply(error, 'request', services.platform),
-      )
-      .headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' })
-      // Any origin may call: a request is authorised by its bearer token, never by a cookie.
-      .use(cors({ origin: '*', credentials: false, exposeHeaders: 'retry-after', maxAge: 3600 }))
-      .use(mountRoutes(routes, services))
-      .get(`${API_PREFIX}/openapi.json`, () => describeRoutes(routes))
-      .get('/api/*', answerUnknownPath)
-      .get('/console', ({ request }) => consoleSite(request))
-      .get('/console/*', ({ request }) => consoleSite(request))
-      .get('/*', ({ request }) => appSite(request))
-  );
+  return new Elysia()
+    .onError(({ code, error }) =>
+      code === 'NOT_FOUND' ? answerUnknownPath() : errorReply(error, 'request', services.platform),
+    )
+    .headers({ 'x-content-type-options': 'nosniff', 'referrer-policy': 'no-referrer' })
+    .headers(ANY_ORIGIN)
+    .options('/api/*', ({ request }) => allowPreflight(request))
+    .use(mountRoutes(routes, services))
+    .get(`${API_PREFIX}/openapi.json`, () => describeRoutes(routes))
+    .get('/api/*', answerUnknownPath)
+    .get('/console', ({ request }) => consoleSite(request))
+    .get('/console/*', ({ request }) => consoleSite(request))
+    .get('/*', ({ request }) => appSite(request));
 }

@@ -127,7 +127,12 @@ test("no list shows another user's records, but for the feed", async () => {
   ];
   const showing = [];
   for (const call of calls.filter((call) => /^GET [^:]+$/.test(call) && call !== 'GET /cards')) {
-    const reply = await (await attempt(stranger, call)).text();
+    const response = await attempt(stranger, call);
+    const reply = await response.text();
+    // A list that fails would show nothing, and so pass.
+    const mayRefuse = FOR_AGENTS.test(call) || PUBLIC.includes(call);
+    if (mayRefuse) expect(response.status, call).not.toBe(500);
+    else expect(response.status, call).toBe(200);
     if (secrets.some((secret) => reply.includes(secret))) showing.push(call);
   }
   expect(showing).toEqual(['GET /posts']);
@@ -146,6 +151,7 @@ test("a write cannot name another user's photo, scan, binder or show", async () 
   ]) {
     const response = await attempt(stranger, call, fields);
     const text = await response.text();
+    expect([200, 404, 422], call).toContain(response.status);
     expect([
       call,
       text.includes(photoKey),

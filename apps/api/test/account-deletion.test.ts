@@ -2,7 +2,9 @@ import { expect, test } from 'bun:test';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { deleteAccount, getMe } from '@tcscan/contracts/account';
+import { createPost } from '@tcscan/contracts/community';
 import { sql } from 'drizzle-orm';
+import { suspensions } from '../src/db/schema';
 import { busyAccount } from './support/busy-account';
 import { refusalOf, useTestServer } from './support/server';
 import { until } from './support/until';
@@ -83,4 +85,18 @@ test('deleting signs out every device and frees the address at once', async () =
     expect((await refusalOf(device.call(getMe))).code).toBe('account_deleted');
   const again = await server.services.users.findOrCreate(user.email);
   expect([again.id === user.id, again.tier]).toEqual([false, 'free']);
+});
+
+test('a suspension outlasts the account, though its address is forgotten', async () => {
+  const user = await server.newUser();
+  await server.db.insert(suspensions).values({ userId: user.id });
+  await leave(user);
+  await server.services.accountDeletion.purgeAll();
+  expect(JSON.stringify(await rowsByTable())).not.toContain(user.email);
+
+  const { id } = await server.services.users.findOrCreate(user.email);
+  const again = server.caller((await server.services.sessions.open(id)).token);
+  expect((await refusalOf(again.call(createPost, { body: { text: 'Back' } }))).code).toBe(
+    'forbidden',
+  );
 });

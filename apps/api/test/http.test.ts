@@ -53,3 +53,18 @@ test('health answers 503 until scans can be served', async () => {
   const response = await server.nobody.fetch('/health');
   expect([response.status, response.headers.has('retry-after')]).toEqual([503, true]);
 });
+
+test('any origin may call, and replies stay cacheable', async () => {
+  const headers = {
+    origin: 'http://localhost:8081',
+    'access-control-request-headers': 'authorization',
+  };
+  const preflight = await server.nobody.fetch('/me', { method: 'OPTIONS', headers });
+  const refused = await server.nobody.fetch('/me', { headers });
+  expect(preflight.headers.get('access-control-allow-headers')).toBe('authorization');
+  for (const reply of [preflight, refused])
+    expect([reply.headers.get('access-control-allow-origin'), reply.headers.get('vary')]).toEqual([
+      '*',
+      null,
+    ]);
+});

@@ -36,7 +36,7 @@ export const api = createClient({
   baseUrl: '',
   token: currentToken,
   onRefusal({ code, message }, token) {
-    const ended = code === 'unauthenticated' || code === 'forbidden';
+    const ended = ['unauthenticated', 'account_deleted', 'forbidden'].includes(code);
     if (!ended || !token || token !== currentToken()) return;
     useSession.setState({ session: null, notice: message });
     queryClient.clear();
