@@ -1,5 +1,5 @@
 import { stringify } from 'csv-stringify/sync';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { binders, cards, collectionItems as items, printings } from '../../db/schema';
 import { giveWay } from '../catalog/write/batches';
@@ -56,18 +56,13 @@ function entriesAfter(
   userId: string,
   position: number,
 ): Promise<{ position: number }[]> {
-  const page = db
-    .select({ id: items.id })
-    .from(items)
-    .where(and(eq(items.userId, userId), gt(items.position, position)))
-    .orderBy(items.position)
-    .limit(ENTRIES_PER_QUERY);
   return db
     .select({ ...COLUMNS, position: items.position })
     .from(items)
     .innerJoin(cards, eq(cards.id, items.cardId))
     .innerJoin(printings, eq(printings.id, cards.printingId))
     .leftJoin(binders, and(eq(binders.userId, userId), eq(binders.id, items.binderId)))
-    .where(and(eq(items.userId, userId), inArray(items.id, page)))
-    .orderBy(items.position);
+    .where(and(eq(items.userId, userId), gt(items.position, position)))
+    .orderBy(items.position)
+    .limit(ENTRIES_PER_QUERY);
 }

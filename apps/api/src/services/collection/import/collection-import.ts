@@ -24,6 +24,7 @@ import { RowMatcher, type MatchedRow } from './row-matcher';
 
 const IMPORTS: RateLimit = { of: 'imports', max: 200, windowMinutes: 60 };
 const LISTED_IMPORTS = 20;
+const ENTRIES_WORTH_ANALYZING = 2000;
 
 const ENTRY_COLUMNS = {
   place: 'int',
@@ -173,5 +174,8 @@ export class CollectionImport {
         ORDER BY place`);
       await giveWay();
     }
+    // Plans made for the few rows that the statistics know of would take minutes over so many.
+    if (entries.length >= ENTRIES_WORTH_ANALYZING)
+      await this.db.rows(sql`ANALYZE (SKIP_LOCKED) ${items}`);
   }
 }

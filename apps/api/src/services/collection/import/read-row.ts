@@ -5,6 +5,7 @@ import type { Game } from '@tcscan/contracts/games';
 import { fromCents, toCents } from '@tcscan/contracts/money';
 import { amountInputSchema, type TypedAmount } from '@tcscan/contracts/typed-amount';
 import { factsOfVariant } from '@tcscan/contracts/variant-names';
+import { textKeyOf } from '../../catalog/keys';
 import { parseNumber } from '../../import/reading/numbers';
 import type { Row } from '../../import/reading/row';
 import { gameNamed, parseLanguage } from '../../import/reading/vocabulary';
@@ -53,17 +54,19 @@ export interface FileContext {
 }
 
 const NO_SUCH_COLUMN = 'no such column';
-const SIGNS: Record<string, string | undefined> = {
-  $: 'USD',
-  US$: 'USD',
-  '€': 'EUR',
-  '£': 'GBP',
-  '¥': 'JPY',
-  C$: 'CAD',
-  CA$: 'CAD',
-  A$: 'AUD',
-  R$: 'BRL',
-};
+const SIGNS = new Map(
+  Object.entries({
+    $: 'USD',
+    US$: 'USD',
+    '€': 'EUR',
+    '£': 'GBP',
+    '¥': 'JPY',
+    C$: 'CAD',
+    CA$: 'CAD',
+    A$: 'AUD',
+    R$: 'BRL',
+  }),
+);
 const CURRENCY_MARK = /[A-Z]{0,2}\p{Sc}|\b[A-Z]{3}\b/u;
 const EDITION_OF_SET = /\s*\((unlimited|1st edition)\)$/i;
 
@@ -122,7 +125,7 @@ class RowReader {
     const [, name = '', numberInName = ''] = /^(.*?)(?: #(\S+))?$/.exec(this.text('name')) ?? [];
     return {
       cardId: this.text('cardId'),
-      productId: /^\d{1,9}$/.test(this.text('productId')) ? Number(this.text('productId')) : null,
+      productId: Number(/^(\d{1,9})([.,]0+)?$/.exec(this.text('productId'))?.[1]) || null,
       game: gameNamed(this.text('game')),
       name,
       sets: [setName.replace(EDITION_OF_SET, ''), editionIsSet ? edition : '', setCode].filter(
@@ -163,9 +166,9 @@ class RowReader {
     // Other apps write 0 where they know no price. Our export writes a rate beside every price.
     if (amount === null || (amount === 0 && !ownRate)) return { purchasePrice: null };
 
-    const mark = CURRENCY_MARK.exec(this.text(field))?.[0] ?? '';
+    const mark = this.text('currency') || (CURRENCY_MARK.exec(this.text(field))?.[0] ?? '');
     const currency =
-      this.text('currency').toUpperCase() || (SIGNS[mark] ?? mark) || this.file.currency;
+      SIGNS.get(mark) ?? (textKeyOf(mark).toUpperCase() || mark || this.file.currency);
     const perDollar = ownRate ?? this.file.perDollar[currency];
     if (!perDollar) {
       const warning = `Added without its purchase price, as there is no exchange rate for ${currency}.`;
