@@ -114,6 +114,18 @@ test('a new price counts at once, and still does when the stored values have cau
   const renewed = and(eq(collectionItems.userId, id), eq(collectionItems.value, 50));
   await until(async () => (await server.db.$count(collectionItems, renewed)) === 2200);
   expect(await call(getCollectionTotals)).toMatchObject(repriced);
+
+  // An import renews a collection of this size before it ends.
+  const quietly = {
+    observer: { problem() {}, progress() {} },
+    signal: new AbortController().signal,
+  };
+  await server.services.importer.run('import', quietly, () =>
+    server.services.catalogWriter.prices([
+      { printingId, variant, condition: 'LP', market: 60, low: null, date: '2026-03-02' },
+    ]),
+  );
+  expect(await server.db.$count(collectionItems, eq(collectionItems.value, 60))).toBe(2200);
 });
 
 test('an edit changes only what it names, and a typed price keeps its currency', async () => {

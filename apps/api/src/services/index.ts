@@ -11,6 +11,7 @@ import { Binders } from './collection/binders';
 import { Entries } from './collection/entries';
 import { CollectionImport } from './collection/import/collection-import';
 import { Portfolio } from './collection/portfolio';
+import { revalueLargeCollections } from './collection/revaluation';
 import { Wishlist } from './collection/wishlist';
 import { Blocks } from './community/blocks';
 import { Feed } from './community/feed';
@@ -55,7 +56,9 @@ export function createServices(platform: Platform) {
   const movers = new Movers(platform, cards);
   const cardPricing = new CardPricing(db, cards);
   const pictureIndex = new PictureIndex(platform);
-  const importer = new Importer(platform, catalogWriter, pictureIndex);
+  const importer = new Importer(platform, catalogWriter, pictureIndex, () =>
+    revalueLargeCollections(db),
+  );
   const feedSync = new FeedSync(platform, importer);
 
   const scanner = new Scanner(platform, pictureIndex);

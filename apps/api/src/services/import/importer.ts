@@ -35,6 +35,8 @@ export class Importer {
     private readonly platform: Platform,
     private readonly writer: CatalogWriter,
     private readonly pictureIndex: PictureIndex,
+    /** Renews what is stored elsewhere from the catalog, once nothing more will change. */
+    private readonly afterImport: () => Promise<void>,
   ) {}
 
   importPaths(
@@ -68,6 +70,7 @@ export class Importer {
       await this.pictureIndex.sync((done, total) =>
         observer.progress('Indexing pictures', done, total),
       );
+      await this.afterImport();
       run.report.catalog = await this.catalogSize();
       return run.report;
     });
