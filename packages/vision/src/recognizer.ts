@@ -1,29 +1,67 @@
 import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import { decodePhoto } from './decode';
-import { workingLayersOf } from './image/layers';
+import { type Layers, workingLayersOf } from './image/layers';
 import { cornersOf, type Pose, upsideDown } from './image/pose';
-import { IndexReader } from './index/reader';
+import { IndexReader, type Picture } from './index/reader';
+import { readLooks } from './looks/read-looks';
 import { confidenceCeiling, PICKER } from './match/confidence';
 import { diagnose } from './match/diagnose';
 import { isArtworkInView } from './match/evidence';
-import { Search } from './match/search';
+import { type Finding, Search } from './match/search';
 import { Outlines } from './outline/outlines';
 import type { Contest } from './printing/contest';
 import { identifyByArtwork, identifyByPrint, isNumberFound, type Scene } from './printing/identify';
 import { matchesOf } from './printing/matches';
 import type { CardGuess } from './printing/read-name';
-import { weighHints } from './printing/weigh-facts';
-import type { Catalog, Hints, PictureLoader, Recognition, RgbImage, SearchScope } from './types';
+import { weighHints, weighLanguage } from './printing/weigh-facts';
+import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
+import type {
+  Catalog,
+  Hints,
+  PictureLoader,
+  Printing,
+  Recognition,
+  RgbImage,
+  SearchScope,
+} from './types';
 
 export interface RecognizeOptions {
   hints?: Hints;
   /** Where the card may lie, in place of the usual search. */
   poses?: Pose[];
-  /** Is shown the printings' evidence, for fitting its weights. */
-  onContest?: (contest: Contest) => void;
+  /** Is shown what the confidence rests on, for fitting its constants. */
+  onEvidence?: (evidence: { contest: Contest; finding: Finding | null }) => void;
 }
 
 const OUTLINES_READ = 2;
+
+interface Searching {
+  image: RgbImage;
+  photo: Layers;
+  outlines: Outlines;
+  /** Null while the index is empty. */
+  search: Search | null;
+  poses?: Pose[];
+}
+
+/** The artwork and the slab. Either shows where to look for the other. */
+async function locate({
+  image,
+  photo,
+  outlines,
+  search,
+  poses,
+}: Searching): Promise<{ finding: Finding | null; slab: SlabReading | null }> {
+  const find = (given?: Pose[]): Finding | null => {
+    const finding = search?.run(outlines, given);
+    return finding && finding.evidence.chance >= PICKER ? finding : null;
+  };
+  const finding = find(poses);
+  const pose = finding?.pose ?? poses?.[0];
+  if (pose) return { finding, slab: await readSlab(image, photo, pose) };
+  const slab = await findSlab(image, photo, outlines);
+  return { finding: slab && find([slab.pose]), slab };
+}
 
 /** Where to look for a name: on the frame that fitted best, then in the best outlines. */
 function cardGuesses(search: Search | null, outlines: Outlines, poses?: Pose[]): CardGuess[] {
@@ -68,57 +106,59 @@ export class Recognizer {
   async recognizeImage(
     image: RgbImage,
     scope: SearchScope,
-    { hints = {}, poses, onContest }: RecognizeOptions = {},
+    { hints = {}, poses, onEvidence }: RecognizeOptions = {},
   ): Promise<Recognition> {
     const photo = workingLayersOf(image);
     const outlines = new Outlines(photo);
     const search = this.index.projection && new Search(this.index, scope, photo);
-    const found = search?.run(outlines, poses);
-    const finding = found && found.evidence.chance >= PICKER ? found : null;
-    const scene: Scene = {
-      image,
-      photo,
-      scope,
-      catalog: this.catalog,
-      loadPicture: this.loadPicture,
-      label: [],
-    };
+    const { finding, slab } = await locate({ image, photo, outlines, search, poses });
+    const { catalog, loadPicture } = this;
+    const scene: Scene = { image, photo, scope, catalog, loadPicture, label: slab?.lines ?? [] };
     const size: Recognition['size'] = [image.width, image.height];
+    const seen = { ...NOTHING_SEEN, slab: slab?.slab ?? null };
 
     const identified = finding
       ? await identifyByArtwork(scene, finding)
-      : await identifyByPrint(scene, cardGuesses(search, outlines, poses));
+      : await identifyByPrint(scene, cardGuesses(search, outlines, slab ? [slab.pose] : poses));
     if (!identified || identified.chance < PICKER) {
       const failure = diagnose(photo, outlines.thorough[0]);
-      return {
-        matches: [],
-        twinCount: 0,
-        corners: null,
-        size,
-        difference: null,
-        seen: NOTHING_SEEN,
-        failure,
-      };
+      return { matches: [], twinCount: 0, corners: null, size, difference: null, seen, failure };
     }
 
-    const { contest, print, pose } = identified;
-    onContest?.(contest);
+    const { contest, print, pose, picture } = identified;
+    const card = {
+      image,
+      photo,
+      picture,
+      printing: contest.leader.printing,
+      numberLines: print.lines,
+    };
+    const looks = pose && readLooks({ ...card, pose });
+    if (looks?.language) weighLanguage(contest, looks.language);
+    onEvidence?.({ contest, finding });
     weighHints(contest, hints);
+
     const { printing } = contest.leader;
-    const own =
-      finding &&
-      printing.pictureIds.map((id) =>
-        id === finding.picture.reference.id ? finding.picture : this.index.picture(id),
-      )[0];
     const ceiling = finding
-      ? confidenceCeiling(photo, outlines, finding, own ?? null, isNumberFound(contest))
+      ? confidenceCeiling(
+          photo,
+          outlines,
+          finding,
+          this.pictureOf(printing, finding),
+          isNumberFound(contest),
+        )
       : 1;
     return {
       ...matchesOf(identified, ceiling, finding !== null && isArtworkInView(finding.comparison)),
       corners: pose && cornersOf(pose),
       size,
-      seen: { ...NOTHING_SEEN, number: print.numberSeen(printing) },
+      seen: { ...seen, ...looks, number: print.numberSeen(printing) },
       failure: null,
     };
+  }
+
+  private pictureOf({ pictureIds }: Printing, { picture }: Finding): Picture | null {
+    if (pictureIds.includes(picture.reference.id)) return picture;
+    return pictureIds.length > 0 ? this.index.picture(pictureIds[0]) : null;
   }
 }

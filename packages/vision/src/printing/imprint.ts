@@ -1,6 +1,7 @@
 import { ANY_DIGIT } from '../reading/line';
 import type { Printing } from '../types';
 import { hasListEmblem, showsNumber } from './layouts';
+import { rarityOf } from './rarity';
 
 /** One way in which a printing's number may be printed, and the share of copies that show it. */
 export interface Spelling {
@@ -58,6 +59,8 @@ export function shareImprint(a: Printing, b: Printing): boolean {
   if (first.total && second.total)
     return parseInt(first.total) === parseInt(second.total) || first.total === second.total;
   if (a.setCode === b.setCode || /\D/.test(first.number)) return true;
+  // Catalogs file stamped and other special copies under sets of their own.
+  if (rarityOf(a).specialty || rarityOf(b).specialty) return first.number !== '';
   return first.setCodes.some((code) => second.setCodes.includes(code));
 }
 

@@ -12,6 +12,8 @@ const OTHER_PICTURE = 3e-4;
 const UNPICTURED = { least: 0.75, perSameArtwork: 8 };
 /** For each change of frame between a namesake and a picture whose frame the photo shows. */
 const OTHER_FRAME = 0.04;
+/** In a game where fewer namesakes share an artwork, those that do come out close together. */
+const RARELY_REPRINTED = 0.3;
 const OTHER_ARTWORK_NOTE = 0.02;
 /** Without a matching picture, a printing that has one is the less likely. */
 const PICTURE_MISSED = 0.1;
@@ -37,8 +39,12 @@ function yearsApart({ releaseDate: a }: Printing, { releaseDate: b }: Printing):
 function resemblance(printing: Printing, pictured: Printing, framed?: Printing): number {
   if (rarityOf(printing).alternate !== rarityOf(pictured).alternate) return OTHER_ARTWORK_NOTE;
   if (imprintOf(printing).number && shareImprint(printing, pictured)) return 1;
-  const frame = framed ? OTHER_FRAME ** Math.min(2, framesApart(printing, framed)) : 1;
-  return frame / (1 + yearsApart(printing, pictured) / 10);
+  const years = yearsApart(printing, pictured);
+  if (layoutOf(printing.game).sameArtwork < RARELY_REPRINTED) {
+    return OTHER_FRAME ** Math.min(1, framesApart(printing, pictured)) / (1 + years / 2);
+  }
+  const frames = framed ? Math.min(2, framesApart(printing, framed)) : 0;
+  return OTHER_FRAME ** frames / (1 + years / 10);
 }
 
 /** The contest among a matched artwork's printings and their namesakes. The photo plainly has `framed`'s frame. */

@@ -1,5 +1,4 @@
 import type { Printing } from '../types';
-import { hasListEmblem } from './layouts';
 
 /** How a printing differs from the set's own, which decides what a photo can say of it. */
 export type Specialty = 'stamp' | 'unmarked' | null;
@@ -26,10 +25,10 @@ const KINDS: [words: RegExp, share: number, Specialty][] = [
     0.04,
     'unmarked',
   ],
+  [/the list|mystery booster/, 0.15, 'stamp'],
   [/shadowless/, 0.12, 'unmarked'],
   [/promo|reprint|trainer kit/, 0.25, null],
 ];
-const LIST_SHARE = 0.15;
 /** Yu-Gi-Oh! prints one code in several rarities. */
 const SCARCE_RARITY = /ultimate|ghost|starlight|collector|quarter century|platinum|prismatic/;
 const OTHER_ARTWORK =
@@ -57,12 +56,7 @@ export function rarityOf(printing: Printing): Rarity {
       printing.game === 'yugioh' &&
       SCARCE_RARITY.test(`${words} ${printing.variants.join().toLowerCase()}`);
     const foilOnly = printing.game === 'magic' && /\d\D$/.test(printing.number);
-    const factors = [
-      share,
-      hasListEmblem(printing) ? LIST_SHARE : 1,
-      scarce || foilOnly ? 0.2 : 1,
-      printing.delisted ? 0.02 : 1,
-    ];
+    const factors = [share, scarce || foilOnly ? 0.2 : 1, printing.delisted ? 0.02 : 1];
     return {
       share: factors.reduce((a, b) => a * b),
       specialty,

@@ -68,7 +68,11 @@ export class SmallPrint {
   clashWith(printing: Printing): number {
     const read = this.clearNumber();
     if (!read || !imprintOf(printing).number) return 0;
-    const own = this.fitsOf(printing).map(({ cost }) => cost);
+    const fits = this.fitsOf(printing);
+    const withTotal = fits.filter(({ text }) => text.includes('/'));
+    const own = (read.text.includes('/') && withTotal.length > 0 ? withTotal : fits).map(
+      ({ cost }) => cost,
+    );
     return Math.max(0, Math.min(MOST_CLASH, ...own) - read.cost);
   }
 

@@ -2,7 +2,7 @@ import { type Pose, sizeOf } from '../image/pose';
 import { readLine } from '../reading/read-line';
 import type { RgbImage } from '../types';
 import type { Contest } from './contest';
-import { shareImprint } from './imprint';
+import { imprintOf, shareImprint } from './imprint';
 import { layoutOf, showsNumber, type TextPlace, usesPlace } from './layouts';
 import { readPlace, SmallPrint } from './small-print';
 
@@ -28,6 +28,23 @@ export function doubtOfNumber(contest: Contest): number {
 function score(contest: Contest, print: SmallPrint): void {
   for (const contender of contest.listed)
     Object.assign(contender.clues, print.evidenceFor(contender.printing));
+  // What is printed alike says nothing between two printings, however much the catalog knows of each.
+  for (const namesakes of Map.groupBy(
+    contest.listed,
+    (each) => imprintOf(each.printing).number,
+  ).values()) {
+    const read = namesakes.map(({ printing, clues }) => ({ printing, ...clues }));
+    for (const { printing, clues } of namesakes) {
+      for (const { number = 0, setCode = 0 } of read.filter((other) =>
+        shareImprint(printing, other.printing),
+      )) {
+        Object.assign(clues, {
+          number: Math.max(number, clues.number ?? 0),
+          setCode: Math.max(setCode, clues.setCode ?? 0),
+        });
+      }
+    }
+  }
   const { printing, clues } = contest.leader;
   const clash = print.clashWith(printing) - MISREAD_DIGIT;
   contest.unlisted.clues = clash > 0 ? { ...clues, otherNumber: clash } : {};

@@ -1,5 +1,12 @@
-import { type Layers, lumaOf } from '../image/layers';
-import type { Pose } from '../image/pose';
+import {
+  blankPlane,
+  type Greys,
+  type Layers,
+  lumaOf,
+  pyramidOf,
+  sampleCard,
+} from '../image/layers';
+import { boxPose, type Pose, sizeOf } from '../image/pose';
 import type { PictureLoader, Reference, RgbImage } from '../types';
 import { type AlignedTwin, alignTwins } from './aligned-twins';
 import { finalOf } from './final';
@@ -29,6 +36,16 @@ export interface TwinRanking {
 }
 
 const BOLDEST_MARKS = 4;
+const SMALL_PHOTO = 0.75;
+
+/** A small photo cannot show a picture's fine detail, which would only lower every fit. */
+function noSharperThan(picture: Greys, pose: Pose): Greys {
+  const scale = Math.max(...sizeOf(pose)) / Math.max(picture.width, picture.height);
+  if (scale > SMALL_PHOTO) return picture;
+  const plane = blankPlane(Math.ceil(scale * picture.width), Math.ceil(scale * picture.height), 1);
+  sampleCard(picture.luma, boxPose(0, 0, picture.width, picture.height), plane);
+  return { width: plane.width, height: plane.height, luma: pyramidOf(plane) };
+}
 
 function marksFit(photo: CardView, { view }: AlignedTwin): number {
   const fits = [SYMBOL_PLACE, ...NUMBER_PLACES].flatMap((place) =>
@@ -45,7 +62,7 @@ export async function rankTwins(question: TwinQuestion): Promise<TwinRanking | n
   const { image, photo, pose, twins, loadPicture } = question;
   const pictures = await Promise.all(twins.map((twin) => openPicture(twin, loadPicture)));
   const opened = pictures.flatMap((picture, at) =>
-    picture ? { reference: twins[at], picture } : [],
+    picture ? { reference: twins[at], picture: noSharperThan(picture, pose) } : [],
   );
   if (opened.length === 0) return null;
   const luma = photo.luma[0].scale === 1 ? photo.luma : [lumaOf(image), ...photo.luma];
