@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { subDays } from 'date-fns';
 import { and, eq, like, lt, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
@@ -10,7 +11,20 @@ const KEPT_DAYS = 90;
 export interface Attempt {
   userId: string;
   key: string;
+  /** Method and path. */
   call: string;
+  digest: string;
+}
+
+/** Of a parsed request, so that spacing, the order of fields and a form's boundary do not count. */
+export async function digestOf(input: object): Promise<string> {
+  const files: Blob[] = [];
+  const json = JSON.stringify(input, (_, value) =>
+    value instanceof Blob ? files.push(value) : value,
+  );
+  const hash = createHash('sha256').update(json);
+  for (const file of files) hash.update(await file.bytes());
+  return hash.digest('base64url');
 }
 
 export interface Idempotency {
@@ -28,10 +42,17 @@ export function createIdempotency(db: Database): Idempotency {
 
   async function earlierReply(attempt: Attempt): Promise<string | undefined> {
     const [earlier] = await db.select().from(idempotencyKeys).where(rowOf(attempt));
-    if (earlier && earlier.call !== attempt.call) {
+    if (!earlier) return undefined;
+    // Release 0.1 stored no digest.
+    const [method, path, digest = attempt.digest] = earlier.call.split(' ');
+    if (`${method} ${path}` !== attempt.call)
       throw new Refusal('conflict', 'That Idempotency-Key was already used for another call.');
-    }
-    return earlier?.reply ?? undefined;
+    if (digest !== attempt.digest)
+      throw new Refusal(
+        'key_reused',
+        'An earlier attempt was already saved, without your latest changes.',
+      );
+    return earlier.reply ?? undefined;
   }
 
   return {
@@ -51,7 +72,7 @@ export function createIdempotency(db: Database): Idempotency {
         // A concurrent twin waits here until the first commits or rolls back.
         const claimed = await db
           .insert(idempotencyKeys)
-          .values(attempt)
+          .values({ ...attempt, call: `${attempt.call} ${attempt.digest}` })
           .onConflictDoNothing()
           .returning({ key: idempotencyKeys.key });
         if (claimed.length === 0) return found(await earlierReply(attempt), 'reply');

@@ -3,7 +3,7 @@ import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { Elysia, type AnyElysia, type Context } from 'elysia';
 import { Refusal } from '../errors';
 import { onBehalfOf } from '../platform/fair-queue';
-import type { Attempt } from '../platform/idempotency';
+import { digestOf, type Attempt } from '../platform/idempotency';
 import type { Services } from '../services';
 import { errorReply } from './error-reply';
 import { admit } from './guard';
@@ -13,7 +13,11 @@ import type { Route } from './route';
 
 const MAX_KEY_LENGTH = 200;
 
-function attemptOf({ request, path }: Context, userId: string): Attempt | undefined {
+async function attemptOf(
+  { request, path }: Context,
+  userId: string,
+  input: object,
+): Promise<Attempt | undefined> {
   const key = request.headers.get('idempotency-key');
   if (key && key.length > MAX_KEY_LENGTH) {
     throw new Refusal(
@@ -21,7 +25,8 @@ function attemptOf({ request, path }: Context, userId: string): Attempt | undefi
       `An Idempotency-Key has at most ${MAX_KEY_LENGTH} characters.`,
     );
   }
-  return key ? { userId, key, call: `${request.method} ${path}` } : undefined;
+  if (!key) return undefined;
+  return { userId, key, call: `${request.method} ${path}`, digest: await digestOf(input) };
 }
 
 const jsonReply = (json: string): Response =>
@@ -54,7 +59,7 @@ async function answer(
   const call = { ...input, ...session, request, networkAddress } as never;
 
   const writer = endpoint.method === 'GET' ? undefined : session?.user;
-  const attempt = writer && attemptOf(context, writer.id);
+  const attempt = writer && (await attemptOf(context, writer.id, input));
   const earlier = attempt && route.prepare && (await idempotency.earlierReply(attempt));
   if (earlier) return jsonReply(earlier);
 

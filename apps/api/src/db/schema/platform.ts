@@ -13,7 +13,7 @@ export const idempotencyKeys = pgTable(
   {
     userId: ownerColumn(),
     key: text().notNull(),
-    /** Method and path of the first request, to notice a key reused for another call. */
+    /** Method, path and digest of the first request, to notice a key reused for another. */
     call: text().notNull(),
     reply: text(),
     createdAt: createdAtColumn(),

@@ -212,6 +212,7 @@ export class ScanHistory {
         createdAt: row.createdAt.toISOString(),
         card: priced?.card ?? null,
         prices: priced?.prices ?? [],
+        estimates: priced?.estimates,
         slabValue: slabValues[place] ?? null,
       };
     });
