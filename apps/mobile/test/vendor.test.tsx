@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import DateTimePicker from 'react-native-modal-datetime-picker';
 import { formatBooked } from '@/features/vendor/amounts';
-import { shareTextFile } from '@/features/vendor/lots/share-file';
+import { shareTextFile } from '@/lib/share-file';
 import { DayPicker } from '@/features/vendor/shows/DayPicker';
 
 const mockFiles = new Map();

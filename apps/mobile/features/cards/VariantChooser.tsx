@@ -1,14 +1,13 @@
-import { valueAt } from '@tcscan/contracts/cards';
+import { valueAt, type Condition, type PricedCard } from '@tcscan/contracts/cards';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
-import type { ScannedCard } from './scanned-card';
 
 interface VariantChooserProps {
-  scanned: Pick<ScannedCard, 'variants' | 'chosen' | 'condition'>;
-  onRevise: (revision: Pick<ScannedCard, 'chosen'>) => void;
+  scanned: { variants: PricedCard[]; chosen: PricedCard; condition: Condition };
+  onRevise: (revision: { chosen: PricedCard }) => void;
 }
 
 /** A photo seldom shows foil or edition, so every variant is one tap away, with its price. */

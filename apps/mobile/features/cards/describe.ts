@@ -28,7 +28,7 @@ const LANGUAGE_NAMES: Record<string, string> = {
   zht: 'Traditional Chinese',
 };
 
-export const languageOf = ({ language }: Card): string =>
+export const languageOf = ({ language }: Pick<Card, 'language'>): string =>
   LANGUAGE_NAMES[language] ?? language.toUpperCase();
 
 /** "English price · 3 Feb 2026". A copy in another language is identified too, but not priced. */

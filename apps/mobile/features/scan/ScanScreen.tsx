@@ -1,57 +1,51 @@
 import { router, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DemoMark } from '@/components/shell/DemoMark';
+import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui';
+import { useScanList } from '@/features/scanned';
+import { ScannerView } from '@/features/scanner/ScannerView';
+import { useScanner } from '@/features/scanner/useScanner';
 import { OpenLotBar, useOpenLot } from '@/features/vendor/lots/OpenLot';
 import { cn } from '@/lib/cn';
-import { GamePicker } from '@/features/scanner/GamePicker';
-import { ResultActions } from './ResultActions';
-import { ScannerView } from '@/features/scanner/ScannerView';
-import { putInScanList } from './list/collecting';
 import { RecentScans } from './list/RecentScans';
 import { ScanListSheet } from './list/ScanListSheet';
 import { TallyButton } from './list/TallyButton';
-import { useScanner } from '@/features/scanner/useScanner';
+import { actionsFor, MainAction } from './ResultActions';
+import { usePlaces } from './usePlaces';
 
 export function ScanScreen(): ReactElement {
-  const scanner = useScanner(putInScanList);
-  const [listOpen, setListOpen] = useState(false);
   const lot = useOpenLot();
+  const { places, destination } = usePlaces(lot);
+  const scanner = useScanner(destination);
+  const records = useScanList();
+  const listOpen = useStore(scanner, ({ sheet }) => sheet === 'list');
   const focused = useIsFocused();
-  const { top } = useSafeAreaInsets();
   return (
     <View role="main" aria-label="Scan" className={cn('flex-1', !focused && 'web:invisible')}>
       {focused && <StatusBar style="light" />}
       <ScannerView
-        scanner={scanner}
-        paused={listOpen}
-        aside={<RecentScans />}
-        banner={lot && <OpenLotBar lot={lot} />}
-        header={
-          <View
-            className="flex-row items-center gap-2 pr-1 pb-1.5 pl-4"
-            style={{ paddingTop: top + 6 }}
-          >
-            <View className="flex-1 flex-row">
-              <TallyButton onPress={() => setListOpen(true)} />
-            </View>
-            <DemoMark />
-            <GamePicker />
-            <IconButton
-              icon={ClockCounterClockwiseIcon}
-              label="Scan history"
-              className="-ml-1"
-              onPress={() => router.push('/scans')}
-            />
-          </View>
+        {...{ scanner, records, places }}
+        topSpace={useSafeAreaInsets().top}
+        summary={<TallyButton onPress={() => scanner.open('list')} />}
+        tools={
+          <IconButton
+            icon={ClockCounterClockwiseIcon}
+            label="Scan history"
+            onPress={() => router.push('/scans')}
+          />
         }
-        actions={(scanned) => <ResultActions scanned={scanned} />}
+        banner={lot && <OpenLotBar lot={lot} />}
+        aside={<RecentScans records={records} onOpen={scanner.show} />}
+        add={(record) => <MainAction record={record} />}
+        actions={actionsFor}
       />
-      {listOpen && <ScanListSheet scanner={scanner} onClose={() => setListOpen(false)} />}
+      {focused && listOpen && (
+        <ScanListSheet records={records} actions={actionsFor} onClose={() => scanner.open(null)} />
+      )}
     </View>
   );
 }

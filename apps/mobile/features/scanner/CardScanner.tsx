@@ -1,48 +1,36 @@
-import type { Condition, PricedCard } from '@tcscan/contracts/cards';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button } from '@/components/ui';
-import { GamePicker } from './GamePicker';
-import type { ScannedCard } from '@/features/cards/scanned-card';
+import { showToast } from '@/components/ui';
+import { removeScanned, useScannedFor, type Destination } from '@/features/scanned';
+import { AddButton } from './AddButton';
 import { ScannerView } from './ScannerView';
 import { useScanner } from './useScanner';
 
 interface CardScannerProps {
-  /** `key` names the scan: a second call with the same key corrects the first. */
-  onCard: (priced: PricedCard, condition: Condition, key: string) => void;
-  /** The label of a button that hands the card over. Without one, every result and correction is handed over at once. */
-  action?: string;
-  /** Beside the game picker, such as running totals. */
+  /** Each card goes there as soon as it is settled. */
+  destination: Destination;
+  /** Over the camera, such as running totals. */
   summary?: ReactNode;
 }
 
-/** Camera, result and picker for other features. It fills a Screen or Sheet with `scroll={false}`. */
-export function CardScanner({ onCard, action, summary }: CardScannerProps): ReactElement {
-  const handOver = ({ chosen, condition, key }: ScannedCard): void =>
-    onCard(chosen, condition, key);
-  const scanner = useScanner(action ? undefined : handOver);
+/** The scanner for a lot, deal or trade. It fills a Screen or Sheet with `scroll={false}`. */
+export function CardScanner({ destination, summary }: CardScannerProps): ReactElement {
   return (
     <ScannerView
-      embedded
-      scanner={scanner}
-      header={
-        <View className="flex-row items-center gap-3 px-4 py-1.5">
-          <View className="flex-1">{summary}</View>
-          <GamePicker />
-        </View>
-      }
-      actions={(scanned) =>
-        action && (
-          <Button
-            compact
-            label={action}
-            icon={PlusIcon}
-            className="grow"
-            onPress={() => {
-              scanner.getState().dismiss();
-              handOver(scanned);
-            }}
+      scanner={useScanner(destination)}
+      records={useScannedFor(destination)}
+      summary={null}
+      banner={summary && <View className="px-4 pb-1">{summary}</View>}
+      add={({ key, chosen, stranded }) =>
+        !stranded && (
+          <AddButton
+            added
+            name="Added · Undo"
+            onPress={() =>
+              showToast(`Removed ${chosen.card.name}`, {
+                undo: removeScanned([key], { everywhere: true }),
+              })
+            }
           />
         )
       }

@@ -1,7 +1,7 @@
 import { GAME_NAMES, GAMES } from '@tcscan/contracts/games';
 import type { ReactElement } from 'react';
 import { Select } from '@/components/ui';
-import { useScanGame } from './useScanner';
+import { chooseGame, useRunSettings } from './run-settings';
 
 const OPTIONS = [
   { value: null, label: 'Auto', detail: 'Looks in every game' },
@@ -9,15 +9,15 @@ const OPTIONS = [
 ];
 
 export function GamePicker(): ReactElement {
-  const { game } = useScanGame();
+  const game = useRunSettings((settings) => settings.game);
   return (
     <Select
       chip
       label="Game"
       options={OPTIONS}
       value={game}
-      onChange={(next) => useScanGame.setState({ game: next })}
-      className="max-w-32"
+      onChange={chooseGame}
+      className="max-w-28"
     />
   );
 }

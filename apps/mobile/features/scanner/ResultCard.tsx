@@ -1,126 +1,179 @@
-import { CONDITION_NAMES } from '@tcscan/contracts/cards';
 import { GAME_NAMES } from '@tcscan/contracts/games';
-import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
-import { Tag, Tappable, Text, PriceChange } from '@/components/ui';
-import { CardArt } from '@/features/cards/CardArt';
-import { showCardDetail } from '@/features/cards/CardRow';
-import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import { finishOf, joinFacts, placeOf, priceAt, priceBasisOf } from '@/features/cards/describe';
-import { missingPriceNote, stalePriceNote } from '@/features/cards/price-notes';
-import { ReportScanButton } from '@/features/support/ReportButton';
+import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { PanResponder, View } from 'react-native';
+import { Button, Skeleton, Tappable, Text } from '@/components/ui';
+import { CardArt, CardFrame } from '@/features/cards/CardArt';
+import { figureOf } from '@/features/scan-result/describe-record';
+import { useIsFind } from '@/features/scan-result/finds';
+import { CAPPED, ResultSummary } from '@/features/scan-result/ResultSummary';
+import { UnrecognizedNotice, WaitingNotice } from '@/features/scan-result/Unsettled';
+import { isSettled, useUpload, type Scanned, type Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
-import { useWide } from '@/lib/layout';
-import { useMoney, type Money } from '@/lib/money';
-import type { Revision, ScannedCard } from '@/features/cards/scanned-card';
-import { VariantChooser } from '@/features/cards/VariantChooser';
+import { useMoney } from '@/lib/money';
+import { useOnline } from '@/lib/online';
+import { QuickChoices } from './QuickChoices';
+import { useRunSettings } from './run-settings';
+import type { Scanner } from './scanner';
 
-/** The result as one sentence, for screen readers. */
-export function spokenResult(scanned: ScannedCard, money: Money): string {
-  const { card, prices } = scanned.chosen;
-  const price = `${money.format(priceAt(prices, scanned.condition)?.market)} ${CONDITION_NAMES[scanned.condition]}.`;
-  return `${card.name}, ${card.setName} ${card.number}, ${card.variant}. ${missingPriceNote(prices, scanned.condition, money) ?? price}`;
-}
+const ART_WIDTH = 62;
+/** How far a finger must travel up to open the card, or down to hide it. */
+const PULL = 32;
 
-interface ResultCardProps {
-  scanned: ScannedCard;
-  onRevise: (revision: Revision) => void;
-  onDoubt: () => void;
-  /** False inside a sheet, which would cover Card detail. */
-  opensDetail: boolean;
-  /** The buttons under the choosers. */
-  children: ReactNode;
-}
+export const PANEL = 'overflow-hidden rounded-card border border-rule bg-surface';
 
-export function ResultCard({
-  scanned,
-  onRevise,
-  onDoubt,
-  opensDetail,
-  children,
-}: ResultCardProps): ReactElement {
-  const { chosen, condition } = scanned;
-  const { card } = chosen;
-  const money = useMoney();
-  const wide = useWide();
-  const { width, fontScale } = useWindowDimensions();
-  const price = priceAt(chosen.prices, condition);
-  const datedPrice = price ?? priceAt(chosen.prices, 'NM');
-  const amount = money.format(price?.market);
-  const note = missingPriceNote(chosen.prices, condition, money) ?? stalePriceNote(price);
-  const roomy = wide || (width / fontScale > 340 && amount.length < 10);
-  const Summary = opensDetail ? Tappable : View;
-
+function Identifying({ progress }: { progress: number }): ReactElement {
+  const percent = Math.round(progress * 100);
   return (
-    <View role="region" aria-label="Scan result" className="gap-2">
-      <View>
-        <Summary
-          className={cn('flex-row gap-3', wide && 'items-end gap-4 pb-2')}
-          {...(opensDetail && { onPress: () => showCardDetail(card) })}
-        >
-          <CardArt card={card} width={wide ? 128 : 68} />
-          <View className="flex-1 gap-0.5">
-            <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-              <Text
-                variant="figure"
-                testID="market-price"
-                maxFontSizeMultiplier={1.5}
-                className={cn(roomy && 'text-4xl')}
-              >
-                {amount}
-              </Text>
-              <View className={cn(wide ? 'w-full flex-row gap-3 pb-2' : 'items-end')}>
-                <PriceChange percent={price?.trendPct} suffix="30d" />
-                {price?.low != null && (
-                  <Text variant="mono" tone="soft" className="text-xs">
-                    Low {money.format(price.low)}
-                  </Text>
-                )}
-              </View>
-            </View>
-            <Text variant="strong" numberOfLines={2} className="leading-5">
-              {card.name}
-            </Text>
-            <Text variant="small" tone="soft" className="leading-[18px]">
-              {joinFacts(placeOf(card), finishOf(card))}
-            </Text>
-            <View className="flex-row flex-wrap items-center gap-x-2">
-              <Text variant="caption">{GAME_NAMES[card.game]}</Text>
-              {card.sample && <Tag label="Sample card" />}
-            </View>
+    <View className="flex-row gap-3 p-2.5">
+      <CardFrame uri={null} width={ART_WIDTH} />
+      <View className="flex-1 justify-between">
+        <Skeleton className="h-7 w-28" />
+        <Skeleton className="h-4 w-40" />
+        <View className="gap-1">
+          <Text variant="caption" {...CAPPED}>
+            {percent > 0 && percent < 100 ? `Sending… ${percent}%` : 'Identifying…'}
+          </Text>
+          <View
+            role="progressbar"
+            aria-label="Identifying"
+            aria-valuenow={percent}
+            className="h-0.5 bg-rule"
+          >
+            <View className="h-full bg-ink" style={{ width: `${percent}%` }} />
           </View>
-        </Summary>
-        <View className="-mb-1 flex-row items-center gap-3">
-          <View className="flex-1 py-1">
-            {note ? (
-              <Text variant="small" tone="loss">
-                {note}
-              </Text>
-            ) : (
-              <Text variant="caption" tone="ink">
-                {CONDITION_NAMES[condition]} market value
-              </Text>
-            )}
-            <Text variant="caption">{joinFacts(priceBasisOf(card, datedPrice), money.note)}</Text>
-          </View>
-          <Tappable onPress={onDoubt} className="justify-center">
-            <Text variant="name" className="underline">
-              Not this card?
-            </Text>
-          </Tappable>
-          {opensDetail && scanned.scanId && (
-            <ReportScanButton
-              scanId={scanned.scanId}
-              cardId={card.id}
-              condition={condition}
-              className="-mr-2 -ml-3"
-            />
-          )}
         </View>
       </View>
-      <ConditionChooser value={condition} onChange={(next) => onRevise({ condition: next })} />
-      <VariantChooser scanned={scanned} onRevise={onRevise} />
-      <View className="flex-row flex-wrap gap-2">{children}</View>
+    </View>
+  );
+}
+
+function Doubt({ record, onChoose }: { record: Scanned; onChoose: () => void }): ReactElement {
+  const money = useMoney();
+  const card = record.candidates[0]?.card;
+  return (
+    <View className="gap-2 p-2.5">
+      <View className="flex-row gap-3">
+        {card && <CardArt card={card} width={52} />}
+        <View className="flex-1">
+          <Text
+            variant="figure"
+            testID="price-range"
+            className="text-2xl"
+            maxFontSizeMultiplier={1.15}
+          >
+            {figureOf(record, money)}
+          </Text>
+          <Text variant="strong" numberOfLines={1} className="leading-5" {...CAPPED}>
+            {card?.name}
+          </Text>
+          <Text variant="caption" tone="loss" {...CAPPED}>
+            To check. It is not counted until you choose.
+          </Text>
+        </View>
+      </View>
+      <Button compact label="Choose the card" onPress={onChoose} />
+    </View>
+  );
+}
+
+export function PageOffer({
+  scanner,
+  record,
+}: {
+  scanner: Scanner;
+  record: Scanned;
+}): ReactElement | null {
+  if (!record.severalCards || record.pageId) return null;
+  return (
+    <Button
+      compact
+      label="Several cards? Scan as a page"
+      icon={GridNineIcon}
+      variant="ghost"
+      className="rounded-none bg-well"
+      onPress={scanner.rescanAsPage}
+    />
+  );
+}
+
+export interface ResultCardProps {
+  scanner: Scanner;
+  /** Absent while the photo is being taken. */
+  record: Scanned | undefined;
+  /** The button at the top right. */
+  add: (record: Settled) => ReactNode;
+  /** May lead to other screens. */
+  reportable: boolean;
+}
+
+/** The low card over the camera. It has all that decides what to do with a card, and never scrolls. */
+export function ResultCard({ scanner, record, add, reportable }: ResultCardProps): ReactElement {
+  const upload = useUpload(record?.key);
+  const online = useOnline();
+  const find = useIsFind(record);
+  const game = useRunSettings((settings) => settings.game);
+  const [pull] = useState(() =>
+    PanResponder.create({
+      onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
+        Math.abs(dy) > Math.max(8, Math.abs(dx)),
+      onPanResponderRelease(_, { dy }) {
+        if (dy < -PULL) scanner.open('record');
+        if (dy > PULL) scanner.show(null);
+      },
+    }),
+  );
+  const open = (): void => scanner.open('record');
+
+  function content(): ReactElement {
+    if (!record)
+      return (
+        <View className="pb-11.25">
+          <Identifying progress={0} />
+        </View>
+      );
+    if (record.status === 'doubtful') return <Doubt record={record} onChoose={open} />;
+    if (record.status === 'unrecognized')
+      return (
+        <View className="gap-2 p-2.5">
+          <UnrecognizedNotice
+            {...{ record, reportable }}
+            remark={game ? `Only ${GAME_NAMES[game]} was searched.` : undefined}
+          />
+        </View>
+      );
+    if (!isSettled(record) && (!online || upload?.reason) && upload?.state !== 'sending')
+      return (
+        <View className="p-2.5">
+          <WaitingNotice record={record} />
+        </View>
+      );
+    return (
+      <>
+        {isSettled(record) ? (
+          <View
+            role="region"
+            aria-label="Scan result"
+            className="web:touch-none"
+            {...pull.panHandlers}
+          >
+            <Tappable onPress={open} className="p-2.5">
+              <ResultSummary record={record} artWidth={ART_WIDTH} cornered />
+            </Tappable>
+            <View className="absolute top-2.5 right-2.5">{add(record)}</View>
+          </View>
+        ) : (
+          <Identifying progress={upload?.progress ?? 0} />
+        )}
+        <QuickChoices key={record.key} scanner={scanner} record={record} />
+      </>
+    );
+  }
+
+  return (
+    <View className={cn(PANEL, find && 'border-gain')}>
+      {record && <PageOffer scanner={scanner} record={record} />}
+      {content()}
     </View>
   );
 }

@@ -3,149 +3,246 @@ import { useIsFocused } from 'expo-router';
 import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
-import { Button, EmptyState, Text } from '@/components/ui';
+import { useShallow } from 'zustand/react/shallow';
+import { Button, EmptyState, IconButton, showError, Text } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
+import { isSecondTap } from '@/components/ui/double-tap';
 import { Rise } from '@/components/ui/Rise';
 import { useToastsOnTop } from '@/components/ui/toast';
+import { isTrouble, type CameraHandle, type CameraStatus } from '@/features/camera/feed';
 import { Viewfinder } from '@/features/camera/Viewfinder';
+import { RecordDetails, type RecordDetailsProps } from '@/features/scan-result/RecordDetails';
+import { isSettled, revise, useScanned, type Scanned } from '@/features/scanned';
 import { cn } from '@/lib/cn';
+import { buzz } from '@/lib/haptics';
 import { useWide } from '@/lib/layout';
-import { CaptureBar } from './CaptureBar';
-import { CardChooser } from './CardChooser';
-import { OutcomePanel } from './OutcomePanel';
+import { pickBitmaps } from '@/lib/photo';
+import { useServerInfo } from '@/lib/server-info';
+import { Controls } from './Controls';
+import { GamePicker } from './GamePicker';
+import { Hint } from './Hint';
+import { LiveOutline } from './LiveOutline';
+import { PageOffer, PANEL, ResultCard, type ResultCardProps } from './ResultCard';
+import type { Place } from './run-settings';
+import { RunChips } from './RunChips';
 import { SampleOffer } from './SampleOffer';
-import type { ScannedCard } from '@/features/cards/scanned-card';
-import type { Scanner } from './scanner-store';
+import type { Scanner } from './scanner';
+import { ScannerSheets } from './ScannerSheets';
+import { Shade } from './Shade';
 import { useShortcuts } from './shortcuts';
+import { SideTools } from './SideTools';
 import { useAnnouncement } from './useAnnouncement';
-import { useCapture } from './useCapture';
-import { ViewfinderNotes } from './ViewfinderNotes';
+import { useWatching } from './useWatching';
 
-interface ScannerViewProps {
+const MOST_PHOTOS = 100;
+
+interface ScannerViewProps
+  extends Pick<RecordDetailsProps, 'actions'>, Pick<ResultCardProps, 'add'> {
   scanner: Scanner;
-  /** Over the camera, and dark like it. */
-  header: ReactNode;
-  /** Under the header. The result gives way to it, so that the camera keeps its least height. */
+  /** The cards of this run, newest first. */
+  records: Scanned[];
+  /** At the top left: what they come to. */
+  summary: ReactNode;
+  /** At the top right. */
+  tools?: ReactNode;
+  /** Under those. */
   banner?: ReactNode;
-  /** The buttons on a result. */
-  actions: (scanned: ScannedCard) => ReactNode;
-  /** Under the result, where the screen is wide enough. */
+  /** Under the result on a wide screen. Without it the result stays over the camera. */
   aside?: ReactNode;
-  /** Part of another screen or sheet. */
-  embedded?: boolean;
-  /** Something covers the camera, so hands-free waits. */
-  paused?: boolean;
+  places?: Place[];
+  /** The status bar's height, where the view runs on behind it. */
+  topSpace?: number;
 }
 
-export function ScannerView({
-  scanner,
-  header,
-  banner,
-  actions,
-  aside,
-  embedded = false,
-  paused = false,
-}: ScannerViewProps): ReactElement {
-  const { shown, sending, chooser, openChooser, revise, dismiss } = useStore(scanner);
-  const capture = useCapture(scanner, paused);
+export function ScannerView(props: ScannerViewProps): ReactElement {
+  const {
+    scanner,
+    records,
+    summary,
+    tools,
+    banner,
+    aside,
+    places,
+    actions,
+    add,
+    topSpace = 0,
+  } = props;
+  const { mode, shownKey, preparing, sheet, outlined } = useStore(
+    scanner,
+    useShallow(({ sight, ...state }) => ({ ...state, outlined: Boolean(sight?.corners) })),
+  );
+  const record = useScanned(shownKey);
+  // The last card's price must not pass for the next one's, nor take its condition.
+  const shown = preparing || record?.removed ? undefined : record;
+  const camera = useRef<CameraHandle>(null);
+  const [status, setStatus] = useState<CameraStatus>('starting');
+  const live = status === 'live';
   const bottomSpace = use(BottomSpaceContext);
-  const sideBySide = useWide() && !embedded;
+  const sideBySide = useWide() && aside !== undefined;
   const focused = useIsFocused();
+  const demo = useServerInfo()?.demo ?? false;
   const announcement = useAnnouncement(shown);
-  const busy = capture.preparing || sending.some((order) => order > (shown?.order ?? 0));
-  const hasCamera = capture.status === 'live' || capture.status === 'starting';
 
-  useToastsOnTop(focused && !chooser && !paused);
+  function shoot(): void {
+    const lens = camera.current;
+    if (!lens || !live || scanner.getState().preparing) return;
+    buzz('tap');
+    void scanner.scan([() => lens.still()], 'camera');
+  }
+
+  function choosePhotos(): void {
+    pickBitmaps(MOST_PHOTOS).then(scanner.scan, showError);
+  }
+
+  useWatching(scanner, camera, live);
+  useToastsOnTop(focused && !sheet);
   useShortcuts(
     focused
       ? {
-          s: capture.shoot,
+          s: () => isSecondTap(scanner) || shoot(),
           ...Object.fromEntries(
-            CONDITIONS.map((condition, index) => [index + 1, () => revise({ condition })]),
+            CONDITIONS.map((condition, index) => [
+              index + 1,
+              () => shown && revise(shown.key, { condition }),
+            ]),
           ),
         }
       : null,
   );
 
-  function searchAfresh(): void {
-    dismiss();
-    openChooser('search');
-  }
+  const result = (shown || preparing) && (
+    <Rise>
+      <ResultCard scanner={scanner} record={shown} add={add} reportable={actions !== undefined} />
+    </Rise>
+  );
+  const samples = demo && (
+    <View className={cn(PANEL, 'p-2.5')}>
+      <SampleOffer scanner={scanner} />
+    </View>
+  );
 
   return (
-    <View className={cn('flex-1', sideBySide && 'flex-row')}>
-      <ScopedTheme theme="dark">
-        <View className={cn('flex-1 bg-canvas', banner ? 'min-h-68' : 'min-h-52')}>
-          {header}
-          {banner}
-          <Viewfinder
-            ref={capture.camera}
-            onStatus={capture.setStatus}
-            alternatives={
-              <>
-                <Button
-                  label="Choose a photo"
-                  icon={ImageIcon}
-                  variant={capture.status === 'denied' ? 'outline' : 'primary'}
-                  loading={busy}
-                  onPress={capture.choosePhoto}
-                />
-                <Button
-                  label="Search manually"
-                  icon={MagnifyingGlassIcon}
-                  variant="outline"
-                  onPress={searchAfresh}
-                />
-              </>
-            }
-          >
-            <ViewfinderNotes scanner={scanner} capture={capture} busy={busy} />
-          </Viewfinder>
-        </View>
-      </ScopedTheme>
-      <View
-        className={cn('border-rule bg-surface', sideBySide ? 'w-100 border-l' : 'shrink border-t')}
-        style={{ paddingBottom: bottomSpace }}
-      >
-        <ScrollView
-          className={cn(!sideBySide && 'grow-0')}
-          contentContainerClassName="w-full max-w-xl grow self-center"
-        >
-          {shown ? (
-            // The last card's price must not pass for the next one's.
-            <View
-              aria-busy={busy}
-              className={cn(sideBySide ? 'p-6' : 'px-4 pt-3', busy && 'opacity-30')}
-            >
-              <Rise key={shown.key}>
-                <OutcomePanel
-                  scanner={scanner}
-                  outcome={shown}
-                  embedded={embedded}
-                  actions={actions}
-                />
-              </Rise>
+    <View className="flex-1 flex-row">
+      <Viewfinder
+        ref={camera}
+        onStatus={setStatus}
+        resolution={mode === 'page' ? 'full' : 'card'}
+        guide={{ shape: mode === 'page' ? 'area' : 'card', hidden: outlined }}
+        overlay={<LiveOutline scanner={scanner} />}
+        alternatives={
+          <View className="flex-row gap-2">
+            <Button
+              compact
+              label="Choose a photo"
+              icon={ImageIcon}
+              variant="outline"
+              className="shrink grow"
+              onPress={choosePhotos}
+            />
+            <Button
+              compact
+              label="Search manually"
+              icon={MagnifyingGlassIcon}
+              variant="outline"
+              className="shrink grow"
+              onPress={() => scanner.open('search')}
+            />
+          </View>
+        }
+        top={
+          <View style={{ paddingTop: topSpace + 6 }}>
+            <Shade edge="top" />
+            <View className="flex-row items-center pr-1 pb-1 pl-4">
+              <View className="flex-1 flex-row pr-2">{summary}</View>
+              <GamePicker />
+              <IconButton
+                icon={SlidersHorizontalIcon}
+                label="Run settings"
+                className="ml-1"
+                onPress={() => scanner.open('settings')}
+              />
+              {tools}
             </View>
-          ) : (
-            sideBySide && (
-              <View className="grow justify-center">
-                <EmptyState
-                  icon={ScanIcon}
-                  title="Hold a card up to the camera"
-                  message="Its price appears here. Press S to scan, and 1 to 5 for the condition."
-                />
+            <RunChips withPlace={places !== undefined} />
+            {banner}
+          </View>
+        }
+        bottom={
+          <View className="flex-col-reverse">
+            <ScopedTheme theme="dark">
+              <View style={{ paddingBottom: bottomSpace }}>
+                {isTrouble(status) ? (
+                  <View className="h-2" />
+                ) : (
+                  <>
+                    <Shade edge="bottom" />
+                    <Controls
+                      scanner={scanner}
+                      live={live}
+                      onShoot={shoot}
+                      onChoosePhotos={choosePhotos}
+                    />
+                  </>
+                )}
               </View>
-            )
-          )}
-          {sideBySide && aside}
-        </ScrollView>
-        {!(shown && hasCamera) && <SampleOffer capture={capture} />}
-        {hasCamera ? <CaptureBar capture={capture} /> : <View className="h-2" />}
-      </View>
+            </ScopedTheme>
+            {!sideBySide && (
+              // The slot keeps its height, so the guide stays put. A taller card grows over it.
+              <View
+                className={cn(
+                  'w-full max-w-110 self-center px-3',
+                  !isTrouble(status) && mode !== 'page' && 'h-39',
+                )}
+              >
+                <View
+                  className={cn(
+                    !isTrouble(status) && mode !== 'page' && 'absolute inset-x-3 bottom-0',
+                  )}
+                >
+                  {mode === 'page' ? null : result || samples}
+                </View>
+              </View>
+            )}
+          </View>
+        }
+      >
+        {live && <Hint scanner={scanner} />}
+        <SideTools
+          {...{ scanner, records, shownKey }}
+          offersSample={demo && (Boolean(result) || mode === 'page')}
+        />
+      </Viewfinder>
+      {sideBySide && (
+        <View className="w-100 border-l border-rule bg-surface">
+          <ScrollView contentContainerClassName="grow">
+            <View className="p-6">
+              {shown && isSettled(shown) ? (
+                <View role="region" aria-label="Scan result" className="gap-3">
+                  <PageOffer scanner={scanner} record={shown} />
+                  <RecordDetails key={shown.key} record={shown} actions={actions} />
+                </View>
+              ) : (
+                result || (
+                  <>
+                    <EmptyState
+                      icon={ScanIcon}
+                      title="Hold a card up to the camera"
+                      message="Its price appears here. Press S to scan, and 1 to 5 for the condition."
+                    />
+                    {samples}
+                  </>
+                )
+              )}
+            </View>
+            {aside}
+          </ScrollView>
+        </View>
+      )}
       {Platform.OS === 'web' && (
         <Text
           aria-live="polite"
@@ -155,15 +252,7 @@ export function ScannerView({
           {announcement}
         </Text>
       )}
-      <CardChooser
-        mode={chooser}
-        onClose={() => openChooser(null)}
-        photoUri={shown?.shot?.photo.uri ?? null}
-        candidates={shown?.reply?.candidates ?? []}
-        twinCount={shown?.reply?.twinCount}
-        current={shown?.scanned?.chosen.card}
-        onChoose={scanner.getState().choose}
-      />
+      {focused && <ScannerSheets {...{ scanner, records, places, actions }} shown={record} />}
     </View>
   );
 }

@@ -102,8 +102,7 @@ export function TradeScreen(): ReactElement {
         scroll={false}
       >
         <CardScanner
-          action="Add to trade"
-          onCard={add}
+          destination={{ kind: 'trade', side }}
           summary={<Text variant="mono">{describeCounts(totals[side])}</Text>}
         />
       </Sheet>

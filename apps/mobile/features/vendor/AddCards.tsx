@@ -4,6 +4,7 @@ import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet } from '@/components/ui';
+import { ToCheck } from '@/features/scan-result/ToCheck';
 import { addCard, type Destination } from '@/features/scanned';
 import { CardScanner } from '@/features/scanner/CardScanner';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
@@ -48,6 +49,7 @@ export function AddCards({
           onPress={() => setSource(button.label)}
         />
       ))}
+      <ToCheck destination={destination} />
       <Sheet open={source === 'From stock'} onClose={close} title="From stock" scroll={false}>
         <StockList
           onPick={(item) => {
@@ -57,11 +59,7 @@ export function AddCards({
         />
       </Sheet>
       <Sheet open={source === 'Scan'} onClose={close} title={title} scroll={false}>
-        <View className="px-4 pb-2">{summary}</View>
-        <CardScanner
-          action="Add"
-          onCard={(priced, condition) => addCard(priced, destination, { condition })}
-        />
+        <CardScanner destination={destination} summary={summary} />
       </Sheet>
       <CardSearchSheet
         open={source === 'Search'}

@@ -10,6 +10,10 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 }));
 jest.mock('react-native-modal-datetime-picker', () => () => null);
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
+jest.mock('expo-audio', () => {
+  const player = { seekTo: async () => undefined, play: jest.fn() };
+  return { createAudioPlayer: () => player, setAudioModeAsync: async () => undefined };
+});
 jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').randomUUID() }));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: () => ({ remove() {} }),

@@ -17,7 +17,8 @@ const GONE_AFTER_MS = 400;
 const RETRY_AFTER_MS = 700;
 const MOST_TRIES = 2;
 
-export type Verdict = 'take' | 'empty' | 'dark' | 'moving' | 'blurred' | 'taken';
+/** `taken` and `unknown`: the card in view was sent already, and was or was not recognized. */
+export type Verdict = 'take' | 'empty' | 'dark' | 'moving' | 'blurred' | 'taken' | 'unknown';
 
 interface Sighting {
   pose: Pose;
@@ -63,7 +64,7 @@ export class Gate {
 
     const held = this.follow(frame, at, still);
     if (held && !(held.missed && held.tries < MOST_TRIES && at - held.at >= RETRY_AFTER_MS))
-      return 'taken';
+      return held.missed ? 'unknown' : 'taken';
     if (!hadCard) return 'empty';
     if (frame.sharpness < SOFT.from) return still ? 'blurred' : 'moving';
     const { afterMs } = frame.sharpness >= SHARP.from ? SHARP : SOFT;

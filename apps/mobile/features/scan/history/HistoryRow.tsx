@@ -1,53 +1,64 @@
+import { copyFromSeen } from '@tcscan/contracts/copy';
 import { verdictOf, type ScanRecord } from '@tcscan/contracts/scan';
+import { valueOf } from '@tcscan/contracts/valuation';
+import { router } from 'expo-router';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { IconButton, Tappable, Text } from '@/components/ui';
-import { CardFrame } from '@/features/cards/CardArt';
-import { CardRow } from '@/features/cards/CardRow';
-import { priceAt, priceDateOf } from '@/features/cards/describe';
+import { IconButton, showToast } from '@/components/ui';
+import { CardArt, CardFrame } from '@/features/cards/CardArt';
+import { joinFacts, placeOf } from '@/features/cards/describe';
+import { copyFactsOf, formatValue, priceNoteOf } from '@/features/scan-result/describe-record';
+import { ScanRow } from '@/features/scan-result/ScanRow';
+import { deleteFromHistory } from '@/features/scanned';
 import { formatAgo } from '@/lib/format';
+import { useMoney } from '@/lib/money';
 
-interface HistoryRowProps {
+export function HistoryRow({
+  scan,
+  onCorrect,
+}: {
   scan: ScanRecord;
-  onOpen: () => void;
-  onDelete: () => void;
-}
-
-export function HistoryRow({ scan, onOpen, onDelete }: HistoryRowProps): ReactElement {
+  onCorrect: () => void;
+}): ReactElement {
+  const { id, card, seen, corrections } = scan;
+  const money = useMoney();
   const when = formatAgo(scan.createdAt);
-  const price = priceAt(scan.prices, 'NM');
   const remove = (
     <IconButton
       icon={TrashIcon}
-      label={`Delete scan of ${scan.card?.name ?? 'an unknown card'}`}
-      className="-mr-2"
-      onPress={onDelete}
+      label={`Delete scan of ${card?.name ?? 'an unknown card'}`}
+      onPress={() => showToast('Scan deleted', { undo: deleteFromHistory(scan) })}
     />
   );
-  if (scan.card)
+  if (!card)
     return (
-      <CardRow
-        card={scan.card}
-        price={price?.market ?? null}
-        priceNote={price && priceDateOf(price)}
-        detail={when}
-        onPress={onOpen}
-        trailing={remove}
-      />
+      <ScanRow
+        art={<CardFrame uri={scan.photoUrl} width={44} />}
+        title={verdictOf([scan]) === 'picker' ? 'No card chosen' : 'Not recognized'}
+        lines={[joinFacts('Tap to say which card it is', when)]}
+        onPress={onCorrect}
+      >
+        {remove}
+      </ScanRow>
     );
+  const copy = { ...copyFromSeen(card, seen), ...corrections };
+  const params = { id: card.id, scanId: id, condition: copy.condition };
   return (
-    <View className="flex-row items-center gap-1 border-b border-rule py-2">
-      <Tappable onPress={onOpen} className="flex-1 flex-row items-center gap-3">
-        <CardFrame uri={scan.photoUrl} width={44} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="name">
-            {verdictOf([scan]) === 'picker' ? 'No card chosen' : 'Not recognized'}
-          </Text>
-          <Text variant="caption">Tap to say which card it is · {when}</Text>
-        </View>
-      </Tappable>
+    <ScanRow
+      art={<CardArt card={card} />}
+      title={card.name}
+      figure={formatValue(valueOf(scan, copy, money).market, money)}
+      lines={[placeOf(card), joinFacts(copyFactsOf(card, copy), when)]}
+      note={priceNoteOf({ ...scan, card }, copy)}
+      onPress={() => router.push({ pathname: '/card/[id]', params })}
+    >
+      <IconButton
+        icon={PencilSimpleIcon}
+        label={`Correct scan of ${card.name}`}
+        onPress={onCorrect}
+      />
       {remove}
-    </View>
+    </ScanRow>
   );
 }

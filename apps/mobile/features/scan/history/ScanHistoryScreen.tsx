@@ -1,20 +1,21 @@
-import { clearScans, deleteScan, listScans, type ScanRecord } from '@tcscan/contracts/scan';
-import { router } from 'expo-router';
+import { clearScans, listScans } from '@tcscan/contracts/scan';
+import { router, useIsFocused } from 'expo-router';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { Button, confirm, EmptyState, PagedList } from '@/components/ui';
-import { showCardDetail } from '@/features/cards/CardRow';
-import { useApiMutation, usePagedQuery } from '@/lib/api';
+import { RecordSheet } from '@/features/scan-result/RecordSheet';
+import { openFromHistory, useScanHistory } from '@/features/scanned';
+import { useApiMutation } from '@/lib/api';
 import { useMoney } from '@/lib/money';
+import { actionsFor } from '../ResultActions';
 import { HistoryRow } from './HistoryRow';
-import { SettleScan } from './SettleScan';
 
 export function ScanHistoryScreen(): ReactElement {
-  const scans = usePagedQuery(listScans);
-  const remove = useApiMutation(deleteScan, { invalidates: [listScans] });
+  const scans = useScanHistory();
+  const focused = useIsFocused();
   const clear = useApiMutation(clearScans, { invalidates: [listScans] });
-  const [unsettled, setUnsettled] = useState<ScanRecord | null>(null);
+  const [openKey, setOpenKey] = useState<string | null>(null);
   const { note } = useMoney();
 
   async function clearAll(): Promise<void> {
@@ -33,7 +34,7 @@ export function ScanHistoryScreen(): ReactElement {
   return (
     <Screen
       title="Scan history"
-      subtitle={note ?? 'Near Mint market prices'}
+      subtitle={note ?? "At today's prices"}
       back="/scan"
       scroll={false}
       actions={
@@ -52,11 +53,7 @@ export function ScanHistoryScreen(): ReactElement {
         query={scans}
         keyExtractor={(scan) => scan.id}
         renderItem={(scan) => (
-          <HistoryRow
-            scan={scan}
-            onOpen={() => (scan.card ? showCardDetail(scan.card, scan.id) : setUnsettled(scan))}
-            onDelete={() => remove.mutate({ params: { id: scan.id } })}
-          />
+          <HistoryRow scan={scan} onCorrect={() => setOpenKey(openFromHistory(scan))} />
         )}
         empty={
           <EmptyState
@@ -68,7 +65,9 @@ export function ScanHistoryScreen(): ReactElement {
           </EmptyState>
         }
       />
-      {unsettled && <SettleScan scan={unsettled} onClose={() => setUnsettled(null)} />}
+      {focused && openKey && (
+        <RecordSheet recordKey={openKey} actions={actionsFor} onClose={() => setOpenKey(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,26 +1,22 @@
 import type { ReactElement } from 'react';
 import { Section } from '@/components/ui';
-import { CardRow, showCardDetail } from '@/features/cards/CardRow';
-import { priceNoteOf } from './ScanListRow';
-import { tallyOf, useScanList } from './scan-list';
+import { RecordRow } from '@/features/scan-result/ScanRow';
+import type { Scanned } from '@/features/scanned';
 
 const SHOWN = 8;
 
+interface RecentScansProps {
+  records: Scanned[];
+  onOpen: (key: string) => void;
+}
+
 /** Fills the room that a wide screen has under the result. */
-export function RecentScans(): ReactElement | null {
-  const lines = useScanList((state) => state.lines);
-  if (lines.length < 2) return null;
+export function RecentScans({ records, onOpen }: RecentScansProps): ReactElement | null {
+  if (records.length < 2) return null;
   return (
-    <Section title="Just scanned" className="px-6 pt-4">
-      {lines.slice(0, SHOWN).map((line) => (
-        <CardRow
-          key={line.key}
-          card={line.chosen.card}
-          detail={line.condition}
-          price={tallyOf([line]).value}
-          priceNote={priceNoteOf(line)}
-          onPress={() => showCardDetail(line.chosen.card)}
-        />
+    <Section title="Just scanned" className="px-6 pb-6">
+      {records.slice(0, SHOWN).map((record) => (
+        <RecordRow key={record.key} record={record} onPress={() => onOpen(record.key)} />
       ))}
     </Section>
   );

@@ -1,41 +1,51 @@
+import { knownValueOf } from '@tcscan/contracts/valuation';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
+import { formatValue } from '@/features/scan-result/describe-record';
+import { useTally, type Tally } from '@/features/scanned';
 import { countOf } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import { tallyOf, useScanList, type Tally } from './scan-list';
+import { useServerInfo } from '@/lib/server-info';
 
-export function caveatsOf({ unpriced, estimated }: Tally): string {
+export function caveatsOf({ unpricedCount, estimatedCount }: Tally): string {
   return joinFacts(
-    unpriced > 0 && `${unpriced} unpriced`,
-    estimated > 0 && `${estimated} estimated`,
+    unpricedCount > 0 && `${unpricedCount} unpriced`,
+    estimatedCount > 0 && `${estimatedCount} estimated`,
   );
 }
 
 export function TallyButton({ onPress }: { onPress: () => void }): ReactElement {
-  const tally = tallyOf(useScanList((state) => state.lines));
-  const money = useMoney();
-  const summary = joinFacts(countOf(tally.cards, 'card'), money.format(tally.value));
-  const caveats = caveatsOf(tally);
+  const tally = useTally();
+  const summary = joinFacts(
+    countOf(tally.cardCount, 'card'),
+    formatValue(knownValueOf(tally), useMoney()),
+  );
+  const caveats = joinFacts(useServerInfo()?.demo && 'Demo', caveatsOf(tally));
   return (
     <Tappable
       aria-label={`Scanned cards: ${joinFacts(summary, caveats)}`}
       onPress={onPress}
-      className="shrink flex-row items-center gap-1"
+      className="shrink justify-center"
     >
-      <View className="shrink">
-        <Text variant="price" className="uppercase" maxFontSizeMultiplier={1.4}>
+      <View className="flex-row items-center gap-1">
+        <Text
+          variant="price"
+          testID="tally"
+          className="shrink uppercase"
+          maxFontSizeMultiplier={1.3}
+        >
           {summary}
         </Text>
-        {caveats ? (
-          <Text variant="caption" tone="loss" maxFontSizeMultiplier={1.4}>
-            {caveats}
-          </Text>
-        ) : null}
+        <Icon icon={CaretRightIcon} size={12} weight="bold" />
       </View>
-      <Icon icon={CaretRightIcon} size={14} tone="soft" weight="bold" />
+      {caveats ? (
+        <Text variant="caption" tone="loss" maxFontSizeMultiplier={1.3}>
+          {caveats}
+        </Text>
+      ) : null}
     </Tappable>
   );
 }

@@ -20,7 +20,7 @@ import { CHANGED_BY_A_DEAL } from '../deals/drafts';
 import { useShowChoice } from '../shows/ShowSelect';
 import { rememberLot } from './lot-queue';
 import { offerText } from './offer-text';
-import { shareTextFile } from './share-file';
+import { shareTextFile } from '@/lib/share-file';
 
 const DECIDING = { invalidates: [listLots], onSuccess: rememberLot };
 

@@ -1,6 +1,7 @@
 export async function shareTextFile(name: string, text: string): Promise<void> {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([text], { type: 'text/plain;charset=utf-8' }));
+  const type = name.endsWith('.csv') ? 'text/csv' : 'text/plain';
+  link.href = URL.createObjectURL(new Blob([text], { type: `${type};charset=utf-8` }));
   link.download = name;
   link.click();
   // Safari reads the address only after the user has agreed to the download.

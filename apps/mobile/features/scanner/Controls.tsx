@@ -1,0 +1,71 @@
+import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
+import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
+import { LightningIcon } from 'phosphor-react-native/src/icons/Lightning';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import type { ReactElement } from 'react';
+import { View, type PressableProps } from 'react-native';
+import { useStore } from 'zustand';
+import { Icon, Tappable, Text, type Glyph } from '@/components/ui';
+import { Shutter } from '@/features/camera/Shutter';
+import { cn } from '@/lib/cn';
+import type { Mode, Scanner } from './scanner';
+
+interface ToolProps extends PressableProps {
+  icon: Glyph;
+  label: string;
+  /** Makes it a switch. */
+  on?: boolean;
+}
+
+function Tool({ icon, label, on, ...press }: ToolProps): ReactElement {
+  return (
+    <Tappable
+      {...(on !== undefined && { role: 'switch', 'aria-checked': on })}
+      className="min-h-14 grow basis-0 items-center justify-center gap-0.5"
+      {...press}
+    >
+      <View className={cn('h-8 w-11 items-center justify-center rounded-control', on && 'bg-ink')}>
+        <Icon
+          icon={icon}
+          size={22}
+          tone={on ? 'inverse' : 'ink'}
+          weight={on ? 'fill' : 'regular'}
+        />
+      </View>
+      <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={1} className="text-xs">
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+interface ControlsProps {
+  scanner: Scanner;
+  live: boolean;
+  onShoot: () => void;
+  onChoosePhotos: () => void;
+}
+
+export function Controls({ scanner, live, onShoot, onChoosePhotos }: ControlsProps): ReactElement {
+  const mode = useStore(scanner, (state) => state.mode);
+  const switchFor = (wanted: Mode): Pick<ToolProps, 'on' | 'onPress'> => ({
+    on: mode === wanted,
+    onPress: () => scanner.setMode(mode === wanted ? 'card' : wanted),
+  });
+  return (
+    <View className="w-full max-w-110 flex-row items-center self-center px-1 py-2">
+      <Tool icon={ImageIcon} label="Photos" aria-label="Choose photos" onPress={onChoosePhotos} />
+      <Tool icon={MagnifyingGlassIcon} label="Search" onPress={() => scanner.open('search')} />
+      <View className="px-2">
+        <Shutter
+          label={mode === 'page' ? 'Scan page' : 'Scan card'}
+          icon={mode === 'page' ? GridNineIcon : undefined}
+          disabled={!live}
+          onPress={onShoot}
+        />
+      </View>
+      <Tool icon={LightningIcon} label="Hands-free" disabled={!live} {...switchFor('hands-free')} />
+      <Tool icon={GridNineIcon} label="Page" aria-label="Page mode" {...switchFor('page')} />
+    </View>
+  );
+}

@@ -1,0 +1,173 @@
+import { CONDITION_NAMES, CONDITIONS } from '@tcscan/contracts/cards';
+import { valueOf } from '@tcscan/contracts/valuation';
+import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View, type PressableProps } from 'react-native';
+import { Icon, Tappable, Text, type Glyph } from '@/components/ui';
+import {
+  formatValue,
+  lacksGrade,
+  languageNameOf,
+  slabNameOf,
+} from '@/features/scan-result/describe-record';
+import { CAPPED } from '@/features/scan-result/ResultSummary';
+import { isSettled, revise, type Scanned, type Settled } from '@/features/scanned';
+import { cn } from '@/lib/cn';
+import { useMoney } from '@/lib/money';
+import type { Scanner } from './scanner';
+
+interface CellProps extends PressableProps {
+  label: string;
+  /** Under the label. */
+  price?: string;
+  icon?: Glyph;
+}
+
+function Cell({ label, price, icon, className, ...press }: CellProps): ReactElement {
+  return (
+    <Tappable
+      className={cn(
+        'flex-row items-center justify-center gap-1.5 border-r border-rule px-3',
+        className,
+      )}
+      {...press}
+    >
+      <View className="items-center">
+        <Text variant={price ? 'caption' : 'name'} maxFontSizeMultiplier={price ? 1.15 : 1.35}>
+          {label}
+        </Text>
+        {price && (
+          <Text variant="price" className="text-[13px] leading-4" maxFontSizeMultiplier={1.15}>
+            {price}
+          </Text>
+        )}
+      </View>
+      {icon && <Icon icon={icon} size={13} tone="soft" weight="bold" />}
+    </Tappable>
+  );
+}
+
+function Conditions({ record, onChosen }: { record: Scanned; onChosen: () => void }): ReactElement {
+  const money = useMoney();
+  const { chosen, copy } = record;
+  return (
+    <View role="radiogroup" aria-label="Condition" className="flex-1 flex-row">
+      {CONDITIONS.map((condition) => (
+        <Cell
+          key={condition}
+          role="radio"
+          aria-checked={condition === copy.condition}
+          aria-label={CONDITION_NAMES[condition]}
+          label={condition}
+          price={
+            chosen
+              ? formatValue(valueOf(chosen, { ...copy, condition }, money).market, money)
+              : undefined
+          }
+          className={cn(
+            'flex-1 overflow-hidden px-0',
+            condition === copy.condition && 'bg-overlay',
+            condition === 'DMG' && 'border-r-0',
+          )}
+          onPress={() => {
+            revise(record.key, { condition });
+            onChosen();
+          }}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** One tap for each thing that the photo may have been read wrongly for. */
+function Overrules({ record }: { record: Settled }): ReactNode {
+  const { key, copy, chosen, variants } = record;
+  const money = useMoney();
+  const others = copy.unlistedVariant
+    ? variants
+    : variants.filter(({ card }) => card.id !== chosen.card.id);
+  const not = (label: string): Pick<CellProps, 'label' | 'icon' | 'aria-label'> => ({
+    label,
+    icon: XIcon,
+    'aria-label': `Not ${label}`,
+  });
+  return (
+    <>
+      {copy.slab && (
+        <Cell
+          {...not('Slab')}
+          aria-label="Not a slab"
+          onPress={() => revise(key, { slab: null })}
+        />
+      )}
+      {copy.language && (
+        <Cell
+          {...not(languageNameOf(copy.language))}
+          onPress={() => revise(key, { language: null })}
+        />
+      )}
+      {others.map((variant) => (
+        <Cell
+          key={variant.card.id}
+          label={variant.card.variant}
+          price={formatValue(valueOf(variant, copy, money).market, money)}
+          onPress={() => revise(key, { chosen: variant })}
+        />
+      ))}
+    </>
+  );
+}
+
+/** The strip under a result: its condition or grade, what may be overruled, and the way to the rest. */
+export function QuickChoices({
+  scanner,
+  record,
+}: {
+  scanner: Scanner;
+  record: Scanned;
+}): ReactElement {
+  const [grading, setGrading] = useState(false);
+  const { copy } = record;
+  const settled = isSettled(record);
+  return (
+    <View className="flex-row border-t border-rule">
+      {grading ? (
+        <Conditions record={record} onChosen={() => setGrading(false)} />
+      ) : (
+        <>
+          {copy.slab ? (
+            <Cell
+              label={lacksGrade(copy) ? 'Enter the grade' : slabNameOf(copy.slab)}
+              icon={CaretDownIcon}
+              onPress={() => scanner.open('slab')}
+            />
+          ) : (
+            <Cell
+              label={copy.condition}
+              aria-label={`Condition: ${CONDITION_NAMES[copy.condition]}`}
+              icon={CaretDownIcon}
+              onPress={() => setGrading(true)}
+            />
+          )}
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+            {settled && <Overrules record={record} />}
+          </ScrollView>
+          {settled && (
+            <Tappable
+              aria-label="More about this card"
+              onPress={() => scanner.open('record')}
+              className="flex-row items-center gap-1 px-3"
+            >
+              <Text variant="name" {...CAPPED}>
+                More
+              </Text>
+              <Icon icon={CaretUpIcon} size={13} weight="bold" />
+            </Tappable>
+          )}
+        </>
+      )}
+    </View>
+  );
+}

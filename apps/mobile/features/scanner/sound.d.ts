@@ -1,0 +1,5 @@
+declare module '*.wav' {
+  /** Metro's id for the asset. */
+  const asset: number;
+  export default asset;
+}

@@ -1,0 +1,99 @@
+import { verdictOf, type ScanReply } from '@tcscan/contracts/scan';
+import { WHOLE, type Crop } from '@tcscan/vision/live/crop';
+import type { PhotoToScan, Upload } from '@/features/scanned';
+import { isOnline } from '@/lib/online';
+import { discardPhoto, type Bitmap, type Photo, type PhotoSize } from '@/lib/photo';
+
+// How much of a picture is sent. `npm run bench -- shutter` measures what these sizes cost and lose.
+
+/** The server reads no more than this. */
+const FULL: PhotoSize = { maxSide: 1600, quality: 0.8 };
+const LEAN_QUALITY = 0.6;
+/** What a typical card's JPEG takes at those two qualities. */
+const BYTES_PER_PIXEL = { full: 0.15, lean: 0.1 };
+
+/** By the rate of whole round trips in bits a second: the bytes of a first photo, and of a second. */
+const LINKS = [
+  { from: 2_000_000, first: 400_000, second: 400_000 },
+  { from: 200_000, first: 54_000, second: 200_000 },
+  { from: 60_000, first: 42_000, second: 0 },
+  { from: 0, first: 24_000, second: 0 },
+] as const;
+
+/** A decoded picture takes about 20 MB, so only a few may wait for their answers. */
+const MOST_HELD = 3;
+
+let bitsPerSecond = 1_000_000;
+let held = 0;
+
+const link = (): (typeof LINKS)[number] =>
+  LINKS.find(({ from }) => bitsPerSecond >= from) ?? LINKS[3];
+
+function measure({ bytes, ms, error }: Upload): void {
+  const measured = error ? 0 : (8000 * bytes) / Math.max(1, ms);
+  // A worse link counts at once. A better one must show itself more than once.
+  bitsPerSecond = Math.min(measured, (bitsPerSecond + measured) / 2);
+}
+
+async function photoWithin(bitmap: Bitmap, crop: Crop, bytes: number): Promise<Photo> {
+  const [width, height] = [bitmap.width * crop.width, bitmap.height * crop.height];
+  const side = Math.min(FULL.maxSide, Math.max(width, height));
+  const pixels = (side * side * Math.min(width, height)) / Math.max(width, height);
+  const lean = side * Math.min(1, Math.sqrt(bytes / (pixels * BYTES_PER_PIXEL.lean)));
+  const fits = pixels * BYTES_PER_PIXEL.full <= bytes;
+  const photo = await bitmap.jpeg(fits ? FULL : { maxSide: lean, quality: LEAN_QUALITY }, crop);
+  const excess = photo.file.size / bytes;
+  if (excess < 1.3) return photo;
+  // A foil or a busy playmat.
+  discardPhoto(photo);
+  return bitmap.jpeg({ maxSide: lean / Math.sqrt(excess), quality: LEAN_QUALITY }, crop);
+}
+
+function needsDetail({ candidates, seen: { slab } }: ScanReply): boolean {
+  return verdictOf(candidates) !== 'direct' || (slab !== null && !(slab.grade && slab.cert));
+}
+
+export interface PreparedScan extends Pick<PhotoToScan, 'photo' | 'retake'> {
+  /** Call it once the scan is answered, or has to wait. */
+  release: () => void;
+  /** The bitmap can still be used. */
+  isHeld: () => boolean;
+}
+
+/** A photo of the crop at a size that suits the link, and the means to send a better one. */
+export async function prepareScan(bitmap: Bitmap, crop: Crop): Promise<PreparedScan> {
+  const budget = isOnline() ? link().first : LINKS[0].first;
+  const photo = await photoWithin(bitmap, crop, budget).catch((error: unknown) => {
+    bitmap.release();
+    throw error;
+  });
+  let holding = true;
+  let retaken = false;
+  const release = (): void => {
+    if (!holding) return;
+    holding = false;
+    held--;
+    bitmap.release();
+  };
+  if (++held > MOST_HELD) release();
+
+  async function retake(last: Upload): Promise<Photo | null> {
+    measure(last);
+    const { reply } = last;
+    if (!holding || retaken) return null;
+    retaken = true;
+    if (!reply) return photoWithin(bitmap, crop, Math.min(link().first, last.bytes / 2));
+    // Hands-free leaves such a frame unrecorded, and takes another by itself.
+    if (!reply.scanId || !needsDetail(reply)) return null;
+    // The outline may have been that of something else.
+    if (verdictOf(reply.candidates) === 'unrecognized' && crop.width * crop.height < 0.9)
+      return photoWithin(bitmap, WHOLE, link().second || link().first);
+    if (link().second <= budget) return null;
+    const sharper = await photoWithin(bitmap, crop, link().second);
+    if (sharper.file.size > 1.3 * last.bytes) return sharper;
+    discardPhoto(sharper);
+    return null;
+  }
+
+  return { photo, retake, release, isHeld: () => holding };
+}
