@@ -1,8 +1,9 @@
 import { expect, test } from 'bun:test';
 import { listAudit } from '@tcscan/contracts/audit';
-import { assignTicket, correctReportedScan, uploadTicketPicture } from '@tcscan/contracts/console';
+import { assignTicket, uploadTicketPicture } from '@tcscan/contracts/console';
+import { createHelpAnswer, findHelp } from '@tcscan/contracts/help';
 import { uploadMedia } from '@tcscan/contracts/media';
-import { clearScans, getScan } from '@tcscan/contracts/scan';
+import { getOverview } from '@tcscan/contracts/overview';
 import {
   closeTicket,
   countTickets,
@@ -11,16 +12,18 @@ import {
   listTickets,
   markTicketRead,
   MAX_MESSAGE_LENGTH,
+  rateTicket,
   sendTicketMessage,
 } from '@tcscan/contracts/tickets';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import sharp from 'sharp';
 import { users } from '../src/db/schema';
 import { mediaFolderOf } from '../src/services/media/retention';
 import { NEW_TICKETS } from '../src/services/tickets/tickets';
 import { addCard } from './support/catalog';
-import { asFile, photoWithMetadata, plainPicture } from './support/photos';
+import { asFile, photoWithMetadata } from './support/photos';
 import { refusalOf, useTestServer } from './support/server';
-import { newConversation } from './support/tickets';
+import { addScan, newConversation } from './support/tickets';
 import { until } from './support/until';
 
 const server = useTestServer();
@@ -28,15 +31,6 @@ const server = useTestServer();
 const photoBody = async () => ({ photo: await photoWithMetadata() });
 const statusOf = async (path: string) => (await fetch(server.url + path)).status;
 const purge = ({ id }) => server.db.delete(users).where(eq(users.id, id));
-
-async function scanned() {
-  const { media, cards, scanHistory } = server.services;
-  const user = await server.newUser();
-  const card = await addCard(server, { name: 'Misread', prices: { NM: 12.5 } });
-  const photo = await media.store(user.id, await plainPicture().jpeg().toBuffer());
-  const candidate = { ...(await cards.require(card.id)), confidence: 0.9, otherVariants: [] };
-  return { user, card, scanId: await scanHistory.add(photo, [candidate]) };
-}
 
 test('a new ticket has its fields, a short reference and its screenshot', async () => {
   const user = await server.newUser();
@@ -87,7 +81,8 @@ test('creation is limited for each user', async () => {
 });
 
 test("another user reaches neither the ticket nor its owner's photos and scans", async () => {
-  const { user, scanId } = await scanned();
+  const user = await server.newUser();
+  const scanId = await addScan(server, user, await addCard(server));
   const { key } = await user.call(uploadMedia, { body: await photoBody() });
   const { params } = await newConversation(server, {}, user);
   const other = await newConversation(server);
@@ -161,36 +156,67 @@ test("a purged agent leaves replies, pictures and trail; the user's purge takes 
   expect(items[0]).toMatchObject({ action: 'ticket.reply', agentEmail: agent.email });
 });
 
-test('a report keeps what the user saw after scan history is cleared', async () => {
-  const { user, card, scanId } = await scanned();
-  const price = { condition: 'NM', market: 12.5, date: '2026-02-03' };
-  const device = { appVersion: '1.0.0', platform: 'ios 19' };
-  const report = { kind: 'wrong-card', scanId, cardId: card.id, price, device };
-  const { agent, params, asAgent } = await newConversation(server, { report }, user);
-  await user.call(clearScans);
-  const seen = await asAgent();
-  const candidates = [{ card, confidence: 0.9, market: 12.5 }];
-  expect(seen).toMatchObject({ correctable: false, report: { card, price, device, candidates } });
-  expect(await statusOf(seen.report.photoUrl)).toBe(200);
-  const correcting = agent.call(correctReportedScan, { params, body: { cardId: card.id } });
-  expect((await refusalOf(correcting)).code).toBe('conflict');
+test('a picture may go without text, and a transparent one lies on white', async () => {
+  const user = await server.newUser();
+  const clear = { width: 8, height: 8, channels: 4, background: '#0000' };
+  const photo = asFile(await sharp({ create: clear }).png().toBuffer());
+  const { key, url } = await user.call(uploadMedia, { body: { photo } });
+  const { write } = await newConversation(server, { body: '', screenshotKey: key }, user);
+  expect((await write('', { attachmentKeys: [key] })).lastMessage.text).toBe('(Picture)');
+  const stored = await (await fetch(server.url + url)).bytes();
+  expect((await sharp(stored).stats()).channels[0].min).toBe(255);
 });
 
-test('parts that the user took off a report reach no agent', async () => {
-  const { user, scanId } = await scanned();
-  const report = { kind: 'wrong-card', scanId, withPhoto: false, withCandidates: false };
-  const { asAgent } = await newConversation(server, { report }, user);
-  const empty = { photoUrl: null, card: null, price: null, device: null, candidates: [] };
-  expect((await asAgent()).report).toMatchObject(empty);
+test.each(['😀', '👨‍👩‍👧', '🇯🇵'])('a preview is cut between characters such as %s', async (emoji) => {
+  const { ticket } = await newConversation(server, { body: `abcdefghi${emoji.repeat(90)}` });
+  expect(ticket.lastMessage.text.replaceAll(emoji, '')).toBe('abcdefghi');
 });
 
-test("an agent's correction reaches the scan, which keeps its first answer", async () => {
-  const { user, card, scanId } = await scanned();
-  const right = await addCard(server, { name: 'Right' });
-  const report = { kind: 'wrong-card', scanId, cardId: card.id };
-  const { agent, params, asUser } = await newConversation(server, { report }, user);
-  await agent.call(correctReportedScan, { params, body: { cardId: right.id } });
-  const scan = await user.call(getScan, { params: { id: scanId } });
-  expect(scan).toMatchObject({ cardId: right.id, firstCardId: card.id });
-  expect((await asUser()).report).toMatchObject({ card, correctedCard: right });
+test('each message of a long thread stores no more than one of a short thread', async () => {
+  const { params, write, answer, asUser } = await newConversation(server);
+  const wordsOf = (turn) => Array.from({ length: 50 }, (_, n) => `w${turn}x${n}`).join(' ');
+  const stored = async () => {
+    const [sizes] = await server.db.rows(sql`
+      SELECT (SELECT sum(length(reply)) FROM idempotency_keys WHERE key LIKE 'turn %')::int AS replies,
+        (SELECT length(words) FROM tickets WHERE id = ${params.id}) AS words`);
+    return sizes;
+  };
+  for (let turn = 0; turn < 30; turn++) {
+    await (turn % 2 ? answer : write)(wordsOf(turn), {}, `turn ${turn}`);
+  }
+  const { replies, words } = await stored();
+  expect(replies).toBeLessThan(30 * 10);
+  expect(words).toBeLessThanOrEqual(500);
+  expect(await write(wordsOf(0), {}, 'turn 0')).toEqual(await asUser());
+  expect((await asUser()).messages).toHaveLength(30);
+});
+
+test('a closed ticket takes one rating, which the overview counts', async () => {
+  const { user, agent, params, answer, write } = await newConversation(server);
+  const rate = (helped) => user.call(rateTicket, { params, body: { helped } });
+  expect((await refusalOf(rate(true))).code).toBe('conflict');
+  await answer('Done', { close: true });
+  await rate(true);
+  await write('One more thing');
+  expect((await rate(false)).helped).toBe(true);
+  expect((await agent.call(getOverview)).helped).toEqual({ yes: 1, no: 0 });
+});
+
+test('help answers are matched to a question, for anyone', async () => {
+  const agent = await server.newUser({ role: 'agent' });
+  for (const [title, text] of [
+    ['My sign-in code does not arrive', 'Look in your spam folder.'],
+    ['Why a card has no price', 'New sets take a day.'],
+    ['Graded prices', 'They are the median of the last five sales.'],
+  ]) {
+    await agent.call(createHelpAnswer, { body: { title, text } });
+  }
+  const offered = async (q) =>
+    (await server.nobody.call(findHelp, { query: { q } })).items.map((a) => a.title);
+  expect(await offered('No codes arrived')).toEqual(['My sign-in code does not arrive']);
+  expect(await offered('The price of my graded card')).toEqual([
+    'Graded prices',
+    'Why a card has no price',
+  ]);
+  for (const q of ['', 'Hello, my card is bent', "the ' & !"]) expect(await offered(q)).toEqual([]);
 });

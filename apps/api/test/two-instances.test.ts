@@ -1,12 +1,13 @@
 import { afterAll, beforeAll, expect, test } from 'bun:test';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { getMe, requestCode, signOut, verifyCode } from '@tcscan/contracts/account';
+import { deleteAccount, getMe, requestCode, signOut, verifyCode } from '@tcscan/contracts/account';
 import { createClient } from '@tcscan/contracts/client';
-import { answerTicket } from '@tcscan/contracts/console';
+import { answerTicket, listInbox, uploadTicketPicture } from '@tcscan/contracts/console';
+import { pinPrice } from '@tcscan/contracts/console-cards';
 import { uploadMedia } from '@tcscan/contracts/media';
 import { scanPhoto } from '@tcscan/contracts/scan';
-import { createTicket, listTickets } from '@tcscan/contracts/tickets';
+import { createTicket, getTicket, listTickets } from '@tcscan/contracts/tickets';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { createFileStore } from '../src/platform/file-store';
 import { readSettings } from '../src/settings';
@@ -113,6 +114,37 @@ if (POSTGRES_URL && WEED) {
     expect((await fetch(servers[1].url + card.imageUrl)).status).toBe(200);
     for (const { DATA_DIR } of environments)
       expect(existsSync(join(DATA_DIR, 'files'))).toBe(false);
+  });
+
+  test('a report and its pictures cross instances, a pin reaches the next scan, and deletion empties the bucket', async () => {
+    const [user, userElsewhere] = await userOnBoth('reporter@example.com');
+    const [, agent] = await userOnBoth('agent@example.com', ['--role', 'agent']);
+    const body = { photo: asFile(await photoOf(FIXTURES.tenDollar)) };
+    const { scanId, candidates } = await userElsewhere(scanPhoto, { body });
+    const cardId = candidates[0].card.id;
+    const report = { kind: 'wrong-price', scanId, cardId };
+    const { id, userId } = await user(createTicket, {
+      body: { subject: 'Pokémon', body: 'Too dear.', report },
+    });
+    expect((await agent(listInbox, { query: { q: 'pokemon' } })).items).toMatchObject([{ id }]);
+
+    const params = { id };
+    await agent(pinPrice, {
+      params: { id: cardId },
+      body: { condition: 'NM', market: 4, reason: 'A typo' },
+    });
+    const { key } = await agent(uploadTicketPicture, { params, body });
+    await agent(answerTicket, { params, body: { text: 'Fixed.', attachmentKeys: [key] } });
+    expect((await userElsewhere(scanPhoto, { body })).candidates[0].prices[0].market).toBe(4);
+    const seen = await user(getTicket, { params });
+    for (const url of [seen.report.photoUrl, seen.messages[0].attachments[0].url])
+      expect((await fetch(servers[0].url + url)).status).toBe(200);
+
+    const files = async () =>
+      (await seaweed.bucket.list({ prefix: `media/${userId}/` })).contents ?? [];
+    expect(await files()).toHaveLength(4);
+    await user(deleteAccount, { body: { confirmation: 'delete' } });
+    await until(async () => (await files()).length === 0);
   });
 
   test('removing a folder from the bucket spares its neighbours', async () => {
