@@ -5,6 +5,8 @@ import { Refusal } from '../errors';
 const WAITING_PER_SLOT = 16;
 /** How much longer than that the queue may grow for callers who have nothing in it yet. */
 const NEWCOMER_FACTOR = 8;
+/** Someone who has just been served is likely to be back within this time. */
+const RETURN_MS = 3000;
 
 const callers = new AsyncLocalStorage<string>();
 
@@ -20,6 +22,9 @@ interface Share {
 /** Runs a few tasks at a time. Callers take turns, so one's backlog does not delay another. */
 export class FairQueue {
   private readonly shares = new Map<string, Share>();
+  private latestCaller?: string;
+  /** When two callers last followed one another. */
+  private sharedAt = -Infinity;
   private turns = 0;
   running = 0;
   private waiting = 0;
@@ -41,6 +46,8 @@ export class FairQueue {
     const caller = callers.getStore() ?? '';
     const share = this.shares.get(caller) ?? { waiting: [], running: 0, lastTurn: 0 };
     this.shares.set(caller, share);
+    if (caller && (this.latestCaller ?? caller) !== caller) this.sharedAt = performance.now();
+    this.latestCaller = caller || this.latestCaller;
     const turn = new Promise<void>((start) => share.waiting.push(start));
     this.waiting++;
     this.startNext();
@@ -55,15 +62,19 @@ export class FairQueue {
   }
 
   private startNext(): void {
-    if (this.running >= this.slots) return;
-    const [next] = [...this.shares.values()]
-      .filter(({ waiting }) => waiting.length > 0)
-      .sort((a, b) => a.running - b.running || a.lastTurn - b.lastTurn);
-    if (!next) return;
-    next.lastTurn = ++this.turns;
-    next.running++;
-    this.running++;
-    this.waiting--;
-    next.waiting.shift()?.();
+    // While the queue is shared, nobody takes over half of it: the others need a free core too.
+    const shared = performance.now() - this.sharedAt < RETURN_MS;
+    const most = shared ? Math.ceil(this.slots / 2) : this.slots;
+    while (this.running < this.slots) {
+      const [next] = [...this.shares.values()]
+        .filter(({ waiting, running }) => waiting.length > 0 && running < most)
+        .sort((a, b) => a.running - b.running || a.lastTurn - b.lastTurn);
+      if (!next) return;
+      next.lastTurn = ++this.turns;
+      next.running++;
+      this.running++;
+      this.waiting--;
+      next.waiting.shift()?.();
+    }
   }
 }

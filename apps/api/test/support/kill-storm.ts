@@ -112,7 +112,7 @@ export async function killStorm(kills: number) {
     const imported = await everyItem(callerOf(tokens[0]), searchCards, { q: 'Imported' });
     const drafts = readdirSync(env.DATA_DIR).filter((name) => name.startsWith('draft-'));
     const stored: string[] = [
-      ...imported.map(({ card }) => card.printingId),
+      ...imported.map(({ printingId }) => printingId),
       ...readdirSync(backups),
       ...drafts,
     ];
