@@ -2,6 +2,7 @@ import { vacuumTables } from './db/vacuum';
 import type { JobTable } from './platform/jobs';
 import { forgetEndedRateWindows } from './platform/rate-limits';
 import type { Services } from './services';
+import { deleteStrayPictures } from './services/catalog/write/unused-pictures';
 import { revalueCollections } from './services/collection/revaluation';
 import { sweepExpiredPhotos, sweepStrayFiles } from './services/media/retention';
 import { mailTicketReply } from './services/tickets/reply-mail';
@@ -48,6 +49,10 @@ export function jobTable(services: Services): JobTable {
     'mail-agent': {
       run: (notice) => services.support.agentMail.send(notice),
     },
+    'import-released-files': {
+      queue: { expireInSeconds: HOUR_S },
+      run: () => services.feedSync.importReleased(),
+    },
     'mail-ticket-reply': {
       concurrency: 4,
       run: (reply) => mailTicketReply(platform, reply),
@@ -75,9 +80,19 @@ export function jobTable(services: Services): JobTable {
       queue: { expireInSeconds: 4 * HOUR_S },
       run: () => sweepStrayFiles(platform),
     },
+    'sweep-stray-pictures': {
+      schedule: '57 3 * * 0',
+      queue: { expireInSeconds: 4 * HOUR_S },
+      run: () => deleteStrayPictures(platform),
+    },
     'top-up-samples': {
       schedule: platform.demo ? '1 0 * * *' : undefined,
       run: () => services.sampleCatalog.load(),
+    },
+    'update-pictures': {
+      schedule: '13 * * * *',
+      queue: { expireInSeconds: 23 * HOUR_S, retryLimit: 0 },
+      run: () => services.feedSync.updatePictures(),
     },
     vacuum: {
       schedule: platform.settings.DATABASE_URL ? undefined : '*/10 * * * *',

@@ -38,6 +38,7 @@ export function startServer(services: Services, hostname: string, tls?: Tls): Se
       await jobs.work();
       await services.scanner.start(settings.SCAN_WORKERS, onProgress);
       services.pictureIndex.watch();
+      if (settings.PICTURE_HOSTS.length > 0) await jobs.enqueue('update-pictures', {});
       await services.scanner.loadNames();
     },
     async stop() {

@@ -17,6 +17,20 @@ const commaSeparated = z
   .transform((list): string[] => list.toLowerCase().match(/[^,\s]+/g) ?? []);
 const hostSchema = z.string().regex(/^[^/*@]+$/, 'must list host names, like cdn.example.com');
 
+const sourceSchema = (local: string): z.ZodOptional<z.ZodString> =>
+  z
+    .string()
+    .regex(
+      /^(?!\w+:\/\/)|^https?:\/\/[^/@]+(\/|$)/,
+      `must be ${local}, or an http(s) URL without a password`,
+    )
+    .optional();
+const chosenSetSchema = z
+  .string()
+  .regex(/^[a-z-]+:\d{1,9}$/, 'must list sets as game:groupId, like pokemon:604')
+  .transform((set) => ({ game: set.split(':')[0], id: Number(set.split(':')[1]) }))
+  .pipe(z.object({ game: gameSchema, id: z.number() }));
+
 const PROVIDERS_RULE = 'must be a JSON list of { "name", "issuer", "clientId", "clientSecret" }';
 const providerField = z.string({ error: 'is required' }).min(1, 'is required');
 const providersSchema = z
@@ -65,17 +79,13 @@ const settingsSchema = z.object({
   PHOTO_QUOTA_MB: wholeNumber(1, 1_000_000).default(2048),
   MIN_FREE_DISK_MB: wholeNumber(48, 1_000_000_000).optional(),
   PICTURE_HOSTS: commaSeparated.pipe(z.array(hostSchema)).default([]),
-  SYNC_SOURCE: z
-    .string()
-    .regex(
-      /^(?!\w+:\/\/)|^https?:\/\/[^/@]+(\/|$)/,
-      'must be a folder, or an http(s) URL without a password',
-    )
-    .optional(),
+  SYNC_SOURCE: sourceSchema('a folder'),
   SYNC_SCHEDULE: z
     .string()
     .regex(/^(\S+ ){4}\S+$/, 'must be a cron line, like "30 21 * * *"')
     .default('30 21 * * *'),
+  RATES_SOURCE: sourceSchema('a file'),
+  SYNC_SETS: commaSeparated.pipe(z.array(chosenSetSchema)).default([]),
   SYNC_GAMES: commaSeparated.pipe(z.array(gameSchema)).default(GAMES),
   SCAN_WORKERS: wholeNumber(1, 256).default(availableParallelism()),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

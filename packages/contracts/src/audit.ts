@@ -21,6 +21,8 @@ export const AUDIT_ACTIONS = {
   'card.unpin': 'removed a pin',
   'card.replace-picture': 'replaced the picture',
   'card.remove-sale': 'removed a graded sale',
+  'held-file.release': 'released a held file',
+  'held-file.discard': 'discarded a held file',
   'report.dismiss': 'dismissed the report',
   'report.remove': 'removed the content',
   'report.suspend': 'suspended the author',

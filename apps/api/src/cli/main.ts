@@ -6,6 +6,7 @@ import { readSettings } from '../settings';
 import type { CommandRequest } from './commands';
 import { dispatch } from './dispatch';
 import type { ServeOptions } from './serve';
+import type { SetupFlags } from './setup';
 import { createTerminal } from './terminal';
 
 const terminal = createTerminal();
@@ -28,6 +29,21 @@ program
   .action(async (options: ServeOptions) => {
     const settings = readSettings(process.env);
     succeeded = await (await import('./serve')).serve(options, settings, terminal);
+  });
+
+program
+  .command('setup')
+  .description('choose a source of real cards and prices, write it to .env, and fetch them')
+  .option('--source <url-or-folder>', 'the source; with this flag, nothing is asked')
+  .option('--games <games>', 'such as pokemon,magic (default: all that the source has)')
+  .option('--sets <sets>', 'by name, code or number; a game with none named is taken whole')
+  .option('--picture-hosts <hosts>', 'hosts that pictures may be fetched from')
+  .option('--rates <url-or-file>', "the European Central Bank's exchange rates")
+  .option('-y, --yes', "ask nothing, and allow the hosts of the source's pictures")
+  .option('--no-sync', 'only check the source and write .env')
+  .action(async (flags: SetupFlags) => {
+    const settings = readSettings(process.env);
+    succeeded = await (await import('./setup')).setup(flags, settings, terminal);
   });
 
 program

@@ -14,6 +14,7 @@ export interface JobData {
   'forget-rate-windows': object;
   grade: { id: string };
   'mail-agent': { ticketId: string; agentId: string; event: 'new' | 'assigned' | 'written' };
+  'import-released-files': object;
   'mail-ticket-reply': { ticketId: string; revision: number };
   'purge-account': { userId: string };
   'remove-photos': { paths: string[] };
@@ -22,7 +23,9 @@ export interface JobData {
   'snapshot-portfolios': { date?: string; afterUserId?: string };
   'sweep-expired-photos': object;
   'sweep-stray-files': object;
+  'sweep-stray-pictures': object;
   'top-up-samples': object;
+  'update-pictures': object;
   vacuum: object;
 }
 

@@ -36,6 +36,7 @@ import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
 import { CardSearch } from './search/card-search';
 import { FeedSync } from './sync/feed-sync';
+import { HeldFiles } from './sync/held-files';
 import { createSupport } from './tickets';
 import { createVendor } from './vendor';
 
@@ -59,7 +60,8 @@ export function createServices(platform: Platform) {
   const importer = new Importer(platform, catalogWriter, pictureIndex, () =>
     revalueLargeCollections(db),
   );
-  const feedSync = new FeedSync(platform, importer);
+  const audit = new AuditTrail(db);
+  const feedSync = new FeedSync(platform, importer, new HeldFiles(platform, audit));
 
   const scanner = new Scanner(platform, pictureIndex);
   const scanHistory = new ScanHistory(db, cards, media);
@@ -70,7 +72,6 @@ export function createServices(platform: Platform) {
   const portfolio = new Portfolio(platform);
   const wishlist = new Wishlist(db, cards);
 
-  const audit = new AuditTrail(db);
   const support = createSupport(platform, { audit, cards, media, scanHistory, users });
   const feed = new Feed(platform, cards, media);
 

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'bun:test';
 import { join } from 'node:path';
 import { listPrintings, listSets, searchCards } from '@tcscan/contracts/catalog';
 import { sql } from 'drizzle-orm';
+import { daysAgo } from '../support/feed';
 import {
   catalogCsv,
   catalogOf,
@@ -21,7 +22,6 @@ const FAULTS = join(import.meta.dir, '../fixtures/faults');
 const server = useTestServer();
 let user;
 
-const daysAgo = (days) => new Date(Date.now() - days * 86_400_000).toISOString().slice(0, 10);
 const load = (path, date?) => importInto(server, [path], { cwd: FAULTS, date });
 const search = async (q) => (await user.call(searchCards, { query: { q } })).items;
 

@@ -1,12 +1,14 @@
 import { beforeEach, describe, expect, test } from 'bun:test';
 import sharp from 'sharp';
 import { pictures } from '../../src/db/schema';
-import { readPicture } from '../../src/services/catalog/picture-files';
+import { picturePath, readPicture } from '../../src/services/catalog/picture-files';
+import { replacePicture } from '../../src/services/catalog/write/pictures';
 import { useFileServer } from '../support/file-server';
 import {
   catalogCsv,
   catalogOf,
   emptyCatalog,
+  groupsCsv,
   importFolder,
   lines,
   productsCsv,
@@ -120,7 +122,7 @@ describe('linked pictures', () => {
 
   test("of the feed come at their best size, with a second face, and never replace the catalog's", async () => {
     cdn.files = {
-      '1_in_1000x1000.jpg': await picture(900),
+      '1_400w.jpg': await picture(560),
       '1_1_in_1000x1000.jpg': await picture(901),
       '1_200w.jpg': await picture(281),
       '2_200w.jpg': await picture(282),
@@ -137,12 +139,12 @@ describe('linked pictures', () => {
       cdn.host,
     ]);
     expect(await stored()).toEqual({
-      'tcgplayer-1 0': 900,
-      'tcgplayer-1 1': 901,
+      'tcgplayer-1 0': 560,
+      'tcgplayer-1 1': 680,
       'tcgplayer-2 0': 282,
       'a 0': 500,
     });
-    expect(cdn.requests).toHaveLength(4);
+    expect(cdn.requests).toHaveLength(5);
   });
 
   test("a merge keeps the catalog's picture", async () => {
@@ -151,5 +153,86 @@ describe('linked pictures', () => {
     await load({ p, c: catalogCsv(entry('a', 'a.jpg')), 'a.jpg': await picture(500) }, [cdn.host]);
     await load({ c: catalogCsv(entry('a', '', 7)) });
     expect(await stored()).toEqual({ 'a 0': 500 });
+  });
+});
+
+describe("the feed's pictures", () => {
+  const feed = (names, modified = '') => ({
+    p: productsCsv(
+      names.map((name, at) => `${at + 1},${name},${at + 1},C,,,,${cdn.url}/${at + 1}`),
+      { modified },
+    ),
+  });
+  const serve = async (...heights) => {
+    for (const [at, height] of heights.entries()) cdn.files[at + 1] = await picture(height);
+  };
+  const keys = async () => (await server.db.select().from(pictures)).map(({ key }) => key);
+  const isOnDisk = async (key) =>
+    (await server.services.platform.files.get(picturePath(key))) !== null;
+
+  test('are fetched again when the product changes, and the old file goes once nothing uses it', async () => {
+    await serve(301, 301);
+    await load(feed(['Owl', 'Owl'], '2026-01-01T00:00:00'), [cdn.host]);
+    const [old] = await keys();
+    await serve(302, 303);
+    await load(feed(['Owl', 'Owl'], '2026-01-01T00:00:00'), [cdn.host]);
+    expect(cdn.requests).toHaveLength(2);
+
+    await load(feed(['Owl'], '2026-02-01T00:00:00'), [cdn.host]);
+    expect([await stored(), await isOnDisk(old)]).toEqual([
+      { 'tcgplayer-1 0': 302, 'tcgplayer-2 0': 301 },
+      true,
+    ]);
+    await load(feed(['Owl', 'Owl'], '2026-02-01T00:00:00'), [cdn.host]);
+    expect(await isOnDisk(old)).toBe(false);
+  });
+
+  test('are no pictures when unrelated cards share one, also for a card that comes later', async () => {
+    await serve(310, 310, 310, 311, 311, 311, 310);
+    const names = ['Owl', 'Bat', 'Elk', 'Fox', 'Fox (Promo)', 'Fox - 6/99'];
+    expect((await load(feed(names), [cdn.host])).summary).toContain(
+      '3 pictures turned out to be a placeholder',
+    );
+    await load(feed([...names, 'Yak']), [cdn.host]);
+    expect(Object.values(await stored())).toEqual([311, 311, 311]);
+
+    await serve(312);
+    await load(feed(['Owl'], '2026-02-01T00:00:00'), [cdn.host]);
+    expect((await stored())['tcgplayer-1 0']).toBe(312);
+  });
+
+  test("never replace an agent's, and nor do the catalog's", async () => {
+    await serve(320);
+    await load(feed(['Owl']));
+    await replacePicture(server.services.platform, 'tcgplayer-1', await picture(321));
+    const c = catalogCsv('tcgplayer-1,pokemon,,,,Owl,,,,a.jpg');
+    await load({ ...feed(['Owl'], '2026-02-01T00:00:00'), c, 'a.jpg': await picture(322) }, [
+      cdn.host,
+    ]);
+    expect(await stored()).toEqual({ 'tcgplayer-1 0': 321 });
+  });
+
+  test('of the newest and dearest cards come first', async () => {
+    const today = new Date().toISOString().slice(0, 10);
+    const product = (id, dollars) => `${id},Owl,${id},C,Normal,${dollars},,${cdn.url}/${id}`;
+    const bulk = Array.from({ length: 130 }, (_, at) => product(at + 10, 0.1));
+    await load(
+      {
+        g: groupsCsv('10,Old,,2001-01-01,3', `11,New,,${today},3`),
+        old: productsCsv([...bulk, product(1, 300)]),
+        young: productsCsv([product(2, 0.1)], { group: 11 }),
+      },
+      [cdn.host],
+    );
+    // Six are fetched at a time.
+    expect(cdn.requests.slice(0, 60)).toEqual(expect.arrayContaining(['1', '2']));
+  });
+
+  test('are asked for again by the next import when the host blocks every one', async () => {
+    cdn.files = { 1: () => new Response('', { status: 403 }) };
+    await load(feed(['Owl']), [cdn.host]);
+    await serve(330);
+    await load(feed(['Owl']), [cdn.host]);
+    expect(await stored()).toEqual({ 'tcgplayer-1 0': 330 });
   });
 });

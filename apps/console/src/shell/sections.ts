@@ -4,12 +4,14 @@ import {
   ClockCounterClockwiseIcon,
   FlagIcon,
   GaugeIcon,
+  HandPalmIcon,
   TrayIcon,
   type Icon,
 } from '@phosphor-icons/react';
 import type { ComponentType } from 'react';
 import { AuditPage } from '../features/audit/AuditPage';
 import { CardsPage } from '../features/cards/CardsPage';
+import { HeldFilesPage, useHeldFiles } from '../features/held-files/HeldFilesPage';
 import { OverviewPage } from '../features/overview/OverviewPage';
 import { ReportsPage, useOpenReports } from '../features/reports/ReportsPage';
 import { SavedRepliesPage } from '../features/saved-replies/SavedRepliesPage';
@@ -41,6 +43,13 @@ export const SECTIONS: ConsoleSection[] = [
     icon: FlagIcon,
     page: ReportsPage,
     useWaiting: useOpenReports,
+  },
+  {
+    path: 'held',
+    label: 'Held',
+    icon: HandPalmIcon,
+    page: HeldFilesPage,
+    useWaiting: useHeldFiles,
   },
   { path: 'overview', label: 'Overview', icon: GaugeIcon, page: OverviewPage },
   { path: 'replies', label: 'Replies', icon: ChatTextIcon, page: SavedRepliesPage },

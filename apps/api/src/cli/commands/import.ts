@@ -1,8 +1,9 @@
 import type { CommandContext } from '.';
 import { Refusal } from '../../errors';
 import { parseFileDate } from '../../services/import/find-files';
-import type { ImportObserver } from '../../services/import/report';
+import type { ImportObserver, ImportReport } from '../../services/import/report';
 import { summaryOf } from '../../services/import/summary';
+import type { SyncSettings } from '../../services/sync/sources';
 import type { Terminal } from '../terminal';
 
 export interface ImportCommandOptions {
@@ -10,6 +11,11 @@ export interface ImportCommandOptions {
   date?: string;
   /** The caller's PICTURE_HOSTS, since a running server may do the work. */
   pictureHosts: string[];
+}
+
+export interface SyncCommandOptions {
+  /** What `tcscan setup` has just written, which a running server has not read. */
+  settings?: SyncSettings;
 }
 
 const observerOn = (terminal: Terminal): ImportObserver => ({
@@ -43,10 +49,21 @@ export async function importCommand(
 }
 
 export async function syncCommand(
-  _options: object,
+  { settings }: SyncCommandOptions,
   { services: { feedSync }, terminal, signal }: CommandContext,
 ): Promise<boolean> {
-  const { outcome, summary, error } = await feedSync.sync(observerOn(terminal), signal);
+  const pricesIn = ({ prices }: ImportReport): void => {
+    if (settings && prices > 0)
+      terminal.note(
+        `${prices.toLocaleString('en')} prices are in, and cards can be scanned from now on. ` +
+          'To start the server before all pictures are in, stop this with Ctrl-C: the server fetches the rest.',
+      );
+  };
+  const { outcome, summary, error } = await feedSync.sync(
+    { ...observerOn(terminal), pricesIn },
+    signal,
+    settings,
+  );
   if (outcome === 'unchanged') terminal.print('The source has not changed since the last sync.');
   if (summary) terminal.print(summary);
   if (outcome === 'failed') throw new Refusal('unavailable', error);

@@ -1,9 +1,9 @@
 import { basename, dirname } from 'node:path';
 import { eq } from 'drizzle-orm';
+import pLimit from 'p-limit';
 import { unlinkedGames } from '../../db/schema';
 import { FileDates, type SourceFile } from './find-files';
 import { FORMATS } from './formats';
-import { inLanes } from './in-lanes';
 import type { ImportRun } from './import-run';
 import { joinByNumber } from './matching/join-by-number';
 import { linkSets } from './matching/link-sets';
@@ -18,10 +18,16 @@ export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
   date?: string;
   /** Called for each file that needs no second try: it went in, or is of no kind that we read. */
-  onSettled?(file: File): Promise<void>;
+  onSettled?(file: File, report?: FileReport): Promise<void>;
+  /** Called for each file that holds no rows. */
+  onEmpty?(file: File): Promise<void>;
+  /** Given the files of one format and day just before they go in, resolves to those that may. */
+  screen?(files: Planned<File>[]): Promise<Planned<File>[]>;
+  /** The caller shows progress itself. */
+  quiet?: boolean;
 }
 
-interface Planned<File = SourceFile> extends Recognised {
+export interface Planned<File = SourceFile> extends Recognised {
   file: File;
   report: FileReport;
 }
@@ -60,6 +66,7 @@ async function plan<File extends SourceFile>(
       }
       if (found.reason === null) {
         run.report.emptyFiles.push(file.name);
+        await hooks.onEmpty?.(file);
         continue;
       }
       if (file.named || FEED_FILE_NAME.test(basename(file.path))) throw new BadFile(found.reason);
@@ -122,11 +129,13 @@ export async function importFiles<File extends SourceFile>(
       const advanceTo = (read: number): void => {
         done += read - counted;
         counted = read;
-        if (done < total) run.observer.progress('Importing', done, total);
+        if (done < total && !hooks.quiet) run.observer.progress('Importing', done, total);
       };
       await load(next, run, advanceTo);
       advanceTo(next.file.size);
-      if (!next.report.failed && next.report.rows > 0) await hooks.onSettled?.(next.file);
+      const { file, report } = next;
+      if (report.failed) continue;
+      await (report.rows > 0 ? hooks.onSettled?.(file, report) : hooks.onEmpty?.(file));
     }
   };
 
@@ -134,15 +143,17 @@ export async function importFiles<File extends SourceFile>(
   for (const [format, ofFormat] of Map.groupBy(planned, (each) => each.format)) {
     if (!format.describesCards) await linkChangedGames(run);
     for (const ofDay of Map.groupBy(ofFormat, ({ report }) => report.date).values()) {
-      const folders = Map.groupBy(ofDay, ({ file }) => dirname(file.path));
-      await inLanes(format.feed ? run.lanes : 1, folders.values(), loadFolder);
+      const admitted = (await hooks.screen?.(ofDay)) ?? ofDay;
+      const folders = Map.groupBy(admitted, ({ file }) => dirname(file.path));
+      const lanes = pLimit({ concurrency: format.feed ? run.lanes : 1, rejectOnClear: true });
+      const loading = [...folders.values()].map((folder) => lanes(loadFolder, folder));
+      // After a failure, nothing may go on writing behind the caller's back.
+      await Promise.all(loading).finally(() => {
+        lanes.clearQueue();
+        return Promise.allSettled(loading);
+      });
     }
   }
   await linkChangedGames(run);
-  // The feed has sets with nothing in them. Beside new prices, an empty file is one of those.
-  const empty = new Set(run.report.emptyFiles);
-  for (const { report } of planned) if (!report.failed && report.rows === 0) empty.add(report.name);
-  if (run.report.prices > 0)
-    for (const file of files) if (empty.has(file.name)) await hooks.onSettled?.(file);
-  if (total > 0) run.observer.progress('Importing', total, total);
+  if (total > 0 && !hooks.quiet) run.observer.progress('Importing', total, total);
 }

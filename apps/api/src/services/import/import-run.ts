@@ -8,6 +8,9 @@ import { writePrices, type PriceRow } from '../catalog/write/prices';
 import type { PrintingChange } from '../catalog/write/printings';
 import { ImportReport, type FileReport, type ImportObserver } from './report';
 
+/** What fetching pictures needs of an import. It also goes on without one. */
+export type PictureRun = Pick<ImportRun, 'db' | 'files' | 'report' | 'observer' | 'signal'>;
+
 /** What the files of one import share. */
 export class ImportRun {
   readonly report = new ImportReport();
@@ -48,9 +51,10 @@ export class ImportRun {
     const { report } = this;
     const outranked = await writePrices(this.db, rows, { source, ...(await this.originOf(file)) });
     report.outrankedPrices += outranked;
-    for (const { date, market, low } of rows) {
+    for (const { date, market, low, condition } of rows) {
       if (market === null && low === null) continue;
       report.prices++;
+      if (condition !== 'NM') report.wornPrices++;
       if (date === null) report.undatedPrices++;
       else if (date > (report.newestPriceDate ?? '')) report.newestPriceDate = date;
     }

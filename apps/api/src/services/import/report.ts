@@ -1,3 +1,4 @@
+import type { ConditionFit } from '../catalog/fit-ratios';
 import type { Format } from './formats/format';
 
 /** Past this, a file's problems are only counted: they are surely all alike. */
@@ -6,6 +7,8 @@ const PROBLEMS_SHOWN_PER_FILE = 200;
 export interface ImportObserver {
   problem(line: string): void;
   progress(label: string, done: number, total: number): void;
+  /** The cards and prices can be used, and only pictures are still to come. */
+  pricesIn?(report: ImportReport): void;
 }
 
 /** A reason to leave one row out. The message is for the operator. */
@@ -36,6 +39,10 @@ export class FileReport {
   readonly skipped = new Tally();
   /** Why it could not be read, or not to its end. */
   failed?: string;
+  /** Printings that its rows name and the catalog lacks. */
+  readonly awaitedIds = new Set<string>();
+  /** Some rows, which carry no id, describe cards that the catalog lacks. */
+  awaitsCards = false;
   private problems = 0;
 
   constructor(
@@ -73,6 +80,8 @@ export class ImportReport {
   /** Files in a folder that are of no kind that we read, each with the reason. */
   readonly ignored: string[] = [];
   readonly emptyFiles: string[] = [];
+  /** Files of a sync that an earlier one has imported. */
+  unchangedFiles = 0;
 
   newPrintings = 0;
   changedPrintings = 0;
@@ -83,6 +92,9 @@ export class ImportReport {
 
   prices = 0;
   undatedPrices = 0;
+  /** Of conditions below Near Mint. */
+  wornPrices = 0;
+  conditionFit?: ConditionFit;
   /** Prices that did not become current, because a newer or better one is stored. */
   outrankedPrices = 0;
   /** Rows of files that had no price at all, which erase none. */
@@ -91,6 +103,7 @@ export class ImportReport {
 
   storedPictures = 0;
   failedPictures = 0;
+  placeholderPictures = 0;
   /** Pictures not fetched, by the host that the operator has not allowed. */
   readonly waitingHosts = new Tally();
   /** Of the whole real catalog, after the import. */

@@ -1,3 +1,5 @@
+import { WORN_CONDITIONS } from '../catalog/estimates';
+import type { ConditionFit } from '../catalog/fit-ratios';
 import { Tally, type FileReport, type ImportReport } from './report';
 
 /** With more files than this, the summary has a line a format instead of a line a file. */
@@ -22,7 +24,7 @@ function rowsOf(files: FileReport[]): string {
 }
 
 function fileLines({ files }: ImportReport): string[] {
-  const read = files.filter(({ format }) => format);
+  const read = files.filter(({ format, failed, rows }) => format && !(failed && rows === 0));
   if (read.length <= FILES_LISTED)
     return read.map((file) => `${file.name} (${file.format?.name}): ${rowsOf([file])}`);
   return [...Map.groupBy(read, ({ format }) => format?.name)].map(
@@ -34,6 +36,15 @@ function strayLines(strays: string[], what: string): string[] {
   const rest = strays.length - STRAYS_LISTED;
   const listed = strays.slice(0, STRAYS_LISTED).map((stray) => `${what}: ${stray}`);
   return rest > 0 ? [...listed, `${what}: ${counted(rest, 'more file')}`] : listed;
+}
+
+function fitLine({ ratios: [, dear], pairs, error, errorAtNearMint }: ConditionFit): string {
+  const percent = (share: number): string => `${Math.round(share * 100)}%`;
+  const shares = WORN_CONDITIONS.map((worn, at) => `${worn} ${percent((dear[at] ?? 0) / 1000)}`);
+  return (
+    `Condition estimates now follow ${counted(pairs, 'pair')} of your prices: ${shares.join(', ')} of Near Mint, from $1 up. ` +
+    `On pairs held out their median error is ${percent(error)}; the Near Mint price's is ${percent(errorAtNearMint)}.`
+  );
 }
 
 export function summaryOf(report: ImportReport): string[] {
@@ -72,15 +83,21 @@ export function summaryOf(report: ImportReport): string[] {
       'had no date. Those show as "date unknown", add no history and replace no dated price; --date YYYY-MM-DD dates them.',
     ),
     ...about(report.distrustedGaps, 'row', 'came in files without any price, and erased none.'),
+    ...(report.conditionFit ? [fitLine(report.conditionFit)] : []),
+    ...about(
+      report.placeholderPictures,
+      'picture',
+      'turned out to be a placeholder that unrelated cards share, and will be asked for again.',
+    ),
     ...about(report.failedPictures, 'picture', 'could not be read or fetched.'),
     ...[...report.waitingHosts].flatMap(([host, count]) =>
       about(
         count,
         'picture',
-        `at ${host} not fetched. To allow that host, set PICTURE_HOSTS=${host} and import again.`,
+        `at ${host} not fetched. To allow that host, set PICTURE_HOSTS=${host} and import or sync again.`,
       ),
     ),
-    `The catalog has ${counted(catalog.printings, 'printing')}; ${digits(catalog.withoutPicture)} without a picture can be searched and priced but not scanned.`,
+    `The catalog has ${counted(catalog.printings, 'printing')}; ${digits(catalog.withoutPicture)} without a picture can be scanned only by their printed name and number.`,
     ...about(report.failedFiles, 'file', 'failed.'),
   ];
 }

@@ -1,18 +1,18 @@
-import { join, resolve } from 'node:path';
 import { eq, lt, sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { onlyRow } from '../../db/rows';
 import { syncRuns } from '../../db/schema';
 import { Refusal } from '../../errors';
-import type { Platform } from '../../platform';
 import { withoutParameters } from '../../log';
-import { isWebUrl } from '../import/download';
+import type { Platform } from '../../platform';
+import { readSharedValue } from '../../platform/shared-values';
 import type { ImportRun } from '../import/import-run';
-import type { Importer } from '../import/importer';
+import type { Importer, ImportOptions } from '../import/importer';
 import { BadFile, type ImportObserver, type ImportReport } from '../import/report';
 import { summaryOf } from '../import/summary';
-import { syncFolder } from './folder-source';
-import { UrlSource } from './url-source';
+import type { HeldFiles } from './held-files';
+import { Intake } from './intake';
+import { PAUSED_UNTIL, syncFeed, syncRates, type SyncSettings } from './sources';
 
 const PROBLEMS_KEPT = 50;
 
@@ -21,9 +21,9 @@ type Result = Partial<SyncRun> & Pick<SyncRun, 'outcome'>;
 
 const failure = (error: string): Result => ({ outcome: 'failed', error });
 
-function resultOf(report: ImportReport, unchangedFiles: number): Result {
+function resultOf(report: ImportReport): Result {
   const { failedFiles, files } = report;
-  const [firstFailed] = files.filter(({ failed }) => failed);
+  const firstFailed = files.find(({ failed }) => failed);
   if (firstFailed) {
     const others = failedFiles > 1 ? ` ${failedFiles - 1} more files failed.` : '';
     return failure(`${firstFailed.name}: ${firstFailed.failed}${others}`);
@@ -32,63 +32,104 @@ function resultOf(report: ImportReport, unchangedFiles: number): Result {
   if (report.prices === 0 && empty) return failure(`No new price came, and ${empty} is empty.`);
   if (report.prices === 0 && report.distrustedGaps > 0) return failure('Every new price is blank.');
   if (report.sum(({ rows }) => rows) > 0) return { outcome: 'imported' };
-  return unchangedFiles > 0
+  return report.unchangedFiles > 0
     ? { outcome: 'unchanged' }
     : failure('The source holds nothing to import.');
 }
 
-/** Imports what is new at the operator's source, on a schedule or when asked, and records each run. */
+/** Imports what is new at the operator's sources, on a schedule or when asked, and records each run. */
 export class FeedSync {
   private readonly oneAtATime = pLimit(1);
   private readonly closing = new AbortController();
+  private readonly running = new Set<Promise<unknown>>();
 
   constructor(
     private readonly platform: Platform,
     private readonly importer: Importer,
+    readonly heldFiles: HeldFiles,
   ) {}
 
   /** Throws on a failure, so that the job is tried again. */
   async runScheduled(): Promise<void> {
-    if (!this.platform.settings.SYNC_SOURCE) return;
+    const { db, settings } = this.platform;
+    if (!settings.SYNC_SOURCE && !settings.RATES_SOURCE) return;
+    const pausedUntil = await readSharedValue(db, PAUSED_UNTIL);
+    if (pausedUntil && Date.parse(pausedUntil) > Date.now())
+      throw new Error(`The catalog's source asked not to be called until ${pausedUntil}.`);
     const { outcome, error } = await this.sync();
     if (outcome === 'failed') throw new Error(`The catalog sync failed. ${error}`);
   }
 
-  async sync(watcher?: ImportObserver, signal?: AbortSignal): Promise<SyncRun> {
-    const source = this.platform.settings.SYNC_SOURCE;
-    if (!source) throw new Refusal('invalid', 'Set SYNC_SOURCE to a folder or a base URL first.');
-    const stop = AbortSignal.any([this.closing.signal, signal ?? []].flat());
-    return this.oneAtATime(() => this.recorded(() => this.attempt(source, stop, watcher)));
+  async sync(
+    watcher?: ImportObserver,
+    signal?: AbortSignal,
+    settings: SyncSettings = this.platform.settings,
+  ): Promise<SyncRun> {
+    if (!settings.SYNC_SOURCE && !settings.RATES_SOURCE)
+      throw new Refusal(
+        'invalid',
+        'Set SYNC_SOURCE to a folder or a base URL first, or run tcscan setup.',
+      );
+    const bring = async (run: ImportRun): Promise<void> => {
+      const intake = new Intake(run, this.heldFiles);
+      await syncFeed(this.platform, settings, run, intake);
+      const { unchangedFiles, files } = run.report;
+      // New rates must not pass for a feed that works.
+      if (
+        settings.SYNC_SOURCE &&
+        unchangedFiles + files.length + run.report.emptyFiles.length === 0
+      )
+        throw new BadFile('The source holds nothing to import.');
+      await syncRates(this.platform, settings, run, intake);
+    };
+    return this.tracked(
+      this.recorded(bring, { watcher, signal, pictureHosts: settings.PICTURE_HOSTS }),
+    );
   }
 
-  /** Stops a sync in progress, and resolves once that is on record. */
+  async importReleased(): Promise<void> {
+    const bring = (run: ImportRun): Promise<void> => this.heldFiles.importReleased(run);
+    await this.tracked(this.importer.load('sync', this.unattended(), bring));
+    await this.platform.jobs.enqueue('update-pictures', {});
+    // The last run failed for these files. Whether anything else is amiss, only another can tell.
+    if ((await this.heldFiles.count()).waiting === 0)
+      await this.platform.jobs.enqueue('feed-sync', {});
+  }
+
+  /** Goes on with the pictures that an interrupted import left, or whose host was failing. */
+  async updatePictures(): Promise<void> {
+    if (this.importer.isFetchingPictures) return;
+    await this.tracked(this.importer.updatePictures(this.unattended())).catch((error: unknown) => {
+      if (!this.closing.signal.aborted) throw error;
+    });
+  }
+
+  /** Stops whatever is in progress, and resolves once that is on record. */
   async close(): Promise<void> {
     this.closing.abort();
-    await this.oneAtATime(() => undefined);
+    await Promise.allSettled(this.running);
   }
 
-  private async recorded(attempt: () => Promise<Result>): Promise<SyncRun> {
-    const { db } = this.platform;
-    await db.delete(syncRuns).where(lt(syncRuns.startedAt, sql`now() - interval '1 year'`));
-    await db
-      .update(syncRuns)
-      .set(failure('The process ended before the sync did.'))
-      .where(eq(syncRuns.outcome, 'running'));
-    const { id } = onlyRow(await db.insert(syncRuns).values({}).returning());
-    const result = await attempt();
-    const finished = await db
-      .update(syncRuns)
-      .set({ error: '', ...result, finishedAt: new Date() })
-      .where(eq(syncRuns.id, id))
-      .returning();
-    return onlyRow(finished);
+  private tracked<T>(work: Promise<T>): Promise<T> {
+    this.running.add(work);
+    return work.finally(() => this.running.delete(work));
   }
 
-  private async attempt(
-    source: string,
-    signal: AbortSignal,
-    watcher?: ImportObserver,
-  ): Promise<Result> {
+  private unattended(): ImportOptions {
+    const problem = (line: string): void => this.platform.log.warn({}, line);
+    return { signal: this.closing.signal, observer: { problem, progress: () => undefined } };
+  }
+
+  /** The outcome is that of the prices, and is on record before the pictures, which may take hours. */
+  private async recorded(
+    bring: (run: ImportRun) => Promise<void>,
+    {
+      watcher,
+      signal: callers,
+      pictureHosts,
+    }: { watcher?: ImportObserver; signal?: AbortSignal; pictureHosts: string[] },
+  ): Promise<SyncRun> {
+    const signal = AbortSignal.any([this.closing.signal, callers ?? []].flat());
     const problems: string[] = [];
     const observer: ImportObserver = {
       problem(line) {
@@ -97,25 +138,53 @@ export class FeedSync {
       },
       progress: (...step) => watcher?.progress(...step),
     };
-    let unchangedFiles = 0;
-    try {
-      const report = await this.importer.run('sync', { observer, signal }, async (run) => {
-        unchangedFiles = await this.load(source, run);
-      });
-      const { prices, newPrintings } = report;
-      const [summary, log] = [summaryOf(report).join('\n'), problems.join('\n')];
-      return { ...resultOf(report, unchangedFiles), prices, newPrintings, summary, problems: log };
-    } catch (error) {
-      if (signal.aborted) return failure('It was stopped before its end.');
-      if (!(error instanceof BadFile)) this.platform.reportFault(error, 'catalog sync');
-      return failure((withoutParameters(error) as Error).message);
-    }
+    const options = { observer, signal, pictureHosts };
+
+    const { run, report } = await this.oneAtATime(async () => {
+      const id = await this.begin();
+      const loaded = await this.importer.load('sync', options, bring).then(
+        (done) => ({
+          report: done,
+          result: { ...resultOf(done), prices: done.prices, newPrintings: done.newPrintings },
+        }),
+        (error: unknown) => ({ report: undefined, result: this.failureFrom(error, signal) }),
+      );
+      const ending = {
+        error: '',
+        ...loaded.result,
+        problems: problems.join('\n'),
+        finishedAt: new Date(),
+      };
+      return { run: await this.update(id, ending), report: loaded.report };
+    });
+    if (!report) return run;
+    watcher?.pricesIn?.(report);
+    await this.importer.finish(report, options);
+    return this.update(run.id, {
+      summary: summaryOf(report).join('\n'),
+      problems: problems.join('\n'),
+    });
   }
 
-  private load(source: string, run: ImportRun): Promise<number> {
-    const { workDir, settings } = this.platform;
-    return isWebUrl(source)
-      ? new UrlSource(source, join(workDir, 'sync'), run).sync(settings.SYNC_GAMES)
-      : syncFolder(resolve(source), run);
+  private async begin(): Promise<string> {
+    const { db } = this.platform;
+    await db.delete(syncRuns).where(lt(syncRuns.startedAt, sql`now() - interval '1 year'`));
+    await db
+      .update(syncRuns)
+      .set(failure('The process ended before the sync did.'))
+      .where(eq(syncRuns.outcome, 'running'));
+    return onlyRow(await db.insert(syncRuns).values({}).returning()).id;
+  }
+
+  private async update(id: string, facts: Partial<SyncRun>): Promise<SyncRun> {
+    return onlyRow(
+      await this.platform.db.update(syncRuns).set(facts).where(eq(syncRuns.id, id)).returning(),
+    );
+  }
+
+  private failureFrom(error: unknown, signal: AbortSignal): Result {
+    if (signal.aborted) return failure('It was stopped before its end.');
+    if (!(error instanceof BadFile)) this.platform.reportFault(error, 'catalog sync');
+    return failure((withoutParameters(error) as Error).message);
   }
 }

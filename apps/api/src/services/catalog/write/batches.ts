@@ -59,6 +59,15 @@ export function feedStep<T>(db: Database, work: () => Promise<T>): Promise<T> {
   return step(db, sql`pg_advisory_xact_lock_shared(${CATALOG_LOCK}), ${noFlush}`, work);
 }
 
+/** A step that changes only pictures, and so leaves values that were worked out from prices current. */
+export async function pictureStep(db: Database, work: () => Promise<void>): Promise<void> {
+  await db.atomically(async () => {
+    await db.rows(sql`SELECT pg_advisory_xact_lock(${CATALOG_LOCK})`);
+    await work();
+  });
+  await giveWay();
+}
+
 export async function lockGroups(db: Database, of: { groupId: number | null }[]): Promise<void> {
   // Always in the same order, which rules out a deadlock.
   const ids = [...new Set(of.map(({ groupId }) => groupId ?? 0))].sort((a, b) => a - b);

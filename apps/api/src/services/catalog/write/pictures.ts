@@ -8,10 +8,11 @@ import { announcePictureChange } from '../revision';
 import { picturePath } from '../picture-files';
 import { given, lastOfEach } from './batches';
 
-const MAX_SIDE = 1000;
+/** Enough to read a card's number from, and for the largest picture that the app shows. */
+const MAX_SIDE = 680;
 const KEPT_FORMATS: Record<string, string | undefined> = { jpeg: 'jpg', png: 'png', webp: 'webp' };
-/** A 1,000-pixel picture past this size is lossless or padded, and worth compressing. */
-const MAX_KEPT_BYTES = 600_000;
+/** A picture of that size with more bytes is lossless or padded, and worth compressing. */
+const MAX_KEPT_BYTES = 200_000;
 
 /** Pictures handled at once: each waits for the disk far longer than it computes. */
 export const PICTURES_AT_ONCE = 16;
@@ -40,7 +41,7 @@ export async function storePicture(files: FileStore, original: Uint8Array): Prom
     const kept = KEPT_FORMATS[format];
     const small = Math.max(width, height) <= MAX_SIDE && original.length <= MAX_KEPT_BYTES;
     if (!kept || !small || orientation !== 1 || pages !== 1)
-      return [await picture.jpeg({ quality: 90 }).toBuffer(), 'jpg'] as const;
+      return [await picture.jpeg({ quality: 85 }).toBuffer(), 'jpg'] as const;
     // Decoding a thumbnail reads the whole file, which proves it whole.
     await picture.resize(8, 8, { fit: 'fill' }).raw().toBuffer();
     return [original, kept] as const;
@@ -96,14 +97,17 @@ export async function writePictures(db: Database, stored: StoredPicture[]): Prom
 
 /** An agent's picture for a printing's front, which imports leave alone. Throws `UnreadablePhoto`. */
 export async function replacePicture(
-  { db, files }: Platform,
+  { db, files, jobs }: Platform,
   printingId: string,
   bytes: Uint8Array,
 ): Promise<void> {
   const key = await storePicture(files, bytes);
-  await db.atomically(() =>
-    writePictures(db, [{ printingId, face: 0, key, source: hashOf(bytes), origin: 'support' }]),
-  );
+  await db.atomically(async () => {
+    await writePictures(db, [
+      { printingId, face: 0, key, source: hashOf(bytes), origin: 'support' },
+    ]);
+    await jobs.enqueue('update-pictures', {});
+  });
 }
 
 export interface PictureLink extends Face {

@@ -5,7 +5,7 @@ import type { Row } from '../reading/row';
 import { gameOfCategory } from '../reading/vocabulary';
 import { OTHER_GAME, readBatches, type Format, type Skip } from './format';
 
-interface Group {
+export interface Group {
   id: number;
   game: Game;
   code: string;
@@ -14,7 +14,7 @@ interface Group {
   modifiedAt: string | null;
 }
 
-function readGroup(row: Row): Group | Skip {
+export function readGroup(row: Row): Group | Skip {
   const game = gameOfCategory(row.requiredId('categoryId'));
   if (!game) return OTHER_GAME;
   // Where the feed knows no date, it writes the time of its export, and only then with a zone.

@@ -1,11 +1,11 @@
 import { feedStep, lockGroups } from '../../catalog/write/batches';
 import { withCardIds } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
-import { printingsBy, usualLanguage } from '../../catalog/write/printings';
+import { printingsBy, productPrintingId, usualLanguage } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
 import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
-import { priceDateOf, readBatches, Skip, type Format, type OpenFile } from './format';
+import { priceDateOf, readBatches, Skip, type Format, type OpenFile, type Quote } from './format';
 
 /** This many rows without one price are a failed export, not a market where nothing sells. */
 const SUSPICIOUS_GAPS = 10;
@@ -20,6 +20,9 @@ export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
   const [market, low] = [row.dollars('marketPrice'), row.dollars('lowPrice')];
   return { variant, condition: 'NM', market, low, date: priceDateOf(row, file) };
 }
+
+export const quoteOf = (productId: number, price: FeedPrice | null): Quote | null =>
+  price && { ...price, printingId: productPrintingId(productId) };
 
 /** Returns a function that writes one file's prices, a batch at a time. */
 export function feedPriceWriter(
@@ -44,6 +47,7 @@ export const feedPricesFormat: Format = {
   amounts: ['marketPrice', 'lowPrice'],
   dateColumn: 'date',
   feed: true,
+  preview: (row, file) => quoteOf(row.requiredId('productId'), readFeedPrice(row, file)),
   async load(file, run) {
     const read = (row: Row): { productId: number; price: FeedPrice } | Skip => {
       const price = readFeedPrice(row, file);
@@ -59,6 +63,7 @@ export const feedPricesFormat: Format = {
           const printing = printings.get(productId);
           if (printing && printing.language === usualLanguage(printing.game))
             return { ...price, printingId: printing.id };
+          if (!printing) file.report.awaitedIds.add(productPrintingId(productId));
           file.report.skipped.add(
             printing ? 'in another language' : 'sealed or not in the catalog',
           );

@@ -15,7 +15,7 @@ import { secondFaceUrl } from '../pictures/feed-urls';
 import { guessSetName, isSealed, parseProductName } from '../reading/product-names';
 import type { Row } from '../reading/row';
 import { gameOfCategory, nameOfLanguage } from '../reading/vocabulary';
-import { feedPriceWriter, readFeedPrice, type FeedPrice } from './feed-prices';
+import { feedPriceWriter, quoteOf, readFeedPrice, type FeedPrice } from './feed-prices';
 import { OTHER_GAME, readBatches, Skip, type Format, type OpenFile, type Placed } from './format';
 
 const SEALED = new Skip('sealed goods');
@@ -37,7 +37,7 @@ function imageUrlsOf(row: Row): string[] {
   return back ? [url, back] : [url];
 }
 
-function readListing(row: Row, file: OpenFile, sealed: SealedNames): Listing | Skip {
+export function readListing(row: Row, file: OpenFile, sealed: SealedNames): Listing | Skip {
   const game = gameOfCategory(row.requiredId('categoryId'));
   if (!game) return OTHER_GAME;
   const [groupId, name] = [row.requiredId('groupId'), row.required('name')];
@@ -128,6 +128,10 @@ export const feedProductsFormat: Format = {
   dateColumn: 'date',
   feed: true,
   describesCards: true,
+  preview(row, file) {
+    const listing = readListing(row, file, new Map());
+    return listing instanceof Skip ? listing : quoteOf(listing.productId, listing.price);
+  },
   async load(file, run) {
     const { db } = run;
     const sealed: SealedNames = new Map();

@@ -1,5 +1,7 @@
 import { inBatches } from '../../catalog/write/batches';
+import type { PriceRow } from '../../catalog/write/prices';
 import type { ImportRun } from '../import-run';
+import type { ProductDescription } from '../matching/product-finder';
 import { notInFuture } from '../reading/dates';
 import type { Row } from '../reading/row';
 import { BadRow, type FileReport } from '../report';
@@ -9,6 +11,10 @@ export interface OpenFile {
   report: FileReport;
   rows: AsyncIterable<Row>;
 }
+
+/** A row's price, and how the row names its printing. */
+export type Quote = Omit<PriceRow, 'printingId'> &
+  ({ printingId: string } | { product: ProductDescription & { language: string } });
 
 export interface Format {
   name: string;
@@ -21,6 +27,8 @@ export interface Format {
   feed?: true;
   /** It says which cards and sets exist, so it goes before the files that price them. */
   describesCards?: true;
+  /** Reads a row as `load` would, for the sync to judge a file before any of it goes in. */
+  preview?(row: Row, file: OpenFile): Quote | Skip | null;
   load(file: OpenFile, run: ImportRun): Promise<void>;
 }
 

@@ -32,6 +32,10 @@ export const gradedSalesFormat: Format = {
   columns: ['printingId', 'company', 'grade', 'soldPrice', 'soldAt'],
   amounts: ['soldPrice'],
   dateColumn: 'soldAt',
+  preview(row) {
+    readSale(row);
+    return null;
+  },
   async load(file, run) {
     const { db } = run;
     const write = salesWriter(db, await run.originOf(file.report));

@@ -30,6 +30,7 @@ export const ownPricesFormat: Format = {
   columns: ['printingId', 'variant', 'condition', 'market'],
   amounts: ['market', 'low'],
   dateColumn: 'date',
+  preview: readPrice,
   async load(file, run) {
     const { db } = run;
     const read = (row: Row): PriceRow => readPrice(row, file);

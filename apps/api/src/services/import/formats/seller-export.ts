@@ -62,6 +62,10 @@ export const sellerExportFormat: Format = {
   columns: ['Product Line', 'Set Name', 'Product Name', 'Number', 'Condition', 'TCG Market Price'],
   amounts: ['TCG Market Price', 'TCG Low Price'],
   dateColumn: 'date',
+  preview(row, file) {
+    const offer = readOffer(row, file);
+    return offer instanceof Skip ? offer : { ...offer.price, product: offer };
+  },
   async load(file, run) {
     const { report } = file;
     const finder = new ProductFinder(run.db);
@@ -86,6 +90,7 @@ export const sellerExportFormat: Format = {
         );
         const prices = matched.filter((row) => findVariant(cards.get(row.printingId), row.variant));
         report.skipped.add('in a finish that the catalog lacks', matched.length - prices.length);
+        report.awaitsCards ||= prices.length < batch.length;
         await run.writePrices(prices, 'seller', report);
       });
     }

@@ -16,6 +16,7 @@ export async function withPrintings<Row extends Placed<{ printingId: string }>>(
   return rows.flatMap((row) => {
     const printing = printings.get(row.printingId);
     if (printing) return { ...row, printingId: printing.id };
+    report.awaitedIds.add(row.printingId);
     report.reject(row.place, `the catalog has no printing "${row.printingId}". Import it first.`);
     return [];
   });
