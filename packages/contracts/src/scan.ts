@@ -138,6 +138,7 @@ export const scanRecordSchema = z.object({
   createdAt: timestampSchema,
   card: cardSchema.nullable(),
   prices: pricedCardSchema.shape.prices,
+  estimates: pricedCardSchema.shape.estimates,
   /** Of the card and slab as they stand. Null for a raw card, and without sales at that grade. */
   slabValue: slabValueSchema.nullable(),
 });

@@ -20,3 +20,8 @@ export function isSecondTap(button: unknown, event?: GestureResponderEvent): boo
   last = { button, at, x, y };
   return false;
 }
+
+/** A tap after a failure has been shown is a retry, however soon it comes. */
+export function forgetLastTap(): void {
+  last.at = -Infinity;
+}

@@ -15,6 +15,7 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { messageOf } from '@/lib/errors';
+import { forgetLastTap } from './double-tap';
 import { NumberField } from './NumberField';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
@@ -32,6 +33,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
   const form = useForm<Input, unknown, Output>({ resolver: zodResolver(schema), defaultValues });
 
   function showFailure(error: unknown): void {
+    forgetLastTap();
     const fields = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
       ([name]) => get(form.getValues(), name) !== undefined,
     );
@@ -48,7 +50,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
         } catch (error) {
           showFailure(error);
         }
-      })(),
+      }, forgetLastTap)(),
   };
 }
 

@@ -59,7 +59,7 @@ export function ErrorState({
         title={online ? "That didn't work" : "You're offline"}
         message={online ? messageOf(error) : 'Reconnect, then try again.'}
       >
-        <Button label="Retry" variant="outline" onPress={() => onRetry()} />
+        <Button repeatable label="Retry" variant="outline" onPress={() => onRetry()} />
       </EmptyState>
     </View>
   );

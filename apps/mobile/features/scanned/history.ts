@@ -33,12 +33,7 @@ const isGone = (error: unknown): boolean => error instanceof ApiError && error.c
 const recordOfScan = (id: string): Scanned | undefined =>
   scannedOf(id) ?? allScanned().find(({ scanId }) => scanId === id);
 
-const cardOf = ({
-  card,
-  prices,
-  estimates,
-  slabValue,
-}: ScanRecord & Pick<Candidate, 'estimates'>): Scanned['chosen'] =>
+const cardOf = ({ card, prices, estimates, slabValue }: ScanRecord): Scanned['chosen'] =>
   card && { card, prices, estimates, slabValue };
 
 /** Takes in what an agent or another device has corrected, unless this device has more to say. */

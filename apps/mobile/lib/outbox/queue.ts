@@ -123,9 +123,9 @@ function fail(write: PendingWrite, kind: Kind, error: unknown): void {
     waiter?.resolve(null);
     return remove(write);
   }
-  if (waiter) {
+  if (waiter ?? code === 'key_reused') {
     remove(write);
-    return waiter.reject(error);
+    return (waiter?.reject ?? announceFailure)(error);
   }
   put({ ...write, state: 'refused', reason, progress: 0 });
   announceFailure(`Not saved: ${label}. ${reason}`);
