@@ -5,6 +5,7 @@ import { createGrade, getGrade, listGrades } from '@tcscan/contracts/grades';
 import { uploadMedia } from '@tcscan/contracts/media';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { drawCardBack, drawPicture } from '@tcscan/samples/draw';
+import { photographSlab } from '@tcscan/samples/scenes';
 import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import { centeringCap, crossGradesOf } from '../src/services/grades/cross-grades';
@@ -88,6 +89,15 @@ describe('grading', () => {
     expect(failure).toMatchObject({ reason: 'same-side', photo: 'back' });
     expect(await gradesUsed(user)).toBe(0);
     expect((await grade(user, photos.mint, photos.back)).status).toBe('done');
+  });
+
+  test('a slab is refused free of charge, whether or not its card is named', async () => {
+    const user = await server.newUser();
+    const slab = await photographSlab(FIXTURES.tenDollar, { company: 'PSA' });
+    const unnamed = await user.call(createGrade, { body: { frontKey: await upload(user, slab) } });
+    for (const { failure } of [await settled(user, unnamed), await grade(user, slab)])
+      expect(failure).toMatchObject({ reason: 'slab', photo: 'front' });
+    expect(await gradesUsed(user)).toBe(0);
   });
 
   test('centering caps the overall grade, and a Free user finds the grade again', async () => {

@@ -1,8 +1,10 @@
 import sharp from 'sharp';
 import { decodePhoto } from '../decode';
-import { lumaOf, type Plane } from '../image/layers';
+import { lumaOf, type Plane, workingLayersOf } from '../image/layers';
 import { type Pose, poseOf } from '../image/pose';
 import { alignToPicture, findCard } from '../locate';
+import { Outlines } from '../outline/outlines';
+import { findSlab, readSlab } from '../slab/read-slab';
 import type { RgbImage } from '../types';
 import { centeringOf } from './centering';
 import { type CutSide, findCut } from './cut';
@@ -79,12 +81,21 @@ async function sight(image: RgbImage, pictures: Uint8Array[]): Promise<LocatedCa
   return outline ? { pose: poseOf(outline.corners), picture: null } : null;
 }
 
+async function isSlab(image: RgbImage, located: LocatedCard | null): Promise<boolean> {
+  const photo = workingLayersOf(image);
+  const reading = located?.picture
+    ? readSlab(image, photo, located.pose)
+    : findSlab(image, photo, new Outlines(photo));
+  return (await reading) !== null;
+}
+
 async function inspect(
   photo: Uint8Array,
   pictures: Uint8Array[],
 ): Promise<Inspection | GradeFault> {
   const image = await decodePhoto(photo, PHOTO_MAX_SIDE);
   const located = await sight(image, pictures);
+  if (await isSlab(image, located)) return 'slab';
   if (!located) return 'no-card';
   const { picture } = located;
   const tones = tonesOf(image);

@@ -22,6 +22,13 @@ export interface CardInPhoto {
   picture: Picture | null;
   /** The lines that were read for the number and set code. */
   numberLines: Line[];
+  /** The label of the slab that the card is in. */
+  labelLines?: Line[];
+}
+
+/** A grading company has had the card in hand, so its word outranks the photo. */
+export function labelSays({ labelLines = [] }: CardInPhoto, words: RegExp): boolean {
+  return labelLines.some(({ text }) => words.test(text));
 }
 
 /** Whether the card may have come out in those years. One without a date may have. */

@@ -2,8 +2,8 @@ import type { Point } from '../image/pose';
 import { findLines } from '../reading/find-lines';
 import type { Line } from '../reading/line';
 import { readLine } from '../reading/read-line';
-import type { Box } from '../reading/rectify';
-import { type CardInPhoto, mayDateFrom } from './card-in-photo';
+import { type Box, rectify } from '../reading/rectify';
+import { type CardInPhoto, labelSays, mayDateFrom } from './card-in-photo';
 import { isInPlainView } from './plain-view';
 import { matchStamp } from './stamp';
 
@@ -72,6 +72,10 @@ const WORDINGS: [Edition, string[]][] = [
 /** After the eight-digit passcode, or on cards before 2014 under the artwork. */
 const BOTTOM_LINE: Box = { left: 0.02, top: 0.935, right: 0.46, bottom: 0.985 };
 const UNDER_ARTWORK: Box = { left: 0.07, top: 0.705, right: 0.44, bottom: 0.748 };
+const PASSCODE: Box = { ...BOTTOM_LINE, left: 0.05, right: 0.15 };
+const UNDER_ARTWORK_WORDS: Box = { ...UNDER_ARTWORK, left: 0.14, right: 0.26 };
+/** A place with less than this share of the passcode's ink holds no words. */
+const BARE = 0.5;
 const CAP_HEIGHT = 0.016;
 const SURE_WORDING = 5;
 /** Eight digits and nothing after them, give or take a misread one. */
@@ -79,36 +83,43 @@ const PASSCODE_ALONE = /^(?=(.*\d){6}).{7,10}$/;
 
 function strongestLine({ image, pose }: CardInPhoto, region: Box): Line | null {
   const [box] = findLines(image, pose, region, CAP_HEIGHT);
-  return box ? readLine(image, pose, box, 1.2) : null;
+  return box ? readLine(image, pose, box) : null;
+}
+
+/** How much the brightness changes from left to right, which letters do and rules do not. */
+function inkIn({ image, pose }: CardInPhoto, box: Box): number {
+  const width = Math.round((box.right - box.left) * 200);
+  const { data } = rectify(image, pose, box, width, Math.round((box.bottom - box.top) * 290));
+  const steps = data.map((level, at) => (at % width ? (level - data[at - 1]) ** 2 : 0));
+  return Math.sqrt(steps.reduce((sum, step) => sum + step) / width);
 }
 
 function editionIn(line: Line | null): Edition | null {
   if (!line) return null;
-  const fitting = WORDINGS.flatMap(([edition, texts]) =>
-    texts.map((text) => ({ edition, cost: line.cost(text), support: line.support(text) })),
-  ).filter(({ support }) => support >= SURE_WORDING);
-  // Both wordings share a word. Cost favours the shorter and support the longer, so both must agree.
-  const closest = fitting.toSorted((a, b) => a.cost - b.cost).at(0)?.edition ?? null;
-  return fitting.toSorted((a, b) => b.support - a.support).at(0)?.edition === closest
-    ? closest
-    : null;
+  const [best] = WORDINGS.flatMap(([edition, texts]) =>
+    texts.map((text) => ({ edition, support: line.support(text) })),
+  ).sort((a, b) => b.support - a.support);
+  // The wordings share a word, and a misread passcode can stand in for the rest of the longer one.
+  const tooShort = best.edition === 'limited' && line.text.replace(/[^a-z]/g, '').length < 11;
+  return best.support >= SURE_WORDING && !tooShort ? best.edition : null;
 }
 
 function yugiohEdition(card: CardInPhoto): Edition | null {
   const bottom = strongestLine(card, BOTTOM_LINE);
   const named = editionIn(bottom);
   if (named) return named;
-  const upper = strongestLine(card, UNDER_ARTWORK);
+  if (inkIn(card, UNDER_ARTWORK_WORDS) > BARE * inkIn(card, PASSCODE)) {
+    return editionIn(strongestLine(card, UNDER_ARTWORK));
+  }
   // A legible passcode shows that words of that size would have been read too.
   const bare =
-    PASSCODE_ALONE.test(bottom?.text ?? '') &&
-    (upper?.glyphs.length ?? 0) < 3 &&
-    isInPlainView(card.photo, card.pose, [0.2, 0.73]);
-  return editionIn(upper) ?? (bare ? 'unlimited' : null);
+    PASSCODE_ALONE.test(bottom?.text ?? '') && isInPlainView(card.photo, card.pose, [0.2, 0.73]);
+  return bare ? 'unlimited' : null;
 }
 
 /** Pokemon's stamp and Yu-Gi-Oh!'s line. Only a clear view of a bare place means unlimited. */
 export function readEdition(card: CardInPhoto): Edition | null {
+  if (labelSays(card, /\b([1il]st|first) ?ed/)) return '1st';
   if (card.printing.game === 'pokemon') return pokemonEdition(card);
   return card.printing.game === 'yugioh' ? yugiohEdition(card) : null;
 }

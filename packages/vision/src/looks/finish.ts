@@ -1,4 +1,4 @@
-import { type CardInPhoto, mayDateFrom } from './card-in-photo';
+import { type CardInPhoto, labelSays, mayDateFrom } from './card-in-photo';
 import { bodyTexture, iridescence } from './foil';
 
 export type Finish = 'normal' | 'foil' | 'reverse';
@@ -32,6 +32,7 @@ const SURE_SIGN = 3.5;
 
 function isReverseHolo(card: CardInPhoto): boolean {
   const { photo, pose, picture } = card;
+  if (labelSays(card, /\brev(erse|\.)? ?(foil|holo)/)) return true;
   if (!picture || !mayDateFrom(card, FIRST_REVERSE_YEAR, Infinity)) return false;
   const { seen, expected } = bodyTexture(photo, pose, picture.thumbnail);
   return (

@@ -1,88 +1,83 @@
 import { sizeOf } from '../image/pose';
 import { findLines } from '../reading/find-lines';
-import type { Line } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { CardInPhoto } from './card-in-photo';
-import { PHRASES } from './phrases';
-import { framesOf, Spelling } from './spelling';
-import { textPlacesOf } from './text-places';
+import {
+  type Clue,
+  clueOfCode,
+  clueOfLabel,
+  clueOfScript,
+  clueOfSpecies,
+  clueOfWord,
+  LANGUAGES,
+} from './language-clues';
+import { type TextPlace, textPlacesOf } from './text-places';
+import { wordsOf } from './words';
 
-const LANGUAGES = Object.keys(PHRASES);
-const SPELLINGS = LANGUAGES.map((language) => new Spelling(PHRASES[language]));
-const RANDOM_LETTERS = new Spelling('');
-
-/** The codes that games print beside the set code. */
-const CODES: Record<string, string[]> = {
-  en: ['en'],
-  de: ['de'],
-  fr: ['fr'],
-  it: ['it'],
-  es: ['es', 'sp'],
-  pt: ['pt'],
-  ja: ['jp', 'ja'],
-  zh: ['cs', 'ct', 'sc', 'tc', 'zh'],
-  ko: ['kr', 'ko'],
-  ru: ['ru'],
-};
 const CODED_GAMES = ['magic', 'yugioh', 'pokemon', 'star-wars-unlimited', 'grand-archive'];
 
-// Scores are log odds.
+// In log odds: any one language against the printing's own; the lead over every other language at
+// which reading stops; and the least lead that is claimed when the text runs out.
 const FOREIGN = -2;
-/** The lead over every other language at which reading stops, and the least that is claimed. */
-const SETTLED = 8;
-const ENOUGH = 4;
-/** One line may be a name or a quotation, so it rules out no language altogether. */
-const MOST_PER_LINE = 11;
+const SETTLED = 7;
+const ENOUGH = 3.5;
+const TITLE_ENDS = 0.2;
+/** Capitals of fewer pixels than this are read last. */
+const LEGIBLE_PIXELS = 7;
 
-function* linesOf({ image, pose, printing }: CardInPhoto): Generator<Line> {
+/** The cheapest first. A line is read only when the clues before it have been used up. */
+function* cluesOn({
+  image,
+  pose,
+  printing,
+  numberLines,
+  labelLines = [],
+}: CardInPhoto): Generator<Clue> {
+  const { game, setCode, name } = printing;
+  yield* labelLines.map(clueOfLabel);
+  if (CODED_GAMES.includes(game) && setCode) {
+    // Several readings of one line are one clue.
+    const strength = (clue: Clue): number => Math.max(0, ...Object.values(clue));
+    yield* numberLines
+      .map((line) => clueOfCode(line, setCode))
+      .sort((a, b) => strength(b) - strength(a))
+      .slice(0, 1);
+  }
+  // A word counts once. Most languages leave Pokemon their English names.
+  const pokemonName = game.startsWith('pokemon') ? name.toLowerCase().split(/\W+/) : [];
+  const counted = new Set(['pokemon', ...pokemonName]);
   const [width, height] = sizeOf(pose);
-  const scale = Math.max(1, width / height);
-  for (const { region, capHeight, lines, stretch } of textPlacesOf(printing.game)) {
-    for (const box of findLines(image, pose, region, capHeight * scale).slice(0, lines)) {
-      yield readLine(image, pose, box, stretch);
+  const isTiny = ({ capHeight }: TextPlace): number =>
+    Number(capHeight * Math.max(width, height) < LEGIBLE_PIXELS);
+  const places = textPlacesOf(game).toSorted((a, b) => isTiny(a) - isTiny(b));
+  for (const { region, capHeight, lines, stretch } of places) {
+    for (const box of findLines(image, pose, region, capHeight * Math.max(1, width / height)).slice(
+      0,
+      lines,
+    )) {
+      const line = readLine(image, pose, box, stretch);
+      yield clueOfScript(line);
+      if (box.bottom < TITLE_ENDS) yield clueOfSpecies(line, pokemonName);
+      for (const word of wordsOf(line)) {
+        if (!counted.has(word.text)) yield clueOfWord(word);
+        counted.add(word.text);
+      }
     }
   }
 }
 
-/** How much better each language explains the line than random letters do. */
-function wordScores(line: Line): number[] {
-  const frames = framesOf(line.chances);
-  const noise = RANDOM_LETTERS.logChanceOf(frames);
-  return SPELLINGS.map((spelling) => spelling.logChanceOf(frames) - noise);
-}
-
-/** How well each language's code follows the set code, as in MP22-DE024 or UMA • EN. */
-function codeScores({ printing, numberLines }: CardInPhoto): number[] {
-  const lines = CODED_GAMES.includes(printing.game) && printing.setCode ? numberLines : [];
-  const printed = (code: string): string[] =>
-    ['-', '•', '★', ''].map((sign) => printing.setCode + sign + code);
-  return LANGUAGES.map((language) =>
-    Math.max(
-      0,
-      ...lines.flatMap((line) =>
-        CODES[language].flatMap(printed).map((text) => line.support(text)),
-      ),
-    ),
-  );
-}
-
-/** The copy's language as an ISO 639-1 code. Reads no more lines than it takes to be sure. */
+/** The copy's language as an ISO 639-1 code. Reads no more than it takes to be sure. */
 export function readLanguage(card: CardInPhoto): string | null {
-  const totals = LANGUAGES.map((language): number =>
-    card.printing.language.startsWith(language) ? 0 : FOREIGN,
-  );
-  const add = (scores: number[]): number => {
-    const floor = Math.max(0, Math.max(...scores) - MOST_PER_LINE);
-    scores.forEach((score, at) => (totals[at] += Math.max(score, floor)));
-    const [first, second] = totals.toSorted((a, b) => b - a);
-    return first - second;
-  };
-  let lead = add(codeScores(card));
-  const lines = linesOf(card);
-  while (lead < SETTLED) {
-    const line = lines.next();
-    if (line.done) break;
-    lead = add(wordScores(line.value));
+  const standings = LANGUAGES.map((language) => ({
+    language,
+    score: card.printing.language.startsWith(language) ? 0 : FOREIGN,
+  }));
+  let lead = 0;
+  for (const clue of cluesOn(card)) {
+    for (const standing of standings) standing.score += clue[standing.language] ?? 0;
+    standings.sort((a, b) => b.score - a.score);
+    lead = standings[0].score - standings[1].score;
+    if (lead >= SETTLED) break;
   }
-  return lead >= ENOUGH ? LANGUAGES[totals.indexOf(Math.max(...totals))] : null;
+  return lead >= ENOUGH ? standings[0].language : null;
 }

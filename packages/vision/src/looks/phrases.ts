@@ -1,5 +1,5 @@
 /**
- * What cards tend to say in each language: turns of phrase from rules, then words from names and
+ * What cards tend to say in each language of the Latin script: turns of phrase from rules, then words from names and
  * stories. They are in lower case and without accents, as the reader gives them.
  */
 export const PHRASES: Record<string, string> = {
@@ -25,7 +25,18 @@ export const PHRASES: Record<string, string> = {
     shock ice rock stone leaf seed wind storm light dark shadow night dream sleep quick double heavy
     dragon warrior wizard knight king beast spirit soul blood death world time great little long
     old new every never always even still just like know make take find keep come ever said things
-    people body eyes head strong wild black white green blue red often around away down over many`,
+    people body eyes head strong wild black white green blue red often around away down over many
+    explosion heat cold frost burning blazing flying rolling spinning crushing piercing smash crash
+    charge rush dash jump throw toss drain absorb growth powder spore vine whip fang sting needle
+    bubble splash surf rain snow sand mud earth mountain forest island swamp plains river sea sky sun
+    moon star iron steel metal gold silver crystal psychic mind mystic magic curse ghost fury rage
+    call friend family help guard defense armor sword blade arrow hammer gun shot cannon force speed
+    surprise sudden final first last triple giant mighty gentle sweet sharp hard soft high deep
+    hidden ancient sacred royal lord master queen soldier captain hunter human elf goblin angel demon
+    bird cat wolf snake insect machine fairy city tower temple road journey battle war peace fight
+    enemies friends lives uses makes goes sees becomes remains following chosen attached played
+    equal least most much such same different both either only already together toward across
+    should could will must might things nothing something everything power level value amount face`,
   de: `wirf eine munze. bei kopf ist das verteidigende pokemon jetzt paralysiert. bei zahl hat dieser
     angriff keine auswirkungen. diese attacke fugt fur jede an das aktive pokemon deines gegners
     angelegte energie weitere schadenspunkte zu. einmal wahrend deines zuges kannst du dein deck nach
@@ -45,7 +56,17 @@ export const PHRASES: Record<string, string> = {
     verwirrt vergiftet kampfunfahig land spontanzauber hexerei verzauberung fliegend eile anfuhrer
     biss kratzer schlag hieb tritt klaue schweif flugel strahl welle flamme feuer wasser donner blitz
     eis stein blatt wind sturm licht dunkel schatten nacht traum schnell drache krieger hexer ritter
-    konig geist seele blut tod welt zeit korper augen stark schwarz weib grun blau rot machen gibt`,
+    konig geist seele blut tod welt zeit korper augen stark schwarz weib grun blau rot machen gibt
+    explosion hitze kalte frost brennender fliegender rollende wirbel sturmangriff sprung wurf sauger
+    wachstum puder sporen ranken peitsche zahn stachel nadel blubber regen schnee sand schlamm erde
+    berg wald insel sumpf ebene fluss meer himmel sonne mond stern eisen stahl metall gold silber
+    kristall gedanken mystischer magie fluch wut zorn ruf freund familie hilfe schutz verteidigung
+    rustung schwert klinge pfeil hammer schuss kanone kraft tempo uberraschung plotzlich letzte erste
+    doppel dreifach riesige machtiger sanfte scharfe harter hoch tief verborgen uralter heilig herr
+    meister konigin soldat jager mensch engel damon vogel katze wolf schlange maschine stadt turm weg
+    reise krieg frieden gegner leben lebt geht sieht bleibt folgende gewahlte gespielt gleich hochstens
+    mindestens viele beide nur bereits zusammen muss soll konnte nichts etwas alles starke stufe wert
+    anzahl offene verdeckte falle stattdessen solange nachdem bevor dann dort hier wie was wer bestimmt`,
   fr: `lancez une piece. si c'est face, le pokemon defenseur est maintenant paralyse. si c'est pile,
     cette attaque ne fait rien. cette attaque inflige des degats supplementaires pour chaque energie
     attachee au pokemon actif de votre adversaire. une fois pendant votre tour, vous pouvez chercher
@@ -66,7 +87,18 @@ export const PHRASES: Record<string, string> = {
     morsure griffe charge coup de poing pied tranche queue aile corne rayon vague flamme feu eau
     tonnerre eclair foudre glace roche pierre feuille graine vent tempete lumiere sombre ombre nuit
     reve vive rapide boule souffle danse chant frappe choc guerrier magicien chevalier roi bete esprit
-    ame sang mort monde temps grand petit toujours jamais corps yeux tete noir blanc vert bleu rouge`,
+    ame sang mort monde temps grand petit toujours jamais corps yeux tete noir blanc vert bleu rouge
+    explosion chaleur froid gel brulant ardent volant volante roulade tournante ecrasement percant
+    assaut ruee saut lancer jet sangsue croissance poudre spore liane fouet croc dard aiguille ecume
+    bulles cascade pluie neige sable boue terre montagne foret ile marais plaine riviere mer ciel soleil
+    lune etoile fer acier metal or argent cristal pensee mystique magie malediction fantome furie
+    colere appel ami famille aide garde defense armure epee lame fleche marteau tir canon force vitesse
+    surprise soudaine dernier premiere double triple geant puissant doux douce aiguisee dur haute
+    profond cachee ancien sacree royale seigneur maitre reine soldat chasseur humain ange demon oiseau
+    chat loup serpent machine ville temple chemin voyage combat guerre paix vivent utilise devient
+    reste suivante choisie jouee beaucoup deja ensemble doit peuvent quelque chose puissance valeur
+    nombre autant tant alors donc ou parmi vers chez celle pioche defausse attaquer creatures degat
+    electrique electricite mineur ravageur sauvage etrange tete bec patte poison sommeil repos soin`,
   it: `lancia una moneta. se esce testa, il pokemon difensore viene paralizzato. se esce croce, questo
     attacco non ha effetto. questo attacco infligge danni in piu per ogni energia assegnata al pokemon
     attivo del tuo avversario. una sola volta durante il tuo turno, prima di attaccare, puoi cercare
@@ -87,7 +119,17 @@ export const PHRASES: Record<string, string> = {
     volare rapidita nemico alleato morso graffio azione colpo pugno calcio artiglio coda ala corno
     raggio onda fiamma fuoco acqua tuono fulmine ghiaccio roccia pietra foglia seme vento tempesta
     luce oscuro ombra notte sogno rapido doppio drago guerriero mago cavaliere re bestia spirito
-    anima sangue morte mondo tempo grande piccolo sempre mai corpo occhi nero bianco verde blu rosso`,
+    anima sangue morte mondo tempo grande piccolo sempre mai corpo occhi nero bianco verde blu rosso
+    esplosione calore freddo gelo ardente volante rotolamento turbine schianto perforante carica
+    assalto salto lancio getto assorbimento crescita polvere spore liana frusta zanna pungiglione ago
+    bolla cascata pioggia neve sabbia fango terra montagna foresta isola palude pianura fiume mare cielo
+    sole luna stella ferro acciaio metallo oro argento cristallo mente mistico maledizione fantasma furia
+    ira richiamo amico famiglia aiuto guardia difesa armatura spada lama freccia martello sparo cannone
+    forza velocita sorpresa improvviso ultimo primo triplo gigante potente dolce affilato duro alto
+    profondo nascosto antico sacro reale signore maestro regina soldato cacciatore umano angelo demone
+    uccello gatto lupo serpente macchina citta torre tempio strada viaggio lotta guerra pace vive usa
+    diventa rimane seguente scelto giocato uguale almeno molti entrambi insieme possono niente qualcosa
+    potere livello valore quanti quindi dove verso sottomissione elettrico selvaggio strano veleno`,
   es: `lanza una moneda. si sale cara, el pokemon defensor pasa a estar paralizado. si sale cruz, este
     ataque no hace nada. este ataque hace puntos de dano mas por cada energia unida al pokemon activo
     de tu rival. una vez durante tu turno, antes de atacar, puedes buscar en tu baraja hasta dos
@@ -107,7 +149,16 @@ export const PHRASES: Record<string, string> = {
     vuela prisa enemigo aliado mordisco aranazo placaje golpe puno patada garra cola ala cuerno rayo
     ola llama fuego agua trueno hielo roca piedra hoja semilla viento tormenta luz oscuro sombra
     noche sueno rapido doble dragon guerrero mago caballero rey bestia espiritu alma sangre muerte
-    mundo tiempo gran pequeno nunca cuerpo ojos cabeza fuerza negro blanco verde azul rojo`,
+    mundo tiempo gran pequeno nunca cuerpo ojos cabeza fuerza negro blanco verde azul rojo
+    explosion calor frio helada ardiente volador rodar torbellino aplastar perforador carga asalto
+    salto lanzamiento chorro absorber crecimiento polvo espora latigo colmillo aguijon aguja burbuja
+    cascada lluvia nieve arena lodo montana bosque isla pantano llanura rio mar cielo sol luna estrella
+    hierro acero metal oro plata cristal mente mistico magia maldicion fantasma furia ira llamada amigo
+    familia ayuda guardia defensa armadura espada cuchilla flecha martillo disparo canon velocidad
+    sorpresa repentino ultimo primer triple gigante poderoso dulce afilado duro alto profundo oculto
+    antiguo sagrado real senor maestro reina soldado cazador humano angel demonio pajaro gato lobo
+    serpiente maquina ciudad torre templo camino viaje lucha guerra paz vive usa vuelve queda siguiente
+    elegido jugado muchos ambos juntos pueden algo todo poder nivel valor cantidad hacia ya electrico`,
   pt: `jogue uma moeda. se sair cara, o pokemon defensor agora esta paralisado. se sair coroa, este
     ataque nao fara nada. este ataque causa pontos de dano a mais para cada energia ligada ao pokemon
     ativo do seu oponente. uma vez durante a sua vez de jogar, antes de atacar, voce podera procurar
@@ -127,11 +178,14 @@ export const PHRASES: Record<string, string> = {
     voar impeto inimigo aliado mordida arranhao investida golpe soco chute garra cauda asa chifre raio
     onda chama fogo agua trovao gelo rocha pedra folha semente vento tempestade luz escuro sombra
     noite sonho rapido duplo dragao guerreiro mago cavaleiro rei fera espirito alma sangue morte
-    mundo tempo grande pequeno sempre nunca corpo olhos cabeca forca preto branco verde azul vermelho`,
-  // The reader knows these by script alone: あ is any kana, 字 any Chinese character, and so on.
-  ja: `ああ字字あ字あ字字ああああああ字ああああ字字ああああああああ字字字あ字ああ字字字字あああ字あ字字ああ
-    ああああああああああああ字字あ字ああああああ字字あ字字ああああ字字字ああ字ああああああ字あ`,
-  zh: '字'.repeat(90),
-  ko: '한한 한한한 한한한한 한 한한한 한한 한한한한한 한한한 '.repeat(4),
-  ru: 'жжжжж жж жжжжжжжж ж жжжжжж жжж жжжжжжжжжж жжжж '.repeat(3),
+    mundo tempo grande pequeno sempre nunca corpo olhos cabeca forca preto branco verde azul vermelho
+    explosao calor frio geada ardente voador rolamento redemoinho esmagar perfurante carga assalto
+    salto arremesso jato absorver crescimento po esporo chicote presa ferrao agulha bolha cachoeira
+    chuva neve areia lama montanha floresta ilha pantano planicie rio mar ceu sol lua estrela ferro aco
+    metal ouro prata cristal mente mistico magia maldicao fantasma furia ira chamado amigo familia
+    ajuda guarda defesa armadura espada lamina flecha martelo disparo canhao velocidade surpresa
+    repentino ultimo primeiro triplo gigante poderoso doce afiado duro alto profundo oculto antigo
+    sagrado real senhor mestre rainha soldado cacador humano anjo demonio passaro gato lobo serpente
+    maquina cidade torre templo caminho viagem luta guerra paz vive usa torna fica seguinte escolhido
+    jogado muitos ambos juntos podem algo tudo poder nivel valor quantidade entao ja eletrico`,
 };

@@ -23,8 +23,8 @@ function place(
 const TITLE = place([0.08, 0.72], [0.035, 0.11], 0.028, 1);
 const POKEMON = [
   place([0.18, 0.8], [0.53, 0.86], 0.02, 4),
-  place([0.2, 0.8], [0.53, 0.86], 0.027, 2, 1.2),
-  place([0.05, 0.7], [0.03, 0.12], 0.032, 2, 1.2),
+  place([0.2, 0.8], [0.53, 0.86], 0.027, 2),
+  place([0.05, 0.7], [0.03, 0.12], 0.032, 2),
 ];
 
 /** Where each game prints words, the most telling first. */
@@ -50,5 +50,9 @@ const TEXT_PLACES: Record<string, TextPlace[]> = {
 const LOWER_HALF = [place([0.08, 0.62], [0.55, 0.93], 0.017, 5), TITLE];
 
 export function textPlacesOf(game: string): TextPlace[] {
-  return TEXT_PLACES[game] ?? LOWER_HALF;
+  const places = TEXT_PLACES[game] ?? LOWER_HALF;
+  const [rules] = places;
+  // Chinese and Japanese characters are taller than the capitals that they replace.
+  const tall = { region: rules.region, capHeight: 1.45 * rules.capHeight, lines: 2 };
+  return places === POKEMON ? places : [...places, tall];
 }
