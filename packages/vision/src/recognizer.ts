@@ -9,6 +9,7 @@ import { diagnose } from './match/diagnose';
 import { isArtworkInView } from './match/evidence';
 import { type Finding, Search } from './match/search';
 import { Outlines } from './outline/outlines';
+import { showsSeveralCards } from './page/several';
 import type { Contest } from './printing/contest';
 import { identifyByArtwork, identifyByPrint, isNumberFound, type Scene } from './printing/identify';
 import { matchesOf } from './printing/matches';
@@ -114,7 +115,10 @@ export class Recognizer {
     const { finding, slab } = await locate({ image, photo, outlines, search, poses });
     const { catalog, loadPicture } = this;
     const scene: Scene = { image, photo, scope, catalog, loadPicture, label: slab?.lines ?? [] };
-    const size: Recognition['size'] = [image.width, image.height];
+    const view: Pick<Recognition, 'size' | 'severalCards'> = {
+      size: [image.width, image.height],
+      severalCards: !poses && showsSeveralCards(image, photo, outlines, finding?.pose ?? null),
+    };
     const seen = { ...NOTHING_SEEN, slab: slab?.slab ?? null };
 
     const identified = finding
@@ -122,7 +126,7 @@ export class Recognizer {
       : await identifyByPrint(scene, cardGuesses(search, outlines, slab ? [slab.pose] : poses));
     if (!identified || identified.chance < PICKER) {
       const failure = diagnose(photo, outlines.thorough[0]);
-      return { matches: [], twinCount: 0, corners: null, size, difference: null, seen, failure };
+      return { matches: [], twinCount: 0, corners: null, ...view, difference: null, seen, failure };
     }
 
     const { contest, print, pose, picture } = identified;
@@ -151,7 +155,7 @@ export class Recognizer {
     return {
       ...matchesOf(identified, ceiling, finding !== null && isArtworkInView(finding.comparison)),
       corners: pose && cornersOf(pose),
-      size,
+      ...view,
       seen: { ...seen, ...looks, number: print.numberSeen(printing) },
       failure: null,
     };

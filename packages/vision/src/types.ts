@@ -88,6 +88,8 @@ export interface Recognition {
   /** Where on the card the first match differs from the second. */
   difference: Box | null;
   seen: Seen;
+  /** The photo is worth scanning as a page. */
+  severalCards: boolean;
   /** Set when no match reaches 0.3. */
   failure: FailureReason | null;
 }

@@ -9,12 +9,17 @@ export interface PlacedCard {
   corners: Corners;
 }
 
+export interface ReadRegion {
+  region: Region;
+  recognition: Recognition;
+}
+
 const WHOLE_PHOTO = { width: 1, height: 1 };
 /** An unrecognised card's outline may be the inside of its border, which hides less. */
 const LEAST_IN_VIEW = { recognised: 0.8, outlined: 0.84 };
 const SAME_CARD = 0.45;
 
-export function placed(region: Region, recognition: Recognition): PlacedCard {
+export function placed({ region, recognition }: ReadRegion): PlacedCard {
   const found = recognition.corners && compose(region.toPhoto, poseOf(recognition.corners));
   return { recognition, corners: cornersOf(found ?? region.outline) };
 }
@@ -41,11 +46,16 @@ function inReadingOrder<Card extends { pose: Pose }>(cards: Card[]): Card[] {
 }
 
 /** Of what the regions gave, each face-up card that is in view, once, in reading order. */
-export function cardsOfPage(regions: Region[], recognitions: Recognition[]): PlacedCard[] {
-  const found = regions.map((region, at) => {
-    const card = placed(region, recognitions[at]);
+export function cardsOfPage(regions: ReadRegion[]): PlacedCard[] {
+  const found = regions.map((read) => {
+    const card = placed(read);
     const recognised = !card.recognition.failure;
-    return { card, pose: poseOf(card.corners), recognised, counts: recognised || region.showsFace };
+    return {
+      card,
+      pose: poseOf(card.corners),
+      recognised,
+      counts: recognised || read.region.showsFace,
+    };
   });
   const kept: typeof found = [];
   for (const one of found.sort((a, b) => Number(b.recognised) - Number(a.recognised))) {

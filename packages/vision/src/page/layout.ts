@@ -3,6 +3,7 @@ import { distance, type Point, type Pose, sizeOf, upsideDown } from '../image/po
 import { findCardShapes, type Widths } from '../outline/card-shapes';
 import { brightnessEdges } from '../outline/edges';
 import { findSegments, type Segment } from '../outline/lines';
+import type { Outline } from '../outline/quads';
 import type { RgbImage } from '../types';
 import { printedShare } from './face';
 import type { FindFamiliar } from './familiar';
@@ -51,16 +52,16 @@ const MOST_PLACES = 80;
 const isFree = (pose: Pose, taken: Place[]): boolean =>
   taken.every((other) => overlapOf(pose, other.pose) <= MOST_OVERLAP);
 
-const isAligned = (pose: Pose, model: Pose): boolean =>
+export const isAligned = (pose: Pose, model: Pose): boolean =>
   Math.abs(turnBetween(pose, model)) > Math.SQRT1_2;
 
-function isSizedLike(pose: Pose, model: Pose): boolean {
+export function isSizedLike(pose: Pose, model: Pose): boolean {
   const spread = isAligned(pose, model) ? SIZE_SPREAD.aligned : SIZE_SPREAD.turned;
   return Math.abs(Math.log(extentOf(pose) / extentOf(model))) <= Math.log(spread);
 }
 
 /** Adds each of `shapes` that there is still room for. */
-function pack(places: Place[], shapes: Place[]): Place[] {
+export function pack(places: Place[], shapes: Place[]): Place[] {
   for (const shape of shapes) if (isFree(shape.pose, places)) places.push(shape);
   return places;
 }
@@ -89,6 +90,13 @@ function worthOf(seed: Place, shapes: Place[]): number {
     0,
   );
   return isSideways(seed.pose) ? SIDEWAYS_WORTH * worth : worth;
+}
+
+/** Best first. */
+export function rated(image: RgbImage, shapes: Outline[]): Place[] {
+  return shapes
+    .map(({ pose, score }) => ({ pose, quality: (2 * rimOf(image, pose) + score) / 3 }))
+    .sort((a, b) => b.quality - a.quality);
 }
 
 const isGood = ({ quality }: Place): boolean => quality >= LEAST_QUALITY.found;
@@ -131,9 +139,7 @@ export class Layout {
   }
 
   private shapes(segments: number, widths: Widths, most: number): Place[] {
-    return findCardShapes(this.segments.slice(0, segments), widths, most)
-      .map(({ pose, score }) => ({ pose, quality: (2 * rimOf(this.image, pose) + score) / 3 }))
-      .sort((a, b) => b.quality - a.quality);
+    return rated(this.image, findCardShapes(this.segments.slice(0, segments), widths, most));
   }
 
   private lookedUp(place: Place, eitherWayUp: boolean): Place {

@@ -10,6 +10,9 @@ import {
 } from '../image/pose';
 import { inView } from '../match/align';
 import type { Outlines } from '../outline/outlines';
+import { isSideways } from '../page/geometry';
+import { pack, rated } from '../page/layout';
+import type { RgbImage } from '../types';
 import { type Box, poseOfBox } from '../reading/rectify';
 
 const LABEL: Box = { left: 0, top: -0.42, right: 1, bottom: -0.05 };
@@ -49,9 +52,13 @@ const SLAB_ASPECT = 0.6;
 const CARD_IN_SLAB = boxPose(0.11, 0.275, 0.78, 0.65);
 
 /** Where a card that was not recognised may lie, if it is in a slab. */
-export function cardGuesses(photo: Layers, outlines: Outlines): Pose[] {
+export function cardGuesses(image: RgbImage, photo: Layers, outlines: Outlines): Pose[] {
+  const cardLike = pack(
+    [],
+    rated(image, outlines.anywhere).filter(({ pose }) => !isSideways(pose)),
+  ).slice(0, 2);
   const whole = boxPose(0, 0, photo.width, photo.height);
-  return [...outlines.thorough, ...outlines.inner, ...outlines.obvious]
+  return [...outlines.thorough, ...outlines.inner, ...outlines.obvious, ...cardLike]
     .map(({ pose }) => pose)
     .concat([photo.width > photo.height ? quarterTurned(whole) : whole])
     .flatMap((pose) => [pose, upsideDown(pose)])

@@ -135,7 +135,7 @@ export async function findSlab(
   photo: Layers,
   outlines: Outlines,
 ): Promise<SlabReading | null> {
-  const guesses = cardGuesses(photo, outlines)
+  const guesses = cardGuesses(image, photo, outlines)
     .map((pose) => ({ pose, likeness: labelLikeness(photo, pose) }))
     .filter(({ likeness }) => likeness >= WORTH_READING.guessed)
     .sort((a, b) => b.likeness - a.likeness)
