@@ -1,16 +1,17 @@
 import { answerTicket, getAgentTicket } from '@tcscan/contracts/console';
 import { searchCards } from '@tcscan/contracts/catalog';
-import { listScans, scanPhoto } from '@tcscan/contracts/scan';
+import { correctScan, listScans, scanPhoto } from '@tcscan/contracts/scan';
 import { createTicket, getTicket, listTickets } from '@tcscan/contracts/tickets';
 import { FIXTURES } from '@tcscan/samples/catalog';
+import sharp from 'sharp';
 import { expect, expectAccessible, mailTo, photoOf, signInByMail, test } from './support';
 import { DESKTOP } from './support/console';
 
 const button = (page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page, name: string) => page.getByRole('textbox', { name, exact: true });
 
-async function attach(page, buttonName: string) {
-  const buffer = Buffer.from(await photoOf(FIXTURES.tenDollar));
+async function attach(page, buttonName: string, picture?: Buffer) {
+  const buffer = picture ?? Buffer.from(await photoOf(FIXTURES.tenDollar));
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     button(page, buttonName).click(),
@@ -30,7 +31,8 @@ test('a wrong-card report is fixed in the console, and the reply brings a badge 
   const { user, api } = await signIn();
   await page.goto('/scan');
   await camera.scan(shown);
-  await button(page, 'Report wrong card').click();
+  await button(page, 'More about this card').click();
+  await button(page, 'Report wrong card or price').click();
   await expect(field(page, 'Subject')).toHaveValue(`Wrong card: ${shown.name}`);
   await expect(page.getByRole('listitem')).toHaveText([
     /Your photo/,
@@ -97,20 +99,34 @@ test('a wrong-card report is fixed in the console, and the reply brings a badge 
   await expect(page.getByRole('tab', { name: 'More', exact: true })).toBeVisible();
 });
 
-test('a scan from history is reported, with its photo left out', async ({ page, signIn }) => {
+test('a corrected scan blames its first answer, and an unsettled one has a flag too', async ({
+  page,
+  camera,
+  signIn,
+}) => {
   const { api } = await signIn();
-  const { name } = FIXTURES.tenDollar;
-  await api(scanPhoto, { body: { photo: new Blob([await photoOf(FIXTURES.tenDollar)]) } });
-  await page.goto('/scans');
-  await page.getByText(name).click();
+  const [first, right] = [FIXTURES.tenDollar, FIXTURES.nmOnly];
+  const { scanId } = await api(scanPhoto, { body: { photo: new Blob([await photoOf(first)]) } });
+  const [card] = (await api(searchCards, { query: { q: `${right.name} ${right.number}` } })).items;
+  await api(correctScan, { params: { id: scanId }, body: { cardId: card.id } });
+  await page.goto(`/card/${card.id}?scanId=${scanId}`);
   await button(page, 'Report wrong card').click();
+  await expect(field(page, 'Subject')).toHaveValue(`Wrong card: ${first.name}`);
   await button(page, 'Remove your photo').click();
   await button(page, 'Send').click();
   await expect(page.getByRole('log').getByRole('listitem')).toHaveText([
-    /Card and price shown/,
+    new RegExp(first.name),
     /Possible matches/,
     /App version/,
   ]);
+
+  for (const unsettled of [null, FIXTURES.identicalTwin]) {
+    await page.goto('/scan');
+    await camera.scan(unsettled);
+    await button(page, 'Report this scan').last().click();
+    await expect(field(page, 'Subject')).toHaveValue('Card not found');
+    await expect(button(page, 'Your photo')).toBeVisible();
+  }
 });
 
 test('a wrong price is reported offline, without what the user took off', async ({
@@ -153,8 +169,9 @@ test('a draft outlasts an error and a restart, with its screenshot', async ({ pa
   await page.goto('/support/new?subject=Move me to Pro %26 bill me');
   await button(page, 'Send').click();
   await expect(page.getByText('Message is required.')).toBeVisible();
+  await expect(field(page, 'Message')).toBeFocused();
   await field(page, 'Message').fill('x'.repeat(10_001));
-  await expect(page.getByText('Message can have at most 10000 characters.')).toBeVisible();
+  await expect(page.getByText('Message can have at most 10000 characters.')).toBeInViewport();
   await field(page, 'Message').fill('I sell at shows.');
   await attach(page, 'Add a screenshot');
   await expectAccessible(page);
@@ -220,4 +237,54 @@ test('a message that the server refuses is shown, and can be edited', async ({ p
   await expect(page.getByText('Not sent', { exact: true })).toBeVisible();
   await button(page, 'Edit').click();
   await expect(field(page, 'Reply')).toHaveValue('One more thing');
+});
+
+test('a long reply opens at its start, with its link; a slow picture shows progress and can be cancelled', async ({
+  page,
+  context,
+  signIn,
+  newAccount,
+}) => {
+  const [{ api }, agent] = await Promise.all([signIn(), newAccount({ role: 'agent' })]);
+  const { id } = await api(createTicket, { body: { subject: 'Steps', body: 'How?\n'.repeat(60) } });
+  const params = { id };
+  const text = `Read https://example.com/a_(b), then:\n${'A step.\n'.repeat(80)}`;
+  await agent.api(answerTicket, { params, body: { text } });
+  await page.goto(`/support/${id}`);
+  const link = page.getByRole('log').getByRole('link');
+  await expect(link).toHaveAttribute('href', 'https://example.com/a_(b)');
+  await expect(link).toBeInViewport();
+  await expectAccessible(page);
+
+  const network = await context.newCDPSession(page);
+  const uploadAt = (uploadThroughput) =>
+    network.send('Network.emulateNetworkConditions', {
+      offline: false,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput,
+    });
+  await uploadAt(16_000);
+  await attach(page, 'Attach a picture');
+  await button(page, 'Send').click();
+  await expect(page.getByRole('progressbar', { name: 'Sending pictures' })).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Cancel').click();
+  await button(page, 'Cancel message').click();
+  await uploadAt(-1);
+
+  const clear = { width: 300, height: 200, channels: 4, background: '#0000' };
+  await attach(page, 'Attach a picture', await sharp({ create: clear }).png().toBuffer());
+  await button(page, 'Send').click();
+  await button(page.getByRole('log'), 'Picture 1').click();
+  const picture = page.getByRole('dialog').getByRole('img', { name: 'Picture 1' });
+  const widthOf = async () => (await picture.boundingBox()).width;
+  await expect.poll(widthOf).toBe(page.viewportSize().width);
+  await button(page, 'Zoom in').click();
+  await expect.poll(widthOf).toBe(2 * page.viewportSize().width);
+  await expectAccessible(page);
+  const { messages } = await api(getTicket, { params });
+  expect(messages).toMatchObject([{ from: 'agent' }, { text: '' }]);
+  const stored = await (await page.request.get(messages[1].attachments[0].url)).body();
+  expect((await sharp(stored).stats()).channels[0].min).toBeGreaterThan(250);
 });

@@ -38,8 +38,8 @@ export const priceBasisOf = (card: Card, price: PricePoint | undefined): string 
 export const priceAt = (prices: PricePoint[], condition: Condition): PricePoint | undefined =>
   prices.find((price) => price.condition === condition);
 
-export function priceDateOf({ date, importedOn }: PricePoint): string {
-  if (date) return formatDate(date);
+export function priceDateOf({ date, importedOn, source }: PricePoint): string {
+  if (date) return `${source === 'support' ? 'set by support, ' : ''}${formatDate(date)}`;
   return importedOn ? `date unknown, imported ${formatDate(importedOn)}` : 'date unknown';
 }
 

@@ -19,6 +19,7 @@ export function missingPriceNote(
 
 /** A date in small print is easily missed, and a stopped feed must not be. */
 export function stalePriceNote(price: PricePoint | undefined): string | null {
+  if (price?.source === 'support') return null;
   return price?.date && Date.now() - Date.parse(price.date) > STALE_AFTER_DAYS * millisecondsInDay
     ? `This price was last updated ${formatAgo(price.date)}.`
     : null;

@@ -4,10 +4,7 @@ import { View } from 'react-native';
 import { Button, IconButton } from '@/components/ui';
 import { startReport, type OnScreen } from './start-report';
 
-type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'className'> & {
-  cardId?: string;
-  condition?: string;
-};
+type Look = Pick<ComponentProps<typeof Button>, 'variant' | 'className'>;
 
 export function ReportScanButton({
   variant,
