@@ -44,9 +44,10 @@ export async function tcscan({ dataDir }: Server, ...args: string[]): Promise<st
 export async function startServer(
   flags: string[],
   env: NodeJS.ProcessEnv = {},
+  bin = BIN,
 ): Promise<Server & { stop: () => Promise<void> }> {
   const dataDir = await mkdtemp(join(tmpdir(), 'tcscan-e2e-'));
-  const child = spawn('node', [BIN, 'serve', ...flags], {
+  const child = spawn('node', [bin, 'serve', ...flags], {
     env: { ...environmentFor(dataDir), PORT: '0', LOG_LEVEL: 'error', SCAN_WORKERS: '2', ...env },
   });
   const exited = once(child, 'exit');
