@@ -8,6 +8,7 @@ import { confirmDiscard } from './confirm';
 import { Overlay } from './Overlay';
 import { SheetPanel } from './SheetPanel';
 import { Text } from './Text';
+import { useToastsOverSheet } from './toast';
 
 interface SheetProps {
   open: boolean;
@@ -37,6 +38,7 @@ function OpenSheet({
 }: Omit<SheetProps, 'open'>): ReactElement {
   // A sheet opened from the always-dark camera follows the system like any other.
   const [theme] = useState(Uniwind.currentTheme);
+  useToastsOverSheet();
 
   async function close(): Promise<void> {
     if (!dirty || (await confirmDiscard())) onClose();

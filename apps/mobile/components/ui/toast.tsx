@@ -56,25 +56,34 @@ export function showError(error: unknown): void {
 
 onFailure(showError);
 
-const useOnTopRequests = create<number>(() => 0);
-const HEADER_HEIGHT = 60;
+type Place = 'underHeader' | 'overSheet';
 
-/** Moves toasts to the top while `active`, where they cannot cover a shutter. */
-export function useToastsOnTop(active: boolean): void {
+const usePlaceRequests = create<Record<Place, number>>(() => ({ underHeader: 0, overSheet: 0 }));
+const HEADER_HEIGHT = 60;
+const EDGE_GAP = 4;
+
+function usePlace(place: Place, active: boolean): void {
   useEffect(() => {
     if (!active) return;
-    useOnTopRequests.setState((count) => count + 1);
-    return () => useOnTopRequests.setState((count) => count - 1);
-  }, [active]);
+    const count = (change: number): void =>
+      usePlaceRequests.setState((requests) => ({ [place]: requests[place] + change }));
+    count(1);
+    return () => count(-1);
+  }, [place, active]);
 }
+
+/** Moves toasts to the top while `active`, where they cannot cover a shutter. */
+export const useToastsOnTop = (active: boolean): void => usePlace('underHeader', active);
+
+/** Moves toasts to the screen's upper edge, clear of the fields and buttons of an open sheet. */
+export const useToastsOverSheet = (): void => usePlace('overSheet', true);
 
 export function ToastHost(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const onTop = useOnTopRequests() > 0;
-  return (
-    <Toaster
-      position={onTop ? 'top-center' : 'bottom-center'}
-      offset={onTop ? top + HEADER_HEIGHT : bottom + TAB_BAR.height + 2 * TAB_BAR.margin}
-    />
+  const { underHeader, overSheet } = usePlaceRequests();
+  return underHeader + overSheet > 0 ? (
+    <Toaster position="top-center" offset={top + (overSheet > 0 ? EDGE_GAP : HEADER_HEIGHT)} />
+  ) : (
+    <Toaster position="bottom-center" offset={bottom + TAB_BAR.height + 2 * TAB_BAR.margin} />
   );
 }

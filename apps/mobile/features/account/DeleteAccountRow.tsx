@@ -2,6 +2,7 @@ import { DELETE_WORD, deleteAccount } from '@tcscan/contracts/account';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactElement } from 'react';
 import { Button, FormError, FormField, Row, Sheet, Text, useZodForm } from '@/components/ui';
+import { ExportButton } from '@/features/collection/files/ExportButton';
 import { api } from '@/lib/api';
 import { endSession } from '@/lib/session/session';
 
@@ -17,6 +18,7 @@ function DeleteAccountForm(): ReactElement {
         This signs you out on every device and erases your collection, scans, grades, photos,
         tickets, posts and vendor records. It cannot be undone.
       </Text>
+      <ExportButton />
       <FormField
         control={form.control}
         name="confirmation"

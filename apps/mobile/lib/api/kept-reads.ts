@@ -9,7 +9,7 @@ import { getCardPrices } from '@tcscan/contracts/prices';
 import { getRates } from '@tcscan/contracts/rates';
 import { listScans } from '@tcscan/contracts/scan';
 import { getShow, listExpenses, listShows } from '@tcscan/contracts/shows';
-import { listStock } from '@tcscan/contracts/stock';
+import { getStockTotals, listStock } from '@tcscan/contracts/stock';
 import { getTicket, listTickets } from '@tcscan/contracts/tickets';
 import { listWishlist } from '@tcscan/contracts/wishlist';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
@@ -37,7 +37,7 @@ const GROUPS: Group[] = [
   {
     endpoints: [
       ...[listCollection, getCollectionTotals, listSnapshots, listBinders, listWishlist, listScans],
-      ...[listLots, getLot, listStock, listDeals, listShows, getShow, listExpenses],
+      ...[listLots, getLot, listStock, getStockTotals, listDeals, listShows, getShow, listExpenses],
       ...[listTickets, getTicket, getRates],
     ],
     maxCharacters: 6_000_000,

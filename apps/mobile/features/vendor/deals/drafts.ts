@@ -11,7 +11,7 @@ import {
 } from '@tcscan/contracts/deals';
 import { fromCents } from '@tcscan/contracts/money';
 import { getShow, listShows } from '@tcscan/contracts/shows';
-import { listStock } from '@tcscan/contracts/stock';
+import { getStockTotals, listStock } from '@tcscan/contracts/stock';
 import { create } from 'zustand';
 import { showError, showToast } from '@/components/ui';
 import { defineDestination, isCounted, removeScanned, updateRecords } from '@/features/scanned';
@@ -21,7 +21,7 @@ import { createAccountStore } from '@/lib/session/account-store';
 import { formatBooked } from '../amounts';
 import { copiesOf, faultsByLine, linesOf, priceOf, recordsOf, type Draft } from './draft';
 
-export const CHANGED_BY_A_DEAL = [listDeals, listStock, listShows, getShow];
+export const CHANGED_BY_A_DEAL = [listDeals, listStock, getStockTotals, listShows, getShow];
 
 /** Oldest first. */
 export const useDealDrafts = createAccountStore<{ drafts: Draft[] }>(
