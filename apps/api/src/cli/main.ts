@@ -64,6 +64,7 @@ program
   .command('scan <photos...>')
   .description('identify photos and price them')
   .addOption(new Option('--game <game>', 'search one game only').choices(GAMES))
+  .option('--all', 'name every card in each photo, such as a binder page')
   .option('--json', 'print one line of JSON a photo')
   .action((photos: string[], flags: object) =>
     run({ name: 'scan', options: { photos, ...flags } }),

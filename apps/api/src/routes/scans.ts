@@ -8,17 +8,32 @@ import {
   restoreScan,
   scanPhoto,
 } from '@tcscan/contracts/scan';
+import { addPageCard, scanPage } from '@tcscan/contracts/scan-page';
 import { getSlabValue } from '@tcscan/contracts/slab-value';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 import { slabValuesOf } from '../services/prices/slab-values';
 
-export function scanRoutes({ cards, platform, scanning, scanHistory }: Services): Route[] {
+export function scanRoutes({
+  cards,
+  pageScanning,
+  platform,
+  scanning,
+  scanHistory,
+}: Services): Route[] {
   return [
     route(scanPhoto, {
       prepare: ({ user, body }) => scanning.look(user.id, body),
       isReadOnly: (looked) => !looked.photo,
       commit: (looked, { user, body }) => scanning.record(user.id, looked, body.scanId),
+    }),
+    route(scanPage, {
+      prepare: ({ user, body }) => pageScanning.look(user.id, body),
+      commit: (looked, { body }) => pageScanning.record(looked, body.pageId),
+    }),
+    route(addPageCard, {
+      prepare: ({ user, body }) => pageScanning.lookAt(user.id, body),
+      commit: (answer, { user, body }) => pageScanning.recordMissed(user.id, answer, body),
     }),
     route(listScans, ({ user, query }) => scanHistory.list(user.id, query)),
     route(getScan, ({ user, params }) => scanHistory.get(user.id, params.id)),

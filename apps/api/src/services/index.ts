@@ -31,7 +31,9 @@ import { CardPricing } from './prices/card-prices';
 import { Movers } from './prices/movers';
 import { PictureIndex } from './recognition/picture-index';
 import { Scanner } from './recognition/scanner';
+import { Answers } from './scans/answers';
 import { Candidates } from './scans/candidates';
+import { PageScanning } from './scans/page-scanning';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
 import { CardSearch } from './search/card-search';
@@ -65,7 +67,8 @@ export function createServices(platform: Platform) {
 
   const scanner = new Scanner(platform, pictureIndex);
   const scanHistory = new ScanHistory(db, cards, media);
-  const scanning = new Scanning(db, scanner, new Candidates(cards), media, scanHistory);
+  const answers = new Answers(db, new Candidates(cards));
+  const scanning = new Scanning(scanner, answers, media, scanHistory);
 
   const binders = new Binders(db);
   const entries = new Entries(db, cards, binders);
@@ -98,6 +101,7 @@ export function createServices(platform: Platform) {
     moderation: new Moderation(platform, feed, media, audit),
     movers,
     overview: new ConsoleOverview(platform, support.reportGroups),
+    pageScanning: new PageScanning(scanner, answers, media, scanHistory),
     pictureIndex,
     platform,
     portfolio,

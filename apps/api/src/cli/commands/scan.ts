@@ -1,42 +1,15 @@
 import { resolve } from 'node:path';
-import type { PricedCard } from '@tcscan/contracts/cards';
-import { GAME_NAMES, type Game } from '@tcscan/contracts/games';
-import { verdictOf, type Candidate, type Identification } from '@tcscan/contracts/scan';
+import type { Game } from '@tcscan/contracts/games';
 import type { CommandContext } from '.';
 import { Refusal } from '../../errors';
 import { photoBytes } from '../../services/media/photo-faults';
+import { describePage, describeScan } from './describe-scan';
 
 export interface ScanOptions {
   photos: string[];
   game?: Game;
+  all?: boolean;
   json?: boolean;
-}
-
-const languages = new Intl.DisplayNames('en', { type: 'language' });
-
-function priceText({ card, prices }: PricedCard): string {
-  const price = prices.find(({ condition }) => condition === 'NM');
-  if (price?.market == null) return `${card.variant}: no Near Mint price`;
-  const date = price.date ?? `date unknown, imported ${price.importedOn}`;
-  return `${card.variant}: ${languages.of(card.language)} price $${price.market.toFixed(2)} (${date})`;
-}
-
-function candidateLines(candidate: Candidate): string[] {
-  const { name, setName, number, game, sample } = candidate.card;
-  const printing = [name, `${setName} ${number}`.trim(), GAME_NAMES[game], sample && 'sample card'];
-  return [
-    `  ${printing.filter(Boolean).join(', ')} (confidence ${candidate.confidence.toFixed(2)})`,
-    ...[candidate, ...candidate.otherVariants].map((variant) => `    ${priceText(variant)}`),
-  ];
-}
-
-function describe(file: string, { candidates, failure }: Identification): string {
-  const verdict = verdictOf(candidates);
-  if (verdict === 'unrecognized') return `${file}: card not recognized (${failure})`;
-  const heading =
-    verdict === 'direct' ? `${file}:` : `${file}: not certain; it may be one of these`;
-  const shown = verdict === 'direct' ? candidates.slice(0, 1) : candidates;
-  return [heading, ...shown.flatMap(candidateLines)].join('\n');
 }
 
 async function readPhotoFile(path: string): Promise<Uint8Array> {
@@ -46,9 +19,19 @@ async function readPhotoFile(path: string): Promise<Uint8Array> {
 }
 
 export async function scanCommand(
-  { photos, game, json }: ScanOptions,
-  { services: { scanner, scanning }, terminal, cwd, signal }: CommandContext,
+  { photos, game, all, json }: ScanOptions,
+  { services: { scanner, scanning, pageScanning }, terminal, cwd, signal }: CommandContext,
 ): Promise<boolean> {
+  async function scan(file: string, photo: Uint8Array): Promise<[result: object, lines: string[]]> {
+    if (all) {
+      const cards = await pageScanning.identify(photo, { game });
+      return [{ cards }, describePage(file, cards)];
+    }
+    const answer = await scanning.identify(photo, { game });
+    const offer = answer.severalCards ? ['  The photo shows more cards; --all names them.'] : [];
+    return [answer, [...describeScan(file, answer), ...offer]];
+  }
+
   await scanner.start(1, (done, total) => terminal.progress('Indexing pictures', done, total));
   let allRead = true;
   for (const file of photos) {
@@ -56,9 +39,9 @@ export async function scanCommand(
     try {
       const photo = await readPhotoFile(resolve(cwd, file));
       const started = performance.now();
-      const result = await scanning.identify(photo, { game });
+      const [result, lines] = await scan(file, photo);
       const ms = Math.round((performance.now() - started) * 10) / 10;
-      terminal.print(json ? JSON.stringify({ file, ms, ...result }) : describe(file, result));
+      terminal.print(json ? JSON.stringify({ file, ms, ...result }) : lines.join('\n'));
     } catch (error) {
       allRead = false;
       const { message } = error as Error;

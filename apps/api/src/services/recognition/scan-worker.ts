@@ -1,5 +1,8 @@
 import { workerData } from 'node:worker_threads';
 import { gradeCard } from '@tcscan/vision/grading/grade';
+import type { Point } from '@tcscan/vision/image/pose';
+import { familiarIn } from '@tcscan/vision/page/familiar';
+import { Page, type Region } from '@tcscan/vision/page/regions';
 import { Recognizer } from '@tcscan/vision/recognizer';
 import type { Catalog, Hints, Recognition, SearchScope } from '@tcscan/vision/types';
 import { createFileStore } from '../../platform/file-store';
@@ -36,6 +39,23 @@ const tasks = {
     hints: Hints,
   ): Promise<Recognition> {
     return (await recognizerAt(commit)).recognize(photo, scope, { hints });
+  },
+  async findRegions(
+    commit: number,
+    photo: Uint8Array,
+    scope: SearchScope,
+    at?: Point,
+  ): Promise<Region[]> {
+    const page = await Page.open(photo, familiarIn((await recognizerAt(commit)).index, scope));
+    return at ? [page.regionAt(at)] : page.regions();
+  },
+  async recognizeRegion(
+    commit: number,
+    { image, poses }: Region,
+    scope: SearchScope,
+    hints: Hints,
+  ): Promise<Recognition> {
+    return (await recognizerAt(commit)).recognizeImage(image, scope, { hints, poses });
   },
   grade: gradeCard,
 };

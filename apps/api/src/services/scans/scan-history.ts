@@ -83,7 +83,7 @@ export class ScanHistory {
       .update(scans)
       .set({ ...row, cardId: earlier.cardChosenAt ? earlier.cardId : row.cardId })
       .where(record);
-    await this.removeUnusedPhotos([earlier.photoKey]);
+    await this.media.remove([earlier.photoKey]);
   }
 
   async savePage(userId: string, pageId: string, cards: NewScan[]): Promise<void> {
@@ -164,16 +164,8 @@ export class ScanHistory {
   private async erase(condition: SQL | undefined): Promise<string[]> {
     const erased = await this.db.delete(scans).where(condition).returning({ key: scans.photoKey });
     const keys = erased.map(({ key }) => key);
-    if (keys.length > 0) await this.removeUnusedPhotos(keys);
+    if (keys.length > 0) await this.media.remove(keys);
     return keys;
-  }
-
-  private async removeUnusedPhotos(keys: string[]): Promise<void> {
-    const used = await this.db
-      .selectDistinct({ key: scans.photoKey })
-      .from(scans)
-      .where(isAnyOf(scans.photoKey, keys));
-    await this.media.remove(keys.filter((key) => !used.some((row) => row.key === key)));
   }
 
   private async candidatesOf(row: ScanRow): Promise<Candidate[]> {

@@ -7,15 +7,12 @@ import {
   type scanPhoto,
   type ScanReply,
 } from '@tcscan/contracts/scan';
-import type { Recognition } from '@tcscan/vision/types';
-import type { Database } from '../../db/database';
 import { newId } from '../../db/schema/columns';
 import type { Media, StoredPhoto } from '../media/media';
 import { photoBytes } from '../media/photo-faults';
 import type { Scanner } from '../recognition/scanner';
-import type { Candidates } from './candidates';
+import type { Answers } from './answers';
 import type { ScanHistory } from './scan-history';
-import { withSlabValues } from '../prices/slab-values';
 
 /** Enough for an agent to read the collector number. */
 const KEPT_PHOTO_MAX_SIDE = 1024;
@@ -37,15 +34,14 @@ function showsNewCard({ candidates, twinCount }: Identification, inView?: string
 
 export class Scanning {
   constructor(
-    private readonly db: Database,
     private readonly scanner: Scanner,
-    private readonly candidates: Candidates,
+    private readonly answers: Answers,
     private readonly media: Media,
     private readonly history: ScanHistory,
   ) {}
 
   identify(photo: Uint8Array, hints: ScanHints = {}): Promise<ScanAnswer> {
-    return this.scanner.recognize(photo, hints).then((found) => this.answerTo(found, hints));
+    return this.scanner.recognize(photo, hints).then((found) => this.answers.to(found, hints));
   }
 
   /** The slow half of a scan, which runs outside any transaction. */
@@ -72,17 +68,7 @@ export class Scanning {
       await this.media.register(photo);
       await this.history.save({ id, userId, photoKey: photo.key, answer });
     }
-    return { ...answer, scanId: photo ? id : null, certHeldIn: [] };
-  }
-
-  private async answerTo(recognition: Recognition, hints: ScanHints): Promise<ScanAnswer> {
-    const identified = await this.candidates.of(recognition, hints);
-    const [width, height] = recognition.size;
-    return {
-      ...identified,
-      candidates: await withSlabValues(this.db, identified.candidates, identified.seen.slab),
-      corners: recognition.corners?.map(([x, y]) => [x / width, y / height]) ?? null,
-      severalCards: false,
-    };
+    const certHeldIn = await this.answers.certHeldIn(userId, answer);
+    return { ...answer, scanId: photo ? id : null, certHeldIn };
   }
 }
