@@ -45,8 +45,8 @@ test('a trade is filled by scan and search, and follows each condition', async (
 
   await button(page, 'Scan a card you give').click();
   await camera.scan(tenDollar);
-  await button(page, 'Add to trade').click();
-  await button(page, 'Close').click();
+  await expect(page.getByRole('dialog')).toContainText('1 card');
+  await button(page, 'Close').first().click();
   await expect(difference).toContainText('You give $10.00 more');
   await button(page, 'Search for a card you get').click();
   await pickCard(page, tenDollar);
@@ -61,6 +61,18 @@ test('a trade is filled by scan and search, and follows each condition', async (
   await expect(difference).toContainText('leaves out 1 card without a price');
   await expectAccessible(page);
 
+  await button(give, 'Search for a card you give').click();
+  await pickCard(page, tenDollar);
+  await give.getByRole('button').filter({ hasText: tenDollar.name }).first().click();
+  await button(page, 'Slab').click();
+  for (const name of ['PSA', '9']) await page.getByRole('radio', { name, exact: true }).click();
+  await button(page, 'Save grade').click();
+  await button(page, 'Close').click();
+  await expect(give).toContainText(/sales median.*PSA 9/s);
+  await page.reload();
+  await button(give, `Remove ${tenDollar.name}`).first().click();
+  await expect(difference).toContainText('You give $3.00 more');
+  await page.waitForTimeout(500);
   await button(give, `Remove ${tenDollar.name}`).click();
   await expect(difference).toContainText('You get $7.00 more');
 });

@@ -108,9 +108,11 @@ export function slabFaultOf({
   return { field: 'gradeValue', message };
 }
 
-export const entryFormSchema = fieldsSchema.superRefine((fields, context) => {
-  const fault = slabFaultOf(fields);
-  if (fault) context.addIssue({ code: 'custom', path: [fault.field], message: fault.message });
+/** An entry's fields besides its copy. */
+export const holdingSchema = fieldsSchema.pick({
+  quantity: true,
+  purchasePrice: true,
+  binderId: true,
 });
 
 export const collectionItemSchema = fieldsSchema.extend({

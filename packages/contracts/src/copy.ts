@@ -3,11 +3,13 @@ import { conditionSchema, GRADING_COMPANIES, type Card, type Condition } from '.
 import type { Seen } from './seen';
 import { unlistedVariantOf } from './variant-names';
 
+export const MAX_CERT_LENGTH = 30;
+
 /** A part is null while it is not known, as when a label cannot be read. */
 export const slabSchema = z.object({
   company: z.enum([...GRADING_COMPANIES, 'other']).nullable(),
   grade: z.number().min(1).max(10).multipleOf(0.5).nullable(),
-  cert: z.string().trim().min(1).max(30).nullable(),
+  cert: z.string().trim().min(1).max(MAX_CERT_LENGTH).nullable(),
 });
 export type Slab = z.infer<typeof slabSchema>;
 

@@ -6,6 +6,7 @@ import { endpoint, idParams, idSchema, pageOf, pageQuery, timestampSchema } from
 import { fromCents, toCents } from './money';
 
 export const MAX_DEAL_ITEMS = 2000;
+export const NAMED_CARDS = 3;
 
 export const DEAL_TYPES = ['buy', 'sell', 'trade'] as const;
 export type DealType = (typeof DEAL_TYPES)[number];
@@ -102,7 +103,7 @@ const dealSchema = denominationSchema.extend({
   lotId: z.string().nullable(),
   /** The customer of its lot. */
   customerLabel: z.string().nullable(),
-  /** Of its three dearest cards. */
+  /** Of its `NAMED_CARDS` dearest cards. */
   cardNames: z.array(z.string()),
   showId: z.string().nullable(),
   showName: z.string().nullable(),

@@ -47,7 +47,7 @@ export const stateOf = ({ condition, slab }: Copy): string =>
 export function valueDateOf(priced: ScannedVariant, copy: Copy): string | null {
   const { source } = valueOf(priced, copy);
   const lastSale = priced.slabValue?.soldOn[0];
-  if (source === 'sales') return lastSale ? `sales to ${formatDate(lastSale)}` : null;
+  if (source === 'sales') return lastSale ? `sales median to ${formatDate(lastSale)}` : null;
   const price = priceAt(priced.prices, source === 'price' ? copy.condition : 'NM');
   return source && price ? priceDateOf(price) : null;
 }

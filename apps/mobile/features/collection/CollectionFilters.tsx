@@ -1,5 +1,9 @@
 import type { Binder } from '@tcscan/contracts/binders';
-import type { CollectionFilter } from '@tcscan/contracts/collection';
+import {
+  COLLECTION_SORTS,
+  type CollectionFilter,
+  type CollectionSort,
+} from '@tcscan/contracts/collection';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Select } from '@/components/ui';
@@ -11,13 +15,26 @@ const KINDS = [
   { value: 'graded', label: 'Graded' },
 ] as const;
 
+const SORT_NAMES: Record<CollectionSort, string> = {
+  newest: 'Newest first',
+  value: 'By value',
+  gain: 'By gain',
+  name: 'By name',
+  set: 'By set',
+};
+const SORTS = COLLECTION_SORTS.map((value) => ({ value, label: SORT_NAMES[value] }));
+
 interface CollectionFiltersProps {
+  sort: CollectionSort;
+  onSort: (sort: CollectionSort) => void;
   filter: CollectionFilter;
   binders: Binder[];
   onChange: (filter: CollectionFilter) => void;
 }
 
 export function CollectionFilters({
+  sort,
+  onSort,
   filter,
   binders,
   onChange,
@@ -29,6 +46,7 @@ export function CollectionFilters({
       className="-mx-4"
       contentContainerClassName="gap-2 px-4"
     >
+      <Select chip label="Sort" options={SORTS} value={sort} onChange={onSort} />
       <Select
         chip
         label="Raw or graded"

@@ -1,9 +1,11 @@
-import { GRADING_COMPANIES, type Card } from '@tcscan/contracts/cards';
 import {
-  entryFormSchema,
+  copyOfEntry,
+  entryFieldsOf,
+  holdingSchema,
   type CollectionItem,
   type EntryFields,
 } from '@tcscan/contracts/collection';
+import type { ScannedVariant } from '@tcscan/contracts/scan';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,39 +13,32 @@ import {
   Button,
   confirm,
   confirmDiscard,
-  Field,
   FormAmountField,
   FormNumberField,
-  Segmented,
   Select,
   Sheet,
   Text,
   useZodForm,
 } from '@/components/ui';
-import { CardRow, showCardDetail } from '@/features/cards/CardRow';
-import { ConditionChooser } from '@/features/cards/ConditionChooser';
+import { showCardDetail } from '@/features/cards/CardRow';
+import { CopyFields } from '@/features/search/CopyFields';
+import { useCopyDraft } from '@/features/search/useCopyDraft';
 import { formatDate } from '@/lib/format';
 import { useMoney } from '@/lib/money';
-import { useBinders } from './useCollection';
 import { removeEntries } from './edits';
-
-const KINDS = [
-  { value: 'raw', label: 'Raw' },
-  { value: 'graded', label: 'Graded' },
-] as const;
-const COMPANIES = GRADING_COMPANIES.map((value) => ({ value, label: value }));
+import { useBinders } from './useCollection';
 
 interface EntrySheetProps {
-  card: Card;
+  priced: ScannedVariant;
   /** Absent while adding. */
   entry?: CollectionItem;
   fields: EntryFields;
-  onSave: (fields: EntryFields) => void;
+  onSave: (fields: EntryFields, priced: ScannedVariant) => void;
   onClose: () => void;
 }
 
 export function EntrySheet({
-  card,
+  priced,
   entry,
   fields,
   onSave,
@@ -51,42 +46,33 @@ export function EntrySheet({
 }: EntrySheetProps): ReactElement {
   const money = useMoney();
   const binders = useBinders();
-  const form = useZodForm(entryFormSchema, {
-    ...fields,
-    condition: fields.condition ?? 'NM',
-    gradeCompany: fields.gradeCompany ?? 'PSA',
-  });
+  const draft = useCopyDraft(priced, copyOfEntry(fields));
+  const { quantity, purchasePrice } = fields;
+  const form = useZodForm(holdingSchema, { quantity, purchasePrice, binderId: fields.binderId });
   const { control } = form;
-  const { isDirty, isSubmitted } = form.formState;
-  const [kind, condition, company, binderId] = useWatch({
-    control,
-    name: ['kind', 'condition', 'gradeCompany', 'binderId'],
-  });
+  const binderId = useWatch({ control, name: 'binderId' });
+  const dirty = form.formState.isDirty || draft.dirty;
 
-  function choose(name: keyof EntryFields, value: string | null): void {
-    form.setValue(name, value, { shouldDirty: true });
-    // An unreadable grade must not block the save from a field that is no longer shown.
-    if (value === 'raw' && Number.isNaN(form.getValues('gradeValue')))
-      form.setValue('gradeValue', null);
-    if (isSubmitted) void form.trigger();
+  function save(): Promise<void> {
+    const copyIsValid = draft.check();
+    return form.submit((holding) => {
+      if (!copyIsValid) return;
+      onClose();
+      onSave({ ...holding, ...entryFieldsOf(draft.copy) }, draft.priced);
+    })();
   }
 
-  const save = form.submit((values) => {
-    onClose();
-    onSave(values);
-  });
-
   async function remove(saved: CollectionItem): Promise<void> {
-    const title = `Delete ${card.name} from your collection?`;
+    const title = `Delete ${saved.card.name} from your collection?`;
     if (!(await confirm({ title, action: 'Delete', destructive: true }))) return;
     onClose();
     removeEntries([saved]);
   }
 
   async function showCard(): Promise<void> {
-    if (isDirty && !(await confirmDiscard())) return;
+    if (dirty && !(await confirmDiscard())) return;
     onClose();
-    showCardDetail(card);
+    showCardDetail(draft.priced.card);
   }
 
   return (
@@ -94,7 +80,7 @@ export function EntrySheet({
       open
       onClose={onClose}
       title={entry ? 'Edit entry' : 'Add to collection'}
-      dirty={isDirty}
+      dirty={dirty}
       footer={
         <View className="flex-row gap-2">
           {entry && <Button label="Delete entry" variant="danger" onPress={() => remove(entry)} />}
@@ -102,39 +88,13 @@ export function EntrySheet({
         </View>
       }
     >
-      <CardRow card={card} onPress={showCard} />
-      {entry?.slabValue && (
+      <CopyFields draft={draft} onOpenCard={showCard} />
+      {entry?.slabValue && !draft.dirty && (
         <Text variant="caption">
           {entry.gradeCompany} {entry.gradeValue} is valued at{' '}
           {money.format(entry.slabValue.median)}, the median of sales on{' '}
           {entry.slabValue.soldOn.map(formatDate).join(', ')}.
         </Text>
-      )}
-      <Segmented
-        label="Raw or graded"
-        options={KINDS}
-        value={kind}
-        onChange={(value) => choose('kind', value)}
-      />
-      {kind === 'raw' ? (
-        <Field label="Condition">
-          <ConditionChooser
-            value={condition ?? 'NM'}
-            onChange={(value) => choose('condition', value)}
-          />
-        </Field>
-      ) : (
-        <>
-          <Field label="Company">
-            <Segmented
-              label="Company"
-              options={COMPANIES}
-              value={company}
-              onChange={(value) => choose('gradeCompany', value)}
-            />
-          </Field>
-          <FormNumberField control={control} name="gradeValue" label="Grade" />
-        </>
       )}
       <View className="flex-row gap-3">
         <FormNumberField
@@ -160,7 +120,7 @@ export function EntrySheet({
             ...binders.map(({ id, name }) => ({ value: id, label: name })),
           ]}
           value={binderId}
-          onChange={(value) => choose('binderId', value)}
+          onChange={(value) => form.setValue('binderId', value, { shouldDirty: true })}
         />
       )}
     </Sheet>

@@ -1,36 +1,32 @@
+import { knownValueOf } from '@tcscan/contracts/valuation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Skeleton, Text } from '@/components/ui';
+import { formatValue } from '@/features/cards/describe-copy';
 import { ValueChart } from '@/features/prices/ValueChart';
-import { formatAmount, NO_PRICE, useMoney } from '@/lib/money';
-import { describeCounts, knownValueOf } from './describe-totals';
+import { useMoney } from '@/lib/money';
+import { describeCounts } from '@/features/cards/describe-totals';
+import { Gain } from './Gain';
 import { useSnapshots, type CollectionView } from './useCollection';
+import { valuePoints } from './value-points';
 
 export function PortfolioValue({ view }: { view: CollectionView }): ReactElement {
   const { totals, filtered, cutOff } = view;
   const money = useMoney();
   const snapshots = useSnapshots();
   const value = totals && knownValueOf(totals);
-
-  // Snapshots are dated in UTC. Today's bar is the live total.
-  const today = new Date().toISOString().slice(0, 10);
-  const points = snapshots
-    .filter(({ date }) => date < today)
-    .map(({ date, totalValue }) => ({ date, value: totalValue }))
-    .reverse();
-  if (value) points.push({ date: today, value: value / money.perDollar });
+  const points = valuePoints(snapshots, value && value / money.perDollar);
 
   return (
     <View className="gap-2">
       <View role="group" aria-label="Total value" className="gap-1">
         <Text variant="label">{filtered ? 'Value of these cards' : 'Total value'}</Text>
         {totals || cutOff ? (
-          <Text variant="figure">
-            {value === null ? NO_PRICE : formatAmount(value, money.currency)}
-          </Text>
+          <Text variant="figure">{formatValue(value, money)}</Text>
         ) : (
           <Skeleton className="h-9 w-40" />
         )}
+        {totals && <Gain long totals={totals} />}
         {totals && (
           <Text variant="small" tone="soft">
             {describeCounts(totals)}
@@ -38,9 +34,15 @@ export function PortfolioValue({ view }: { view: CollectionView }): ReactElement
         )}
         {money.note && <Text variant="caption">{money.note}</Text>}
       </View>
-      {!filtered && totals?.cardCount !== 0 && (
-        <ValueChart label="Value over time" points={points} />
-      )}
+      {!filtered &&
+        totals?.cardCount !== 0 &&
+        (points.length > 1 ? (
+          <ValueChart label="Value over time" points={points} />
+        ) : (
+          totals && (
+            <Text variant="caption">The chart of its value starts with its second day.</Text>
+          )
+        ))}
     </View>
   );
 }

@@ -1,72 +1,97 @@
-import { valueAt, type Condition } from '@tcscan/contracts/cards';
+import { knownValueOf } from '@tcscan/contracts/valuation';
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { IconButton, Select, Text } from '@/components/ui';
+import { Button, IconButton, Select, Tappable, Text } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
 import { CONDITION_OPTIONS } from '@/features/cards/ConditionChooser';
+import { finishOf, joinFacts, languageOf, placeOf } from '@/features/cards/describe';
+import { cardAsHeld, formatValue, slabNameOf, valueNoteOf } from '@/features/cards/describe-copy';
+import { describeCounts } from '@/features/cards/describe-totals';
+import { ToCheck } from '@/features/scan-result/ToCheck';
 import {
-  finishOf,
-  joinFacts,
-  languageOf,
-  placeOf,
-  valuationNoteOf,
-} from '@/features/cards/describe';
-import { describeCounts, knownValueOf } from '@/features/collection/describe-totals';
-import { formatAmount, NO_PRICE, useMoney } from '@/lib/money';
-import { SIDE_NAMES, totalsOf, type Side, type TradeLine } from './trade';
+  isCounted,
+  removeScanned,
+  revise,
+  tallyOf,
+  valueOfScanned,
+  type Scanned,
+  type Settled,
+} from '@/features/scanned';
+import { useMoney } from '@/lib/money';
+import { SIDE_NAMES, tradeSide, type Side } from './trade';
 
-interface LineActions {
-  onCondition: (line: TradeLine, condition: Condition) => void;
-  onRemove: (line: TradeLine) => void;
-}
-
-function Line({ line, onCondition, onRemove }: LineActions & { line: TradeLine }): ReactElement {
+function Line({ record, onOpen }: { record: Settled; onOpen: () => void }): ReactElement {
   const money = useMoney();
-  const { card, prices, condition } = line;
+  const { key, chosen, copy, quantity } = record;
+  const card = cardAsHeld(chosen.card, copy);
+  const value = formatValue(valueOfScanned(record, money).market, money);
+  const cert = copy.slab?.cert;
   return (
     <View className="gap-1.5 border-t border-rule pt-3">
-      <View className="flex-row gap-2">
-        <CardArt card={card} />
-        <View className="flex-1 gap-0.5">
-          <Text variant="name" numberOfLines={3}>
-            {card.name}
-          </Text>
-          <Text variant="price">{money.format(valueAt(prices, condition).market)}</Text>
-          <Text variant="caption">{valuationNoteOf(prices, condition)}</Text>
+      <Tappable onPress={onOpen} className="gap-1.5">
+        <View className="flex-row gap-2">
+          <CardArt card={card} />
+          <View className="flex-1 gap-0.5">
+            <Text variant="name" numberOfLines={3}>
+              {card.name}
+            </Text>
+            <Text variant="price">{quantity > 1 ? `${quantity} × ${value}` : value}</Text>
+            <Text variant="caption">{valueNoteOf(chosen, copy)}</Text>
+          </View>
         </View>
-      </View>
-      <Text variant="caption">
-        {joinFacts(placeOf(card), finishOf(card), languageOf(card), card.sample && 'Sample')}
-      </Text>
+        <Text variant="caption">
+          {joinFacts(
+            placeOf(card),
+            finishOf(card),
+            languageOf(card),
+            cert && `cert ${cert}`,
+            card.sample && 'Sample',
+          )}
+        </Text>
+      </Tappable>
       <View className="flex-row items-center gap-1">
-        <Select
-          chip
-          className="flex-1"
-          label={`Condition of ${card.name}`}
-          options={CONDITION_OPTIONS}
-          value={condition}
-          onChange={(chosen) => onCondition(line, chosen)}
+        {copy.slab ? (
+          <Button
+            compact
+            label={slabNameOf(copy.slab)}
+            variant="outline"
+            className="flex-1"
+            onPress={onOpen}
+          />
+        ) : (
+          <Select
+            chip
+            className="flex-1"
+            label={`Condition of ${card.name}`}
+            options={CONDITION_OPTIONS}
+            value={copy.condition}
+            onChange={(condition) => revise(key, { condition })}
+          />
+        )}
+        <IconButton
+          icon={XIcon}
+          label={`Remove ${card.name}`}
+          onPress={() => removeScanned([key])}
         />
-        <IconButton icon={XIcon} label={`Remove ${card.name}`} onPress={() => onRemove(line)} />
       </View>
     </View>
   );
 }
 
-interface TradeColumnProps extends LineActions {
+interface TradeColumnProps {
   side: Side;
-  lines: TradeLine[];
+  records: Scanned[];
   onAdd: (by: 'scan' | 'search') => void;
+  onOpen: (key: string) => void;
 }
 
-export function TradeColumn({ side, lines, onAdd, ...actions }: TradeColumnProps): ReactElement {
-  const { currency, perDollar } = useMoney();
+export function TradeColumn({ side, records, onAdd, onOpen }: TradeColumnProps): ReactElement {
+  const money = useMoney();
   const name = SIDE_NAMES[side];
-  const totals = totalsOf(lines, perDollar);
-  const total = knownValueOf(totals);
+  const totals = tallyOf(records, money);
   return (
     <View
       role="group"
@@ -78,7 +103,7 @@ export function TradeColumn({ side, lines, onAdd, ...actions }: TradeColumnProps
           {name}
         </Text>
         <Text variant="price" className="text-xl">
-          {total === null ? NO_PRICE : formatAmount(total, currency)}
+          {formatValue(knownValueOf(totals), money)}
         </Text>
       </View>
       <View className="flex-row gap-2">
@@ -98,8 +123,9 @@ export function TradeColumn({ side, lines, onAdd, ...actions }: TradeColumnProps
         />
       </View>
       <Text variant="caption">{describeCounts(totals)}</Text>
-      {lines.map((line) => (
-        <Line key={line.key} line={line} {...actions} />
+      <ToCheck destination={tradeSide(side)} />
+      {records.filter(isCounted).map((record) => (
+        <Line key={record.key} record={record} onOpen={() => onOpen(record.key)} />
       ))}
     </View>
   );

@@ -1,25 +1,32 @@
-import { valueAt, type Condition, type PricedCard } from '@tcscan/contracts/cards';
-import type { Totals } from '@tcscan/contracts/valuation';
-import { fromCents, toCents } from '@tcscan/contracts/money';
+import { getCard, toPriced } from '@tcscan/contracts/catalog';
+import { millisecondsInHour } from 'date-fns/constants';
+import {
+  refreshScanned,
+  scannedFor,
+  scannedOf,
+  updateRecords,
+  type Destination,
+} from '@/features/scanned';
+import { backgroundApi } from '@/lib/api/client';
 
 export const SIDE_NAMES = { give: 'You give', get: 'You get' } as const;
 export type Side = keyof typeof SIDE_NAMES;
+export const SIDES: Side[] = ['give', 'get'];
 
-/** One copy of a card. */
-export interface TradeLine extends PricedCard {
-  key: string;
-  side: Side;
-  condition: Condition;
-}
+export const tradeSide = (side: Side): Destination => ({ kind: 'trade', side });
 
-/** In the currency on screen. Each line is rounded first, so the total is the sum of what is shown. */
-export function totalsOf(lines: TradeLine[], perDollar: number): Totals {
-  const values = lines.map(({ prices, condition }) => valueAt(prices, condition));
-  const cents = values.reduce((sum, { market }) => sum + toCents((market ?? 0) * perDollar), 0);
-  return {
-    totalValue: fromCents(cents),
-    cardCount: lines.length,
-    unpricedCount: values.filter(({ market }) => market === null).length,
-    estimatedCount: values.filter(({ estimated }) => estimated).length,
-  };
+/** A trade stays on the device until it is cleared, and must not be judged on another day's prices. */
+export async function repriceTrade(): Promise<null> {
+  const old = SIDES.flatMap((side) => scannedFor(tradeSide(side))).filter(
+    ({ scannedAt }) => Date.now() - scannedAt > millisecondsInHour,
+  );
+  for (const { key, chosen } of old) {
+    if (!chosen) continue;
+    const { variants, ...card } = await backgroundApi(getCard, { params: { id: chosen.card.id } });
+    if (scannedOf(key)?.chosen?.card.id === chosen.card.id)
+      updateRecords([key], { chosen: toPriced(card), variants: variants.map(toPriced) });
+  }
+  // This loads the slabs' values again.
+  if (old.length > 0) await refreshScanned();
+  return null;
 }

@@ -9,9 +9,9 @@ import { useUser } from '@/lib/session/session';
 import { PointOfSale } from './deals/PointOfSale';
 import { LotList } from './lots/LotList';
 import { ShowList } from './shows/ShowList';
-import { StockList } from './stock/StockList';
+import { StockTool } from './stock/StockTool';
 
-const TOOLS = { Lots: LotList, POS: PointOfSale, Stock: StockList, Shows: ShowList };
+const TOOLS = { Lots: LotList, POS: PointOfSale, Stock: StockTool, Shows: ShowList };
 type ToolName = keyof typeof TOOLS;
 const OPTIONS = (Object.keys(TOOLS) as ToolName[]).map((value) => ({ value, label: value }));
 

@@ -21,3 +21,7 @@ export function formatBooked(
   }
   return formatter.format(amount);
 }
+
+/** 0.9090909090909091 is "0.90909". */
+export const formatRate = (perDollar: number): string =>
+  perDollar.toLocaleString(undefined, { maximumSignificantDigits: 5 });

@@ -8,6 +8,8 @@ interface FormSheetProps<Input extends FieldValues, Output extends FieldValues> 
   /** The label of the button that saves. */
   action: string;
   form: ReturnType<typeof useZodForm<Input, Output>>;
+  /** Fields that are kept outside `form`. */
+  also?: { dirty: boolean; check: () => boolean };
   save: (values: Output) => unknown;
   onClose: () => void;
   children: ReactNode;
@@ -18,12 +20,14 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
   title,
   action,
   form,
+  also,
   save,
   onClose,
   children,
 }: FormSheetProps<Input, Output>): ReactElement {
   const { isDirty, isSubmitting } = form.formState;
   const submit = form.submit(async (values) => {
+    if (also && !also.check()) return;
     await save(values);
     onClose();
   });
@@ -32,7 +36,7 @@ export function FormSheet<Input extends FieldValues, Output extends FieldValues>
       open
       title={title}
       onClose={onClose}
-      dirty={isDirty}
+      dirty={isDirty || also?.dirty}
       footer={<Button label={action} loading={isSubmitting} onPress={submit} />}
     >
       {children}

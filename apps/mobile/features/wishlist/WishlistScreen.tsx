@@ -1,5 +1,5 @@
-import { valueAt } from '@tcscan/contracts/cards';
-import { toCents } from '@tcscan/contracts/money';
+import { PLAIN_COPY } from '@tcscan/contracts/copy';
+import { convert, valueOf } from '@tcscan/contracts/valuation';
 import { listWishlist, type WishlistItem } from '@tcscan/contracts/wishlist';
 import { HeartIcon } from 'phosphor-react-native/src/icons/Heart';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, EmptyState, IconButton, PagedList, Tag, Text } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
-import { valuationNoteOf } from '@/features/cards/describe';
+import { valueNoteOf } from '@/features/cards/describe-copy';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { usePagedQuery } from '@/lib/api';
 import { formatAmount, useMoney, type Money } from '@/lib/money';
@@ -22,10 +22,10 @@ function isAtTarget(
   { prices, targetPrice, targetPriceTyped }: WishlistItem,
   money: Money,
 ): boolean {
-  const { market } = valueAt(prices, 'NM');
+  const { market } = valueOf({ prices });
   if (market === null || targetPrice === null) return false;
   return targetPriceTyped?.currency === money.currency
-    ? toCents(market * money.perDollar) <= toCents(targetPriceTyped.amount)
+    ? convert(market, money) <= targetPriceTyped.amount
     : market <= targetPrice;
 }
 
@@ -38,15 +38,15 @@ interface WishRowProps {
 
 function WishRow({ wish, onOpen, onTarget, onRemove }: WishRowProps): ReactElement {
   const money = useMoney();
-  const { card, prices, targetPriceTyped: target } = wish;
+  const { card, targetPriceTyped: target } = wish;
   return (
     <CardRow
       card={card}
       detail="NM"
-      price={valueAt(prices, 'NM').market}
+      price={valueOf(wish).market}
       priceNote={
         <Text variant="caption" className="max-w-28 text-right">
-          {valuationNoteOf(prices, 'NM')}
+          {valueNoteOf(wish, PLAIN_COPY)}
         </Text>
       }
       onPress={onOpen}
@@ -80,9 +80,6 @@ export function WishlistScreen(): ReactElement {
   const [targeting, setTargeting] = useState<WishlistItem | null>(null);
   const search = (): void => setSearching(true);
 
-  function showDetail(wish: WishlistItem): void {
-    showCardDetail(wish.card);
-  }
   return (
     <Screen
       title="Wishlist"
@@ -97,7 +94,7 @@ export function WishlistScreen(): ReactElement {
         renderItem={(wish) => (
           <WishRow
             wish={wish}
-            onOpen={() => showDetail(wish)}
+            onOpen={() => showCardDetail(wish.card)}
             onTarget={() => setTargeting(wish)}
             onRemove={() => remove(wish)}
           />

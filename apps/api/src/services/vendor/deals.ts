@@ -2,6 +2,7 @@ import type { Denomination } from '@tcscan/contracts/books';
 import { copyOf, foreignLanguage } from '@tcscan/contracts/copy';
 import {
   cashFor,
+  NAMED_CARDS,
   type Deal,
   type DealDetail,
   type DealQuery,
@@ -31,8 +32,8 @@ import type { Stock } from './stock';
 type DealItem = Omit<typeof dealItems.$inferSelect, 'dealId'>;
 type Entry = NewDeal & Denomination & { lotId?: string };
 
-const NOT_IN_STOCK = 'This very copy is not in stock. Enter what it cost you.';
-const NAMED_CARDS = 3;
+const NOT_IN_STOCK =
+  'Not in stock in this condition, variant and language. Enter what it cost you.';
 
 /** Cards leave before any arrive, so that a trade cannot sell the copy that it brings in. */
 function moveStock(inventory: StockBatches, lines: DealItem[]): void {

@@ -1,42 +1,49 @@
 import { MAX_DEAL_ITEMS } from '@tcscan/contracts/deals';
 import { quote } from '@tcscan/contracts/offer';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Field, IconButton, NumberField, Stepper } from '@/components/ui';
 import { CardRow } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import { priceAt, priceDateOf } from '@/features/cards/describe';
+import { joinFacts } from '@/features/cards/describe';
+import { cardAsHeld, stateOf, valueDateOf } from '@/features/cards/describe-copy';
+import { RecordSheet } from '@/features/scan-result/RecordSheet';
 import { formatBooked } from '../amounts';
 import { RowAmount } from '../parts';
 import { priceOf, type DraftLine } from './draft';
+import { InStock } from './InStock';
 import type { DealDraft } from './useDealDraft';
 
 export function DraftRow({ draft, line }: { draft: DealDraft; line: DraftLine }): ReactElement {
   const { terms, faults, change, remove } = draft;
-  const { key, card, prices, condition } = line;
+  const { key, card, slab, condition } = line;
   const { marketValue, estimated } = quote({ ...line, offerOverride: null }, terms);
-  const price = priceAt(prices, estimated ? 'NM' : condition);
+  const [editing, setEditing] = useState(false);
   return (
     <CardRow
-      card={card}
-      detail={price && priceDateOf(price)}
+      card={cardAsHeld(card, line)}
+      detail={joinFacts(slab && stateOf(line), valueDateOf(line, line))}
+      onPress={() => setEditing(true)}
       className="pb-4"
       priceNote={
         <RowAmount
           value={formatBooked(marketValue, terms)}
-          note={estimated ? 'estimated' : 'market'}
+          note={marketValue === null ? 'unpriced' : estimated ? 'estimated' : 'market'}
         />
       }
       trailing={
         <IconButton icon={XIcon} label={`Remove ${card.name}`} onPress={() => remove(key)} />
       }
     >
-      <ConditionChooser
-        label={`Condition of ${card.name}`}
-        value={condition}
-        onChange={(chosen) => change(key, { condition: chosen })}
-      />
+      {!slab && (
+        <ConditionChooser
+          label={`Condition of ${card.name}`}
+          value={condition}
+          onChange={(chosen) => change(key, { condition: chosen })}
+        />
+      )}
+      {line.direction === 'out' && <InStock draft={draft} line={line} />}
       <View className="flex-row gap-3">
         <NumberField
           asMoney
@@ -66,6 +73,7 @@ export function DraftRow({ draft, line }: { draft: DealDraft; line: DraftLine })
           error={faults[`${key}.cost`]}
         />
       )}
+      {editing && <RecordSheet recordKey={key} onClose={() => setEditing(false)} />}
     </CardRow>
   );
 }

@@ -37,7 +37,8 @@ function share(lot: Lot): void {
 function doubtsAbout({ items, totals: { estimatedCount, unpricedCount } }: Lot): string[] {
   const free = items.filter(({ offer }) => offer === null).length;
   return [
-    estimatedCount > 0 && `Estimated from the Near Mint price: ${countOf(estimatedCount, 'card')}.`,
+    estimatedCount > 0 &&
+      `Estimated from another condition, language or variant: ${countOf(estimatedCount, 'card')}.`,
     unpricedCount > 0 && `Unpriced: ${countOf(unpricedCount, 'card')}.`,
     free > 0 && `With no offer, entering stock at no cost: ${countOf(free, 'card')}.`,
   ].filter((doubt) => doubt !== false);

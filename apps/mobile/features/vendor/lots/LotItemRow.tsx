@@ -1,3 +1,4 @@
+import { copyOf } from '@tcscan/contracts/copy';
 import { isUndecided, overrideSchema, type Lot, type LotItem } from '@tcscan/contracts/lots';
 import { offerFor } from '@tcscan/contracts/offer';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -5,7 +6,10 @@ import type { ReactElement } from 'react';
 import { Button, FormNumberField, Tag, useZodForm } from '@/components/ui';
 import { CardRow } from '@/features/cards/CardRow';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import { joinFacts, priceAt, priceDateOf } from '@/features/cards/describe';
+import { joinFacts } from '@/features/cards/describe';
+import { cardAsHeld, stateOf, valueDateOf } from '@/features/cards/describe-copy';
+import { CopyFields } from '@/features/search/CopyFields';
+import { useCopyDraft } from '@/features/search/useCopyDraft';
 import { formatBooked } from '../amounts';
 import { FormSheet, RowAmount } from '../parts';
 import { changeItem, removeItem } from './lot-queue';
@@ -20,14 +24,15 @@ export function LotItemRow({
   item,
   onEdit,
 }: ItemProps & { onEdit: () => void }): ReactElement {
-  const { card, prices, condition, marketValue, estimated, offer, offerOverride } = item;
+  const { card, slab, condition, marketValue, estimated, offer, offerOverride } = item;
   const editable = isUndecided(lot);
   // A frozen value is no longer the price that has this date.
-  const price = lot.status === 'open' && priceAt(prices, estimated ? 'NM' : condition);
+  const date = lot.status === 'open' && valueDateOf(item, item);
+  const choosesCondition = editable && !slab;
   return (
     <CardRow
-      card={card}
-      detail={joinFacts(!editable && condition, price && priceDateOf(price))}
+      card={cardAsHeld(card, item)}
+      detail={joinFacts(!choosesCondition && stateOf(item), date)}
       onPress={editable ? onEdit : undefined}
       priceNote={
         <>
@@ -41,7 +46,7 @@ export function LotItemRow({
         </>
       }
     >
-      {editable && (
+      {choosesCondition && (
         <ConditionChooser
           label={`Condition of ${card.name}`}
           value={condition}
@@ -58,23 +63,36 @@ export function LotItemSheet({
   onClose,
 }: ItemProps & { onClose: () => void }): ReactElement {
   const form = useZodForm(overrideSchema, { offerOverride: item.offerOverride });
+  const draft = useCopyDraft(item, copyOf(item));
   const usual = offerFor(item.marketValue, null, lot);
+  const share = `Leave it empty to offer ${lot.buyPct}% of market`;
+
+  function save({ offerOverride }: { offerOverride: number | null }): void {
+    const overridden = offerOverride !== item.offerOverride;
+    if (overridden || draft.dirty)
+      changeItem(item, { ...draft.changes, ...(overridden && { offerOverride }) });
+  }
+
   return (
     <FormSheet
       title={item.card.name}
       action="Save"
       form={form}
-      save={(line) => line.offerOverride !== item.offerOverride && changeItem(item, line)}
+      also={draft}
+      save={save}
       onClose={onClose}
     >
+      <CopyFields draft={draft} />
       <FormNumberField
         control={form.control}
         name="offerOverride"
         label={`Offer override (${lot.currency})`}
         hint={
-          usual === null
-            ? 'This card has no price, so it has no offer until you enter one.'
-            : `Leave it empty to offer ${lot.buyPct}% of market, ${formatBooked(usual, lot)}.`
+          draft.dirty
+            ? `${share}.`
+            : usual === null
+              ? 'This card has no price, so it has no offer until you enter one.'
+              : `${share}, ${formatBooked(usual, lot)}.`
         }
       />
       <Button

@@ -11,6 +11,7 @@ import { joinFacts } from '@/features/cards/describe';
 import { formatDate } from '@/lib/format';
 import { AddCards } from '../AddCards';
 import { newLot } from '../new-records';
+import { formatRate } from '../amounts';
 import { useVendorSelection } from '../selection';
 import { ShowSelect } from '../shows/ShowSelect';
 import { contentsOf, STATUS_NAMES } from './describe-lot';
@@ -22,16 +23,22 @@ import { TotalsBar } from './TotalsBar';
 
 const STATUS_NOTES: Record<LotStatus, string> = {
   open: '',
-  offered: 'Prices are frozen as offered. Any change reopens the lot at the current prices.',
+  offered:
+    'Prices are frozen as offered. A change of its cards or terms reopens the lot at the current prices.',
   accepted: 'This lot was accepted and is read-only. Its cards went into stock.',
   declined: 'This lot was declined and is read-only.',
 };
 
+const VOIDED_NOTE =
+  'This lot was accepted, but its deal was voided. Its cards have left stock again.';
+
 function LotHeader({ lot }: { lot: Lot }): ReactElement {
   const rate =
     lot.currency !== 'USD' &&
-    `Market values are converted at ${lot.perDollar} ${lot.currency} a dollar, the rate when the lot was started.`;
-  const note = [STATUS_NOTES[lot.status], rate].filter(Boolean).join(' ');
+    `Market values are converted at ${formatRate(lot.perDollar)} ${lot.currency} a dollar, the rate when the lot was started.`;
+  const note = [lot.dealVoided ? VOIDED_NOTE : STATUS_NOTES[lot.status], rate]
+    .filter(Boolean)
+    .join(' ');
   return (
     <View className="gap-3 pb-1">
       {isUndecided(lot) && <ShowSelect />}
@@ -72,7 +79,7 @@ function LotBody({ lot }: { lot: Lot }): ReactElement {
             <EmptyState
               icon={ScanIcon}
               title="Scan the customer's cards"
-              message="Each starts as Near Mint. Tap one later to override its offer."
+              message="Each starts as Near Mint. Tap one later to correct it or override its offer."
             />
           ) : null
         }

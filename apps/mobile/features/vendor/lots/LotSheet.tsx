@@ -3,7 +3,9 @@ import { totalsOf } from '@tcscan/contracts/offer';
 import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { FormField, FormNumberField, useZodForm } from '@/components/ui';
+import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import { FormField, FormNumberField, Switch, Text, useZodForm } from '@/components/ui';
 import { useApiMutation } from '@/lib/api';
 import { useMoney } from '@/lib/money';
 import { useUser } from '@/lib/session/session';
@@ -23,6 +25,7 @@ export function LotSheet({ lot, onClose }: { lot?: Lot; onClose: () => void }): 
     buyPct: lot?.buyPct ?? defaultBuyPct,
     useEstimates: lot?.useEstimates ?? false,
   });
+  const useEstimates = useWatch({ control: form.control, name: 'useEstimates' });
   const update = useApiMutation(updateLot, SAVING);
 
   async function start(terms: LotForm): Promise<void> {
@@ -59,6 +62,17 @@ export function LotSheet({ lot, onClose }: { lot?: Lot; onClose: () => void }): 
         label="Buy %"
         hint="The share of market value that you offer."
       />
+      <View>
+        <Switch
+          label="Estimate worn cards"
+          value={useEstimates}
+          onChange={(on) => form.setValue('useEstimates', on, { shouldDirty: true })}
+        />
+        <Text variant="caption">
+          A condition without a price of its own counts at{' '}
+          {useEstimates ? 'an estimate below the' : 'the full'} Near Mint price.
+        </Text>
+      </View>
     </FormSheet>
   );
 }

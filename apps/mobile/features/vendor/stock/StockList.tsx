@@ -1,25 +1,57 @@
 import { MAX_SEARCH_LENGTH } from '@tcscan/contracts/catalog';
 import { listStock, type StockItem } from '@tcscan/contracts/stock';
+import { valueOf } from '@tcscan/contracts/valuation';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 import { EmptyState, PagedList, TextField } from '@/components/ui';
-import { CardRow, showCardDetail } from '@/features/cards/CardRow';
+import { CardRow } from '@/features/cards/CardRow';
+import { joinFacts } from '@/features/cards/describe';
+import { cardAsHeld, formatValue, stateOf, valueNoteOf } from '@/features/cards/describe-copy';
 import { TYPING_PAUSE_MS } from '@/features/search/useSearchBox';
 import { usePagedQuery } from '@/lib/api';
+import { useMoney } from '@/lib/money';
 import { formatBooked } from '../amounts';
 import { RowAmount } from '../parts';
 
-/** Without `onPick`, a row opens Card detail. */
-export function StockList({ onPick }: { onPick?: (item: StockItem) => void }): ReactElement {
+export function StockRow({
+  item,
+  onPress,
+}: {
+  item: StockItem;
+  onPress: () => void;
+}): ReactElement {
+  const money = useMoney();
+  const { market } = valueOf(item, item, money);
+  return (
+    <CardRow
+      card={cardAsHeld(item.card, item)}
+      detail={joinFacts(
+        stateOf(item),
+        `${item.quantity.toLocaleString()} in stock`,
+        `cost ${formatBooked(item.unitCost, item)} each`,
+      )}
+      onPress={onPress}
+      priceNote={
+        <RowAmount
+          value={formatValue(market, money)}
+          note={`${market === null ? '' : 'market, each\n'}${valueNoteOf(item, item)}`}
+        />
+      }
+    />
+  );
+}
+
+interface StockListProps {
+  onPick: (item: StockItem) => void;
+  /** Shown while nothing is searched for. */
+  header?: ReactElement;
+}
+
+export function StockList({ onPick, header }: StockListProps): ReactElement {
   const [text, setText] = useState('');
   const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
   const stock = usePagedQuery(listStock, { query: { q } }, { keepPrevious: true, staleTime: 0 });
-
-  function showDetail({ card }: StockItem): void {
-    showCardDetail(card);
-  }
-
   return (
     <>
       <TextField
@@ -36,6 +68,7 @@ export function StockList({ onPick }: { onPick?: (item: StockItem) => void }): R
       <PagedList
         query={stock}
         keyExtractor={({ id }) => id}
+        header={q ? undefined : header}
         empty={
           <EmptyState
             icon={PackageIcon}
@@ -43,19 +76,7 @@ export function StockList({ onPick }: { onPick?: (item: StockItem) => void }): R
             message={q ? 'Try fewer words.' : 'Accept a lot or record a buy to stock its cards.'}
           />
         }
-        renderItem={(item) => (
-          <CardRow
-            card={item.card}
-            detail={item.condition}
-            onPress={() => (onPick ?? showDetail)(item)}
-            priceNote={
-              <RowAmount
-                value={`${item.quantity.toLocaleString()} in stock`}
-                note={`cost ${formatBooked(item.unitCost, item)} each`}
-              />
-            }
-          />
-        )}
+        renderItem={(item) => <StockRow item={item} onPress={() => onPick(item)} />}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { GRADING_COMPANIES, type Condition } from '@tcscan/contracts/cards';
 import { slabFaultOf, entryFieldsOf } from '@tcscan/contracts/collection';
-import { PLAIN_COPY, type Slab } from '@tcscan/contracts/copy';
+import { MAX_CERT_LENGTH, PLAIN_COPY, type Slab } from '@tcscan/contracts/copy';
 import { textKeyOf } from '../../catalog/keys';
 import { BadRow } from '../../import/report';
 
@@ -49,7 +49,8 @@ function companyIn(text: string): Slab['company'] {
 export function readSlab(companyText: string, gradeText: string, cert: string): Slab | null {
   const text = [companyText, gradeText].filter((part) => !NOT_GRADED.test(part)).join(' ');
   if (!text) return null;
-  if (cert.length > 30) throw new BadRow('The certificate is longer than 30 characters.');
+  if (cert.length > MAX_CERT_LENGTH)
+    throw new BadRow(`The certificate is longer than ${MAX_CERT_LENGTH} characters.`);
   const grade = /\d+([.,]\d+)?/.exec(text)?.[0].replace(',', '.');
   const slab = {
     company: companyIn(text),

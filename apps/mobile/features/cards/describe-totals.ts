@@ -1,10 +1,6 @@
 import type { Totals } from '@tcscan/contracts/valuation';
-import { joinFacts } from '@/features/cards/describe';
+import { joinFacts } from './describe';
 import { countOf } from '@/lib/format';
-
-/** Null when there are cards and none has a price: their value is unknown, not 0. */
-export const knownValueOf = (totals: Totals): number | null =>
-  totals.cardCount > 0 && totals.unpricedCount === totals.cardCount ? null : totals.totalValue;
 
 /** "12 cards · 2 unpriced, left out · 1 estimated" */
 export function describeCounts(totals: Totals): string {
