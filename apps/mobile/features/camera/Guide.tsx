@@ -24,7 +24,7 @@ export interface GuideProps {
 /** Corner brackets that show where to hold the card, as large as its parent allows. */
 export function Guide({ shape = 'card', hidden, children }: GuideProps): ReactElement {
   const [room, setRoom] = useState({ width: 0, height: 0 });
-  const height = Math.min(room.height - 24, (room.width - 2 * GUTTER) / CARD_ASPECT, TALLEST);
+  const height = Math.min(room.height - 20, (room.width - 2 * GUTTER) / CARD_ASPECT, TALLEST);
   return (
     <View
       className="flex-1 items-center justify-center"

@@ -122,7 +122,7 @@ export function CardChooser({
               <Text variant="label">Your photo</Text>
               <Text variant="caption">
                 {place
-                  ? 'The printings differ here.'
+                  ? 'Compare this spot with each printing.'
                   : 'Check the set symbol and number on your card.'}
               </Text>
             </View>

@@ -1,5 +1,6 @@
 import type { CardCorners } from '@tcscan/contracts/scan';
-import { distance, poseOf, project } from '@tcscan/vision/image/pose';
+import { clamp } from '@tcscan/vision/image/linear';
+import { distance, poseOf, project, sizeOf } from '@tcscan/vision/image/pose';
 import type { Crop } from '@tcscan/vision/live/crop';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
@@ -24,18 +25,30 @@ interface CloseUpProps {
   label?: string;
 }
 
+/** Grows the place to the close-up's shape, without running off the card. */
+function viewOf({ x, y, width, height }: Crop, cardAspect: number): Crop {
+  const shape = CLOSE_UP.width / CLOSE_UP.height / cardAspect;
+  const across = Math.min(1, Math.max(width, height * shape));
+  const down = Math.min(1, across / shape);
+  return {
+    x: clamp(x + (width - across) / 2, 0, 1 - across),
+    y: clamp(y + (height - down) / 2, 0, 1 - down),
+    width: across,
+    height: down,
+  };
+}
+
 function framing(
   { corners = WHOLE_PICTURE, place }: CloseUpProps,
   { width, height }: { width: number; height: number },
 ): { turn: number; picture: ImageStyle } {
   const pose = poseOf(corners.map(([x, y]) => [x * width, y * height]));
+  const [cardWidth, cardHeight] = sizeOf(pose);
+  const view = viewOf(place, cardWidth / cardHeight);
   const at = (across: number, down: number): [number, number] =>
-    project(pose, place.x + across * place.width, place.y + down * place.height);
+    project(pose, view.x + across * view.width, view.y + down * view.height);
   const [left, right, middle] = [at(0, 0.5), at(1, 0.5), at(0.5, 0.5)];
-  const scale = Math.min(
-    CLOSE_UP.width / distance(left, right),
-    CLOSE_UP.height / distance(at(0.5, 0), at(0.5, 1)),
-  );
+  const scale = CLOSE_UP.width / distance(left, right);
   return {
     turn: -Math.atan2(right[1] - left[1], right[0] - left[0]),
     picture: {

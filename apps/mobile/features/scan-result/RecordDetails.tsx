@@ -6,7 +6,7 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button, PriceChange, Select, Stepper, Text } from '@/components/ui';
+import { Button,  Select, Stepper, Text } from '@/components/ui';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { joinFacts, priceAt } from '@/features/cards/describe';
 import { revise, scanIdOf, type Settled } from '@/features/scanned';
@@ -56,8 +56,8 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
 
   return (
     <View className="gap-3">
-      <ResultSummary record={record} artWidth={96} />
-      <View className="gap-0.5">
+      <ResultSummary record={record}  />
+      <View className="-mt-2.5 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-3">
           <Text variant="caption">{joinFacts(GAME_NAMES[card.game], card.artNote)}</Text>
           {price?.low != null && (
@@ -65,7 +65,7 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
               Low {money.format(price.low)}
             </Text>
           )}
-          <PriceChange percent={price?.trendPct} suffix="30d" />
+          
         </View>
         {reading ? <Text variant="caption">Read from the photo: {reading}</Text> : null}
       </View>

@@ -95,9 +95,9 @@ export function priceNoteOf(priced: ScannedVariant, copy: Copy): Note {
     text: joinFacts(
       source === 'price' ? !standIn && CONDITION_NAMES[copy.condition] : 'Estimated from Near Mint',
       standIn ? `Stand-in: ${whose} price` : source === 'price' && `${whose} price`,
-      priceDateOf(price),
-    ),
-    date: priceDateOf(price),
+      stale ? `not updated since ${priceDateOf(price)}` : priceDateOf(price),
+),
+ date: priceDateOf(price),
     caution: standIn || stale || source !== 'price',
   };
 }

@@ -36,7 +36,7 @@ function useToggles(record: Settled): { collection: Toggle; lot: Toggle | null }
 export function MainAction({ record }: { record: Settled }): ReactElement {
   const { collection, lot } = useToggles(record);
   return lot && record.destination.kind !== 'binder' ? (
-    <AddButton {...lot} where="to lot" />
+    <AddButton {...lot} label="Add to lot" />
   ) : (
     <AddButton {...collection} />
   );

@@ -1,36 +1,30 @@
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactElement } from 'react';
-import { Tappable, Text } from '@/components/ui';
+import { Icon, Tappable, Text } from '@/components/ui';
 import { cn } from '@/lib/cn';
 
 interface AddButtonProps {
   added: boolean;
   /** The spoken name, which has room to say where the card goes. */
   name: string;
-  /** Under "Add", when the card does not go to the collection. */
-  where?: string;
+  label?: string;
   onPress: () => void;
 }
 
 /** The result card's one main button. Once the card is added, it undoes that. */
-export function AddButton({ added, name, where, onPress }: AddButtonProps): ReactElement {
+export function AddButton({ added, name, label = 'Add', onPress }: AddButtonProps): ReactElement {
   const tone = added ? 'ink' : 'inverse';
   return (
     <Tappable
       aria-label={name}
       onPress={onPress}
-      className={cn(
-        'w-19 items-center justify-center rounded-control border',
-        added ? 'border-rule bg-well' : 'border-ink bg-ink',
-      )}
+      className={cn('min-w-22 flex-row items-center justify-center gap-1.5 px-3', added ? 'bg-overlay' : 'bg-ink')}
     >
-      <Text variant="name" tone={tone} maxFontSizeMultiplier={1.2}>
-        {added ? 'Added' : 'Add'}
+      <Icon icon={added ? CheckIcon : PlusIcon} tone={added ? 'gain' : tone} size={16} weight="bold" />
+      <Text variant="name" tone={tone} maxFontSizeMultiplier={1.35}>
+        {added ? 'Undo' : label}
       </Text>
-      {(added || where) && (
-        <Text variant="caption" tone={added ? 'soft' : tone} maxFontSizeMultiplier={1.1}>
-          {added ? 'Undo' : where}
-        </Text>
-      )}
     </Tappable>
   );
 }

@@ -28,7 +28,7 @@ export function Hint({ scanner }: { scanner: Scanner }): ReactElement | null {
   const online = useOnline();
   if (online && !hint) return null;
   return (
-    <View className="absolute inset-x-19 bottom-6 items-center" style={{ pointerEvents: 'none' }}>
+    <View className="absolute inset-x-19 bottom-12 items-center" style={{ pointerEvents: 'none' }}>
       <View className={cn(OVER_CAMERA, 'px-3 py-1.5')}>
         <Text
           variant="small"

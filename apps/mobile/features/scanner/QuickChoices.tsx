@@ -1,7 +1,7 @@
 import { CONDITION_NAMES, CONDITIONS } from '@tcscan/contracts/cards';
 import { valueOf } from '@tcscan/contracts/valuation';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
-import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
+
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type PressableProps } from 'react-native';
@@ -12,7 +12,7 @@ import {
   languageNameOf,
   slabNameOf,
 } from '@/features/scan-result/describe-record';
-import { CAPPED } from '@/features/scan-result/ResultSummary';
+
 import { isSettled, revise, type Scanned, type Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
@@ -120,17 +120,18 @@ function Overrules({ record }: { record: Settled }): ReactNode {
   );
 }
 
-/** The strip under a result: its condition or grade, what may be overruled, and the way to the rest. */
-export function QuickChoices({
-  scanner,
-  record,
-}: {
+interface QuickChoicesProps {
   scanner: Scanner;
   record: Scanned;
-}): ReactElement {
+  /** At the right end. */
+  children: ReactNode;
+}
+
+/** The strip under a result: its condition or grade, and what may be overruled. */
+export function QuickChoices({ scanner, record, children }: QuickChoicesProps): ReactElement {
   const [grading, setGrading] = useState(false);
   const { copy } = record;
-  const settled = isSettled(record);
+  
   return (
     <View className="flex-row border-t border-rule">
       {grading ? (
@@ -152,20 +153,9 @@ export function QuickChoices({
             />
           )}
           <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
-            {settled && <Overrules record={record} />}
+            {isSettled(record) && <Overrules record={record} />}
           </ScrollView>
-          {settled && (
-            <Tappable
-              aria-label="More about this card"
-              onPress={() => scanner.open('record')}
-              className="flex-row items-center gap-1 px-3"
-            >
-              <Text variant="name" {...CAPPED}>
-                More
-              </Text>
-              <Icon icon={CaretUpIcon} size={13} weight="bold" />
-            </Tappable>
-          )}
+          {children}
         </>
       )}
     </View>

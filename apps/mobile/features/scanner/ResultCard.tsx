@@ -1,12 +1,13 @@
 import { GAME_NAMES } from '@tcscan/contracts/games';
+import { CaretUpIcon } from 'phosphor-react-native/src/icons/CaretUp';
 import { GridNineIcon } from 'phosphor-react-native/src/icons/GridNine';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { PanResponder, View } from 'react-native';
-import { Button, Skeleton, Tappable, Text } from '@/components/ui';
+import { Button, Icon, Skeleton, Tappable, Text } from '@/components/ui';
 import { CardArt, CardFrame } from '@/features/cards/CardArt';
 import { figureOf } from '@/features/scan-result/describe-record';
 import { useIsFind } from '@/features/scan-result/finds';
-import { CAPPED, ResultSummary } from '@/features/scan-result/ResultSummary';
+import { CAPPED, LOW_ART_WIDTH, ResultSummary } from '@/features/scan-result/ResultSummary';
 import { UnrecognizedNotice, WaitingNotice } from '@/features/scan-result/Unsettled';
 import { isSettled, useUpload, type Scanned, type Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
@@ -16,7 +17,7 @@ import { QuickChoices } from './QuickChoices';
 import { useRunSettings } from './run-settings';
 import type { Scanner } from './scanner';
 
-const ART_WIDTH = 62;
+
 /** How far a finger must travel up to open the card, or down to hide it. */
 const PULL = 32;
 
@@ -25,24 +26,22 @@ export const PANEL = 'overflow-hidden rounded-card border border-rule bg-surface
 function Identifying({ progress }: { progress: number }): ReactElement {
   const percent = Math.round(progress * 100);
   return (
-    <View className="flex-row gap-3 p-2.5">
-      <CardFrame uri={null} width={ART_WIDTH} />
-      <View className="flex-1 justify-between">
-        <Skeleton className="h-7 w-28" />
-        <Skeleton className="h-4 w-40" />
-        <View className="gap-1">
-          <Text variant="caption" {...CAPPED}>
-            {percent > 0 && percent < 100 ? `Sending… ${percent}%` : 'Identifying…'}
-          </Text>
-          <View
-            role="progressbar"
-            aria-label="Identifying"
-            aria-valuenow={percent}
-            className="h-0.5 bg-rule"
-          >
-            <View className="h-full bg-ink" style={{ width: `${percent}%` }} />
+    <View>
+      <View className="gap-1 px-2.5 pt-2.5 pb-1">
+        <View className="flex-row gap-3">
+          <CardFrame uri={null} width={LOW_ART_WIDTH} />
+          <View className="flex-1 gap-2">
+            <Skeleton className="h-7 w-28" />
+            <Skeleton className="h-4 w-40" />
+            <Skeleton className="h-3 w-32" />
           </View>
         </View>
+        <Text variant="caption" {...CAPPED}>
+          {percent > 0 && percent < 100 ? `Sending… ${percent}%` : 'Identifying…'}
+        </Text>
+      </View>
+      <View role="progressbar" aria-label="Identifying" aria-valuenow={percent} className="h-0.5">
+        <View className="h-full bg-ink" style={{ width: `${percent}%` }} />
       </View>
     </View>
   );
@@ -101,7 +100,7 @@ export interface ResultCardProps {
   scanner: Scanner;
   /** Absent while the photo is being taken. */
   record: Scanned | undefined;
-  /** The button at the top right. */
+  /** The main button, at the bottom right. */
   add: (record: Settled) => ReactNode;
   /** May lead to other screens. */
   reportable: boolean;
@@ -157,15 +156,13 @@ export function ResultCard({ scanner, record, add, reportable }: ResultCardProps
             className="web:touch-none"
             {...pull.panHandlers}
           >
-            <Tappable onPress={open} className="p-2.5">
-              <ResultSummary record={record} artWidth={ART_WIDTH} cornered />
-            </Tappable>
-            <View className="absolute top-2.5 right-2.5">{add(record)}</View>
+            <Tappable onPress={open} className="px-2.5 pt-2.5 pb-1.5"><ResultSummary record={record} low /></Tappable>
+<Tappable aria-label="More about this card" onPress={open} className="absolute top-0 right-0 items-center justify-center"><Icon icon={CaretUpIcon} size={18} weight="bold" /></Tappable>
           </View>
         ) : (
           <Identifying progress={upload?.progress ?? 0} />
         )}
-        <QuickChoices key={record.key} scanner={scanner} record={record} />
+        <QuickChoices key={record.key} scanner={scanner} record={record}>{isSettled(record) && add(record)}</QuickChoices>
       </>
     );
   }

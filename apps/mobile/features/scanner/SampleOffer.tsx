@@ -2,7 +2,7 @@ import { API_PREFIX } from '@tcscan/contracts/endpoint';
 import { getSampleSheet } from '@tcscan/contracts/samples';
 import { openBrowserAsync } from 'expo-web-browser';
 import { PrinterIcon } from 'phosphor-react-native/src/icons/Printer';
-import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
+
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton, Text } from '@/components/ui';
@@ -35,7 +35,7 @@ export function SampleOffer({ scanner }: { scanner: Scanner }): ReactElement {
         <Button
           compact
           label="Try a sample card"
-          icon={SparkleIcon}
+          
           className="grow"
           onPress={tryIn('card', () => scanSample(scanner))}
         />

@@ -196,7 +196,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
               <View
                 className={cn(
                   'w-full max-w-110 self-center px-3',
-                  !isTrouble(status) && mode !== 'page' && 'h-39',
+                  !isTrouble(status) && mode !== 'page' && 'h-42',
                 )}
               >
                 <View

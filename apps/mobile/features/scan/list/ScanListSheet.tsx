@@ -62,7 +62,7 @@ function Totals({ records }: { records: Scanned[] }): ReactElement {
           {joinFacts(
             countOf(tally.cardCount, 'card'),
             caveatsOf(tally),
-            tally.toCheck + tally.unsent > 0 && `${tally.toCheck + tally.unsent} not counted yet`,
+            tally.toCheck + tally.unsent > 0 && `${tally.toCheck + tally.unsent} not counted`,
             money.note,
           )}
         </Text>
