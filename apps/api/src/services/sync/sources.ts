@@ -36,12 +36,8 @@ export async function syncFeed(
   try {
     await new UrlSource(client, scratchOf(platform), run, intake).sync({ games, sets });
   } finally {
-    if (client.gaveUp?.asksToStop)
-      await writeSharedValue(
-        run.db,
-        PAUSED_UNTIL,
-        new Date(Date.now() + client.gaveUp.waitMs).toISOString(),
-      );
+    const until = client.gaveUp?.asksToStop ? new Date(Date.now() + client.gaveUp.waitMs) : undefined;
+    await writeSharedValue(run.db, PAUSED_UNTIL, until?.toISOString() ?? '');
   }
 }
 
