@@ -40,10 +40,11 @@ test('outside a demo: an old price says so, follows the currency, and an agent s
   }
 
   await expect(await priceIn('EUR')).toHaveText('€10.00');
-  await expect(page.getByText('Prices as of 3 Feb 2020')).toBeVisible();
+  await expect(page.getByTestId('price-origin')).toHaveText(/own price list · 3 Feb 2020/);
+  await expect(page.getByText('30 days to 3 Feb 2020')).toBeVisible();
   await expect(page.getByText(/This price was last updated \d+ years ago/)).toBeVisible();
   await expect(await priceIn('GBP')).toHaveText('$12.50');
-  await expect(page.getByText(/Prices as of .+ there is no GBP rate yet/)).toBeVisible();
+  await expect(page.getByText(/there is no GBP rate yet/)).toBeVisible();
 
   await page.goto('/plans');
   await page.getByRole('region', { name: 'Pro plan' }).getByRole('button').click();

@@ -4,9 +4,10 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Screen } from '@/components/shell/Screen';
 import { QueryView, Section } from '@/components/ui';
-import { VariantChooser } from '@/features/cards/VariantChooser';
+import { isOld } from '@/features/cards/price-notes';
 import { scanIdOf, useScanned } from '@/features/scanned';
 import { ReportLinks } from '@/features/support/ReportButton';
+import { formatDate } from '@/lib/format';
 import { CardActions } from './CardActions';
 import { CardHeader } from './CardHeader';
 import { ConditionPrices } from './ConditionPrices';
@@ -14,7 +15,14 @@ import { OtherPrintings } from './OtherPrintings';
 import { PaidSections } from './PaidSections';
 import { PriceChart } from './PriceChart';
 import { SavedCopyNotice } from './SavedCopyNotice';
-import { usePricedCard } from './usePricedCard';
+import { usePricedCard, type CardDetail } from './usePricedCard';
+import { VariantChooser } from './VariantChooser';
+
+/** The chart ends with the newest price, which is not always a recent one. */
+function recentTitleOf({ pricing, prices }: CardDetail): string {
+  const end = pricing?.history.at(-1)?.date ?? prices[0]?.date;
+  return isOld(end) ? `30 days to ${formatDate(end)}` : 'Last 30 days';
+}
 
 export function CardDetailScreen(): ReactElement {
   const params = useLocalSearchParams<{ id: string; scan?: string; scanId?: string }>();
@@ -29,11 +37,13 @@ export function CardDetailScreen(): ReactElement {
       <QueryView query={query}>
         {(detail) => (
           <>
-            <SavedCopyNotice query={query} loadedAt={detail.loadedAt} />
+            <SavedCopyNotice query={query} detail={detail} />
             <CardHeader detail={detail} condition={condition} />
             <VariantChooser
-              scanned={{ variants: detail.variants, chosen: detail, condition }}
-              onRevise={({ chosen }) => router.setParams({ id: chosen.card.id })}
+              variants={detail.variants}
+              chosen={detail.card}
+              condition={condition}
+              onChoose={(chosen) => router.setParams({ id: chosen.id })}
             />
             <CardActions priced={detail} condition={condition} record={record} />
             <ConditionPrices detail={detail} condition={condition} onChoose={setCondition} />
@@ -42,7 +52,7 @@ export function CardDetailScreen(): ReactElement {
               shown={detail}
               copy={{ condition }}
             />
-            <Section title="Last 30 days">
+            <Section title={recentTitleOf(detail)}>
               <PriceChart
                 label="30-day price"
                 history={detail.recent}

@@ -1,17 +1,18 @@
 import { CONDITION_NAMES, type Condition } from '@tcscan/contracts/cards';
+import { valueOf } from '@tcscan/contracts/valuation';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Sheet, Tag, Tappable, Text, PriceChange } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
-import { finishOf, languageOf, placeOf, priceAt } from '@/features/cards/describe';
-import { missingPriceNote, stalePriceNote } from '@/features/cards/price-notes';
+import { finishOf, languageOf, placeOf, priceBehind } from '@/features/cards/describe';
+import { stalePriceNote } from '@/features/cards/price-notes';
 import { formatDate } from '@/lib/format';
 import { useWide } from '@/lib/layout';
 import { useMoney } from '@/lib/money';
 import type { CardDetail } from './usePricedCard';
 
 export function CardHeader({
-  detail: { card, prices },
+  detail,
   condition,
 }: {
   detail: CardDetail;
@@ -21,9 +22,18 @@ export function CardHeader({
   const wide = useWide();
   const { width, height } = useWindowDimensions();
   const [enlarged, setEnlarged] = useState(false);
-  const price = priceAt(prices, condition);
-  const amount = money.format(price?.market);
-  const note = missingPriceNote(prices, condition, money) ?? stalePriceNote(price);
+  const { card, prices } = detail;
+  const { market, estimated } = valueOf(detail, { condition });
+  const price = priceBehind(prices, condition);
+  const amount = money.format(market);
+  const stale = stalePriceNote(price);
+  const note = [
+    market === null && 'No market price for this card yet.',
+    card.delisted && 'The marketplace no longer lists it.',
+    stale,
+  ]
+    .filter(Boolean)
+    .join(' ');
   const art = <CardArt card={card} width={wide ? 180 : Math.min(128, width / 3)} />;
   return (
     <View className="flex-row items-start gap-4">
@@ -35,7 +45,10 @@ export function CardHeader({
         art
       )}
       <View className="flex-1 items-start gap-0.5">
-        <Text variant="label">{CONDITION_NAMES[condition]}</Text>
+        <Text variant="label">
+          {CONDITION_NAMES[condition]}
+          {estimated && ', estimated'}
+        </Text>
         <Text
           variant="figure"
           testID="detail-price"
@@ -44,8 +57,8 @@ export function CardHeader({
         >
           {amount}
         </Text>
-        <PriceChange percent={price?.trendPct} suffix="30d" />
-        {note && (
+        {!stale && <PriceChange percent={price?.trendPct} suffix="30d" />}
+        {note !== '' && (
           <Text variant="small" tone="loss">
             {note}
           </Text>

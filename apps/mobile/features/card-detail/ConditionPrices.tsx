@@ -1,11 +1,12 @@
 import { CONDITION_NAMES, CONDITIONS, type Condition } from '@tcscan/contracts/cards';
+import { valueOf } from '@tcscan/contracts/valuation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Section, Tappable, Text } from '@/components/ui';
-import { joinFacts, priceAt, priceDateOf } from '@/features/cards/describe';
+import { priceAt, priceBehind, priceDateOf } from '@/features/cards/describe';
 import { cn } from '@/lib/cn';
-import { formatDateTime } from '@/lib/format';
 import { useMoney } from '@/lib/money';
+import { PriceOrigin } from './PriceOrigin';
 import type { CardDetail } from './usePricedCard';
 
 const COLUMN = 'min-w-20 text-right';
@@ -18,12 +19,14 @@ interface ConditionPricesProps {
 
 /** Market and low for each condition. The chosen row is the one that the rest of the page shows. */
 export function ConditionPrices({
-  detail: { prices, loadedAt },
+  detail,
   condition: chosen,
   onChoose,
 }: ConditionPricesProps): ReactElement {
   const money = useMoney();
-  const asOf = prices[0] && priceDateOf(prices[0]);
+  const { card, prices } = detail;
+  const basis = priceBehind(prices, chosen) ?? priceAt(prices, chosen);
+  const usualDate = prices[0] && priceDateOf(prices[0]);
   const columns = (
     <View className="flex-row gap-2 pr-3">
       <Text variant="label" className={COLUMN}>
@@ -39,7 +42,9 @@ export function ConditionPrices({
       <View role="radiogroup" aria-label="Condition">
         {CONDITIONS.map((condition) => {
           const price = priceAt(prices, condition);
+          const { market, estimated } = valueOf(detail, { condition });
           const ownDate = price && priceDateOf(price);
+          const note = estimated ? 'estimated' : ownDate !== usualDate && ownDate;
           return (
             <Tappable
               key={condition}
@@ -57,10 +62,10 @@ export function ConditionPrices({
                 <Text variant={condition === chosen ? 'name' : 'small'}>
                   {CONDITION_NAMES[condition]}
                 </Text>
-                {ownDate && ownDate !== asOf && <Text variant="caption">{ownDate}</Text>}
+                {note && <Text variant="caption">{note}</Text>}
               </View>
-              <Text variant="price" className={COLUMN}>
-                {money.format(price?.market)}
+              <Text variant="price" tone={estimated ? 'soft' : 'ink'} className={COLUMN}>
+                {money.format(market)}
               </Text>
               <Text variant="mono" tone="soft" className={COLUMN}>
                 {money.format(price?.low)}
@@ -69,13 +74,8 @@ export function ConditionPrices({
           );
         })}
       </View>
-      <Text variant="caption" className="pt-2">
-        {joinFacts(
-          asOf ? (prices[0]?.date ? `Prices as of ${asOf}` : `Prices: ${asOf}`) : 'No prices yet',
-          `checked ${formatDateTime(loadedAt)}`,
-          money.note,
-        )}
-      </Text>
+      {basis && <PriceOrigin card={card} price={basis} estimated={basis.condition !== chosen} />}
+      {money.note && <Text variant="caption">{money.note}</Text>}
     </Section>
   );
 }

@@ -1,10 +1,11 @@
 import { hasAccess } from '@tcscan/contracts/account';
 import type { Condition } from '@tcscan/contracts/cards';
-import type { Prediction } from '@tcscan/contracts/prices';
+import type { CardPrices } from '@tcscan/contracts/prices';
 import { LockSimpleIcon } from 'phosphor-react-native/src/icons/LockSimple';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Row, Section, Text } from '@/components/ui';
+import { isOld } from '@/features/cards/price-notes';
 import { LatestCrossGrades } from '@/features/grading/LatestCrossGrades';
 import { historyOf } from './price-history';
 import { formatDate } from '@/lib/format';
@@ -37,9 +38,22 @@ function PaidSection({ title, offer, children }: PaidSectionProps): ReactElement
   );
 }
 
-function PredictedPrice({ prediction }: { prediction?: Prediction | null }): ReactElement {
+function PredictedPrice({
+  pricing: { prediction, history },
+}: {
+  pricing: CardPrices;
+}): ReactElement {
   const money = useMoney();
-  if (!prediction) return <SectionNote>Too little price history for a prediction.</SectionNote>;
+  if (!prediction) {
+    const old = isOld(history.findLast(({ condition }) => condition === 'NM')?.date);
+    return (
+      <SectionNote>
+        {old
+          ? 'The last price is too old to predict from.'
+          : 'Too little price history for a prediction.'}
+      </SectionNote>
+    );
+  }
   const { predictedMarket, low, high, date } = prediction;
   return (
     <View className="gap-1">
@@ -88,7 +102,7 @@ export function PaidSections({
         {pricing?.comps ? <GradedSales pricing={pricing} /> : notLoaded}
       </PaidSection>
       <PaidSection title="30-day prediction" offer="Where the price is heading, with a range">
-        {pricing?.comps ? <PredictedPrice prediction={pricing.prediction} /> : notLoaded}
+        {pricing?.comps ? <PredictedPrice pricing={pricing} /> : notLoaded}
       </PaidSection>
     </>
   );

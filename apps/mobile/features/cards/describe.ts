@@ -1,4 +1,4 @@
-import { valueAt, type Card, type Condition, type PricePoint } from '@tcscan/contracts/cards';
+import type { Card, Condition, PricePoint } from '@tcscan/contracts/cards';
 import { formatDate } from '@/lib/format';
 
 export const joinFacts = (...facts: (string | null | undefined | false)[]): string =>
@@ -31,12 +31,12 @@ const LANGUAGE_NAMES: Record<string, string> = {
 export const languageOf = ({ language }: Pick<Card, 'language'>): string =>
   LANGUAGE_NAMES[language] ?? language.toUpperCase();
 
-/** "English price · 3 Feb 2026". A copy in another language is identified too, but not priced. */
-export const priceBasisOf = (card: Card, price: PricePoint | undefined): string =>
-  joinFacts(`${languageOf(card)} price`, price && priceDateOf(price));
-
 export const priceAt = (prices: PricePoint[], condition: Condition): PricePoint | undefined =>
   prices.find((price) => price.condition === condition);
+
+/** The market price that a raw card's value rests on: its condition's, or else the Near Mint one. */
+export const priceBehind = (prices: PricePoint[], condition: Condition): PricePoint | undefined =>
+  [priceAt(prices, condition), priceAt(prices, 'NM')].find((price) => price?.market != null);
 
 export function priceDateOf({ date, importedOn, source }: PricePoint): string {
   if (date) return `${source === 'support' ? 'set by support, ' : ''}${formatDate(date)}`;
@@ -45,8 +45,7 @@ export function priceDateOf({ date, importedOn, source }: PricePoint): string {
 
 /** Stands under what a raw card counts for: the date of that price, and whether it is a stand-in. */
 export function valuationNoteOf(prices: PricePoint[], condition: Condition): string {
-  const { market, estimated } = valueAt(prices, condition);
-  const price = priceAt(prices, estimated ? 'NM' : condition);
-  if (market === null || !price) return 'unpriced';
-  return `${estimated ? 'estimated\n' : ''}${priceDateOf(price)}`;
+  const price = priceBehind(prices, condition);
+  if (!price) return 'unpriced';
+  return `${price.condition === condition ? '' : 'estimated\n'}${priceDateOf(price)}`;
 }

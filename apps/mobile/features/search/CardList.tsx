@@ -22,7 +22,7 @@ export function ListedCardRow({ listed, onPick }: ListedCardRowProps): ReactElem
     <CardRow
       card={card}
       price={nearMint?.market ?? null}
-      priceNote={<PriceChange percent={nearMint?.trendPct} />}
+      priceNote={card.delisted ? 'no longer listed' : <PriceChange percent={nearMint?.trendPct} />}
       detail={nearMint?.market == null ? undefined : priceDateOf(nearMint)}
       onPress={() => {
         if (onPick) onPick(priced);

@@ -36,7 +36,9 @@ export async function syncFeed(
   try {
     await new UrlSource(client, scratchOf(platform), run, intake).sync({ games, sets });
   } finally {
-    const until = client.gaveUp?.asksToStop ? new Date(Date.now() + client.gaveUp.waitMs) : undefined;
+    const until = client.gaveUp?.asksToStop
+      ? new Date(Date.now() + client.gaveUp.waitMs)
+      : undefined;
     await writeSharedValue(run.db, PAUSED_UNTIL, until?.toISOString() ?? '');
   }
 }

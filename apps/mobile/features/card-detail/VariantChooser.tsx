@@ -1,19 +1,25 @@
-import { valueAt, type Condition, type PricedCard } from '@tcscan/contracts/cards';
+import type { Card, Condition, PricedCard } from '@tcscan/contracts/cards';
+import { valueOf } from '@tcscan/contracts/valuation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
+import { joinFacts } from '@/features/cards/describe';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
 
 interface VariantChooserProps {
-  scanned: { variants: PricedCard[]; chosen: PricedCard; condition: Condition };
-  onRevise: (revision: { chosen: PricedCard }) => void;
+  variants: PricedCard[];
+  chosen: Card;
+  condition: Condition;
+  onChoose: (card: Card) => void;
 }
 
-/** A photo seldom shows foil or edition, so every variant is one tap away, with its price. */
+/** Every variant of the printing, with its price. */
 export function VariantChooser({
-  scanned: { variants, chosen, condition },
-  onRevise,
+  variants,
+  chosen,
+  condition,
+  onChoose,
 }: VariantChooserProps): ReactElement | null {
   const money = useMoney();
   if (variants.length < 2) return null;
@@ -24,26 +30,26 @@ export function VariantChooser({
       className="flex-row flex-wrap rounded-control bg-well"
     >
       {variants.map((variant) => {
-        const checked = variant.card.id === chosen.card.id;
-        const { market, estimated } = valueAt(variant.prices, condition);
+        const checked = variant.card.id === chosen.id;
+        const { market, estimated } = valueOf(variant, { condition });
         const tone = checked ? 'ink' : 'soft';
         return (
           <Tappable
             key={variant.card.id}
             role="radio"
             aria-checked={checked}
-            onPress={() => onRevise({ chosen: variant })}
+            onPress={() => onChoose(variant.card)}
             className={cn(
               'grow items-center justify-center rounded-control border px-2',
               checked ? 'border-ink-soft bg-surface' : 'border-transparent',
             )}
           >
             <Text variant="caption" tone={tone}>
-              {variant.card.variant}
+              {joinFacts(variant.card.variant, variant.card.delisted && 'no longer listed')}
             </Text>
             <Text variant="price" tone={tone}>
               {money.format(market)}
-              {estimated && ' NM'}
+              {estimated && ' est.'}
             </Text>
           </Tappable>
         );
