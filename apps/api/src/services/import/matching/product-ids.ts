@@ -36,7 +36,7 @@ async function wrongAmong(claims: Claim[], { db }: ImportRun): Promise<Map<Claim
     } = products.get(claim.tcgplayerId) ?? {};
     if (!name || game !== claim.game) continue;
     const product = { name, number: number ?? '' };
-    const row = { name: claim.name, number: claim.number ?? '' };
+    const row = { ...claim, number: claim.number ?? '' };
     if (!mayBeProduct(row, product, (claim.language ?? 'en') !== 'en'))
       wrong.set(claim, describe(product));
   }

@@ -1,3 +1,4 @@
+import type { Game } from '@tcscan/contracts/games';
 import { distance } from 'fastest-levenshtein';
 import { frontNameOf, numberKeyOf, textKeyOf } from '../../catalog/keys';
 
@@ -6,10 +7,26 @@ const SPELLING_SLACK = 0.15;
 const BRACKETS = /(?<=.)(\(.*\)|\[.*\])/g;
 const NOT_LATIN = /[^\P{L}\p{sc=Latin}\p{sc=Greek}]/u;
 
-export interface Described {
+/** Magic cards carry no number before Exodus, so each source has made up its own. */
+const MAGIC_NUMBERED_FROM = '1998-06-01';
+
+interface Described {
   name: string;
   number: string;
 }
+
+interface Claimant extends Described {
+  game: Game;
+  releaseDate?: string | null;
+}
+
+/** The number as the marketplace would have it. It drops the a, z or ★ that Magic's catalogs add. */
+function comparableNumberOf({ game, number, releaseDate }: Claimant): string {
+  if (game !== 'magic') return number;
+  return releaseDate && releaseDate < MAGIC_NUMBERED_FROM ? '' : withoutSuffix(number);
+}
+
+const withoutSuffix = (number: string): string => number.replace(/(?<=\d)[\p{L}★†*]+$/u, '');
 
 /** The marketplace spells out some symbols, and leaves out others. */
 const spelledOut = (name: string): string =>
@@ -67,9 +84,10 @@ function numbersAgree(ours: string, theirs: string): boolean {
 }
 
 /** Whether a catalog row can be this product. The marketplace's names are English, whatever the card's. */
-export function mayBeProduct(row: Described, product: Described, translated: boolean): boolean {
-  const numbered = /\d/.test(row.number) && /\d/.test(product.number);
-  if (numbered && !numbersAgree(row.number, product.number)) return false;
+export function mayBeProduct(row: Claimant, product: Described, translated: boolean): boolean {
+  const [ours, theirs] = [comparableNumberOf(row), comparableNumberOf({ ...row, number: product.number })];
+  const numbered = /\d/.test(ours) && /\d/.test(theirs);
+  if (numbered && !numbersAgree(ours, theirs)) return false;
   return (
     translated ||
     NOT_LATIN.test(row.name + product.name) ||
