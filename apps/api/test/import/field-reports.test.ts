@@ -136,7 +136,10 @@ describe("a catalog row with another card's product id", () => {
 });
 
 test("Magic's catalogs may add to a number, and number the oldest sets as they like", async () => {
-  const c = catalogCsv('a,magic,7ED,,11★,Owl,,,2001-04-11,,7', 'b,magic,3ED,,295,Bat,,,1994-04-11,,8');
+  const c = catalogCsv(
+    'a,magic,7ED,,11★,Owl,,,2001-04-11,,7',
+    'b,magic,3ED,,295,Bat,,,1994-04-11,,8',
+  );
   const p = productsCsv(['7,Owl,11,R,Normal,2', '8,Bat (A),287,R,Normal,3'], { category: 1 });
   expect((await importFolder(server, { c, p })).problems).toEqual([]);
 });

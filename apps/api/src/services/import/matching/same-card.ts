@@ -85,7 +85,10 @@ function numbersAgree(ours: string, theirs: string): boolean {
 
 /** Whether a catalog row can be this product. The marketplace's names are English, whatever the card's. */
 export function mayBeProduct(row: Claimant, product: Described, translated: boolean): boolean {
-  const [ours, theirs] = [comparableNumberOf(row), comparableNumberOf({ ...row, number: product.number })];
+  const [ours, theirs] = [
+    comparableNumberOf(row),
+    comparableNumberOf({ ...row, number: product.number }),
+  ];
   const numbered = /\d/.test(ours) && /\d/.test(theirs);
   if (numbered && !numbersAgree(ours, theirs)) return false;
   return (
