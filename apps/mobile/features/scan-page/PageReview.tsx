@@ -5,7 +5,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Sheet, showToast, Spinner, Text } from '@/components/ui';
-import { formatValue } from '@/features/scan-result/describe-record';
+import { formatValue } from '@/features/cards/describe-copy';
 import { RecordSheet } from '@/features/scan-result/RecordSheet';
 import { CheckQueue } from '@/features/scan-result/ToCheck';
 import { WaitingNotice } from '@/features/scan-result/Unsettled';

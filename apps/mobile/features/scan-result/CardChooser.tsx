@@ -5,10 +5,11 @@ import type { Crop } from '@tcscan/vision/live/crop';
 import { CardsIcon } from 'phosphor-react-native/src/icons/Cards';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button, Sheet, Tappable, Text } from '@/components/ui';
 import { CardArt, CardFrame } from '@/features/cards/CardArt';
 import { joinFacts } from '@/features/cards/describe';
+import { formatValue, variantOf } from '@/features/cards/describe-copy';
 import {
   scanIdOf,
   settle,
@@ -23,7 +24,7 @@ import { PrintingsSheet } from '@/features/search/PrintingsSheet';
 import { ReportScanButton } from '@/features/support/ReportButton';
 import { useMoney } from '@/lib/money';
 import { CLOSE_UP, CloseUp } from './CloseUp';
-import { figureOf, formatValue, priceNoteOf, variantOf } from './describe-record';
+import { figureOf, priceNoteOf } from './describe-record';
 
 interface CardChooserProps {
   recordKey: string;
@@ -163,19 +164,21 @@ function CandidateRow({ record, candidate, place, onPress }: CandidateRowProps):
   const { card, confidence } = candidate;
   const money = useMoney();
   const copy = { ...copyFromSeen(card, record.seen), ...record.corrections };
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= 400;
   const note = priceNoteOf(candidate, copy);
   const shown = card.printingId === record.chosen?.card.printingId;
   return (
     <Tappable onPress={onPress} className="flex-row items-center gap-3 border-b border-rule py-2">
-      {!place ? (
-        <CardArt card={card} width={56} />
-      ) : card.imageUrl ? (
-        <CloseUp uri={card.imageUrl} place={place} />
-      ) : (
-        <View className="items-center justify-center rounded-control bg-well" style={CLOSE_UP}>
-          <Text variant="caption">No picture yet</Text>
-        </View>
-      )}
+      {place &&
+        (card.imageUrl ? (
+          <CloseUp uri={card.imageUrl} place={place} />
+        ) : (
+          <View className="items-center justify-center rounded-control bg-well" style={CLOSE_UP}>
+            <Text variant="caption">No picture yet</Text>
+          </View>
+        ))}
+      {(!place || (roomy && card.imageUrl)) && <CardArt card={card} width={place ? 44 : 56} />}
       <View className="flex-1">
         <Text variant="name">
           {joinFacts(card.setName || card.setCode, card.number && `#${card.number}`)}

@@ -6,15 +6,14 @@ import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { SwapIcon } from 'phosphor-react-native/src/icons/Swap';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Button,  Select, Stepper, Text } from '@/components/ui';
+import { Button, Select, Stepper, Text } from '@/components/ui';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
 import { joinFacts, priceAt } from '@/features/cards/describe';
+import { LANGUAGE_OPTIONS, languageNameOf, slabNameOf } from '@/features/cards/describe-copy';
 import { revise, scanIdOf, type Settled } from '@/features/scanned';
 import { ReportScanButton } from '@/features/support/ReportButton';
 import { useMoney } from '@/lib/money';
 import { CardChooser } from './CardChooser';
-import { languageNameOf, slabNameOf } from './describe-record';
-import { LANGUAGE_OPTIONS } from './languages';
 import { ResultSummary } from './ResultSummary';
 import { SlabSheet } from './SlabSheet';
 import { Variants } from './Variants';
@@ -56,7 +55,7 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
 
   return (
     <View className="gap-3">
-      <ResultSummary record={record}  />
+      <ResultSummary record={record} />
       <View className="-mt-2.5 gap-0.5">
         <View className="flex-row flex-wrap items-center gap-x-3">
           <Text variant="caption">{joinFacts(GAME_NAMES[card.game], card.artNote)}</Text>
@@ -65,7 +64,6 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
               Low {money.format(price.low)}
             </Text>
           )}
-          
         </View>
         {reading ? <Text variant="caption">Read from the photo: {reading}</Text> : null}
       </View>

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { Icon, PriceChange, Text } from '@/components/ui';
 import { CardArt } from '@/features/cards/CardArt';
 import { joinFacts, priceAt } from '@/features/cards/describe';
+import { formatValue } from '@/features/cards/describe-copy';
 import type { Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
-import { factsOf, figureOf, formatValue, heldNoteOf, priceNoteOf } from './describe-record';
+import { factsOf, figureOf, heldNoteOf, priceNoteOf } from './describe-record';
 import { useIsFind } from './finds';
 
 /** Over the camera, larger text would hide the card. */
@@ -25,7 +26,12 @@ function FindMark(): ReactElement {
   return (
     <View className="absolute inset-x-0 bottom-0 flex-row items-center justify-center gap-1 rounded-b-control bg-gain">
       <Icon icon={StarIcon} size={11} tone="inverse" weight="fill" />
-      <Text variant="label" tone="inverse" className="font-mono-strong leading-5" maxFontSizeMultiplier={1}>
+      <Text
+        variant="label"
+        tone="inverse"
+        className="font-mono-strong leading-5"
+        maxFontSizeMultiplier={1}
+      >
         Find
       </Text>
     </View>
@@ -93,7 +99,10 @@ export function ResultSummary({ record, low }: ResultSummaryProps): ReactElement
               variant="figure"
               tone={find ? 'gain' : 'ink'}
               testID="market-price"
-              className={cn(figure.length > 8 ? 'text-2xl' : !low && 'text-4xl', low && 'leading-[30px]')}
+              className={cn(
+                figure.length > 8 ? 'text-2xl' : !low && 'text-4xl',
+                low && 'leading-[30px]',
+              )}
               maxFontSizeMultiplier={1.15}
             >
               {figure}
@@ -103,7 +112,10 @@ export function ResultSummary({ record, low }: ResultSummaryProps): ReactElement
                 Raw {formatValue(valueOf(chosen, {}, money).market, money)}
               </Text>
             ) : (
-              <PriceChange percent={priceAt(chosen.prices, copy.condition)?.trendPct} suffix="30d" />
+              <PriceChange
+                percent={priceAt(chosen.prices, copy.condition)?.trendPct}
+                suffix="30d"
+              />
             )}
           </View>
           <Text variant="strong" numberOfLines={low ? 2 : 4} className="leading-5" {...CAPPED}>

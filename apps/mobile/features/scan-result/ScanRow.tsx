@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Tappable, Text, type Tone } from '@/components/ui';
 import { CardArt, CardFrame } from '@/features/cards/CardArt';
 import { joinFacts, placeOf } from '@/features/cards/describe';
+import { formatValue } from '@/features/cards/describe-copy';
 import {
   isSettled,
   useInCollection,
@@ -11,7 +12,7 @@ import {
   type Scanned,
 } from '@/features/scanned';
 import { useMoney } from '@/lib/money';
-import { copyFactsOf, figureOf, formatValue, priceNoteOf, type Note } from './describe-record';
+import { copyFactsOf, figureOf, priceNoteOf, type Note } from './describe-record';
 import { useIsFind } from './finds';
 
 interface ScanRowProps {

@@ -2,10 +2,10 @@ import { valueOf } from '@tcscan/contracts/valuation';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable, Text } from '@/components/ui';
+import { formatValue } from '@/features/cards/describe-copy';
 import { revise, type Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
-import { formatValue } from './describe-record';
 
 /** Every variant of the printing with its price, and the one seen if the catalog lacks it. */
 export function Variants({ record }: { record: Settled }): ReactElement | null {

@@ -4,10 +4,11 @@ import type { ScannedVariant } from '@tcscan/contracts/scan';
 import { valueOf } from '@tcscan/contracts/valuation';
 import { factsOfVariant } from '@tcscan/contracts/variant-names';
 import { joinFacts, languageOf, priceAt, priceDateOf } from '@/features/cards/describe';
+import { formatValue, languageNameOf, slabNameOf, variantOf } from '@/features/cards/describe-copy';
 import { stalePriceNote } from '@/features/cards/price-notes';
 import { isSettled, rangeOf, type Scanned, type Settled } from '@/features/scanned';
 import { countOf, formatDate } from '@/lib/format';
-import { formatAmount, NO_PRICE, type Money } from '@/lib/money';
+import { NO_PRICE, type Money } from '@/lib/money';
 
 export interface Note {
   text: string;
@@ -16,9 +17,6 @@ export interface Note {
   /** The figure is missing, old, or not that of this very copy. */
   caution: boolean;
 }
-
-export const formatValue = (amount: number | null, { currency }: Money): string =>
-  amount === null ? NO_PRICE : formatAmount(amount, currency);
 
 /** One copy's value, or a doubtful card's range. */
 export function figureOf(record: Scanned, money: Money): string {
@@ -31,14 +29,6 @@ export function figureOf(record: Scanned, money: Money): string {
 
 export const lacksGrade = ({ slab }: Copy): boolean =>
   slab !== null && (slab.company === null || slab.grade === null);
-
-/** "PSA 9" */
-export const slabNameOf = ({ company, grade }: Slab): string =>
-  [company && company !== 'other' ? company : 'Slab', grade].filter(Boolean).join(' ');
-
-export const languageNameOf = (language: string): string => languageOf({ language });
-
-export const variantOf = (card: Card, copy: Copy): string => copy.unlistedVariant ?? card.variant;
 
 /** "1st Edition · Italian · LP" */
 export const copyFactsOf = (card: Card, copy: Copy): string =>
@@ -96,8 +86,8 @@ export function priceNoteOf(priced: ScannedVariant, copy: Copy): Note {
       source === 'price' ? !standIn && CONDITION_NAMES[copy.condition] : 'Estimated from Near Mint',
       standIn ? `Stand-in: ${whose} price` : source === 'price' && `${whose} price`,
       stale ? `not updated since ${priceDateOf(price)}` : priceDateOf(price),
-),
- date: priceDateOf(price),
+    ),
+    date: priceDateOf(price),
     caution: standIn || stale || source !== 'price',
   };
 }

@@ -1,7 +1,25 @@
+import { listBinders } from '@tcscan/contracts/binders';
 import type { Lot } from '@tcscan/contracts/lots';
+import { useEffect } from 'react';
 import { useBinders } from '@/features/collection/useCollection';
 import { LIST, type Destination } from '@/features/scanned';
 import { useRunSettings, type Place } from '@/features/scanner/run-settings';
+import { useLot } from '@/features/vendor/lots/lot-queue';
+import { useApiQuery } from '@/lib/api';
+
+/** Turns the setting off once its lot has been offered or decided, or its binder deleted. */
+function useLapse(place: Place | null, binders: Place[]): void {
+  const to = place?.destination;
+  const { lot } = useLot(to?.kind === 'lot' ? to.id : null);
+  const bindersKnown = useApiQuery(listBinders).isSuccess;
+  const lapsed =
+    to?.kind === 'lot'
+      ? lot && lot.status !== 'open'
+      : to?.id && bindersKnown && !binders.some(({ destination }) => destination.id === to.id);
+  useEffect(() => {
+    if (lapsed) useRunSettings.setState({ place: null });
+  }, [lapsed]);
+}
 
 /** Where a run's cards can go, and where they do. */
 export function usePlaces(lot: Lot | undefined): { places: Place[]; destination: Destination } {
@@ -10,6 +28,7 @@ export function usePlaces(lot: Lot | undefined): { places: Place[]; destination:
     destination: { kind: 'binder', id },
     name,
   }));
+  useLapse(chosen, binders);
   const lots: Place[] = lot
     ? [
         {

@@ -5,7 +5,7 @@ import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingG
 import type { ReactElement } from 'react';
 import { View, type PressableProps } from 'react-native';
 import { useStore } from 'zustand';
-import { Icon, Tappable, Text, type Glyph } from '@/components/ui';
+import { Button, Icon, Switch, Tappable, Text, type Glyph } from '@/components/ui';
 import { Shutter } from '@/features/camera/Shutter';
 import { cn } from '@/lib/cn';
 import type { Mode, Scanner } from './scanner';
@@ -67,5 +67,33 @@ export function Controls({ scanner, live, onShoot, onChoosePhotos }: ControlsPro
       <Tool icon={LightningIcon} label="Hands-free" disabled={!live} {...switchFor('hands-free')} />
       <Tool icon={GridNineIcon} label="Page" aria-label="Page mode" {...switchFor('page')} />
     </View>
+  );
+}
+
+/** In place of the controls, while the camera is denied or missing. */
+export function WithoutCamera({
+  scanner,
+  onChoosePhotos,
+}: Pick<ControlsProps, 'scanner' | 'onChoosePhotos'>): ReactElement {
+  const page = useStore(scanner, (state) => state.mode === 'page');
+  const button = { compact: true, variant: 'outline', className: 'shrink grow' } as const;
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <Button {...button} label="Choose a photo" icon={ImageIcon} onPress={onChoosePhotos} />
+        <Button
+          {...button}
+          label="Search manually"
+          icon={MagnifyingGlassIcon}
+          onPress={() => scanner.open('search')}
+        />
+      </View>
+      <Switch
+        label="Page mode"
+        value={page}
+        onChange={(on) => scanner.setMode(on ? 'page' : 'card')}
+        className="self-center"
+      />
+    </>
   );
 }

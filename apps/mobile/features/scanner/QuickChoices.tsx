@@ -1,4 +1,6 @@
 import { CONDITION_NAMES, CONDITIONS } from '@tcscan/contracts/cards';
+import type { Copy } from '@tcscan/contracts/copy';
+import type { ScannedVariant } from '@tcscan/contracts/scan';
 import { valueOf } from '@tcscan/contracts/valuation';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 
@@ -6,22 +8,26 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View, type PressableProps } from 'react-native';
 import { Icon, Tappable, Text, type Glyph } from '@/components/ui';
-import {
-  formatValue,
-  lacksGrade,
-  languageNameOf,
-  slabNameOf,
-} from '@/features/scan-result/describe-record';
+import { formatValue, languageNameOf, slabNameOf } from '@/features/cards/describe-copy';
+import { lacksGrade } from '@/features/scan-result/describe-record';
 
 import { isSettled, revise, type Scanned, type Settled } from '@/features/scanned';
 import { cn } from '@/lib/cn';
-import { useMoney } from '@/lib/money';
+import { useMoney, type Money } from '@/lib/money';
 import type { Scanner } from './scanner';
+
+/** The characters that fit a fifth of a small phone. */
+const LONGEST_PRICE = 8;
+
+function priceOf(priced: ScannedVariant, copy: Copy, money: Money): string {
+  const { market, estimated } = valueOf(priced, copy, money);
+  return `${estimated ? '~' : ''}${formatValue(market, money)}`;
+}
 
 interface CellProps extends PressableProps {
   label: string;
   /** Under the label. */
-  price?: string;
+  price?: string | null;
   icon?: Glyph;
 }
 
@@ -52,20 +58,20 @@ function Cell({ label, price, icon, className, ...press }: CellProps): ReactElem
 function Conditions({ record, onChosen }: { record: Scanned; onChosen: () => void }): ReactElement {
   const money = useMoney();
   const { chosen, copy } = record;
+  const prices = CONDITIONS.map(
+    (condition) => chosen && priceOf(chosen, { ...copy, condition }, money),
+  );
+  const fit = prices.every((price) => price && price.length <= LONGEST_PRICE);
   return (
     <View role="radiogroup" aria-label="Condition" className="flex-1 flex-row">
-      {CONDITIONS.map((condition) => (
+      {CONDITIONS.map((condition, place) => (
         <Cell
           key={condition}
           role="radio"
           aria-checked={condition === copy.condition}
           aria-label={CONDITION_NAMES[condition]}
           label={condition}
-          price={
-            chosen
-              ? formatValue(valueOf(chosen, { ...copy, condition }, money).market, money)
-              : undefined
-          }
+          price={fit ? prices[place] : null}
           className={cn(
             'flex-1 overflow-hidden px-0',
             condition === copy.condition && 'bg-overlay',
@@ -112,7 +118,7 @@ function Overrules({ record }: { record: Settled }): ReactNode {
         <Cell
           key={variant.card.id}
           label={variant.card.variant}
-          price={formatValue(valueOf(variant, copy, money).market, money)}
+          price={priceOf(variant, copy, money)}
           onPress={() => revise(key, { chosen: variant })}
         />
       ))}
@@ -131,7 +137,7 @@ interface QuickChoicesProps {
 export function QuickChoices({ scanner, record, children }: QuickChoicesProps): ReactElement {
   const [grading, setGrading] = useState(false);
   const { copy } = record;
-  
+
   return (
     <View className="flex-row border-t border-rule">
       {grading ? (
@@ -152,8 +158,22 @@ export function QuickChoices({ scanner, record, children }: QuickChoicesProps): 
               onPress={() => setGrading(true)}
             />
           )}
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
-            {isSettled(record) && <Overrules record={record} />}
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            className="flex-1"
+            contentContainerClassName="grow"
+          >
+            {isSettled(record) && (
+              <>
+                <Overrules record={record} />
+                <Cell
+                  label="Not this card?"
+                  className="grow border-r-0"
+                  onPress={() => scanner.open('chooser')}
+                />
+              </>
+            )}
           </ScrollView>
           {children}
         </>

@@ -17,8 +17,8 @@ import {
   Text,
 } from '@/components/ui';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
+import { LANGUAGE_OPTIONS } from '@/features/cards/describe-copy';
 import { useFindSettings } from '@/features/scan-result/finds';
-import { LANGUAGE_OPTIONS } from '@/features/scan-result/languages';
 import { useMoney } from '@/lib/money';
 import { NO_SETTINGS, useRunSettings, type Place } from './run-settings';
 import { SetSheet } from './SetSheet';

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { PageReview } from '@/features/scan-page';
+import { CardChooser } from '@/features/scan-result/CardChooser';
 import type { RecordDetailsProps } from '@/features/scan-result/RecordDetails';
 import { RecordSheet } from '@/features/scan-result/RecordSheet';
 import { SlabSheet } from '@/features/scan-result/SlabSheet';
 import { CheckQueue } from '@/features/scan-result/ToCheck';
-import type { Scanned } from '@/features/scanned';
+import { useScanned, type Scanned } from '@/features/scanned';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { runHints, type Place } from './run-settings';
 import { RunSettingsSheet } from './RunSettingsSheet';
@@ -13,29 +14,36 @@ import type { Scanner } from './scanner';
 
 interface ScannerSheetsProps extends Pick<RecordDetailsProps, 'actions'> {
   scanner: Scanner;
-  shown: Scanned | undefined;
   records: Scanned[];
   places?: Place[];
 }
 
 export function ScannerSheets({
   scanner,
-  shown,
   records,
   places,
   actions,
 }: ScannerSheetsProps): ReactElement | null {
   const sheet = useStore(scanner, (state) => state.sheet);
-  const pageKey = useStore(scanner, (state) => state.pageKey);
+  const recordKey = useStore(scanner, (state) => state.sheetKey) ?? '';
+  const record = useScanned(recordKey);
   const onClose = (): void => scanner.open(null);
-  if (sheet === 'settings') return <RunSettingsSheet {...{ places, onClose }} />;
-  if (sheet === 'check') return <CheckQueue {...{ records, actions, onClose }} />;
-  if (sheet === 'search')
-    return <CardSearchSheet open title="Search" onClose={onClose} onPick={scanner.addFound} />;
-  if (sheet === 'page' && pageKey)
-    return <PageReview pageKey={pageKey} hints={runHints()} onClose={onClose} />;
-  if (sheet === 'slab' && shown) return <SlabSheet record={shown} onClose={onClose} />;
-  if (sheet === 'record' && shown)
-    return <RecordSheet key={shown.key} recordKey={shown.key} {...{ actions, onClose }} />;
-  return null;
+  switch (sheet) {
+    case 'settings':
+      return <RunSettingsSheet {...{ places, onClose }} />;
+    case 'check':
+      return <CheckQueue {...{ records, actions, onClose }} />;
+    case 'search':
+      return <CardSearchSheet open title="Search" onClose={onClose} onPick={scanner.addFound} />;
+    case 'page':
+      return <PageReview pageKey={recordKey} hints={runHints()} onClose={onClose} />;
+    case 'record':
+      return <RecordSheet key={recordKey} {...{ recordKey, actions, onClose }} />;
+    case 'chooser':
+      return <CardChooser {...{ recordKey, onClose }} reportable={actions !== undefined} />;
+    case 'slab':
+      return record ? <SlabSheet {...{ record, onClose }} /> : null;
+    default:
+      return null;
+  }
 }

@@ -1,7 +1,6 @@
 import { CONDITIONS } from '@tcscan/contracts/cards';
 import { useIsFocused } from 'expo-router';
-import { ImageIcon } from 'phosphor-react-native/src/icons/Image';
-import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -9,7 +8,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, EmptyState, IconButton, showError, Text } from '@/components/ui';
+import { EmptyState, IconButton, showError, Text } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import { isSecondTap } from '@/components/ui/double-tap';
 import { Rise } from '@/components/ui/Rise';
@@ -23,13 +22,13 @@ import { buzz } from '@/lib/haptics';
 import { useWide } from '@/lib/layout';
 import { pickBitmaps } from '@/lib/photo';
 import { useServerInfo } from '@/lib/server-info';
-import { Controls } from './Controls';
+import { Controls, WithoutCamera } from './Controls';
 import { GamePicker } from './GamePicker';
 import { Hint } from './Hint';
 import { LiveOutline } from './LiveOutline';
 import { PageOffer, PANEL, ResultCard, type ResultCardProps } from './ResultCard';
 import type { Place } from './run-settings';
-import { RunChips } from './RunChips';
+import { RunBar } from './RunBar';
 import { SampleOffer } from './SampleOffer';
 import type { Scanner } from './scanner';
 import { ScannerSheets } from './ScannerSheets';
@@ -99,8 +98,8 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
     pickBitmaps(MOST_PHOTOS).then(scanner.scan, showError);
   }
 
-  useWatching(scanner, camera, live);
-  useToastsOnTop(focused && !sheet);
+  useWatching(scanner, camera, live && !sheet);
+  useToastsOnTop(focused);
   useShortcuts(
     focused
       ? {
@@ -120,6 +119,8 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
       <ResultCard scanner={scanner} record={shown} add={add} reportable={actions !== undefined} />
     </Rise>
   );
+  // The slot keeps its height, so the guide stays put. A taller card grows over it.
+  const reserved = !isTrouble(status) && mode !== 'page';
   const samples = demo && (
     <View className={cn(PANEL, 'p-2.5')}>
       <SampleOffer scanner={scanner} />
@@ -134,26 +135,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
         resolution={mode === 'page' ? 'full' : 'card'}
         guide={{ shape: mode === 'page' ? 'area' : 'card', hidden: outlined }}
         overlay={<LiveOutline scanner={scanner} />}
-        alternatives={
-          <View className="flex-row gap-2">
-            <Button
-              compact
-              label="Choose a photo"
-              icon={ImageIcon}
-              variant="outline"
-              className="shrink grow"
-              onPress={choosePhotos}
-            />
-            <Button
-              compact
-              label="Search manually"
-              icon={MagnifyingGlassIcon}
-              variant="outline"
-              className="shrink grow"
-              onPress={() => scanner.open('search')}
-            />
-          </View>
-        }
+        alternatives={<WithoutCamera scanner={scanner} onChoosePhotos={choosePhotos} />}
         top={
           <View style={{ paddingTop: topSpace + 6 }}>
             <Shade edge="top" />
@@ -168,7 +150,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
               />
               {tools}
             </View>
-            <RunChips withPlace={places !== undefined} />
+            <RunBar withPlace={places !== undefined} onPress={() => scanner.open('settings')} />
             {banner}
           </View>
         }
@@ -192,19 +174,9 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
               </View>
             </ScopedTheme>
             {!sideBySide && (
-              // The slot keeps its height, so the guide stays put. A taller card grows over it.
-              <View
-                className={cn(
-                  'w-full max-w-110 self-center px-3',
-                  !isTrouble(status) && mode !== 'page' && 'h-42',
-                )}
-              >
-                <View
-                  className={cn(
-                    !isTrouble(status) && mode !== 'page' && 'absolute inset-x-3 bottom-0',
-                  )}
-                >
-                  {mode === 'page' ? null : result || samples}
+              <View className={cn('w-full max-w-110 self-center px-3', reserved && 'h-42')}>
+                <View className={cn(reserved && 'absolute inset-x-3 bottom-0')}>
+                  {mode !== 'page' && (result || samples)}
                 </View>
               </View>
             )}
@@ -252,7 +224,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
           {announcement}
         </Text>
       )}
-      {focused && <ScannerSheets {...{ scanner, records, places, actions }} shown={record} />}
+      {focused && <ScannerSheets {...{ scanner, records, places, actions }} />}
     </View>
   );
 }

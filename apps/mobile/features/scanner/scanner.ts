@@ -24,7 +24,8 @@ import { prepareScan } from './uploads';
 const IDLE_MS = 5 * 60_000;
 
 export type Mode = 'card' | 'hands-free' | 'page';
-export type ScannerSheet = 'record' | 'slab' | 'check' | 'settings' | 'search' | 'page' | 'list';
+export type ScannerSheet =
+  'record' | 'chooser' | 'slab' | 'check' | 'settings' | 'search' | 'page' | 'list';
 
 /** What the device sees through the camera. `corners` are in shares of a frame of that aspect. */
 export interface Sight {
@@ -40,7 +41,8 @@ export interface ScannerState {
   /** A picture is being taken or scaled, and has no record yet. */
   preparing: boolean;
   sheet: ScannerSheet | null;
-  pageKey: string | null;
+  /** The record or page that the sheet is about, which stays while other cards are shown. */
+  sheetKey: string | null;
   batch: { done: number; total: number } | null;
   sight: Sight | null;
 }
@@ -70,7 +72,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
     shownKey: null,
     preparing: false,
     sheet: null,
-    pageKey: null,
+    sheetKey: null,
     batch: null,
     sight: null,
   }));
@@ -96,12 +98,18 @@ export function createScanner(destinationNow: () => Destination): Scanner {
     set({ shownKey: key });
   }
 
+  function open(sheet: ScannerSheet | null): void {
+    lastCardAt = Date.now();
+    set({ sheet, sheetKey: get().shownKey });
+  }
+
   function askAbout(key: string): void {
     const record = scannedOf(key);
     if (!record || get().shownKey !== key || get().sheet || get().preparing) return;
     if (record.status === 'unrecognized') missKey = key;
-    if (record.status === 'doubtful') set({ sheet: 'record' });
-    else if (record.chosen && lacksGrade(record.copy)) set({ sheet: 'slab' });
+    if (get().mode !== 'card') return;
+    if (record.status === 'doubtful') open('record');
+    else if (record.chosen && lacksGrade(record.copy)) open('slab');
   }
 
   interface Sending {
@@ -109,10 +117,11 @@ export function createScanner(destinationNow: () => Destination): Scanner {
     taken?: Taken;
     /** Nobody pressed the shutter, so a frame without a new card leaves no record. */
     unattended?: boolean;
-    asks?: boolean;
+    /** Not one of a batch, so the user is waiting for this very answer. */
+    alone?: boolean;
   }
 
-  async function send(bitmap: Bitmap, { frame, taken, unattended, asks }: Sending): Promise<void> {
+  async function send(bitmap: Bitmap, { frame, taken, unattended, alone }: Sending): Promise<void> {
     const settings = settingsFor(destinationNow());
     const crop = unattended && taken && taken.tries > 1 ? WHOLE : cropOf(frame);
     // Behind another photo, the last answer is no longer of the last card.
@@ -132,9 +141,9 @@ export function createScanner(destinationNow: () => Destination): Scanner {
         if (!scannedOf(key)) return get().shownKey === key ? show(lastAnsweredKey) : undefined;
         lastCardAt = Date.now();
         lastAnsweredKey = key;
-        if (asks && reply?.severalCards && isHeld())
+        if (alone && reply?.severalCards && isHeld())
           wholePage = { key, photo: await bitmap.jpeg(PAGE_PHOTO_SIZE) };
-        if (asks) askAbout(key);
+        if (alone) askAbout(key);
         // On a slow link several wait in line, and each price should still be seen.
         else if (reply && !get().sheet) show(key);
       } finally {
@@ -148,7 +157,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
   async function sendPage(photo: Photo, opens: boolean): Promise<void> {
     const { key, answered } = addPhoto({ ...settingsFor(destinationNow()), photo, page: true });
     show(null);
-    set({ preparing: false, ...(opens && { pageKey: key, sheet: 'page' }) });
+    set({ preparing: false, ...(opens && { sheetKey: key, sheet: 'page' }) });
     await answered;
   }
 
@@ -163,7 +172,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
         else {
           const frame = readFrame(await bitmap.pixels(FRAME_SIDE));
           const taken = from === 'camera' ? gate.take(frame, Date.now()) : undefined;
-          await send(bitmap, { frame, taken, asks: total === 1 && mode === 'card' });
+          await send(bitmap, { frame, taken, alone: total === 1 });
         }
       } catch (error) {
         set({ preparing: false });
@@ -207,10 +216,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
     scan,
     look,
     show,
-    open(sheet) {
-      lastCardAt = Date.now();
-      set({ sheet });
-    },
+    open,
     setMode(mode) {
       lastCardAt = Date.now();
       set({ mode });

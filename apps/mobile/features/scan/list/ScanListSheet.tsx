@@ -21,7 +21,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
-import { formatValue } from '@/features/scan-result/describe-record';
+import { formatValue } from '@/features/cards/describe-copy';
 import type { RecordDetailsProps } from '@/features/scan-result/RecordDetails';
 import { RecordSheet } from '@/features/scan-result/RecordSheet';
 import { nameOfRecord, RecordRow } from '@/features/scan-result/ScanRow';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { joinFacts } from '@/features/cards/describe';
-import { formatValue } from '@/features/scan-result/describe-record';
+import { formatValue } from '@/features/cards/describe-copy';
 import { useTally, type Tally } from '@/features/scanned';
 import { countOf } from '@/lib/format';
 import { useMoney } from '@/lib/money';

@@ -1,6 +1,6 @@
 import { unparse } from 'papaparse';
 import { priceAt } from '@/features/cards/describe';
-import { variantOf } from '@/features/scan-result/describe-record';
+import { variantOf } from '@/features/cards/describe-copy';
 import { isCounted, valueOfScanned, type Scanned, type Settled } from '@/features/scanned';
 import type { Money } from '@/lib/money';
 
