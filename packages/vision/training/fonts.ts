@@ -71,7 +71,7 @@ export async function loadTypefaces(folder: string): Promise<Record<Script, Type
     const font = parse(new Uint8Array(readFileSync(file)).buffer);
     const has = (char: string): boolean => font.charToGlyphIndex(char) > 0;
     if (has('한')) faces.korean.push(await rasterise(font, HANGUL));
-    else if (has('あ')) faces.japanese.push(await rasterise(font, KANA + HAN.slice(0, 480)));
+    else if (has('あ')) faces.japanese.push(await rasterise(font, KANA + HAN));
     else {
       const face = await rasterise(font, LATIN + SYMBOLS + CYRILLIC);
       faces.latin.push(...(COMMON.test(basename(file)) ? [face, face] : [face]));

@@ -13,7 +13,7 @@ export const LATIN = [...new Set(`${LETTERS}${ACCENTED}${CAPITALS}ÉÄÖÜÑ0123
 const range = (first: number, count: number, step = 1): string =>
   String.fromCodePoint(...Array.from({ length: count }, (_, at) => first + at * step));
 export const KANA = `${range(0x3042, 82)}${range(0x30a2, 82)}ーーー`;
-export const HAN = range(0x4e00, 700, 29);
+export const HAN = range(0x4e00, 510, 39);
 export const HANGUL = range(0xac00, 399, 28) + range(0xac04, 199, 56);
 export const CYRILLIC = range(0x430, 32);
 
@@ -47,11 +47,12 @@ export type Script = 'latin' | 'japanese' | 'korean' | 'cyrillic';
 export function phrase(): { text: string; script: Script } {
   const kind = random();
   const words = (make: () => string): string => Array.from({ length: whole(1, 4) }, make).join(' ');
-  if (kind < 0.6) return { text: pick(NUMBERS)(), script: 'latin' };
-  if (kind < 0.83) return { text: words(word), script: 'latin' };
-  if (kind < 0.955) return { text: words(word).toUpperCase(), script: 'latin' };
+  if (kind < 0.57) return { text: pick(NUMBERS)(), script: 'latin' };
+  if (kind < 0.8) return { text: words(word), script: 'latin' };
+  if (kind < 0.915) return { text: words(word).toUpperCase(), script: 'latin' };
+  if (kind < 0.945) return { text: some(HAN, 4, 16), script: 'japanese' };
   if (kind < 0.98) {
-    return { text: words(() => some(chance(0.6) ? KANA : HAN, 1, 4)), script: 'japanese' };
+    return { text: words(() => some(chance(0.6) ? KANA : HAN, 1, 4)).replaceAll(' ', ''), script: 'japanese' };
   }
   if (kind < 0.992) return { text: words(() => some(HANGUL, 1, 4)), script: 'korean' };
   return { text: words(() => some(CYRILLIC, 4, 9)), script: 'cyrillic' };
