@@ -9,11 +9,13 @@ import {
   scanPhoto,
   verdictOf,
 } from '@tcscan/contracts/scan';
-import { FIXTURES } from '@tcscan/samples/catalog';
+import { NOTHING_SEEN } from '@tcscan/contracts/seen';
+import { FIXTURES, regularOf } from '@tcscan/samples/catalog';
 import { databasePath } from '@tcscan/vision/index/store';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { printings } from '../src/db/schema';
+import { Candidates } from '../src/services/scans/candidates';
 import { addCard } from './support/catalog';
 import { asFile, plainPicture } from './support/photos';
 import { photoOf } from './support/samples';
@@ -66,28 +68,79 @@ test('twins that look the same open the picker, and history has no card until on
   expect(record).toMatchObject({ cardId: second, firstCardId: first, candidates });
 });
 
-test('a product without a picture that shares set and number is offered as a twin', async () => {
-  const user = await server.newUser();
-  const [printing] = await server.db
-    .select()
-    .from(printings)
-    .where(eq(printings.id, FIXTURES.nmOnly.id));
-  expect(verdictOf((await scan(user, FIXTURES.nmOnly)).candidates)).toBe('direct');
-  const { game, setKey, number, numberKey, sample } = printing;
-  const twin = await addCard(server, {
+/** One more product in the sample printing's set, without a picture. */
+async function addProduct({ id }, facts) {
+  const [printing] = await server.db.select().from(printings).where(eq(printings.id, id));
+  const { game, name, setKey, setCode, number, numberKey, sample } = printing;
+  return addCard(server, {
     game,
+    name,
     setKey,
+    setCode,
     number,
     numberKey,
     sample,
     prices: { NM: 900 },
+    ...facts,
   });
-  const { candidates } = await scan(user, FIXTURES.nmOnly);
-  expect(verdictOf(candidates)).toBe('picker');
-  expect(candidates.slice(0, 2).map(({ card }) => card.printingId)).toEqual([
-    printing.id,
-    twin.printingId,
-  ]);
+}
+const printingsIn = ({ candidates }) => candidates.map(({ card }) => card.printingId);
+
+test('a namesake without a picture that shares set and number is offered as a twin', async () => {
+  const user = await server.newUser();
+  const twin = await addProduct(FIXTURES.nmOnly, {});
+  const reply = await scan(user, FIXTURES.nmOnly);
+  expect(verdictOf(reply.candidates)).toBe('picker');
+  expect(printingsIn(reply)).toEqual([FIXTURES.nmOnly.id, twin.printingId]);
+});
+
+test('another card with the same number is no twin, and a rare twin opens no picker', async () => {
+  const user = await server.newUser();
+  const printing = regularOf('digimon', 1);
+  const unrelated = await addProduct(printing, { name: 'Other Trainer' });
+  await addProduct(printing, { artNote: 'Jumbo' });
+  await addProduct(printing, { artNote: 'Prerelease' });
+  const reply = await scan(user, printing);
+  expect([verdictOf(reply.candidates), printingsIn(reply)[0]]).toEqual(['direct', printing.id]);
+  expect(printingsIn(reply)).not.toContain(unrelated.printingId);
+  for (const { confidence } of reply.candidates) expect(confidence).toBeGreaterThanOrEqual(0.01);
+});
+
+test('a dear stamped twin is asked about when its stamp could be hidden', async () => {
+  const printing = regularOf('digimon', 2);
+  const twin = await addProduct(printing, { artNote: 'Staff' });
+  const found = await server.services.scanner.recognize(await photoOf(printing));
+  const matches = [
+    found.matches[0],
+    { printingId: twin.printingId, confidence: 0.01, stampHidden: true },
+  ];
+  const candidates = new Candidates(server.services.cards);
+  expect(verdictOf((await candidates.of(found)).candidates)).toBe('direct');
+  expect(verdictOf((await candidates.of({ ...found, matches })).candidates)).toBe('picker');
+});
+
+test.each([FIXTURES.unpicturedReprint, FIXTURES.unpictured])(
+  '$id is named and priced without a picture',
+  async (printing) => {
+    const reply = await scan(await server.newUser(), printing);
+    expect([verdictOf(reply.candidates), printingsIn(reply)]).toEqual(['direct', [printing.id]]);
+    expect(reply.seen.number).toBe(`${printing.number}/160`);
+  },
+);
+
+test("the variant that was seen is priced, and a run's finish counts only where none was", async () => {
+  const candidates = new Candidates(server.services.cards);
+  const variantOf = async (printing, seen, hints) => {
+    const matches = [{ printingId: printing.id, confidence: 1 }];
+    const reply = await candidates.of({ matches, seen: { ...NOTHING_SEEN, ...seen } }, hints);
+    return reply.candidates[0].card.variant;
+  };
+  const { stamped, withVariants } = FIXTURES;
+  expect(await variantOf(stamped, {})).toBe('Unlimited');
+  expect(await variantOf(stamped, { edition: '1st', finish: 'reverse' })).toBe('1st Edition');
+  expect(await variantOf(withVariants, { finish: 'foil' })).toBe('Holofoil');
+  expect(await variantOf(withVariants, {}, { finish: 'reverse' })).toBe('Reverse Holofoil');
+  expect(await variantOf(withVariants, { finish: 'normal' }, { finish: 'reverse' })).toBe('Normal');
 });
 
 test('the game filter narrows the search', async () => {
@@ -202,7 +255,7 @@ test('damage that a scan meets in the index is mended without a restart', async 
   const index = new Database(databasePath(pictureIndex.setup.indexDir));
   index.run('UPDATE pictures SET thumbnail = zeroblob(length(thumbnail))');
   index.close();
-  expect((await scanner.recognize(photo)).matches).toEqual([]);
+  await scanner.recognize(photo);
   const health = async () => (await server.nobody.fetch('/health')).status;
   await until(async () => (await health()) === 503);
   await until(async () => (await health()) === 200, 110_000);

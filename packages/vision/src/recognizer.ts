@@ -1,7 +1,7 @@
 import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import { decodePhoto } from './decode';
 import { type Layers, workingLayersOf } from './image/layers';
-import { cornersOf, type Pose, upsideDown } from './image/pose';
+import { cornersOf, isNear, type Pose, upsideDown } from './image/pose';
 import { IndexReader, type Picture } from './index/reader';
 import { readLooks } from './looks/read-looks';
 import { confidenceCeiling, PICKER } from './match/confidence';
@@ -35,6 +35,8 @@ export interface RecognizeOptions {
 }
 
 const OUTLINES_READ = 2;
+/** A share of the card's height. */
+const SAME_POSE = 0.012;
 
 interface Searching {
   image: RgbImage;
@@ -70,7 +72,14 @@ function cardGuesses(search: Search | null, outlines: Outlines, poses?: Pose[]):
     poses?.slice(0, 1) ?? outlines.thorough.slice(0, OUTLINES_READ).map(({ pose }) => pose);
   const frame = search?.bestFrame;
   const unframed = outlined.flatMap((pose) => [pose, upsideDown(pose)]).map((pose) => ({ pose }));
-  return frame ? [frame, ...unframed] : unframed;
+  return frame
+    ? [
+        frame,
+        ...unframed.filter(
+          ({ pose }) => !isNear(cornersOf(pose), cornersOf(frame.pose), SAME_POSE),
+        ),
+      ]
+    : unframed;
 }
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
@@ -136,6 +145,7 @@ export class Recognizer {
       picture,
       printing: contest.leader.printing,
       numberLines: print.lines,
+      labelLines: scene.label,
     };
     const looks = pose && readLooks({ ...card, pose });
     if (looks?.language) weighLanguage(contest, looks.language);

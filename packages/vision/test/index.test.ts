@@ -50,11 +50,13 @@ function withDatabase(dir, work) {
   return work(db);
 }
 
-const open = (dir) => Recognizer.open(dir, catalog.loadPicture);
+const open = (dir) => Recognizer.open(dir, catalog.loadPicture, catalog.printings);
 
 async function finds(recognizer, card, scope = EVERYTHING) {
-  const { matches } = await recognizer.recognize(await catalog.loadPicture(card.pictureKey), scope);
-  return matches[0]?.id === card.id;
+  let found;
+  const onEvidence = ({ finding }) => (found = finding?.picture.reference.id);
+  await recognizer.recognize(await catalog.loadPicture(card.pictureKey), scope, { onEvidence });
+  return found === card.id;
 }
 
 describe('changes', () => {

@@ -52,7 +52,10 @@ export function phrase(): { text: string; script: Script } {
   if (kind < 0.915) return { text: words(word).toUpperCase(), script: 'latin' };
   if (kind < 0.945) return { text: some(HAN, 4, 16), script: 'japanese' };
   if (kind < 0.98) {
-    return { text: words(() => some(chance(0.6) ? KANA : HAN, 1, 4)).replaceAll(' ', ''), script: 'japanese' };
+    return {
+      text: words(() => some(chance(0.6) ? KANA : HAN, 1, 4)).replaceAll(' ', ''),
+      script: 'japanese',
+    };
   }
   if (kind < 0.992) return { text: words(() => some(HANGUL, 1, 4)), script: 'korean' };
   return { text: words(() => some(CYRILLIC, 4, 9)), script: 'cyrillic' };

@@ -9,7 +9,7 @@ import type { Line } from '../reading/line';
 import type { Catalog, PictureLoader, Printing, RgbImage, SearchScope } from '../types';
 import type { Contest } from './contest';
 import { contestOfArtwork, contestOfName } from './priors';
-import { type CardGuess, type NameRead, namesIn, readName } from './read-name';
+import { type CardGuess, type NameRead, namesOnLabel, readName } from './read-name';
 import { SmallPrint } from './small-print';
 import { weighBorder, weighLabel, weighListEmblem } from './weigh-facts';
 import { weighPictures } from './weigh-pictures';
@@ -39,8 +39,8 @@ export interface Identified {
 }
 
 const NAMES_TRIED = 3;
-/** Log odds at which a name is worth a look at the number, and at which it needs none. */
-const NAME = { possible: -6, sure: 3 };
+/** Log odds from which a name needs no number, and by which a later name may trail the first. */
+const NAME = { sure: 3, behind: 8 };
 
 const chanceOf = (logOdds: number): number => 1 / (1 + Math.exp(-logOdds));
 
@@ -133,11 +133,7 @@ async function bestOf(
 ): Promise<Identified | null> {
   let best: Identified | null = null;
   for (const read of names.slice(0, NAMES_TRIED)) {
-    if (
-      read.logOdds < Math.max(NAME.possible, names[0].logOdds - 8) ||
-      (best && best.chance > DOUBTFUL)
-    )
-      break;
+    if (read.logOdds < names[0].logOdds - NAME.behind || (best && best.chance > DOUBTFUL)) break;
     const identified = await tryName(scene, read, names, pose);
     if (identified && identified.chance > (best?.chance ?? 0)) best = identified;
   }
@@ -155,9 +151,5 @@ export async function identifyByPrint(
     const identified = await bestOf(scene, names, guess.pose);
     if (identified || (names[0]?.logOdds ?? -Infinity) >= NAME.sure) return identified;
   }
-  return bestOf(
-    scene,
-    await namesIn(label, catalog, scope, { label: true }),
-    guesses[0]?.pose ?? null,
-  );
+  return bestOf(scene, await namesOnLabel(label, catalog, scope), guesses[0]?.pose ?? null);
 }

@@ -13,6 +13,8 @@ export interface TextPlace extends Box {
 export interface Layout {
   numbers: TextPlace[];
   names: TextPlace[];
+  /** Of the capitals of a second, smaller line that many of the game's names run on to. */
+  subtitleHeight?: number;
   /** Printings from before this day show no number. */
   numberedFrom?: string;
   /** The days on which the game's frame changed beyond mistaking. */
@@ -34,12 +36,12 @@ function place(
 
 const BOTTOM_LEFT = place([0.03, 0.42], [0.93, 0.985], 0.013, { lines: 2 });
 const BOTTOM_RIGHT = place([0.6, 0.97], [0.93, 0.985], 0.013, { lines: 2 });
-const BOTTOM_CORNER = place([0.73, 0.97], [0.925, 0.985], 0.012, { lines: 2 });
+const BOTTOM_CORNER = place([0.73, 0.985], [0.925, 0.988], 0.012, { lines: 2 });
 
 export const TOP_NAME = place([0.04, 0.82], [0.035, 0.11], 0.03);
 const CENTRED_NAME = place([0.14, 0.88], [0.025, 0.11], 0.027, { lines: 2 });
 const MIDDLE_NAME = place([0.04, 0.8], [0.52, 0.64], 0.03, { lines: 2 });
-const BOTTOM_NAME = place([0.12, 0.88], [0.8, 0.94], 0.034, { lines: 2 });
+const BOTTOM_NAME = place([0.12, 0.88], [0.79, 0.94], 0.031, { lines: 2 });
 
 const POKEMON: Layout = {
   numbers: [
@@ -75,7 +77,7 @@ const LAYOUTS: Record<string, Layout> = {
     numbers: [
       place([0.04, 0.26], [0.925, 0.975], 0.013, { from: '2014-07-01', lines: 2 }),
       place([0.34, 0.7], [0.947, 0.968], 0.0105, { from: '2003-07-01', until: '2014-07-01' }),
-      place([0.5, 0.86], [0.937, 0.965], 0.0105, { until: '2003-07-01' }),
+      place([0.3, 0.86], [0.935, 0.968], 0.0105, { until: '2003-07-01', lines: 2 }),
     ],
     names: [TOP_NAME],
     numberedFrom: '1998-06-01',
@@ -90,15 +92,19 @@ const LAYOUTS: Record<string, Layout> = {
     1,
   ),
   'one-piece': plain([BOTTOM_CORNER], [BOTTOM_NAME], 0.15),
-  lorcana: plain([BOTTOM_LEFT], [MIDDLE_NAME]),
-  'star-wars-unlimited': plain([BOTTOM_RIGHT], [CENTRED_NAME]),
+  lorcana: { ...plain([BOTTOM_LEFT], [MIDDLE_NAME]), subtitleHeight: 0.018 },
+  'star-wars-unlimited': { ...plain([BOTTOM_RIGHT], [CENTRED_NAME]), subtitleHeight: 0.015 },
   'flesh-and-blood': plain(
     [place([0.25, 0.62], [0.945, 0.985], 0.012), BOTTOM_LEFT],
     [CENTRED_NAME],
     0.9,
   ),
-  riftbound: plain([BOTTOM_LEFT], [MIDDLE_NAME]),
-  'dragon-ball-fusion-world': plain([BOTTOM_CORNER], [BOTTOM_NAME], 0.15),
+  riftbound: { ...plain([BOTTOM_LEFT], [MIDDLE_NAME]), subtitleHeight: 0.018 },
+  'dragon-ball-fusion-world': plain(
+    [place([0.76, 0.97], [0.89, 0.925], 0.012), BOTTOM_CORNER],
+    [BOTTOM_NAME],
+    0.15,
+  ),
   'dragon-ball-masters': plain([BOTTOM_CORNER], [CENTRED_NAME]),
   digimon: plain(
     [place([0.72, 0.96], [0.78, 0.92], 0.013, { lines: 2 }), BOTTOM_CORNER],

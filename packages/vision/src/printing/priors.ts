@@ -10,6 +10,8 @@ const UNLISTED = 0.015;
 const OTHER_PICTURE = 3e-4;
 /** Namesakes without a picture, all together, against the pictured printing. */
 const UNPICTURED = { least: 0.75, perSameArtwork: 8 };
+/** One with the pictured printing's own number. */
+const SAME_NUMBER = 0.9;
 /** For each change of frame between a namesake and a picture whose frame the photo shows. */
 const OTHER_FRAME = 0.04;
 /** In a game where fewer namesakes share an artwork, those that do come out close together. */
@@ -69,22 +71,19 @@ export function contestOfArtwork(
   );
   const each = Math.min(UNPICTURED.least, together / alike);
 
+  // A promo's artwork is seldom also that of a common card with another number.
+  const reprinted = each * (sameArtwork < RARELY_REPRINTED ? commonest : 1);
+
   const listed = printings.map((printing) => {
     const { share } = rarityOf(printing);
     if (twins.includes(printing)) return contender(printing, share);
     const likeness = unpictured.get(printing);
     if (likeness === undefined) return contender(printing, share * OTHER_PICTURE);
-    return contender(
-      printing,
-      share * likeness * (likeness === 1 ? Math.max(each, sharedNumber(printing, twins)) : each),
-    );
+    const sameNumber = twins.some((twin) => imprintOf(twin).number && shareImprint(printing, twin));
+    return contender(printing, share * likeness * (sameNumber ? SAME_NUMBER : reprinted));
   });
   const total = listed.reduce((sum, { prior }) => sum + Math.exp(prior), 0);
   return new Contest(listed, Math.log(UNLISTED * Math.min(commonest, total)));
-}
-
-function sharedNumber(printing: Printing, twins: Printing[]): number {
-  return twins.some((twin) => shareImprint(printing, twin)) ? 0.9 : 0;
 }
 
 /** The contest among the printings of a name that was read. */

@@ -1,7 +1,9 @@
 import type { Pose } from '../image/pose';
+import { findLines } from '../reading/find-lines';
 import type { Line } from '../reading/line';
+import { readLine } from '../reading/read-line';
 import type { CardName, Catalog, RgbImage, SearchScope } from '../types';
-import { layoutOf, TOP_NAME } from './layouts';
+import { type Layout, layoutOf, TOP_NAME } from './layouts';
 import { readPlace } from './small-print';
 
 /** Where a card may lie, and the game whose frame it seems to have. */
@@ -29,35 +31,47 @@ function clearLetters({ glyphs }: Line): number {
   return glyphs.filter(({ char, chance }) => chance > 0.6 && /[a-z]/.test(char)).length;
 }
 
+const isWordy = (line: Line): boolean => clearLetters(line) >= 3;
+
 /** Keys of Flesh and Blood names end in the pitch colour, which the card does not print. */
 function asPrinted({ game, namesakeKey }: CardName): string {
   return game === 'flesh-and-blood' ? namesakeKey.replace(/(red|yellow|blue)$/, '') : namesakeKey;
 }
 
-/** The catalog's names that the lines may hold, likeliest first. A slab's label says much besides. */
-export async function namesIn(
-  lines: Line[],
+/** A line that may hold a name, and the line under it on which the name may run on. */
+interface NameLines {
+  line: Line;
+  subtitle?: Line;
+  /** False on a slab's label, which says much besides. */
+  alone: boolean;
+}
+
+function fitOf(name: string, { line, subtitle, alone }: NameLines): number {
+  const onLine = (part: string): number =>
+    line.support(part) -
+    (alone ? LETTER_LEFT_OVER * Math.max(0, clearLetters(line) - part.length - LETTERS_BESIDE) : 0);
+  let best = onLine(name);
+  for (let end = 3; subtitle && end <= name.length - 3; end++) {
+    best = Math.max(best, onLine(name.slice(0, end)) + subtitle.support(name.slice(end)));
+  }
+  return best;
+}
+
+/** The catalog's names that the lines may hold, likeliest first. */
+async function namesIn(
+  read: NameLines[],
   catalog: Catalog,
   scope: SearchScope,
-  { game, label }: { game?: string; label?: boolean },
+  game?: string,
 ): Promise<NameRead[]> {
-  const wordy = lines.filter((line) => clearLetters(line) >= 3);
-  if (wordy.length === 0) return [];
-  const names = await catalog.namesLike(
-    wordy.map(({ text }) => text),
-    scope,
+  if (read.length === 0) return [];
+  const texts = read.flatMap(({ line, subtitle }) =>
+    subtitle ? [line.text, line.text + subtitle.text] : line.text,
   );
-  return names
+  return (await catalog.namesLike(texts, scope))
     .map((name) => {
-      const text = asPrinted(name);
-      const fits = wordy.map((line) => {
-        const leftOver = label ? 0 : Math.max(0, clearLetters(line) - text.length - LETTERS_BESIDE);
-        return line.support(text) - LETTER_LEFT_OVER * leftOver;
-      });
-      return {
-        name,
-        logOdds: Math.max(...fits) - NAMES - (game && name.game !== game ? OTHER_GAME : 0),
-      };
+      const fit = Math.max(...read.map((lines) => fitOf(asPrinted(name), lines)));
+      return { name, logOdds: fit - NAMES - (game && name.game !== game ? OTHER_GAME : 0) };
     })
     .filter(({ logOdds }) => logOdds >= LEAST_LOG_ODDS)
     .sort((a, b) => b.logOdds - a.logOdds);
@@ -70,7 +84,38 @@ export function readName(
   scope: SearchScope,
 ): Promise<NameRead[]> {
   const expected = scope.game ?? game;
-  const places = new Set([...(expected ? layoutOf(expected).names : []), TOP_NAME]);
-  const lines = [...places].flatMap((place) => readPlace(image, pose, place));
-  return namesIn(lines, catalog, scope, { game: expected });
+  const { names = [], subtitleHeight: capHeight }: Partial<Layout> = expected
+    ? layoutOf(expected)
+    : {};
+  const places = names.some(({ bottom }) => bottom < 0.2) ? names : [...names, TOP_NAME];
+  const lines = places.flatMap((place) => readPlace(image, pose, place)).filter(isWordy);
+  const under = ({ box }: Line): Line | undefined => {
+    if (!capHeight) return undefined;
+    const top = box.bottom - capHeight / 2;
+    const [below] = findLines(
+      image,
+      pose,
+      { ...box, top, bottom: top + 2.5 * capHeight },
+      capHeight,
+    );
+    return below && readLine(image, pose, below);
+  };
+  return namesIn(
+    lines.map((line) => ({ line, subtitle: under(line), alone: true })),
+    catalog,
+    scope,
+    expected,
+  );
+}
+
+export function namesOnLabel(
+  label: Line[],
+  catalog: Catalog,
+  scope: SearchScope,
+): Promise<NameRead[]> {
+  return namesIn(
+    label.filter(isWordy).map((line) => ({ line, alone: false })),
+    catalog,
+    scope,
+  );
 }

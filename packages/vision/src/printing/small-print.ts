@@ -1,4 +1,4 @@
-import type { Pose } from '../image/pose';
+import { CARD_ASPECT, type Pose, sizeOf } from '../image/pose';
 import { findLines } from '../reading/find-lines';
 import { ANY_DIGIT, type Line } from '../reading/line';
 import { readLine } from '../reading/read-line';
@@ -20,7 +20,15 @@ export function evidenceOf(support: number): number {
   return Math.log1p(Math.exp(support + FAINT_PRINT));
 }
 
-export function readPlace(image: RgbImage, pose: Pose, place: TextPlace): Line[] {
+/** On a landscape card print keeps its size, and its distance from the top or bottom edge. */
+function onItsSide({ top, bottom, capHeight, ...place }: TextPlace): TextPlace {
+  const moved = (v: number): number => (top < 0.5 ? v / CARD_ASPECT : 1 - (1 - v) / CARD_ASPECT);
+  return { ...place, top: moved(top), bottom: moved(bottom), capHeight: capHeight / CARD_ASPECT };
+}
+
+export function readPlace(image: RgbImage, pose: Pose, upright: TextPlace): Line[] {
+  const [width, height] = sizeOf(pose);
+  const place = width > 1.2 * height ? onItsSide(upright) : upright;
   return findLines(image, pose, place, place.capHeight)
     .slice(0, place.lines)
     .map((box) => readLine(image, pose, box));

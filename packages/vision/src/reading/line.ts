@@ -12,9 +12,12 @@ const CLASSES = ALPHABET.length;
 /** In a text to be scored, stands for any one digit. */
 export const ANY_DIGIT = '∗';
 const WILDCARD = CLASSES;
+/** Any digit, and none of the letters that pass for one. */
+const DIGIT = CLASSES + 1;
 const DIGITS = classesOf('0123456789');
 /** Many typefaces draw these alike. */
 const LOOK_ALIKES = ['0o', '1il'].map(classesOf);
+const DIGIT_SHAPES = [...new Set([...DIGITS, ...LOOK_ALIKES.flat()])];
 /** Real print is stranger than the rendered print of training, so nothing is ruled out. */
 const LEAST_CHANCE = 3e-4;
 /** In nats, how surprising one character is in a line of random ones. */
@@ -123,7 +126,14 @@ export class Line {
   private track(char: number): Float64Array {
     return this.tracks.getOrInsertComputed(char, () => {
       const alike = LOOK_ALIKES.find((group) => group.includes(char)) ?? [char];
-      const passing = char === WILDCARD ? DIGITS : char === BLANK ? [BLANK, SPACE] : alike;
+      const passing =
+        char === WILDCARD
+          ? DIGIT_SHAPES
+          : char === DIGIT
+            ? DIGITS
+            : char === BLANK
+              ? [BLANK, SPACE]
+              : alike;
       const track = new Float64Array(this.frames).fill(LEAST_CHANCE);
       for (const each of passing) {
         for (let frame = 0; frame < this.frames; frame++)
@@ -146,7 +156,7 @@ export class Line {
 
   /** For each frame, the chance that the nearest character in that direction is not a digit. */
   private noDigitNext(direction: 1 | -1): Float64Array {
-    const digit = this.track(WILDCARD);
+    const digit = this.track(DIGIT);
     const clear = new Float64Array(this.frames).fill(1);
     for (let step = 1; step < this.frames; step++) {
       const frame = direction === 1 ? this.frames - 1 - step : step;
