@@ -74,12 +74,24 @@ function symmetryOf(photo: Layers, pose: Pose): { turned: number; mirrored: numb
   return { turned: turned / energy, mirrored: mirrored / energy };
 }
 
+/** Backs have dark borders. An energy card, which is as even as a back, has a light one. */
+function hasLightBorder(photo: Layers, pose: Pose): boolean {
+  sampleCard(photo.luma, pose, fine);
+  const { data, width, height } = fine;
+  const sides = Float32Array.from(
+    { length: 2 * height },
+    (_, at) => data[(at >> 1) * width + (at & 1 ? width - 2 : 1)],
+  );
+  return sides.sort()[height] > data.toSorted()[Math.floor(0.8 * data.length)];
+}
+
 /**
  * False for an empty pocket and for a back. Every game's back is an emblem that looks much the same
  * either way up, where a face has artwork above and lines of text below.
  */
 export function showsFace(photo: Layers, pose: Pose): boolean {
   if (printedShare(photo, pose) < BLANK) return false;
+  if (hasLightBorder(photo, pose)) return true;
   const { turned, mirrored } = symmetryOf(photo, pose);
   return Math.min(turned, mirrored) < 0.35 || turned < ruledness(photo, pose) - 0.12;
 }

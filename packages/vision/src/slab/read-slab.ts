@@ -29,6 +29,8 @@ export interface SlabReading {
 
 const WORTH_READING = { known: 0.42, guessed: 0.52 };
 const MOST_GUESSES = 3;
+/** Lines that say nothing of the card, though some are the names of others. */
+const ABOUT_GRADING = /^(centering|corners|edges|surface|beckett|certified guaranty|c ?g ?c)/;
 const YEAR = /\b(19|20)\d\d\b/;
 const CERTIFICATES: Record<Company, RegExp> = {
   PSA: /^\d{8,9}$/,
@@ -116,7 +118,7 @@ async function readLabel(image: RgbImage, pose: Pose): Promise<SlabReading | nul
   const lines = label.writing
     .filter((phrase) => phrase !== number && phrase !== grading?.wording?.phrase)
     .map(({ line }) => line)
-    .filter(({ confidence }) => confidence > LEGIBLE);
+    .filter(({ confidence, text }) => confidence > LEGIBLE && !ABOUT_GRADING.test(text));
   return { slab, lines, pose };
 }
 
