@@ -14,7 +14,7 @@ test('someone who cannot sign in is offered help, writes, and goes on through a 
   await page.goto('/sign-in');
   await expectAccessible(page);
   await button(page, 'Write to support').click();
-  await button(page, /^Send$/).click();
+  await button(page, /^Send$/).press('Enter');
   await expect(page.getByLabel('E-mail')).toBeFocused();
   await page.getByLabel('E-mail').fill(email);
   await page.getByLabel('Subject').fill('Locked out');

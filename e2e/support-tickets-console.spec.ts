@@ -28,7 +28,7 @@ test('an agent works through the queue by keyboard, with a saved reply', async (
   await page.getByRole('button', { name: 'New reply' }).click();
   await page.getByLabel('Title').fill(title);
   await page.getByLabel('Text').fill('Thank you for writing.');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByRole('button', { name: title })).toBeVisible();
   await expectAccessible(page);
 

@@ -43,7 +43,7 @@ test('a wrong price goes from scan to report to pin to the next scan', async ({
     'card.jpg': await drawPicture(printing.id),
     'catalog.csv': `id,game,setName,number,name,image\nc,pokemon,First Light,${printing.number},${printing.name},card.jpg\n`,
     'monday.csv': pricesCsv(10, 700),
-    'rates.csv': `Date,USD\n${today},1.25\n`,
+    'rates.csv': `Date,USD,JPY\n${today},1.25,125\n`,
   });
   const [{ api }, neighbour, agent] = await Promise.all([
     signIn(),

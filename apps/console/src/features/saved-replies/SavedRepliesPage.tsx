@@ -107,7 +107,7 @@ export function SavedRepliesPage(): ReactElement {
     >
       <div className="sm:w-80">
         <Segments
-          label="Kind of text"
+          label="Show"
           value={chosen}
           onChange={(value) => void navigate(value === 'help' ? '/replies/help' : '/replies')}
           options={Object.entries(KINDS).map(([value, { title }]) => ({ value, label: title }))}
