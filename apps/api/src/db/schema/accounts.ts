@@ -1,25 +1,36 @@
 import type { Role, Tier } from '@tcscan/contracts/account';
+import { sql } from 'drizzle-orm';
 import { bigint, doublePrecision, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 import { createdAtColumn, idColumn, moment } from './columns';
 
-export const users = pgTable('users', {
-  id: idColumn(),
-  email: text().notNull().unique(),
-  /** The display name. */
-  name: text().notNull(),
-  role: text().$type<Role>().notNull().default('user'),
-  tier: text().$type<Tier>().notNull().default('free'),
-  /** A tier bought under --demo. It counts only while the server runs as a demo. */
-  demoTier: text().$type<Tier>(),
-  freeGradesUsed: integer().notNull().default(0),
-  currency: text().notNull().default('USD'),
-  defaultBuyPct: doublePrecision().notNull().default(60),
-  /** The sum of its photos' sizes, for the quota. */
-  photoBytes: bigint({ mode: 'number' }).notNull().default(0),
-  createdAt: createdAtColumn(),
-  updatedAt: createdAtColumn(),
-  deletedAt: moment(),
-});
+/**
+ * What agents find a user by, spelt as its index has it. The domain and the word that every first
+ * display name begins with would match nearly everyone, so they are left out.
+ */
+export const userFragments = sql`text_fragments(split_part(email, '@', 1) || ' ' || regexp_replace(name, '^Collector ', ''))`;
+
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text().notNull().unique(),
+    /** The display name. */
+    name: text().notNull(),
+    role: text().$type<Role>().notNull().default('user'),
+    tier: text().$type<Tier>().notNull().default('free'),
+    /** A tier bought under --demo. It counts only while the server runs as a demo. */
+    demoTier: text().$type<Tier>(),
+    freeGradesUsed: integer().notNull().default(0),
+    currency: text().notNull().default('USD'),
+    defaultBuyPct: doublePrecision().notNull().default(60),
+    /** The sum of its photos' sizes, for the quota. */
+    photoBytes: bigint({ mode: 'number' }).notNull().default(0),
+    createdAt: createdAtColumn(),
+    updatedAt: createdAtColumn(),
+    deletedAt: moment(),
+  },
+  () => [index('users_by_fragment').using('gin', userFragments).with({ fastupdate: false })],
+);
 
 /** A row's owner. Purging an account deletes every row that has one. */
 export const ownerColumn = () =>

@@ -2,7 +2,7 @@ import { and, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
-import { ticketMessages, tickets, users } from '../../db/schema';
+import { ticketMessages, tickets, userFragments, users } from '../../db/schema';
 
 /** One or two letters begin so many words, and lie in so many names, that they single out nothing. */
 const SHORTEST_FRAGMENT = 3;
@@ -61,23 +61,31 @@ async function byWords(db: Database, search: string): Promise<SQL | undefined> {
   return or(has(tickets.words, terms.join(' & ')), numbered(longThreads));
 }
 
+/** The part of a search that `userFragments` has. Empty for what may be a domain. */
+function indexedPartOf(search: string): string {
+  if (search.includes('@')) return search.slice(0, search.indexOf('@'));
+  return /^\S*\.\S*$/.test(search) ? '' : search.replace(/^collector /i, '');
+}
+
 async function byWriter(db: Database, search: string): Promise<SQL | undefined> {
   if (search.length < SHORTEST_FRAGMENT && !UNSPACED.test(search)) return undefined;
   const holds = (text: SQL | AnyPgColumn): SQL => sql`strpos(${text}, fold_text(${search})) > 0`;
-  // Or "mail" would find half of all users, and "collector" all who kept their first display name.
+  // Or "mail" would find half of all addresses.
   const inAddress = (email: AnyPgColumn): SQL =>
-    /[@.]/.test(search)
-      ? holds(email)
-      : sql`(${holds(email)} AND ${holds(sql`split_part(${email}, '@', 1)`)})`;
-  const inName = and(
-    sql`${users.name} NOT LIKE 'Collector ____'`.if(!/\d/.test(search)),
-    holds(sql`fold_text(${users.name})`),
-  );
+    holds(/[@.]/.test(search) ? email : sql`split_part(${email}, '@', 1)`);
+  const indexed = indexedPartOf(search);
   const people = () =>
     db
       .select({ id: users.id })
       .from(users)
-      .where(or(inAddress(users.email), inName));
+      .where(
+        and(
+          sql`${userFragments} @> text_fragments(${indexed})`.if(
+            indexed.length >= SHORTEST_FRAGMENT,
+          ),
+          or(inAddress(users.email), holds(sql`fold_text(${users.name})`)),
+        ),
+      );
 
   const listed = await people().limit(MAX_PEOPLE_LISTED + 1);
   const guests = await db
