@@ -24,3 +24,30 @@ export async function openDetails(page: Page): Promise<Locator> {
 
 export const historyOf = async ({ api }: Account): Promise<ScanRecord[]> =>
   (await api(listScans)).items;
+
+/** Presses a button again, later than a double tap would. */
+export async function pressAgain(target: Locator): Promise<void> {
+  await target.page().waitForTimeout(500);
+  await target.click();
+}
+
+/** Multiplies the cards that the device has stored, and restarts the app. */
+export async function fillList(page: Page, total: number): Promise<void> {
+  await page.evaluate(async (count) => {
+    const done = <Result>(request: IDBRequest<Result>): Promise<Result> =>
+      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+    const database = await done(indexedDB.open('tcscan'));
+    const store = database.transaction('entries', 'readwrite').objectStore('entries');
+    const names = (await done(store.getAllKeys()))
+      .map(String)
+      .filter((name) => name.includes(':scanned:'));
+    const texts: string[] = await Promise.all(names.map((name) => done(store.get(name))));
+    for (let made = names.length; made < count; made++) {
+      const [name, text] = [names[made % names.length]!, texts[made % names.length]!];
+      const [key, fresh] = [name.split(':').at(-1)!, crypto.randomUUID()];
+      store.put(text.replaceAll(key, fresh), name.replace(key, fresh));
+    }
+    await new Promise((saved) => (store.transaction.oncomplete = saved));
+  }, total);
+  await page.reload();
+}

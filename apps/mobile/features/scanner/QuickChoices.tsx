@@ -69,7 +69,7 @@ function Conditions({ record, onChosen }: { record: Scanned; onChosen: () => voi
           key={condition}
           role="radio"
           aria-checked={condition === copy.condition}
-          aria-label={CONDITION_NAMES[condition]}
+          aria-label={`${CONDITION_NAMES[condition]}, ${condition} ${prices[place] ?? ''}`}
           label={condition}
           price={fit ? prices[place] : null}
           className={cn(
@@ -153,7 +153,7 @@ export function QuickChoices({ scanner, record, children }: QuickChoicesProps): 
           ) : (
             <Cell
               label={copy.condition}
-              aria-label={`Condition: ${CONDITION_NAMES[copy.condition]}`}
+              aria-label={`Condition: ${CONDITION_NAMES[copy.condition]}, ${copy.condition}`}
               icon={CaretDownIcon}
               onPress={() => setGrading(true)}
             />

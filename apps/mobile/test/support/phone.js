@@ -77,9 +77,9 @@ const camera = {
 let saved = 0;
 
 async function saveAsync(options) {
-  const { width, height, from } = this;
+  const { width, height, from, cropped } = this;
   const uri = `file:///cache/ImageManipulator/${++saved}.jpg`;
-  phone.save({ ...options, from, uri, width, height });
+  phone.save({ ...options, from, cropped, uri, width, height });
   phone.files.set(uri, width * height < 100_000 ? sceneAsJpeg(this) : null);
   return { uri, width, height };
 }
@@ -96,7 +96,7 @@ const imageManipulator = {
         crop({ originX, originY, width, height }) {
           if (originX + width > image.width || originY + height > image.height)
             throw new Error('Invalid crop options');
-          return context.resize({ width, height });
+          return context.resize({ width, height, cropped: { width, height } });
         },
         resize(size) {
           image = { ...image, ...size };
@@ -109,11 +109,29 @@ const imageManipulator = {
   },
 };
 
+const addressOf = (parts) => parts.map((part) => part.uri ?? part).join('/');
+
 const fileSystem = {
-  Paths: { cache: 'file:///cache' },
+  Paths: { cache: 'file:///cache', document: 'file:///documents' },
+  Directory: class {
+    exists = true;
+    constructor(...parts) {
+      this.uri = addressOf(parts);
+    }
+    create() {}
+    list() {
+      const inside = [...phone.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+      return inside.map((uri) => new fileSystem.File(uri));
+    }
+  },
   File: class {
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = addressOf(parts);
+      this.name = this.uri.split('/').at(-1);
+    }
+    async copy({ uri }) {
+      if (!this.exists) throw new Error('The file does not exist');
+      phone.files.set(uri, phone.files.get(this.uri));
     }
     get exists() {
       return phone.files.has(this.uri);

@@ -36,6 +36,11 @@ const scanReply = (candidates, failure = null) => ({
   twinCount: 1,
   failure,
   candidates,
+  seen: { number: null, language: null, edition: null, finish: null, slab: null },
+  difference: null,
+  corners: null,
+  severalCards: false,
+  certHeldIn: [],
 });
 
 module.exports = { user, candidate, scanReply };
