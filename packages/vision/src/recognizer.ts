@@ -11,9 +11,10 @@ import { type Finding, Search } from './match/search';
 import { Outlines } from './outline/outlines';
 import { showsSeveralCards } from './page/several';
 import type { Contest } from './printing/contest';
-import { identifyByArtwork, identifyByPrint, isNumberFound, type Scene } from './printing/identify';
+import { identify, isNumberFound, type Scene } from './printing/identify';
 import { matchesOf } from './printing/matches';
 import type { CardGuess } from './printing/read-name';
+import { numberOfUnknownCard } from './printing/small-print';
 import { weighHints, weighLanguage } from './printing/weigh-facts';
 import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
 import type {
@@ -30,8 +31,9 @@ export interface RecognizeOptions {
   hints?: Hints;
   /** Where the card may lie, in place of the usual search. */
   poses?: Pose[];
-  /** Is shown what the confidence rests on, for fitting its constants. */
-  onEvidence?: (evidence: { contest: Contest; finding: Finding | null }) => void;
+  /** These are shown what the confidence rests on, for fitting its constants. */
+  onFinding?: (finding: Finding) => void;
+  onContest?: (contest: Contest) => void;
 }
 
 const OUTLINES_READ = 2;
@@ -45,6 +47,7 @@ interface Searching {
   /** Null while the index is empty. */
   search: Search | null;
   poses?: Pose[];
+  onFinding?: (finding: Finding) => void;
 }
 
 /** The artwork and the slab. Either shows where to look for the other. */
@@ -54,9 +57,11 @@ async function locate({
   outlines,
   search,
   poses,
+  onFinding,
 }: Searching): Promise<{ finding: Finding | null; slab: SlabReading | null }> {
   const find = (given?: Pose[]): Finding | null => {
     const finding = search?.run(outlines, given);
+    if (finding) onFinding?.(finding);
     return finding && finding.evidence.chance >= PICKER ? finding : null;
   };
   const finding = find(poses);
@@ -116,12 +121,12 @@ export class Recognizer {
   async recognizeImage(
     image: RgbImage,
     scope: SearchScope,
-    { hints = {}, poses, onEvidence }: RecognizeOptions = {},
+    { hints = {}, poses, onFinding, onContest }: RecognizeOptions = {},
   ): Promise<Recognition> {
     const photo = workingLayersOf(image);
     const outlines = new Outlines(photo);
     const search = this.index.projection && new Search(this.index, scope, photo);
-    const { finding, slab } = await locate({ image, photo, outlines, search, poses });
+    const { finding, slab } = await locate({ image, photo, outlines, search, poses, onFinding });
     const { catalog, loadPicture } = this;
     const scene: Scene = { image, photo, scope, catalog, loadPicture, label: slab?.lines ?? [] };
     const view: Pick<Recognition, 'size' | 'severalCards'> = {
@@ -130,11 +135,11 @@ export class Recognizer {
     };
     const seen = { ...NOTHING_SEEN, slab: slab?.slab ?? null };
 
-    const identified = finding
-      ? await identifyByArtwork(scene, finding)
-      : await identifyByPrint(scene, cardGuesses(search, outlines, slab ? [slab.pose] : poses));
+    const guesses = (): CardGuess[] => cardGuesses(search, outlines, slab ? [slab.pose] : poses);
+    const identified = await identify(scene, finding, guesses);
     if (!identified || identified.chance < PICKER) {
       const failure = diagnose(photo, outlines.thorough[0]);
+      seen.number = search?.bestFrame ? numberOfUnknownCard(image, search.bestFrame) : null;
       return { matches: [], twinCount: 0, corners: null, ...view, difference: null, seen, failure };
     }
 
@@ -149,21 +154,26 @@ export class Recognizer {
     };
     const looks = pose && readLooks({ ...card, pose });
     if (looks?.language) weighLanguage(contest, looks.language);
-    onEvidence?.({ contest, finding });
+    onContest?.(contest);
     weighHints(contest, hints);
 
     const { printing } = contest.leader;
-    const ceiling = finding
-      ? confidenceCeiling(
-          photo,
-          outlines,
-          finding,
-          this.pictureOf(printing, finding),
-          isNumberFound(contest),
-        )
-      : 1;
+    const ceiling =
+      finding && picture
+        ? confidenceCeiling(
+            photo,
+            outlines,
+            finding,
+            this.pictureOf(printing, finding),
+            isNumberFound(contest),
+          )
+        : 1;
     return {
-      ...matchesOf(identified, ceiling, finding !== null && isArtworkInView(finding.comparison)),
+      ...matchesOf(
+        identified,
+        ceiling,
+        finding !== null && picture !== null && isArtworkInView(finding.comparison),
+      ),
       corners: pose && cornersOf(pose),
       ...view,
       seen: { ...seen, ...looks, number: print.numberSeen(printing) },

@@ -54,8 +54,9 @@ const open = (dir) => Recognizer.open(dir, catalog.loadPicture, catalog.printing
 
 async function finds(recognizer, card, scope = EVERYTHING) {
   let found;
-  const onEvidence = ({ finding }) => (found = finding?.picture.reference.id);
-  await recognizer.recognize(await catalog.loadPicture(card.pictureKey), scope, { onEvidence });
+  const onFinding = ({ picture, evidence }) =>
+    (found = evidence.chance > 0.5 && picture.reference.id);
+  await recognizer.recognize(await catalog.loadPicture(card.pictureKey), scope, { onFinding });
   return found === card.id;
 }
 

@@ -38,6 +38,8 @@ export interface Identified {
   picture: Picture | null;
 }
 
+/** Under this chance a match may be another card in the same frame, and the name is read too. */
+const SURE_ARTWORK = 0.9;
 const NAMES_TRIED = 3;
 /** Log odds from which a name needs no number, and by which a later name may trail the first. */
 const NAME = { sure: 3, behind: 8 };
@@ -70,10 +72,7 @@ function weighCard(
 }
 
 /** Null when the catalog no longer has the picture. */
-export async function identifyByArtwork(
-  scene: Scene,
-  finding: Finding,
-): Promise<Identified | null> {
+async function identifyByArtwork(scene: Scene, finding: Finding): Promise<Identified | null> {
   const { picture, family, evidence, comparison } = finding;
   const references = [picture.reference, ...family.twins];
   const ids = new Set(references.map(({ id }) => id));
@@ -141,10 +140,7 @@ async function bestOf(
 }
 
 /** Names a card whose artwork the index lacks by its printed name and number, or its slab's label. */
-export async function identifyByPrint(
-  scene: Scene,
-  guesses: CardGuess[],
-): Promise<Identified | null> {
+async function identifyByPrint(scene: Scene, guesses: CardGuess[]): Promise<Identified | null> {
   const { image, catalog, scope, label } = scene;
   for (const guess of guesses) {
     const names = await readName(image, guess, catalog, scope);
@@ -152,4 +148,17 @@ export async function identifyByPrint(
     if (identified || (names[0]?.logOdds ?? -Infinity) >= NAME.sure) return identified;
   }
   return bestOf(scene, await namesOnLabel(label, catalog, scope), guesses[0]?.pose ?? null);
+}
+
+export async function identify(
+  scene: Scene,
+  finding: Finding | null,
+  guesses: () => CardGuess[],
+): Promise<Identified | null> {
+  const byArtwork = finding && (await identifyByArtwork(scene, finding));
+  if (byArtwork && byArtwork.chance >= SURE_ARTWORK) return byArtwork;
+  const byPrint = await identifyByPrint(scene, guesses());
+  return byArtwork && (byPrint?.chance ?? 0) <= Math.max(DOUBTFUL, byArtwork.chance)
+    ? byArtwork
+    : byPrint;
 }

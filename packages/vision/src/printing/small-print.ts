@@ -4,7 +4,7 @@ import { ANY_DIGIT, type Line } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { Printing, RgbImage } from '../types';
 import { imprintOf, spellingsOf } from './imprint';
-import type { TextPlace } from './layouts';
+import { layoutOf, type TextPlace } from './layouts';
 
 /** The reader says less of faint print than it could, so even a poor fit is worth something. */
 const FAINT_PRINT = 3;
@@ -114,4 +114,14 @@ export class SmallPrint {
     const nothing = { text: '', support: -Infinity, cost: Infinity };
     return this.fitsOf(printing).reduce((a, b) => (b.support > a.support ? b : a), nothing);
   }
+}
+
+/** The number of a card that the catalog lacks, where its frame shows the game. */
+export function numberOfUnknownCard(
+  image: RgbImage,
+  { pose, game }: { pose: Pose; game: string },
+): string | null {
+  const print = new SmallPrint();
+  print.add(readPlace(image, pose, layoutOf(game).numbers[0]));
+  return print.numberSeen(undefined);
 }

@@ -65,7 +65,9 @@ export async function rankTwins(question: TwinQuestion): Promise<TwinRanking | n
     picture ? { reference: twins[at], picture: noSharperThan(picture, pose) } : [],
   );
   if (opened.length === 0) return null;
-  const luma = photo.luma[0].scale === 1 ? photo.luma : [lumaOf(image), ...photo.luma];
+  const { scale } = photo.luma[0];
+  const isEnough = scale === 1 || scale * sizeOf(pose)[1] >= NUMBER_PLACES[0].grain.cardLength;
+  const luma = isEnough ? photo.luma : [lumaOf(image), ...photo.luma];
   const aligned = alignTwins({ ...photo, luma }, pose, opened);
   const fits = new Map(aligned.candidates.map((twin) => [twin, marksFit(aligned.photo, twin)]));
   const { winner, deficits } = finalOf(aligned, fits);
