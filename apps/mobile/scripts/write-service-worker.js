@@ -9,7 +9,7 @@ const isSentry = ({ url }) =>
 void generateSW({
   swDest: 'dist/sw.js',
   globDirectory: 'dist',
-  globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+  globPatterns: ['**/*.{html,js,css,ttf,png,ico,wav,webmanifest}'],
   // Expo puts the fonts under assets/**/node_modules, which Workbox leaves out by default.
   globIgnores: [],
   manifestTransforms: [(entries) => ({ manifest: entries.filter((entry) => !isSentry(entry)) })],

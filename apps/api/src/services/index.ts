@@ -16,7 +16,7 @@ import { Wishlist } from './collection/wishlist';
 import { Blocks } from './community/blocks';
 import { Feed } from './community/feed';
 import { Moderation } from './community/moderation';
-import { AuditTrail } from './console/audit-trail';
+import { AuditTrail } from './audit/audit-trail';
 import { CardFixes } from './console/card-fixes';
 import { CardPage } from './console/card-page';
 import { ConsoleOverview } from './console/overview';

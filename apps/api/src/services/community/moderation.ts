@@ -16,7 +16,7 @@ import { comments, posts, reports, suspensions, users } from '../../db/schema';
 import { found, Refusal } from '../../errors';
 import type { Platform } from '../../platform';
 import type { RateLimit } from '../../platform/rate-limits';
-import type { AuditTrail } from '../console/audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 import type { Media } from '../media/media';
 import { requireMember } from './blocks';
 import type { Feed } from './feed';

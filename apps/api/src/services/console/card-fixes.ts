@@ -14,7 +14,7 @@ import { markCatalogChanged } from '../catalog/revision';
 import { replacePicture } from '../catalog/write/pictures';
 import { removeGradedSale } from '../catalog/write/sales';
 import { photoBytes, refuseUnreadable } from '../media/photo-faults';
-import type { AuditTrail } from './audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 
 type Pin = ParsedRequestOf<typeof pinPrice>['body'];
 

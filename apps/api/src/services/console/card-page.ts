@@ -12,7 +12,7 @@ import type { Database } from '../../db/database';
 import { gradedSales, imports, prices, sourceFiles } from '../../db/schema';
 import type { CardReader } from '../catalog/card-reader';
 import { priceHistory } from '../prices/price-history';
-import type { AuditTrail } from './audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 
 const MAX_SALES_SHOWN = 500;
 

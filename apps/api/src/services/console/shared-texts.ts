@@ -5,7 +5,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { helpAnswers, savedReplies } from '../../db/schema';
 import { found, Refusal } from '../../errors';
-import type { AuditTrail } from './audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 
 const MAX_TEXTS = 500;
 const TABLES = { 'saved-reply': savedReplies, 'help-answer': helpAnswers };

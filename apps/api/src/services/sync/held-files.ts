@@ -9,7 +9,7 @@ import { heldFiles } from '../../db/schema';
 import { newId } from '../../db/schema/columns';
 import { Refusal } from '../../errors';
 import type { Platform } from '../../platform';
-import type { AuditTrail } from '../console/audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 import type { SourceFile } from '../import/find-files';
 import { importFiles } from '../import/import-files';
 import type { ImportRun } from '../import/import-run';

@@ -13,7 +13,7 @@ import { invalidField, Refusal } from '../../errors';
 import type { Jobs } from '../../platform/jobs';
 import type { Users } from '../accounts/users';
 import type { CardReader } from '../catalog/card-reader';
-import type { AuditTrail } from '../console/audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 import { describeCard } from '../console/card-fixes';
 import type { Media, StoredPhoto } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';

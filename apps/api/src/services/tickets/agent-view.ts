@@ -7,7 +7,7 @@ import { tickets, users } from '../../db/schema';
 import { found } from '../../errors';
 import type { Users } from '../accounts/users';
 import type { CardReader } from '../catalog/card-reader';
-import type { AuditTrail } from '../console/audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 import type { Inbox } from './inbox';
 import type { Threads } from './threads';
 import type { TicketRow } from './ticket-row';

@@ -1,7 +1,7 @@
 import type { Platform } from '../../platform';
 import type { Users } from '../accounts/users';
 import type { CardReader } from '../catalog/card-reader';
-import type { AuditTrail } from '../console/audit-trail';
+import type { AuditTrail } from '../audit/audit-trail';
 import type { Media } from '../media/media';
 import type { ScanHistory } from '../scans/scan-history';
 import { AgentMail } from './agent-mail';
