@@ -41,7 +41,14 @@ export async function addCatalog(server: TestServer) {
   const photos = await Promise.all(answers.map((_, at) => plainPhoto(at)));
   const hashes = await Promise.all(photos.map(async (photo) => Bun.hash(await photo.bytes())));
   server.services.scanning.identify = async (bytes) => ({
-    ...{ twinCount: 1, failure: null, seen: NOTHING_SEEN, corners: null, severalCards: false },
+    ...{
+      twinCount: 1,
+      failure: null,
+      seen: NOTHING_SEEN,
+      corners: null,
+      severalCards: false,
+      difference: null,
+    },
     ...answers[hashes.indexOf(Bun.hash(bytes))],
   });
   const [doubtful, blurred, italianSlab] = photos.slice(printings.length);

@@ -20,7 +20,7 @@ import { defineWrite } from '@/lib/outbox';
 import { createAccountStore } from '@/lib/session/account-store';
 import { serverUrl } from '@/lib/server';
 import { followers } from './destinations';
-import { blankRecord, LIST, scanIdOf, type Scanned } from './record';
+import { blankRecord, isSettled, LIST, scanIdOf, type Scanned } from './record';
 import { copyFor, revise, settle } from './revise';
 import { allScanned, saveRecords, scannedOf, updateRecords } from './store';
 import { keptPhoto } from './stored-photos';
@@ -82,7 +82,11 @@ const deletion = defineWrite<{ scan: ScanRecord; deleted: boolean }, unknown>({
       ? call(deleteScan, { params: { id }, query: { undoable: 'true' } })
       : call(restoreScan, { params: { id } }),
   onSent(_, { scan, deleted }) {
+    const record = recordOfScan(scan.id);
     if (deleted) changePages(listScans, (scans) => scans.filter(({ id }) => id !== scan.id));
+    // History took no corrections while the scan was deleted.
+    else if (record && isSettled(record))
+      followers.get('history')?.follow(record, { ...record.copy, chosen: record.chosen });
   },
   onRefused: (error, { deleted }) => deleted && isGone(error),
 });

@@ -1,21 +1,22 @@
-import type { Condition, PricedCard } from '@tcscan/contracts/cards';
+import { conditionSchema, pricedCardSchema } from '@tcscan/contracts/cards';
 import { PLAIN_COPY } from '@tcscan/contracts/copy';
+import { z } from 'zod';
 import { takeAccountEntry } from '@/lib/session/account-store';
 import { LIST, type Scanned } from './record';
 import { newRecord, saveRecords } from './store';
 
 /** A row of the list as release 0.1 stored it, all in one entry and newest first. */
-interface Line {
-  key: string;
-  scanId: string | null;
-  variants: PricedCard[];
-  chosen: PricedCard;
-  condition: Condition;
-  quantity: number;
-  entryId?: string;
-}
+const lineSchema = z.object({
+  key: z.string(),
+  scanId: z.string().nullable(),
+  variants: z.array(pricedCardSchema),
+  chosen: pricedCardSchema,
+  condition: conditionSchema,
+  quantity: z.number(),
+  entryId: z.string().optional(),
+});
 
-const recordOf = ({ key, scanId, condition, ...line }: Line): Scanned => ({
+const recordOf = ({ key, scanId, condition, ...line }: z.infer<typeof lineSchema>): Scanned => ({
   ...newRecord(key, LIST),
   ...line,
   status: 'settled',
@@ -27,7 +28,10 @@ const recordOf = ({ key, scanId, condition, ...line }: Line): Scanned => ({
 });
 
 export function carryOverList(): void {
-  const read = ({ state }: { state: { lines: Line[] } }): Scanned[] =>
-    state.lines.reverse().map(recordOf);
+  const read = ({ state }: { state: { lines: unknown[] } }): Scanned[] =>
+    state.lines
+      .flatMap((line) => lineSchema.safeParse(line).data ?? [])
+      .reverse()
+      .map(recordOf);
   saveRecords(takeAccountEntry('scan-sitting', read) ?? []);
 }

@@ -84,7 +84,7 @@ export function revise(key: string, wanted: Revision, from?: Holder): void {
   const before = scannedOf(key);
   if (!before) return;
   const { chosen: picked, quantity = before.quantity, ...said } = wanted;
-  const corrections = { ...before.corrections, ...differences({}, said) };
+  const corrections = { ...before.corrections, ...differences(from ? before.copy : {}, said) };
   // To name a variant is to say that the card is not some other one.
   if (picked && !from && said.unlistedVariant === undefined) corrections.unlistedVariant = null;
   if (!isSettled(before)) {
@@ -98,7 +98,7 @@ export function revise(key: string, wanted: Revision, from?: Holder): void {
   const changed = { ...before, corrections, quantity, chosen: chosen ?? before.chosen };
   const copy = copyFor(card, changed);
   const record = withCopy({ ...changed, variants: samePrinting ? before.variants : [] }, copy);
-  saveRecords([record]);
+  if (!isSame(before, record)) saveRecords([record]);
   const revision: Revision = {
     ...differences({ ...before.copy, quantity: before.quantity }, { ...copy, quantity }),
     ...(chosen && { chosen: record.chosen }),

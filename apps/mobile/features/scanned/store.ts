@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { z } from 'zod';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { UserError } from '@/lib/errors';
@@ -28,11 +29,16 @@ export const scannedOf = (key: string): Scanned | undefined =>
 const outlastsRestart = (record: Scanned): boolean =>
   isListed(record) || (isCounted(record) && !record.lotConfirmed);
 
+/** What no screen could do without. A whole schema would slow the start with a long list. */
+const essentials = z.object({
+  key: z.string(),
+  destination: z.object({ kind: z.string() }),
+  chosen: z.object({ card: z.object({ id: z.string() }), prices: z.array(z.unknown()) }).nullable(),
+});
+
 function read(stored: Scanned): Scanned {
-  const record = { ...blankRecord(stored.key, stored.destination), ...stored };
-  // Throws on a record that no screen could show.
-  tallyOf([record].filter(isListed));
-  return record;
+  essentials.parse(stored);
+  return { ...blankRecord(stored.key, stored.destination), ...stored };
 }
 
 const store = openAccountFolder('scanned', read, (stored) =>

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { openAccountFolder } from '@/lib/session/account-store';
 import { kinds, loadWrites, put, replyTo, useOutbox, type Kind } from './queue';
@@ -7,12 +8,12 @@ import type { PendingWrite, WriteRules } from './types';
 export { cancelWrite, outdate, retryWrite, sendNow, useOutbox } from './queue';
 export type { Attempt, PendingWrite } from './types';
 
-interface StoredWrite<Job> {
-  key: string;
-  job: Job;
-  queuedAt: number;
-  refusal?: string;
-}
+const envelopeSchema = z.object({
+  key: z.string(),
+  queuedAt: z.number(),
+  refusal: z.string().optional(),
+});
+type StoredWrite<Job> = z.infer<typeof envelopeSchema> & { job: Job };
 
 export interface Write<Job, Reply> {
   /** Stores the job and sends it when it can. With the key of a waiting write, it replaces that. */
@@ -52,9 +53,9 @@ export function defineWrite<Job, Reply>(rules: WriteRules<Job, Reply>): Write<Jo
     queuedAt,
     ...(state === 'refused' && { refusal: reason ?? undefined }),
   });
-  const store = openAccountFolder(`outbox:${name}:1`, toPending, (stored) =>
-    loadWrites(name, stored),
-  );
+  const read = (stored: StoredWrite<Job>): PendingWrite<Job> =>
+    toPending({ ...stored, ...envelopeSchema.parse(stored) });
+  const store = openAccountFolder(`outbox:${name}:1`, read, (stored) => loadWrites(name, stored));
   kinds.set(name, {
     ...(rules as unknown as Kind),
     store: (key, write) => store(key, write && toStored(write)),

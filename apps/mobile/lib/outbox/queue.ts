@@ -158,6 +158,7 @@ async function attempt(write: PendingWrite, kind: Kind): Promise<void> {
   // It was cancelled, or its account was closed.
   if (signal.aborted) return;
   sending.delete(key);
+  queueMicrotask(sendNext);
   const replaced = writeOf(key)?.job !== job;
   const answered = 'reply' in outcome || !(outcome.error as ApiError | null)?.transient;
   if (answered) {
@@ -167,11 +168,14 @@ async function attempt(write: PendingWrite, kind: Kind): Promise<void> {
   if (replaced) show(key, { state: 'waiting' });
   else if ('error' in outcome) fail(write, kind, outcome.error);
   else {
-    kind.onSent?.(outcome.reply as never, job as never, key);
-    takeWaiter(key)?.resolve(outcome.reply);
-    remove(write);
+    // The write is done, whatever showing it may throw.
+    try {
+      kind.onSent?.(outcome.reply as never, job as never, key);
+    } finally {
+      takeWaiter(key)?.resolve(outcome.reply);
+      remove(write);
+    }
   }
-  sendNext();
 }
 
 function sendNext(): void {

@@ -1,0 +1,22 @@
+// The app's state, without its screens: what phone.ts bundles and starts.
+export { onlineManager } from '@tanstack/react-query';
+export * as cached from '@/features/collection/cached-entries';
+export * as collection from '@/features/collection/edits';
+export { editWrite } from '@/features/collection/edit-queue';
+export * as entryChanges from '@/features/collection/entry-changes';
+import '@/features/collection/release-copy';
+export { knownCard, knownCards } from '@/features/cards/known-cards';
+export * as scanned from '@/features/scanned';
+export { isListed } from '@/features/scanned/record';
+export { useDrafts } from '@/features/support/drafts';
+export { supportOutbox } from '@/features/support/support-outbox';
+export * as draft from '@/features/vendor/deals/draft';
+export * as deals from '@/features/vendor/deals/drafts';
+export * as lots from '@/features/vendor/lots/lot-queue';
+export * as vendor from '@/features/vendor/new-records';
+export { useVendorSelection } from '@/features/vendor/selection';
+export { api, keyOf, queryClient } from '@/lib/api';
+export { onFailure } from '@/lib/failures';
+export * as outbox from '@/lib/outbox';
+export { saved } from '@/lib/session/account-store';
+export * as session from '@/lib/session/session';
