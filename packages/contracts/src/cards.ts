@@ -81,18 +81,3 @@ export const pricedCardSchema = z.object({ card: cardSchema, ...currentPricesSha
 export type PricedCard = z.infer<typeof pricedCardSchema>;
 
 export type MarketPrice = Pick<PricePoint, 'condition' | 'market'>;
-
-export interface Valuation {
-  market: number | null;
-  /** The condition has no price, so the Near Mint price stands in. */
-  estimated: boolean;
-}
-
-/** What a raw card counts for in a lot or a total. */
-export function valueAt(prices: MarketPrice[], condition: Condition): Valuation {
-  const marketAt = (wanted: Condition): number | null =>
-    prices.find((price) => price.condition === wanted)?.market ?? null;
-  const exact = marketAt(condition);
-  const market = exact ?? marketAt('NM');
-  return { market, estimated: exact === null && market !== null };
-}

@@ -8,6 +8,7 @@ import { messageOf } from '@/lib/errors';
 import { onFailure } from '@/lib/failures';
 import { TAB_BAR } from '@/lib/layout';
 import { Button } from './Button';
+import { forgetLastTap } from './double-tap';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { presentToast, Toaster } from './toaster';
@@ -51,6 +52,7 @@ export function showToast(message: string, { undo, failed }: ToastOptions = {}):
 }
 
 export function showError(error: unknown): void {
+  forgetLastTap();
   showToast(messageOf(error), { failed: true });
 }
 

@@ -8,6 +8,7 @@ import { useSupportSync } from '@/features/support/unread';
 // These define writes, which an earlier run may have left waiting.
 import '@/features/vendor/deals/drafts';
 import '@/features/vendor/new-records';
+import '@/features/wishlist/useWishlistActions';
 import { queryClient, useApiQuery } from '@/lib/api';
 import { useRatesRefresh } from '@/lib/money';
 import { setUser, useSession } from '@/lib/session/session';

@@ -1,4 +1,4 @@
-import { valueAt } from '@tcscan/contracts/cards';
+import { valueOf } from '@tcscan/contracts/valuation';
 import { listWishlist, setTargetPrice, type WishlistItem } from '@tcscan/contracts/wishlist';
 import type { ReactElement } from 'react';
 import { Button, FormAmountField, FormError, Sheet, useZodForm } from '@/components/ui';
@@ -26,7 +26,7 @@ export function TargetSheet({ wish, onClose }: TargetSheetProps): ReactElement {
       dirty={form.formState.isDirty}
       footer={<Button label="Save" loading={setTarget.isPending} onPress={save} />}
     >
-      <CardRow card={wish.card} detail="NM" price={valueAt(wish.prices, 'NM').market} />
+      <CardRow card={wish.card} detail="NM" price={valueOf(wish).market} />
       <FormAmountField
         control={form.control}
         name="targetPrice"

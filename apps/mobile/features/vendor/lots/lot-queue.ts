@@ -68,7 +68,8 @@ const lotWrite = defineWrite<LotEdit, LotItem | null>({
   onRefused(error, { kind, itemId, onlyIfOpen }) {
     outdate(getLot);
     const gone = error instanceof ApiError && error.code === 'not_found';
-    const record = scannedOf(itemId);
+    // Release 0.1 did not note in a record which lot it went into.
+    const record = onlyIfOpen === undefined ? undefined : scannedOf(itemId);
     // A correction is of no concern to a lot that never took the card.
     if (kind !== 'add')
       return (gone && (kind === 'remove' || onlyIfOpen)) || record?.lotId === null;
@@ -84,6 +85,12 @@ const lotWrite = defineWrite<LotEdit, LotItem | null>({
 export function lotOf(id: string): Lot | undefined {
   const lot = queryClient.getQueryData<Lot>(keyOf(getLot, lotRequest(id)));
   return lot && withEdits(lot, lotWrite.jobs());
+}
+
+function lotHolding(itemId: string): string | undefined {
+  return queryClient
+    .getQueriesData<Lot>({ queryKey: [getLot.path] })
+    .find(([, lot]) => lot && lotOf(lot.id)?.items.some(({ id }) => id === itemId))?.[1]?.id;
 }
 
 export function addToLot(lotId: string, record: Settled, onlyIfOpen = true): void {
@@ -116,7 +123,9 @@ defineDestination('lot', {
 });
 
 followers.set('lot', {
-  follow({ key: itemId, lotId, chosen: priced }, { chosen, quantity: _, ...copy }) {
+  follow(record, { chosen, quantity: _, ...copy }) {
+    const { key: itemId, chosen: priced } = record;
+    const lotId = record.lotId ?? (record.scanId && lotHolding(itemId));
     const lot = lotId ? lotOf(lotId) : undefined;
     const line = { ...copy, ...chosen, ...(copy.slab && { slabValue: priced.slabValue }) };
     if (!lotId || (lot && !isUndecided(lot)) || Object.keys(line).length === 0) return;

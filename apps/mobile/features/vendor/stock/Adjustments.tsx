@@ -1,8 +1,5 @@
 import {
-  adjustStock,
-  getStockTotals,
   listAdjustments,
-  listStock,
   MAX_ADJUSTMENT,
   newAdjustmentSchema,
   type StockItem,
@@ -21,8 +18,9 @@ import {
 } from '@/components/ui';
 import { CardRow, showCardDetail } from '@/features/cards/CardRow';
 import { cardAsHeld, stateOf } from '@/features/cards/describe-copy';
-import { useApiMutation, usePagedQuery } from '@/lib/api';
+import { usePagedQuery } from '@/lib/api';
 import { formatDate } from '@/lib/format';
+import { saveAdjustment } from '../new-records';
 import { FormSheet, RowAmount } from '../parts';
 import { StockRow } from './StockList';
 
@@ -46,21 +44,12 @@ export function AdjustSheet({
   onClose: () => void;
 }): ReactElement {
   const form = useZodForm(formFor(item), { count: item.quantity, reason: '' });
-  const adjust = useApiMutation(adjustStock, {
-    invalidates: [listStock, getStockTotals, listAdjustments],
-    quiet: true,
-  });
   return (
     <FormSheet
       title="Adjust stock"
       action="Save"
       form={form}
-      save={({ count, reason }) =>
-        adjust.mutateAsync({
-          params: { id: item.id },
-          body: { change: count - item.quantity, reason },
-        })
-      }
+      save={({ count, reason }) => saveAdjustment(item, { change: count - item.quantity, reason })}
       onClose={onClose}
     >
       <StockRow
