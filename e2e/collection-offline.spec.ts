@@ -10,6 +10,7 @@ import {
   pickCard,
   rowOf,
   setQuantity,
+  storedOn,
   totalOf,
 } from './support/collection';
 
@@ -116,7 +117,7 @@ test('signing out warns of unsent edits, and the next account sees nothing of th
   await setQuantity(page, tenDollar, 7);
   await page.getByRole('tab', { name: 'More' }).click();
   await button(page, 'Sign out').click();
-  await expect(page.getByText('1 collection edit could not be sent yet.')).toBeVisible();
+  await expect(page.getByText('1 change could not be sent yet.')).toBeVisible();
   await button(page, 'Sign out anyway').click();
   await expect(page).toHaveURL('/sign-in');
   await page.unroute(API);
@@ -124,5 +125,5 @@ test('signing out warns of unsent edits, and the next account sees nothing of th
   await signInByMail(page, freshEmail());
   await page.getByRole('tab', { name: 'Collection' }).click();
   await expect(page.getByText('Scan your first card')).toBeVisible();
-  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(account.user.id);
+  expect(await storedOn(page)).not.toContain(account.user.id);
 });

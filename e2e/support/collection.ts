@@ -52,3 +52,8 @@ export async function createBinderNamed(page: Page, name: string): Promise<void>
   await expect(page.getByLabel('Binder name')).toBeHidden();
   await button(page, 'Close').click();
 }
+
+/** The keys and values of the site's local storage and IndexedDB, as text. */
+export async function storedOn(page: Page): Promise<string> {
+  return JSON.stringify((await page.context().storageState({ indexedDB: true })).origins);
+}

@@ -25,6 +25,6 @@ test('a second tap within 400 ms does nothing, also on a button that has taken t
 test('each tap on a stepper counts', () => {
   const onChange = jest.fn();
   render(<Stepper label="quantity" value={1} max={9} onChange={onChange} />);
-  for (const afterMs of [1000, 100, 100]) tap(/increase|more|add/i, afterMs);
+  for (const afterMs of [1000, 100, 100]) tap('Increase quantity', afterMs);
   expect(onChange).toHaveBeenCalledTimes(3);
 });

@@ -47,7 +47,7 @@ async function upgradedPhone() {
 test('what release 0.1 left on a device opens whole, offline too, and is sent', async () => {
   const { phone, user, lotId, moth, fox, brinewisp, brinewispFoil } = await upgradedPhone();
   phone.link = 'down';
-  for (const _start of ['first', 'second']) {
+  for (let starts = 0; starts < 2; starts++) {
     await phone.restart();
     const { scanned, useDrafts, knownCard } = phone.app;
     expect(phone.list).toMatchObject([
