@@ -149,25 +149,25 @@ function mirroredLamp(card: Box, strength: number, random: Random): string {
   const gloom = gradient(
     'radial',
     [
-      [0.15, '#000000', 0],
-      [0.55, '#000000', strength * 0.75],
+      [0.1, '#000000', 0],
+      [0.45, '#000000', strength * 0.8],
       [1, '#000000', strength * 0.95],
     ],
     (fill) => disc(x, y, 90, fill),
   );
-  const rainbows = times(9, () =>
+  const rainbows = times(16, () =>
     glow(
       x + random.around(28),
       y + random.around(34),
-      random.between(12, 26),
+      random.between(10, 22),
       random.pick(RAINBOW),
-      strength * 0.7,
+      strength,
     ),
   );
   const lamp = [
     glow(x, y, 40, WHITE, strength),
     glow(x, y, 16, WHITE, 1),
-    disc(x, y, 7 * strength, WHITE),
+    glow(x, y, 22, WHITE, 1), disc(x, y, 8 * strength, WHITE),
   ];
   return clipped('mirror', panel(card, 3, WHITE), rainbows, gloom, lamp);
 }

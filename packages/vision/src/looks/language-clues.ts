@@ -15,9 +15,9 @@ const SPELLINGS = Object.entries(PHRASES).map(([language, text]) => ({
   spelling: new Spelling(text),
 }));
 const RANDOM_LETTERS = new Spelling('');
-/** The share of words that are names, loans or misread, and could stand on a card in any language. */
-const STRAY_WORDS = 0.1;
-
+/** The shares of words that are names or loans, and that are misread: they fit any language. */
+const BORROWED = 0.05;
+const MISREAD = 0.3;
 /** These share many more words than our few phrases show. */
 const SIBLINGS: Record<string, string> = { es: 'pt', pt: 'es' };
 const SHARED_WORDS = 0.15;
@@ -29,7 +29,7 @@ export function clueOfWord(word: Word): Clue {
   const anyLanguage = [...chances.values()].reduce((sum, chance) => sum + chance / chances.size, 0);
   // Another script, misread, comes out as random letters.
   const noise = RANDOM_LETTERS.chanceOf(word);
-  const stray = (STRAY_WORDS * (anyLanguage + noise)) / 2;
+  const stray = BORROWED * anyLanguage + MISREAD * noise;
   const otherScript = Math.min(noise, Math.max(...chances.values())) + stray;
   return Object.fromEntries(
     [...chances].map(([language, chance]) => {

@@ -5,6 +5,8 @@ export const LETTERS = ALPHABET.flatMap((char, at) => (/[a-z]/.test(char) ? [at]
 /** Digits and signs are alike in every language, and only part words. */
 const SIGNS = ALPHABET.flatMap((char, at) => (at === BLANK || /\p{L}/u.test(char) ? [] : [at]));
 
+/** Letters that run into digits or another script are that script, misread. */
+const WORD = /(?<![a-z\d#/あ字한])[a-z]{2,}(?![a-z\d#/あ字한])/g;
 const LEAST_CHANCE = 0.01;
 const MOST_READINGS = 4;
 /** The mean chance of a word's likeliest letters, under which it is noise or artwork. */
@@ -38,7 +40,7 @@ function frameAt(chances: Float32Array, start: number): Frame {
 export function wordsOf(line: Line): Word[] {
   const frameOf = (glyph: number): number => Math.floor(line.glyphs[glyph].at * line.frames);
   // One glyph is one UTF-16 unit, so a place in the text is a place among the glyphs.
-  return [...line.text.matchAll(/[a-z]{2,}/g)].flatMap(({ 0: text, index }) => {
+  return [...line.text.matchAll(WORD)].flatMap(({ 0: text, index }) => {
     const end = index + text.length;
     const sureness = line.glyphs.slice(index, end).reduce((sum, { chance }) => sum + chance, 0);
     if (sureness < LEGIBLE * text.length) return [];

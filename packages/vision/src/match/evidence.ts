@@ -4,6 +4,7 @@ import { weightedMean } from '../image/linear';
 import type { Pose } from '../image/pose';
 import { inView } from './align';
 import { colourAgreement } from './colour';
+import { mirrorsLamp } from './glare';
 import type { Likeness } from './likeness';
 import { FINE } from './template';
 
@@ -39,6 +40,8 @@ export const NEAR_BLANK = 8;
 const DOUBT_BLOCKS = 4;
 /** A logistic regression on photos with and without their card in the index. */
 const LOG_ODDS = fitted.artwork;
+/** Between what the right card and its nearest rivals reach, so it speaks for neither. */
+const UNKNOWN_COLOUR = 0.45;
 /** Low enough for a foil in another language. */
 const SAME_FRAME = 0.5;
 /** More than a reprint in the game's next frame reaches. */
@@ -56,13 +59,14 @@ export function compare(likeness: Likeness, photo: Layers, pose: Pose): Comparis
       inView(photo, pose, FINE.u[block], FINE.v[block]) ? detail : 0,
     );
   const agreement = shades.map((shade, block) => (shade + edges[block]) / 2);
+  const colour = colourAgreement(thumbnail, photo, pose);
   const rest = seen.map((weight, block) => weight * (1 - share[block]));
   return {
     agreement,
     artwork: seen.map((weight, block) => weight * share[block]),
     rest,
     frame: weightedMean(agreement, rest),
-    colour: colourAgreement(thumbnail, photo, pose),
+    colour: colour < UNKNOWN_COLOUR && mirrorsLamp(photo, pose) ? UNKNOWN_COLOUR : colour,
   };
 }
 

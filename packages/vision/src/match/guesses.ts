@@ -84,6 +84,11 @@ function posesOf(outlines: Outline[]): Pose[] {
   return outlines.map(({ pose }) => pose);
 }
 
+/** Where a glaring card may be. Its black border often vanishes in the dark around it. */
+export function glaringPoses(outlined: Pose[]): Pose[] {
+  return [...outlined.flatMap(resized), ...outlined.map(upsideDown)];
+}
+
 /** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
 export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round> {
   const whole = framed(photo, 1, photo.width > photo.height);

@@ -1,5 +1,7 @@
 import type { Layers } from '../image/layers';
 import {
+  boxPose,
+  compose,
   contains,
   cornersOf,
   distance,
@@ -15,7 +17,8 @@ import type { Outlines } from '../outline/outlines';
 import type { Corners, SearchScope } from '../types';
 import { compare, type Comparison, type Evidence, hasSameFrame, weigh } from './evidence';
 import { type Family, findFamily } from './family';
-import { guessPoses, type Round } from './guesses';
+import { evenlyLit, mirrorsLamp } from './glare';
+import { glaringPoses, guessPoses, type Round } from './guesses';
 import { Likeness } from './likeness';
 
 export interface Finding {
@@ -34,6 +37,9 @@ const CERTAIN = 0.97;
 const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
 const GIVEN_TRIES = 4;
+const GLARE_OUTLINES = 4;
+const GLARE_TRIES = 4;
+const STRETCHES = [1.1, 0.9];
 /** Below these, a lead is not worth the next, dearer step. */
 const FITS_A_FRAME = 0.22;
 const WORTH_WEIGHING = 0.05;
@@ -65,7 +71,7 @@ export class Search {
   bestFrame: { pose: Pose; game: string; fit: number } | null = null;
   private best: Finding | null = null;
   private readonly tried = new Map<number, Corners[]>();
-  private readonly lookedUp: Corners[] = [];
+  private lookedUp: Corners[] = [];
   private readonly relatives = new Map<number, Family>();
 
   constructor(
@@ -79,18 +85,45 @@ export class Search {
     const rounds: Iterable<Round> = given
       ? [{ poses: given, tries: GIVEN_TRIES }]
       : guessPoses(this.photo, outlines);
-    for (const { poses, tries, longShots } of rounds) {
-      const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
-      const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
-      for (let left = tries; left > 0 && leads.length > 0;) {
-        const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
-        if (!this.isOpen(lead.pose) || this.wasTried(lead)) continue;
-        left--;
-        leads.push(...this.follow(lead));
-        if (this.isCertain() && contains(this.best!.pose, middleOf(this.photo))) return this.best;
-      }
-    }
+    for (const round of rounds) if (this.settles(round, this.photo)) return this.best;
+    if (!this.isCertain()) this.lookPastGlare(given ?? outlines.thorough.map(({ pose }) => pose));
+    if (!this.isCertain()) this.realign();
     return this.best;
+  }
+
+  /** Follows a round's best leads, looked up in `view`. True when the search can end. */
+  private settles({ poses, tries, longShots }: Round, view: Layers): boolean {
+    const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
+    const leads = poses.flatMap((pose) => this.lookUp(view, pose, stride));
+    for (let left = tries; left > 0 && leads.length > 0;) {
+      const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
+      if (!this.isOpen(lead.pose) || this.wasTried(lead)) continue;
+      left--;
+      const corrected = this.follow(lead);
+      if (corrected) leads.push(...this.lookUp(view, corrected, 1));
+      if (this.isCertain() && contains(this.best!.pose, middleOf(this.photo))) return true;
+    }
+    return false;
+  }
+
+  /** A lamp and its rainbows mislead the look-up, though not the comparison that follows it. */
+  private lookPastGlare(outlined: Pose[]): void {
+    const glaring = outlined.slice(0, GLARE_OUTLINES).filter((pose) => mirrorsLamp(this.photo, pose));
+    if (glaring.length === 0) return;
+    this.lookedUp = [];
+    this.settles({ poses: glaringPoses(glaring), tries: GLARE_TRIES }, evenlyLit(this.photo, glaring[0]));
+  }
+
+  /** Where a card's lower edge is lost in the dark, its text may have settled a line or two off. */
+  private realign(): void {
+    const { best } = this;
+    if (!best || best.comparison.frame >= best.evidence.artwork) return;
+    const likeness = new Likeness(best.picture.thumbnail);
+    for (const stretch of STRETCHES) {
+      const start = compose(best.pose, boxPose(0, 0, 1, stretch));
+      const { pose } = likeness.approach(this.photo, start);
+      this.examine(best.picture, likeness, likeness.settle(this.photo, pose).pose);
+    }
   }
 
   private isCertain(): boolean {
@@ -103,12 +136,12 @@ export class Search {
     return !this.isCertain() || upstages(this.photo, pose, this.best!.pose);
   }
 
-  private lookUp(pose: Pose, stride: number): Lead[] {
+  private lookUp(view: Layers, pose: Pose, stride: number): Lead[] {
     if (!this.isOpen(pose)) return [];
     const corners = cornersOf(pose);
     if (this.lookedUp.some((other) => isNear(corners, other, SAME_GUESS))) return [];
     if (stride === 1) this.lookedUp.push(corners);
-    const signature = this.index.projection!.sign(this.photo, pose);
+    const signature = this.index.projection!.sign(view, pose);
     return this.index.table
       .search(signature, this.scope, HITS_PER_GUESS, stride)
       .map((hit) => ({ ...hit, pose }));
@@ -119,14 +152,14 @@ export class Search {
   }
 
   /** Even a wrong card with the right frame corrects the outline, which gives better leads. */
-  private follow(lead: Lead): Lead[] {
+  private follow(lead: Lead): Pose | null {
     const picture = this.index.picture(lead.id);
-    if (!picture) return [];
+    if (!picture) return null;
     const likeness = new Likeness(picture.thumbnail);
     const { pose, fit } = likeness.approach(this.photo, lead.pose);
     const earlier = this.tried.get(lead.id) ?? [];
     this.tried.set(lead.id, [...earlier, cornersOf(lead.pose), cornersOf(pose)]);
-    if (!(fit >= FITS_A_FRAME)) return [];
+    if (!(fit >= FITS_A_FRAME)) return null;
     const settled = likeness.settle(this.photo, pose).pose;
     if (fit > (this.bestFrame?.fit ?? 0)) {
       this.bestFrame = {
@@ -136,7 +169,7 @@ export class Search {
       };
     }
     this.examine(picture, likeness, settled);
-    return this.lookUp(pose, 1);
+    return pose;
   }
 
   private examine(picture: Picture, likeness: Likeness, pose: Pose): void {
