@@ -1,13 +1,12 @@
 import { clipped, disc, gradient, moved, panel, shape, star, tag } from '../art/svg';
 import type { Box, Drawing, Stop } from '../art/svg';
-import { cycle, seededRandom, times } from '../random';
+import { cycle, times } from '../random';
 
 export const RAINBOW = ['#ff5a7a', '#ffd84d', '#58f0a0', '#4fc3ff', '#b67aff'];
-const PATTERN_STEP = 46;
+const PATTERN_STEP = 84;
 
 /** Bare foil mirrors the room, so it is darker than paper, with bands of colour and a pattern. */
 export function drawFoil(area: Box, darkening: number): Drawing {
-  const random = seededRandom('foil');
   const bands = times(9, (band): Stop => [band / 8, cycle(RAINBOW, band), band % 2 ? 0.3 : 0.08]);
   const columns = Math.ceil(area.width / PATTERN_STEP) + 1;
   const pattern = times(columns * Math.ceil(area.height / PATTERN_STEP), (at) => {
@@ -15,7 +14,7 @@ export function drawFoil(area: Box, darkening: number): Drawing {
     const x = area.x + ((at % columns) + (row % 2) / 2) * PATTERN_STEP;
     return moved(
       `translate(${x} ${area.y + (row + 0.5) * PATTERN_STEP})`,
-      at % 3 ? shape(star(5, 17, 9), '#ffffff') : disc(0, 0, 13, '#ffffff'),
+      at % 3 ? shape(star(5, 36, 22), '#ffffff') : disc(0, 0, 26, '#ffffff'),
     );
   });
   return clipped(
@@ -23,6 +22,6 @@ export function drawFoil(area: Box, darkening: number): Drawing {
     panel(area, 0, '#000000'),
     panel(area, 0, '#10121c', { 'fill-opacity': darkening }),
     gradient('across', bands, (fill) => panel(area, 0, fill)),
-    tag('g', { 'fill-opacity': random.between(0.14, 0.18) }, pattern),
+    tag('g', { 'fill-opacity': 0.28 }, pattern),
   );
 }

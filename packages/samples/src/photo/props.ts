@@ -167,7 +167,8 @@ function mirroredLamp(card: Box, strength: number, random: Random): string {
   const lamp = [
     glow(x, y, 40, WHITE, strength),
     glow(x, y, 16, WHITE, 1),
-    glow(x, y, 22, WHITE, 1), disc(x, y, 8 * strength, WHITE),
+    glow(x, y, 22, WHITE, 1),
+    disc(x, y, 8 * strength, WHITE),
   ];
   return clipped('mirror', panel(card, 3, WHITE), rainbows, gloom, lamp);
 }

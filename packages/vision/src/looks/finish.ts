@@ -45,7 +45,8 @@ function isReverseHolo(card: CardInPhoto): boolean {
 /** Since 2014 a star stands between set code and language on a foil, and a dot on the others. */
 function magicSign({ printing, numberLines }: CardInPhoto): Finish | null {
   for (const line of printing.setCode ? numberLines : []) {
-    const [star, dot] = ['★', '•'].map((sign) => line.support(printing.setCode + sign));
+    const [star, ...dots] = [...'★•.-'].map((sign) => line.support(printing.setCode + sign));
+    const dot = Math.max(...dots);
     if (Math.max(star, dot) >= SURE_LINE && Math.abs(star - dot) >= SURE_SIGN)
       return star > dot ? 'foil' : 'normal';
   }

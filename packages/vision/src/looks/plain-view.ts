@@ -4,7 +4,7 @@ import type { Point, Pose } from '../image/pose';
 import { inView } from '../match/align';
 import { poseOfBox } from '../reading/rectify';
 
-const STEPS = 16;
+const STEPS = 128;
 const BORDER = 0.04;
 /** In the units of the photo's colour planes, and as a ratio of brightness. */
 const OTHER_COLOUR = 12;

@@ -20,6 +20,8 @@ const UNMISTAKABLE = 0.68;
 /** Card sizes for the last resort, where 1 just fits the photo. */
 const OVERFLOWING = [1.3, 1.14, 1];
 const FITTING = [0.88, 0.77, 0.67, 0.59];
+/** From the inside of a border that is deeper at the foot to the card's edge. */
+const AROUND_FRAME = boxPose(-0.05, -0.04, 1.1, 1.12);
 const MISSHAPEN = 0.07;
 
 function bothWaysUp(poses: Pose[]): Pose[] {
@@ -86,7 +88,7 @@ function posesOf(outlines: Outline[]): Pose[] {
 
 /** Where a glaring card may be. Its black border often vanishes in the dark around it. */
 export function glaringPoses(outlined: Pose[]): Pose[] {
-  return [...outlined.flatMap(resized), ...outlined.map(upsideDown)];
+  return bothWaysUp(outlined).flatMap((pose) => [pose, compose(pose, AROUND_FRAME)]);
 }
 
 /** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */

@@ -38,7 +38,7 @@ const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
 const GIVEN_TRIES = 4;
 const GLARE_OUTLINES = 4;
-const GLARE_TRIES = 4;
+const GLARE_TRIES = 12;
 const STRETCHES = [1.1, 0.9];
 /** Below these, a lead is not worth the next, dearer step. */
 const FITS_A_FRAME = 0.22;
@@ -108,10 +108,15 @@ export class Search {
 
   /** A lamp and its rainbows mislead the look-up, though not the comparison that follows it. */
   private lookPastGlare(outlined: Pose[]): void {
-    const glaring = outlined.slice(0, GLARE_OUTLINES).filter((pose) => mirrorsLamp(this.photo, pose));
+    const glaring = outlined
+      .slice(0, GLARE_OUTLINES)
+      .filter((pose) => mirrorsLamp(this.photo, pose));
     if (glaring.length === 0) return;
     this.lookedUp = [];
-    this.settles({ poses: glaringPoses(glaring), tries: GLARE_TRIES }, evenlyLit(this.photo, glaring[0]));
+    this.settles(
+      { poses: glaringPoses(glaring), tries: GLARE_TRIES },
+      evenlyLit(this.photo, glaring[0]),
+    );
   }
 
   /** Where a card's lower edge is lost in the dark, its text may have settled a line or two off. */
