@@ -34,7 +34,7 @@ test('the list is corrected, sorted, searched, grouped and exported, and joins t
   const details = page.getByRole('dialog', { name: 'Scanned card', exact: true });
   const rowsOf = (printing) => button(list, new RegExp(`^${printing.name}`));
   const isAbove = async (upper, lower) =>
-    (await rowsOf(upper).first().boundingBox()).y < (await rowsOf(lower).first().boundingBox()).y;
+    (await rowsOf(upper).first().boundingBox())?.y < (await rowsOf(lower).first().boundingBox())?.y;
   await expect(rowsOf(tenDollar)).toHaveCount(2);
   await expectAccessible(page);
 
@@ -134,8 +134,9 @@ test('history pages, settles and corrects scans, and clears one or all with thei
     'No card chosen',
     nmOnly.name,
   ]);
-  await expectAccessible(page);
-  await button(page, 'No card chosen').click();
+  await page.unrouteAll();
+ await expectAccessible(page);
+ await button(page, 'No card chosen').click();
   await candidatesOn(page).first().click();
   await expect(button(page, `Delete scan of ${identicalTwin.name}`)).toBeVisible();
 

@@ -20,6 +20,9 @@ const LINKS = [
   { from: 0, first: 24_000, second: 0 },
 ] as const;
 
+/** An answer from a lean photo that is less likely than this may change with more detail. */
+const SURE = 0.9;
+
 /** A decoded picture takes about 20 MB, so only a few may wait for their answers. */
 const MOST_HELD = 3;
 
@@ -50,7 +53,7 @@ async function photoWithin(bitmap: Bitmap, crop: Crop, bytes: number): Promise<P
 }
 
 function needsDetail({ candidates, seen: { slab } }: ScanReply): boolean {
-  return verdictOf(candidates) !== 'direct' || (slab !== null && !(slab.grade && slab.cert));
+  return (candidates[0]?.confidence ?? 0) < SURE || (slab !== null && !(slab.grade && slab.cert));
 }
 
 export interface PreparedScan extends Pick<PhotoToScan, 'photo' | 'retake'> {
