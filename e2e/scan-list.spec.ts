@@ -135,8 +135,8 @@ test('history pages, settles and corrects scans, and clears one or all with thei
     nmOnly.name,
   ]);
   await page.unrouteAll();
- await expectAccessible(page);
- await button(page, 'No card chosen').click();
+  await expectAccessible(page);
+  await button(page, 'No card chosen').click();
   await candidatesOn(page).first().click();
   await expect(button(page, `Delete scan of ${identicalTwin.name}`)).toBeVisible();
 

@@ -131,7 +131,10 @@ test('a photo is sized for the link, and a sharper or smaller one belongs to the
 
   await test.step('20 seconds without progress bring a smaller photo', async () => {
     await page.evaluate(() => void (window.stalled = false));
-    await page.clock.fastForward(20_000);
+    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
+    await expect(page.getByText('The server took too long')).toBeVisible();
+    await button(page, 'Retry').click();
+    await page.clock.resume();
     await expect(priceOn(page)).toHaveText('$7.00');
     const [, , stalled, smaller] = await uploads();
     expect(smaller.bytes).toBeLessThan(stalled.bytes / 1.5);

@@ -18,7 +18,10 @@ function replaceCameraPicture() {
   const canvas = document.createElement('canvas');
   const paint = () =>
     window.heldPicture && canvas.getContext('2d').drawImage(window.heldPicture, 0, 0);
-  window.refreshCamera = async () => {
+  let lastRefresh = Promise.resolve();
+  // In turn, so that an earlier picture cannot arrive after a later one.
+  window.refreshCamera = () => (lastRefresh = lastRefresh.then(refresh));
+  const refresh = async () => {
     const bytes = Uint8Array.from(atob(await window.cameraPicture()), (char) => char.charCodeAt(0));
     window.heldPicture = await createImageBitmap(new Blob([bytes]));
     Object.assign(canvas, { width: window.heldPicture.width, height: window.heldPicture.height });

@@ -74,7 +74,13 @@ export function WaitingNotice({ record }: { record: Scanned }): ReactElement {
   return (
     <Notice
       record={record}
-      title={sending ? 'Sending…' : online ? 'Not sent yet' : "You're offline"}
+      title={
+        sending
+          ? `Sending… ${Math.round(upload.progress * 100)}%`
+          : online
+            ? 'Not sent yet'
+            : "You're offline"
+      }
       message={
         online
           ? `${upload?.reason ?? ''} ${kept}.`.trim()
@@ -85,7 +91,7 @@ export function WaitingNotice({ record }: { record: Scanned }): ReactElement {
         compact
         label="Retry"
         className="grow"
-        loading={sending}
+
         onPress={() => retryPhoto(record.key)}
       />
       <DiscardButton record={record} />

@@ -24,7 +24,6 @@ import { checkRoom, forgetRecord, newRecord, saveRecords, scannedOf, updateRecor
 import { forgetPhoto, keepPhoto, keptPhoto } from './stored-photos';
 
 export const MAX_UNSENT_PHOTOS = 500;
-const MAX_RETAKES = 2;
 
 export interface ScanSettings {
   destination: Destination;
@@ -45,7 +44,7 @@ export interface PhotoToScan extends ScanSettings {
   photo: Photo;
   /** The frame leaves no record unless it shows a card other than the printing `inView`. */
   handsFree?: { inView?: string };
-  /** Asked after each upload of the first attempt. A photo that it gives is sent as the same scan. */
+  /** Asked once, after the first upload's reply or timeout. A photo that it gives is sent as the same scan. */
   retake?: (after: Upload) => Promise<Photo | null>;
   page?: boolean;
 }
@@ -76,21 +75,27 @@ async function identify(job: PhotoJob, first: StoredPhoto, { call }: Attempt): P
     return { ...outcome, bytes: file.size, ms: Date.now() - start };
   }
 
-  let last = await upload(first);
-  let { reply } = last;
-  for (let retakes = 0; retake && retakes < MAX_RETAKES; retakes++) {
-    if (last.error && !(last.error instanceof ApiError && last.error.code === 'timeout')) break;
-    const photo = await retake(last).catch(() => null);
-    if (!photo) break;
-    last = await upload(photo);
-    if (last.reply && (last.reply.scanId || !reply)) {
-      reply = last.reply;
+  const last = await upload(first);
+  const { reply, error } = last;
+  const timedOut = error instanceof ApiError && error.code === 'timeout';
+  const photo = reply || timedOut ? await retake?.(last).catch(() => null) : null;
+  if (!photo) {
+    if (!reply) throw error;
+    return { reply, unconfirmed: false };
+  }
+  try {
+    if (!reply) {
+      // The user hears of the timeout, and the next attempt sends the smaller photo.
       await keepPhoto(key, photo);
+      throw error;
     }
+    const { reply: better } = await upload(photo);
+    if (!better?.scanId) return { reply, unconfirmed: !better };
+    await keepPhoto(key, photo);
+    return { reply: better, unconfirmed: false };
+  } finally {
     discardPhoto(photo);
   }
-  if (!reply) throw last.error;
-  return { reply, unconfirmed: !last.reply };
 }
 
 function takeAnswer(record: Scanned, { scanId: _, ...answer }: ScanReply): void {

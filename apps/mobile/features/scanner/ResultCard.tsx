@@ -17,7 +17,6 @@ import { QuickChoices } from './QuickChoices';
 import { useRunSettings } from './run-settings';
 import type { Scanner } from './scanner';
 
-
 /** How far a finger must travel up to open the card, or down to hide it. */
 const PULL = 32;
 
@@ -141,7 +140,7 @@ export function ResultCard({ scanner, record, add, reportable }: ResultCardProps
           />
         </View>
       );
-    if (!isSettled(record) && (!online || upload?.reason) && upload?.state !== 'sending')
+    if (!isSettled(record) && (upload?.reason || (!online && upload?.state !== 'sending')))
       return (
         <View className="p-2.5">
           <WaitingNotice record={record} />
@@ -156,13 +155,23 @@ export function ResultCard({ scanner, record, add, reportable }: ResultCardProps
             className="web:touch-none"
             {...pull.panHandlers}
           >
-            <Tappable onPress={open} className="px-2.5 pt-2.5 pb-1.5"><ResultSummary record={record} low /></Tappable>
-<Tappable aria-label="More about this card" onPress={open} className="absolute top-0 right-0 items-center justify-center"><Icon icon={CaretUpIcon} size={18} weight="bold" /></Tappable>
+            <Tappable onPress={open} className="px-2.5 pt-2.5 pb-1.5">
+              <ResultSummary record={record} low />
+            </Tappable>
+            <Tappable
+              aria-label="More about this card"
+              onPress={open}
+              className="absolute top-0 right-0 items-center justify-center"
+            >
+              <Icon icon={CaretUpIcon} size={18} weight="bold" />
+            </Tappable>
           </View>
         ) : (
           <Identifying progress={upload?.progress ?? 0} />
         )}
-        <QuickChoices key={record.key} scanner={scanner} record={record}>{isSettled(record) && add(record)}</QuickChoices>
+        <QuickChoices key={record.key} scanner={scanner} record={record}>
+          {isSettled(record) && add(record)}
+        </QuickChoices>
       </>
     );
   }

@@ -4,7 +4,7 @@ import { useIsFocused } from 'expo-router';
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -82,7 +82,9 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
   const [status, setStatus] = useState<CameraStatus>('starting');
   const live = status === 'live';
   const bottomSpace = use(BottomSpaceContext);
-  const sideBySide = useWide() && aside !== undefined;
+  const { width, height } = useWindowDimensions();
+  // A phone on its side has no height to spare for the result.
+  const sideBySide = (useWide() || width > 1.5 * height) && aside !== undefined;
   const focused = useIsFocused();
   const demo = useServerInfo()?.demo ?? false;
   const announcement = useAnnouncement(shown);
@@ -190,8 +192,8 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
         />
       </Viewfinder>
       {sideBySide && (
-        <View className="w-100 border-l border-rule bg-surface">
-          <ScrollView contentContainerClassName="grow">
+        <View className="w-100 max-w-1/2 border-l border-rule bg-surface">
+          <ScrollView contentContainerStyle={{ paddingBottom: bottomSpace }}>
             <View className="p-6">
               {shown && isSettled(shown) ? (
                 <View role="region" aria-label="Scan result" className="gap-3">

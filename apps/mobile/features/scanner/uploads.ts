@@ -71,7 +71,7 @@ export async function prepareScan(bitmap: Bitmap, crop: Crop): Promise<PreparedS
     throw error;
   });
   let holding = true;
-  let retaken = false;
+
   const release = (): void => {
     if (!holding) return;
     holding = false;
@@ -83,8 +83,7 @@ export async function prepareScan(bitmap: Bitmap, crop: Crop): Promise<PreparedS
   async function retake(last: Upload): Promise<Photo | null> {
     measure(last);
     const { reply } = last;
-    if (!holding || retaken) return null;
-    retaken = true;
+    if (!holding) return null;
     if (!reply) return photoWithin(bitmap, crop, Math.min(link().first, last.bytes / 2));
     // Hands-free leaves such a frame unrecorded, and takes another by itself.
     if (!reply.scanId || !needsDetail(reply)) return null;

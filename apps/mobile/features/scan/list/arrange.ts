@@ -23,20 +23,26 @@ export type ListRow =
   | { kind: 'card' | 'member'; id: string; record: Scanned }
   | { kind: 'group'; id: string; record: Scanned; members: Scanned[] };
 
-const { compare } = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
-const worth = (record: Settled): number => valueOfScanned(record).market ?? -1;
+/** Sorts without regard to case or accents, and numbers by size. Hermes's `Intl.Collator` is too slow. */
+const sortable = (text: string): string =>
+  text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\d+/g, (digits) => digits.padStart(8, '0'));
+
+const SORT_KEYS: Record<Order, (record: Settled) => string | number> = {
+  newest: () => 0,
+  value: (record) => -(valueOfScanned(record).market ?? -1),
+  name: ({ chosen: { card } }) => sortable(card.name),
+  number: ({ chosen: { card } }) => sortable(`${card.setName}\0${card.number}`),
+};
 
 function sorted(records: Settled[], order: Order): Settled[] {
-  if (order === 'newest') return records;
-  if (order === 'value') {
-    const valued = records.map((record) => ({ record, value: worth(record) }));
-    return valued.sort((a, b) => b.value - a.value).map(({ record }) => record);
-  }
-  return [...records].sort(({ chosen: { card: a } }, { chosen: { card: b } }) =>
-    order === 'name'
-      ? compare(a.name, b.name)
-      : compare(a.setName, b.setName) || compare(a.number, b.number),
-  );
+  return records
+    .map((record) => ({ record, key: SORT_KEYS[order](record) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ record }) => record);
 }
 
 function matches(record: Scanned, words: string): boolean {
