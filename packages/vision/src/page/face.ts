@@ -1,11 +1,12 @@
 import { blankPlane, type Layers, type Plane, sampleCard } from '../image/layers';
-import { type Pose, scaled } from '../image/pose';
+import { boxPose, compose, type Pose, quarterTurned, scaled } from '../image/pose';
 
 /** The border is left out: it is as regular on a face as on a back. */
 const INSET = 0.84;
 const CELL = 10;
 const fine = blankPlane(4 * CELL, 5 * CELL, 1);
 const coarse = blankPlane(12, 16, 1);
+const strip = blankPlane(1, 24, 1);
 const tall = blankPlane(24, 72, 1);
 /** In grey levels: the mean change at which a cell shows print, and the most that one spot adds. */
 const PRINTED = 4;
@@ -77,12 +78,21 @@ function symmetryOf(photo: Layers, pose: Pose): { turned: number; mirrored: numb
 /** Backs have dark borders. An energy card, which is as even as a back, has a light one. */
 function hasLightBorder(photo: Layers, pose: Pose): boolean {
   sampleCard(photo.luma, pose, fine);
-  const { data, width, height } = fine;
-  const sides = Float32Array.from(
-    { length: 2 * height },
-    (_, at) => data[(at >> 1) * width + (at & 1 ? width - 2 : 1)],
-  );
-  return sides.sort()[height] > data.toSorted()[Math.floor(0.8 * data.length)];
+  const light = fine.data.toSorted()[Math.floor(0.8 * fine.data.length)];
+  const isLightAt = (inset: number): boolean => {
+    const greys = [inset, 1 - inset].flatMap((u) => {
+      sampleCard(photo.luma, compose(pose, boxPose(u - 0.005, 0.1, 0.01, 0.8)), strip);
+      return [...strip.data];
+    });
+    return greys.sort((a, b) => a - b)[greys.length >> 1] > light;
+  };
+  // The outline may be the inside of the border, and a light page around a back is none.
+  return isLightAt(0.025) || (isLightAt(-0.02) && !isLightAt(-0.08));
+}
+
+/** A card's lines run from one long side to the other. Those of half a card, or of two, do not. */
+export function isRuledAcross(photo: Layers, pose: Pose): boolean {
+  return ruledness(photo, pose) > ruledness(photo, quarterTurned(pose));
 }
 
 /**

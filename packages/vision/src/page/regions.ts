@@ -11,10 +11,12 @@ import {
   upsideDown,
 } from '../image/pose';
 import type { RgbImage } from '../types';
+import { brightened } from './exposure';
 import { showsFace } from './face';
 import type { FindFamiliar } from './familiar';
 import { offsetFrom, overlapOf, shareInView, shifted } from './geometry';
-import { Layout, nearestTo, type Place } from './layout';
+import { Layout } from './layout';
+import { nearestTo, type Place } from './places';
 
 /** The part of a photo that holds one card, which any worker can recognise by itself. */
 export interface Region {
@@ -77,7 +79,7 @@ export class Page {
 
   static async open(bytes: Uint8Array, findFamiliar: FindFamiliar): Promise<Page> {
     const laidOut = decodePhoto(bytes, LAYOUT_SIDE).then((small) => {
-      const layout = new Layout(small, findFamiliar);
+      const layout = new Layout(brightened(small), findFamiliar);
       return [layout, layout.places()] as const;
     });
     const [found, photo] = await Promise.all([laidOut, decodePhoto(bytes, LONGEST_SIDE)]);

@@ -4,7 +4,7 @@ import type { Outlines } from '../outline/outlines';
 import type { RgbImage } from '../types';
 import { printedShare, showsFace } from './face';
 import { extentOf, isSideways, shareInView, shifted } from './geometry';
-import { isAligned, isSizedLike, pack, rated } from './layout';
+import { isAligned, isSizedLike, pack, rated } from './places';
 
 /** Of the photo. A larger card leaves no room for a second. */
 const LARGEST_CARD = 0.36;

@@ -79,6 +79,18 @@ export function asWording(phrase: Phrase): Wording | null {
   return { phrase, costOf };
 }
 
+/** Older labels have words and figure on one line, as in "NM-MT 8". */
+export function gradeOnOneLine({ line }: Phrase): number | null {
+  if (!/^[a-z][a-z/+ -]+\d[\d.o ]*$/.test(line.text)) return null;
+  const costOf = (grade: number): number =>
+    Math.min(
+      ...WORDINGS.filter((wording) => wording[1] === grade).map(
+        ([words, , extra]) => extra + wholeCost(line, `${words}${grade}`),
+      ),
+    );
+  return settleGrade(costOf);
+}
+
 /** How badly the phrase fits each grade, or null if it is no grade's figure. */
 export function asFigure(phrase: Phrase): ((grade: number) => number) | null {
   if (!/^[\dobsilt. ]{1,4}$/.test(phrase.line.text)) return null;

@@ -11,7 +11,7 @@ import {
 import { inView } from '../match/align';
 import type { Outlines } from '../outline/outlines';
 import { isSideways } from '../page/geometry';
-import { pack, rated } from '../page/layout';
+import { pack, rated } from '../page/places';
 import type { RgbImage } from '../types';
 import { type Box, poseOfBox } from '../reading/rectify';
 

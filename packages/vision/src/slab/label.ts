@@ -3,7 +3,7 @@ import type { Box } from '../reading/rectify';
 import type { RgbImage } from '../types';
 import { longNumberIn } from './certificate';
 import { hasBlueHeading } from './colours';
-import { asFigure, asWording, settleGrade, type Wording } from './grade';
+import { asFigure, asWording, gradeOnOneLine, settleGrade, type Wording } from './grade';
 import { findPhrases, type Phrase } from './phrases';
 
 /** In nats: a company's name is there, rather than any other letters. */
@@ -54,10 +54,14 @@ export class Label {
 
   /** The words and figure at one end of the label. A subgrade is small, and has no such words. */
   grading(): Grading | null {
-    const wordings = this.writing
+    const atEnds = this.writing
       .filter((phrase) => isAtEnd(phrase) && phrase.length < 13)
-      .sort((a, b) => b.middle - a.middle)
-      .flatMap((phrase) => asWording(phrase) ?? []);
+      .sort((a, b) => b.middle - a.middle);
+    for (const figure of atEnds) {
+      const grade = gradeOnOneLine(figure);
+      if (grade) return { grade, figure };
+    }
+    const wordings = atEnds.flatMap((phrase) => asWording(phrase) ?? []);
     for (const wording of wordings) {
       for (const figure of this.figuresBeside(wording.phrase)) {
         const costOf = asFigure(figure);
