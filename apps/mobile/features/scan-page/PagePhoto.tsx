@@ -23,7 +23,7 @@ export interface Spot {
   y: number;
 }
 
-const MOST_OF_WINDOW = 0.62;
+const MOST_OF_WINDOW = 0.56;
 const USUAL_SHAPE = 3 / 4;
 
 const percent = (share: number): DimensionValue => `${100 * share}%`;

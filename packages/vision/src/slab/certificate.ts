@@ -17,9 +17,11 @@ const READINGS = [
   [1.1, 0.6],
 ];
 const SHORTEST = 6;
+const CLEAR_DIGIT = 0.75;
 
-/** The line, read as nothing but digits. */
-function digitsOf({ chances, frames }: Line): string {
+/** The line, read as nothing but digits, with the chance of the least clear one. */
+function digitsOf({ chances, frames }: Line): { digits: string; clarity: number } {
+  const peaks: number[] = [];
   let [digits, previous] = ['', -1];
   for (let frame = 0; frame < frames; frame++) {
     const chanceOf = (classes: number[]): number =>
@@ -27,10 +29,12 @@ function digitsOf({ chances, frames }: Line): string {
     const each = SHAPES.map(chanceOf);
     const most = Math.max(...each);
     const digit = most > chanceOf([BLANK, SPACE]) ? each.indexOf(most) : -1;
+    const share = most / each.reduce((sum, chance) => sum + chance);
     if (digit >= 0 && digit !== previous) digits += digit;
+    if (digit >= 0) peaks[digits.length - 1] = Math.max(peaks[digits.length - 1] ?? 0, share);
     previous = digit;
   }
-  return digits;
+  return { digits, clarity: Math.min(...peaks) };
 }
 
 /** The part of the phrase that is a long number, which may stand close behind a barcode or "No.". */
@@ -48,8 +52,10 @@ export function longNumberIn(phrase: Phrase): Phrase | null {
 export function readNumber(phrase: Phrase, form: RegExp): string | null {
   const votes = new Map<string, number>();
   for (const [at, [stretch, margin]] of READINGS.entries()) {
-    const digits = digitsOf(at === 0 ? phrase.line : phrase.readAgain(stretch, margin));
-    if (!form.test(digits)) continue;
+    const { digits, clarity } = digitsOf(
+      at === 0 ? phrase.line : phrase.readAgain(stretch, margin),
+    );
+    if (!form.test(digits) || clarity < CLEAR_DIGIT) continue;
     const count = (votes.get(digits) ?? 0) + 1;
     votes.set(digits, count);
     if (count >= 1 + Math.min(2, votes.size)) return digits;

@@ -94,10 +94,9 @@ export function gradeOnOneLine({ line }: Phrase): number | null {
 /** How badly the phrase fits each grade, or null if it is no grade's figure. */
 export function asFigure(phrase: Phrase): ((grade: number) => number) | null {
   if (!/^[\dobsilt. ]{1,4}$/.test(phrase.line.text)) return null;
-  const lines = [phrase.line, phrase.readAgain(0.85, 0.6)];
-  const costs = GRADES.map(
-    (grade) => lines.reduce((sum, line) => sum + figureCost(line, grade), 0) / lines.length,
-  );
+  // With less room around it, a frame or the words stay out of the picture.
+  const lines = [phrase.line, phrase.readAgain(1, 0.35)];
+  const costs = GRADES.map((grade) => Math.min(...lines.map((line) => figureCost(line, grade))));
   const least = Math.min(...costs);
   return least > LEGIBLE
     ? null
