@@ -135,6 +135,9 @@ test('one reply answers the reports about a card, but none that has moved on or 
   ).toBe(3);
 
   await movedOn.write('Wait, there is more');
+  expect((await agent.call(getConsoleCard, { params })).reports[2].text).toBe(
+    'Wait, there is more',
+  );
   const right = await addCard(server, { name: 'Right' });
   const tickets = [...reports, elsewhere.ticket].map(({ id }) => ({ id, revision: 0 }));
   const body = { tickets, text: 'Fixed for all', close: true, correctTo: right.id };

@@ -22,6 +22,7 @@ function ticketOf({ subject, body, clientId }) {
     ...{ id: 't1', userId: user.id, reference: '#1001', subject, body, clientId, createdAt: at },
     ...{ status: 'open', unread: false, lastMessage: { from: 'user', text: body, at } },
     ...{ screenshotKey: null, screenshotUrl: null, messages: [], report: null, closedBy: null },
+    helped: null,
   };
 }
 

@@ -64,7 +64,7 @@ const openReportSchema = z.object({
   revision: z.number(),
   kind: reportKindSchema,
   userEmail: z.string(),
-  /** The start of the user's latest message. */
+  /** The user's latest message. */
   text: z.string(),
   price: ticketReportSchema.shape.price,
   photoUrl: z.string().nullable(),

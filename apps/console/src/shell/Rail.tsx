@@ -9,7 +9,7 @@ import { Mark } from './Mark';
 import { SECTIONS, type ConsoleSection } from './sections';
 
 const ITEM =
-  'relative flex h-14 flex-col items-center justify-center gap-0.5 rounded-control text-xs text-ink-soft hover:text-ink max-md:min-w-15 max-md:flex-1 shrink-0 md:w-full aria-[current=page]:bg-well aria-[current=page]:text-ink';
+  'relative flex h-14 flex-col items-center justify-center gap-0.5 rounded-control text-xs text-ink-soft hover:text-ink max-md:min-w-11 max-md:grow shrink-0 md:w-full aria-[current=page]:bg-well aria-[current=page]:text-ink';
 
 function RailLink({ path, label, icon: Glyph, useWaiting }: ConsoleSection): ReactElement {
   const waiting = useWaiting?.() ?? 0;
@@ -38,7 +38,7 @@ export function Rail(): ReactElement {
   }
 
   return (
-    <nav className="flex shrink-0 items-center gap-1 overflow-auto bg-surface p-1.5 max-md:order-last max-md:border-t md:w-21 md:flex-col md:border-r">
+    <nav className="flex shrink-0 items-center overflow-auto md:gap-1 bg-surface p-1.5 max-md:order-last max-md:border-t md:w-21 md:flex-col md:border-r">
       <Mark className="mt-2.5 mb-4 size-8 shrink-0 max-md:hidden" />
       {SECTIONS.map((section) => (
         <RailLink key={section.path} {...section} />

@@ -19,6 +19,9 @@ type GroupAnswer = ParsedRequestOf<typeof answerReports>['body'];
 
 const MAX_CARDS_LISTED = 100;
 const isOpen = eq(tickets.status, 'open');
+const latestFromUser = sql<string>`coalesce((
+  SELECT text FROM ticket_messages WHERE ticket_id = tickets.id AND "from" = 'user'
+  ORDER BY revision DESC LIMIT 1), tickets.body)`;
 
 /** Reports, by the card that they are about. */
 export class ReportGroups {
@@ -50,7 +53,7 @@ export class ReportGroups {
 
   async openAbout(cardId: string): Promise<OpenReport[]> {
     const rows = await this.db
-      .select({ ...ticketColumns, userEmail: users.email })
+      .select({ ...ticketColumns, userEmail: users.email, text: latestFromUser })
       .from(tickets)
       .innerJoin(users, eq(users.id, tickets.userId))
       .where(and(eq(tickets.cardId, cardId), isOpen))
@@ -63,7 +66,6 @@ export class ReportGroups {
             ...this.reports.photoAndPrice(report),
             reference: referenceOf(row),
             kind: report.kind,
-            text: row.lastText,
             waitingSince: row.waitingSince.toISOString(),
           }
         : [],

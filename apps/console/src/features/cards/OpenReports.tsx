@@ -42,7 +42,7 @@ function ReportRow({ report, chosen, onToggle }: RowProps): ReactElement {
           <span className="truncate">{report.userEmail}</span>
           <span>waiting {since(report.waitingSince)}</span>
         </p>
-        <p dir="auto" className="wrap-anywhere">
+        <p dir="auto" className="typed">
           {report.text}
         </p>
         {report.price && <p className="fact">Shown: {describePrice(report.price)}</p>}
