@@ -1,7 +1,7 @@
 import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import { decodePhoto } from './decode';
 import { type Layers, workingLayersOf } from './image/layers';
-import { cornersOf, isNear, type Pose, upsideDown } from './image/pose';
+import { cornersOf, type Pose } from './image/pose';
 import { IndexReader, type Picture } from './index/reader';
 import { readLooks } from './looks/read-looks';
 import { confidenceCeiling, PICKER } from './match/confidence';
@@ -10,12 +10,14 @@ import { isArtworkInView } from './match/evidence';
 import { type Finding, Search } from './match/search';
 import { Outlines } from './outline/outlines';
 import { showsSeveralCards } from './page/several';
+import { type CardGuess, cardGuesses } from './printing/card-guesses';
 import type { Contest } from './printing/contest';
-import { identify, isNumberFound, type Scene } from './printing/identify';
+import { identify } from './printing/identify';
 import { matchesOf } from './printing/matches';
-import type { CardGuess } from './printing/read-name';
+import type { Scene } from './printing/scene';
 import { numberOfUnknownCard } from './printing/small-print';
 import { weighHints, weighLanguage } from './printing/weigh-facts';
+import { isNumberFound } from './printing/weigh-print';
 import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
 import type {
   Catalog,
@@ -35,10 +37,6 @@ export interface RecognizeOptions {
   onFinding?: (finding: Finding) => void;
   onContest?: (contest: Contest) => void;
 }
-
-const OUTLINES_READ = 2;
-/** A share of the card's height. */
-const SAME_POSE = 0.012;
 
 interface Searching {
   image: RgbImage;
@@ -69,22 +67,6 @@ async function locate({
   if (pose) return { finding, slab: await readSlab(image, photo, pose) };
   const slab = await findSlab(image, photo, outlines);
   return { finding: slab && find([slab.pose]), slab };
-}
-
-/** Where to look for a name: on the frame that fitted best, then in the best outlines. */
-function cardGuesses(search: Search | null, outlines: Outlines, poses?: Pose[]): CardGuess[] {
-  const outlined =
-    poses?.slice(0, 1) ?? outlines.thorough.slice(0, OUTLINES_READ).map(({ pose }) => pose);
-  const frame = search?.bestFrame;
-  const unframed = outlined.flatMap((pose) => [pose, upsideDown(pose)]).map((pose) => ({ pose }));
-  return frame
-    ? [
-        frame,
-        ...unframed.filter(
-          ({ pose }) => !isNear(cornersOf(pose), cornersOf(frame.pose), SAME_POSE),
-        ),
-      ]
-    : unframed;
 }
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
@@ -135,7 +117,11 @@ export class Recognizer {
     };
     const seen = { ...NOTHING_SEEN, slab: slab?.slab ?? null };
 
-    const guesses = (): CardGuess[] => cardGuesses(search, outlines, slab ? [slab.pose] : poses);
+    const guesses = (): CardGuess[] =>
+      cardGuesses(
+        search?.bestFrame,
+        slab ? [slab.pose] : (poses?.slice(0, 1) ?? outlines.thorough.map(({ pose }) => pose)),
+      );
     const identified = await identify(scene, finding, guesses);
     if (!identified || identified.chance < PICKER) {
       const failure = diagnose(photo, outlines.thorough[0]);

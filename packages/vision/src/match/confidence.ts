@@ -58,9 +58,13 @@ export function confidenceCeiling(
   const matched = printing?.reference.id === finding.picture.reference.id;
   const looksUnlike = (): boolean =>
     (matched && !hasSameFrame(finding.comparison)) ||
-    isUnclearBlank(finding) ||
     (printing !== null && hasOtherBorder(photo, finding, printing.thumbnail));
-  if ((!numberFound && looksUnlike()) || isUpstaged(photo, finding, outlines)) return DOUBTFUL;
+  if (
+    (!numberFound && looksUnlike()) ||
+    isUnclearBlank(finding) ||
+    isUpstaged(photo, finding, outlines)
+  )
+    return DOUBTFUL;
   // Name and text alone do not rule out an alternate artwork.
   return DOUBTFUL + (1 - DOUBTFUL) * ramp(finding.evidence.artwork, 0.33, 0.45);
 }

@@ -52,6 +52,11 @@ export function imprintOf(printing: Printing): Imprint {
   });
 }
 
+/** Perhaps in different sets. */
+export function hasSameNumber(a: Printing, b: Printing): boolean {
+  return imprintOf(a).number !== '' && imprintOf(a).number === imprintOf(b).number;
+}
+
 /** Whether nothing in the number or set code could tell two printings apart. */
 export function shareImprint(a: Printing, b: Printing): boolean {
   const [first, second] = [imprintOf(a), imprintOf(b)];

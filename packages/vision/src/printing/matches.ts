@@ -1,6 +1,6 @@
 import { PICKER } from '../match/confidence';
 import type { Box, Match, Recognition } from '../types';
-import type { Identified } from './identify';
+import type { Identified } from './scene';
 import { shareImprint } from './imprint';
 import { hasListEmblem, layoutOf, usesPlace } from './layouts';
 import { rarityOf } from './rarity';

@@ -1,6 +1,6 @@
 import type { Printing } from '../types';
 import { Contest, type Listed } from './contest';
-import { imprintOf, shareImprint } from './imprint';
+import { hasSameNumber, shareImprint } from './imprint';
 import { framesApart, layoutOf } from './layouts';
 import { rarityOf } from './rarity';
 
@@ -40,7 +40,11 @@ function yearsApart({ releaseDate: a }: Printing, { releaseDate: b }: Printing):
 /** From 0 to 1: how far an unpictured printing could look like a pictured one. */
 function resemblance(printing: Printing, pictured: Printing, framed?: Printing): number {
   if (rarityOf(printing).alternate !== rarityOf(pictured).alternate) return OTHER_ARTWORK_NOTE;
-  if (imprintOf(printing).number && shareImprint(printing, pictured)) return 1;
+  if (
+    hasSameNumber(printing, pictured) &&
+    (shareImprint(printing, pictured) || framesApart(printing, pictured) === 0)
+  )
+    return 1;
   const years = yearsApart(printing, pictured);
   if (layoutOf(printing.game).sameArtwork < RARELY_REPRINTED) {
     return OTHER_FRAME ** Math.min(1, framesApart(printing, pictured)) / (1 + years / 2);
@@ -79,7 +83,7 @@ export function contestOfArtwork(
     if (twins.includes(printing)) return contender(printing, share);
     const likeness = unpictured.get(printing);
     if (likeness === undefined) return contender(printing, share * OTHER_PICTURE);
-    const sameNumber = twins.some((twin) => imprintOf(twin).number && shareImprint(printing, twin));
+    const sameNumber = twins.some((twin) => hasSameNumber(printing, twin));
     return contender(printing, share * likeness * (sameNumber ? SAME_NUMBER : reprinted));
   });
   const total = listed.reduce((sum, { prior }) => sum + Math.exp(prior), 0);

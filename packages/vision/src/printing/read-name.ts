@@ -1,16 +1,10 @@
-import type { Pose } from '../image/pose';
 import { findLines } from '../reading/find-lines';
 import type { Line } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { CardName, Catalog, RgbImage, SearchScope } from '../types';
+import type { CardGuess } from './card-guesses';
 import { type Layout, layoutOf, TOP_NAME } from './layouts';
 import { readPlace } from './small-print';
-
-/** Where a card may lie, and the game whose frame it seems to have. */
-export interface CardGuess {
-  pose: Pose;
-  game?: string;
-}
 
 export interface NameRead {
   name: CardName;

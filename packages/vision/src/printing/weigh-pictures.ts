@@ -2,7 +2,7 @@ import { clamp } from '../image/linear';
 import { rankTwins, type TwinQuestion } from '../twins/rank';
 import type { Reference } from '../types';
 import type { Contest, Listed } from './contest';
-import { shareImprint } from './imprint';
+import { hasSameNumber, shareImprint } from './imprint';
 import { rarityOf } from './rarity';
 
 /** A printing with less chance than this is not worth opening its picture. */
@@ -54,7 +54,7 @@ export async function weighPictures(contest: Contest, question: TwinQuestion): P
       if (rival.disproven && !(sameNumber && rarityOf(winner).specialty === 'unmarked')) {
         clues.disproven = sameNumber && rarityOf(winner).specialty === 'stamp' ? -2.5 : -1;
       }
-    } else if (!sameNumber) {
+    } else if (!sameNumber && !(printing && hasSameNumber(printing, winner))) {
       clues[beyondChance > 0 ? 'marks' : 'otherMarks'] = -beyondChance;
     }
   }

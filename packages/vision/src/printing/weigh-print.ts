@@ -15,8 +15,13 @@ const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5 };
 /** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
 const MISREAD_DIGIT = 3;
 
+export function isNumberFound({ leader, unlisted }: Contest): boolean {
+  const { number = 0, setCode = 0 } = leader.clues;
+  return number + setCode >= NUMBER_FOUND && !unlisted.clues.otherNumber;
+}
+
 /** The chance that the card has another number than the leader's. */
-export function doubtOfNumber(contest: Contest): number {
+function doubtOfNumber(contest: Contest): number {
   const standings = contest.standings();
   const leader = standings[0].contender.printing;
   return standings.reduce(
@@ -79,7 +84,11 @@ export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): Small
 
   // Type differs in size and width within a game, and the line finder is a little off on foil.
   const [best] = print.lines.toSorted((a, b) => digitsIn(b.text) - digitsIn(a.text));
-  if (!best || ((best.box.bottom - best.box.top) / 2) * cardHeight < CAP_HEIGHT.worthRetrying)
+  if (
+    !best ||
+    digitsIn(best.text) < 2 ||
+    ((best.box.bottom - best.box.top) / 2) * cardHeight < CAP_HEIGHT.worthRetrying
+  )
     return print;
   for (const [margin, stretch] of [
     [-0.1, 1.15],
