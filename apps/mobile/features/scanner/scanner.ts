@@ -86,13 +86,13 @@ export function createScanner(destinationNow: () => Destination): Scanner {
   let missKey: string | null = null;
   let lastAnsweredKey: string | null = null;
   /** All of a picture that turned out to show several cards. */
-  let wholePage: { key: string; photo: Photo } | undefined;
+  let wholePage: { key: string; photo: Promise<Photo> } | undefined;
 
   function show(key: string | null): void {
     if (missKey && missKey !== key && scannedOf(missKey)?.status === 'unrecognized')
       removeScanned([missKey]);
     if (wholePage && wholePage.key !== key) {
-      discardPhoto(wholePage.photo);
+      wholePage.photo.then(discardPhoto, showError);
       wholePage = undefined;
     }
     set({ shownKey: key });
@@ -141,8 +141,11 @@ export function createScanner(destinationNow: () => Destination): Scanner {
         if (!scannedOf(key)) return get().shownKey === key ? show(lastAnsweredKey) : undefined;
         lastCardAt = Date.now();
         lastAnsweredKey = key;
-        if (alone && reply?.severalCards && isHeld())
-          wholePage = { key, photo: await bitmap.jpeg(PAGE_PHOTO_SIZE) };
+        if (alone && reply?.severalCards && isHeld()) {
+          // The offer is on screen already, and may be taken before the picture is ready.
+          wholePage = { key, photo: bitmap.jpeg(PAGE_PHOTO_SIZE) };
+          await wholePage.photo;
+        }
         if (alone) askAbout(key);
         // On a slow link several wait in line, and each price should still be seen.
         else if (reply && !get().sheet) show(key);
@@ -225,9 +228,10 @@ export function createScanner(destinationNow: () => Destination): Scanner {
       const page = wholePage;
       wholePage = undefined;
       set({ mode: 'page' });
-      if (!page) return;
-      removeScanned([page.key], { everywhere: true });
-      sendPage(page.photo, true).catch(showError);
+      // The page will count this card too.
+      const { shownKey } = get();
+      if (shownKey) removeScanned([shownKey], { everywhere: true });
+      page?.photo.then((photo) => sendPage(photo, true)).catch(showError);
     },
     addFound(choice) {
       const { destination, condition } = settingsFor(destinationNow());
