@@ -1,22 +1,17 @@
 import { readFile } from 'node:fs/promises';
-import { searchCards } from '@tcscan/contracts/catalog';
 import { listDeals, recordDeal } from '@tcscan/contracts/deals';
 import { addLotItem, createLot, getLot, updateLot } from '@tcscan/contracts/lots';
 import { addExpense, listShows } from '@tcscan/contracts/shows';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { expect, expectAccessible, test } from './support';
-import { button, resultOn } from './support/scan';
+import { cardIdOf, choose } from './support/collection';
+import { button } from './support/scan';
 
-const { tenDollar, nmOnly, unpriced } = FIXTURES;
+const { tenDollar, nmOnly, unpriced, withVariants } = FIXTURES;
 const exactly = (within, name) => within.getByRole('button', { name, exact: true });
 const pick = (within, name) => within.getByRole('radio', { name, exact: true }).click();
 const screenOf = (page) => page.getByRole('main');
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
-
-async function cardIdOf(api, printing) {
-  const { items } = await api(searchCards, { query: { q: printing.name, game: printing.game } });
-  return items.find(({ printingId }) => printingId === printing.id).id;
-}
 
 async function lotWith(api, printings, terms = {}) {
   const { id } = await api(createLot, { body: { customerLabel: 'Red cap', ...terms } });
@@ -25,8 +20,8 @@ async function lotWith(api, printings, terms = {}) {
   return id;
 }
 
-async function stockUp(api, printing, price) {
-  const items = [{ cardId: await cardIdOf(api, printing), price, direction: 'in' }];
+async function stockUp(api, printing, price, copy = {}) {
+  const items = [{ cardId: await cardIdOf(api, printing), price, direction: 'in', ...copy }];
   await api(recordDeal, { body: { type: 'buy', items } });
 }
 
@@ -58,7 +53,8 @@ test('acceptance 6: a scanned card totals 10.00 and 6.00, then 7.00, 4.20 and 2.
   await camera.scan(tenDollar);
   await button(page, 'Add to lot').click();
   await expectTotals(screenOf(page), '$10.00', '$6.00', '$4.00');
-  await pick(resultOn(page), 'Lightly Played');
+  await button(page, /^Condition:/).click();
+  await pick(page, 'Lightly Played');
   await expectTotals(screenOf(page), '$7.00', '$4.20', '$2.80');
 
   await button(page, 'Lot: Red cap').click();
@@ -179,6 +175,10 @@ test('the exported offer lists each card, keeps text as text and hides the margi
   ]);
   expect(text).not.toMatch(/margin|cost|%|\$10\.00/i);
   await expect(page.getByText('Prices are frozen')).toBeVisible();
+  await button(page, 'Edit lot').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(page.getByText('Prices are frozen')).toBeVisible();
 
   await exactly(page, 'Accept').click();
   await expect(page.getByRole('dialog')).toContainText(/Estimated.*1 card.*Unpriced: 1 card/s);
@@ -237,6 +237,66 @@ test('a trade asks for the cost of a card not in stock, and for cash that adds u
   await page.getByLabel('Your cost each').fill('4.50');
   await button(page, 'Record trade').click();
   await expect(figure(page, 'Profit')).toContainText('$8.50');
+});
+
+test('a scanned sale offers the copy in stock, is voided, and stock is adjusted', async ({
+  page,
+  signIn,
+  camera,
+}) => {
+  const { api } = await signIn({ tier: 'pro' });
+  await stockUp(api, tenDollar, 3, { condition: 'LP' });
+  await page.goto('/vendor');
+  await pick(page, 'POS');
+  await exactly(page, 'Sell').click();
+  await exactly(page, 'Scan').click();
+  await camera.scan(tenDollar);
+  await expect(page.getByRole('dialog')).toContainText('1 card · $10.00');
+  await exactly(page.getByRole('dialog'), 'Close').first().click();
+  await button(page, 'Use the copy in stock: LP').click();
+  await expect(page.getByText('The oldest copy is sold first, and cost $3.00')).toBeVisible();
+  await button(page, 'Record sale').click();
+  await expect(figure(page, 'Profit')).toContainText('$4.00');
+
+  await exactly(page, 'Void').click();
+  await button(page, 'Void deal').click();
+  await expect(page.getByText('It counts for nothing')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(button(page, 'Sale · 1 card')).toContainText(
+    new RegExp(`${tenDollar.name}.*Void`, 's'),
+  );
+  await pick(page, 'Stock');
+  await expect(figure(page, 'Stock value')).toContainText(/\$7\.00.*1 card · cost \$3\.00/);
+
+  await button(page, tenDollar.name).click();
+  await page.getByLabel('Copies you have').fill('0');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText('Reason is required.');
+  await page.getByLabel('Reason').fill('Water damage');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(page.getByText('No stock yet')).toBeVisible();
+  await button(page, 'Adjustments').click();
+  await expect(page.getByRole('dialog')).toContainText(/−1.*Water damage/s);
+});
+
+test('a lot item takes another variant and language, and its deal names the customer', async ({
+  page,
+  signIn,
+}) => {
+  const { api } = await signIn({ tier: 'pro' });
+  const id = await lotWith(api, [withVariants]);
+  await page.goto(`/lots/${id}`);
+  await button(page, withVariants.name).click();
+  await choose(page, 'Variant', 'Reverse');
+  await choose(page, 'Language', 'Italian');
+  await button(page, 'Save').click();
+  await expect(button(page, withVariants.name)).toContainText(/Reverse.*Italian.*Estimated/s);
+  await exactly(page, 'Accept').click();
+  await button(page, 'Accept lot').click();
+  await button(page, 'View deal').click();
+  await expect(button(screenOf(page), 'Lot of Red cap')).toBeVisible();
+  await expect(screenOf(page)).toContainText(/Reverse.*Italian · NM/);
 });
 
 test('the default buy % is set in More, and only Pro has the Vendor tab', async ({

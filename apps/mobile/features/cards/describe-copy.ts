@@ -43,11 +43,14 @@ export const cardAsHeld = (card: Card, copy: Copy): Card => ({
 export const stateOf = ({ condition, slab }: Copy): string =>
   slab ? joinFacts(slabNameOf(slab), slab.cert && `cert ${slab.cert}`) : condition;
 
+const unbroken = (text: string): string => text.replaceAll(' ', '\u00a0');
+
 /** The date of the price or sales that a copy is valued by. Null when it is unpriced. */
 export function valueDateOf(priced: ScannedVariant, copy: Copy): string | null {
   const { source } = valueOf(priced, copy);
   const lastSale = priced.slabValue?.soldOn[0];
-  if (source === 'sales') return lastSale ? `sales median to ${formatDate(lastSale)}` : null;
+  if (source === 'sales')
+    return lastSale ? `sales median to ${unbroken(formatDate(lastSale))}` : null;
   const price = priceAt(priced.prices, source === 'price' ? copy.condition : 'NM');
   return source && price ? priceDateOf(price) : null;
 }

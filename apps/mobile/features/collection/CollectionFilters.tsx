@@ -16,7 +16,7 @@ const KINDS = [
 ] as const;
 
 const SORT_NAMES: Record<CollectionSort, string> = {
-  newest: 'Newest first',
+  newest: 'Newest',
   value: 'By value',
   gain: 'By gain',
   name: 'By name',

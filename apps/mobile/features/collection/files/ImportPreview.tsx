@@ -57,7 +57,7 @@ export function ImportPreview({ preview, onBack, onDone }: ImportPreviewProps): 
   const notes = [...unmatched, ...warnings];
   const [showsNotes, setShowsNotes] = useState(added === 0);
   const tabs = [
-    { value: false, label: `To add (${added.toLocaleString()})` },
+    { value: false, label: `Rows to add (${added.toLocaleString()})` },
     { value: true, label: `Problems (${notes.length.toLocaleString()})` },
   ];
 

@@ -7,7 +7,13 @@ import { useDebounce } from 'use-debounce';
 import { EmptyState, PagedList, TextField } from '@/components/ui';
 import { CardRow } from '@/features/cards/CardRow';
 import { joinFacts } from '@/features/cards/describe';
-import { cardAsHeld, formatValue, stateOf, valueNoteOf } from '@/features/cards/describe-copy';
+import {
+  cardAsHeld,
+  formatValue,
+  stateOf,
+  valueCautionOf,
+  valueDateOf,
+} from '@/features/cards/describe-copy';
 import { TYPING_PAUSE_MS } from '@/features/search/useSearchBox';
 import { usePagedQuery } from '@/lib/api';
 import { useMoney } from '@/lib/money';
@@ -26,16 +32,12 @@ export function StockRow({
   return (
     <CardRow
       card={cardAsHeld(item.card, item)}
-      detail={joinFacts(
-        stateOf(item),
-        `${item.quantity.toLocaleString()} in stock`,
-        `cost ${formatBooked(item.unitCost, item)} each`,
-      )}
+      detail={joinFacts(stateOf(item), valueCautionOf(item, item), valueDateOf(item, item))}
       onPress={onPress}
       priceNote={
         <RowAmount
-          value={formatValue(market, money)}
-          note={`${market === null ? '' : 'market, each\n'}${valueNoteOf(item, item)}`}
+          value={`${item.quantity.toLocaleString()} in stock`}
+          note={`cost ${formatBooked(item.unitCost, item)} each\nmarket ${formatValue(market, money)}`}
         />
       }
     />
