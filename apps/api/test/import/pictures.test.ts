@@ -51,6 +51,14 @@ describe('local pictures', () => {
     expect((await load(files)).report.storedPictures).toBe(0);
   });
 
+  test('a picture that unrelated rows share is none', async () => {
+    const c = catalogCsv(
+      ...['Owl', 'Bat', 'Elk'].map((name) => `${name},magic,,,,${name},,,,none.jpg`),
+    );
+    await load({ c, 'none.jpg': await picture(283) });
+    expect(await stored()).toEqual({});
+  });
+
   test('a card whose picture is missing or broken goes in without it', async () => {
     const noise = { type: 'gaussian', mean: 128, sigma: 40 };
     const noisy = sharp({

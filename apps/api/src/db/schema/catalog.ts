@@ -134,7 +134,7 @@ export const pictures = pgTable(
   (table) => [unique().on(table.printingId, table.face), index().on(table.key)],
 );
 
-/** Pictures that a host gave for several unrelated cards: a card back, or "image coming soon". */
+/** Pictures that a source gave for several unrelated cards: a card back, or "image coming soon". */
 export const placeholderPictures = pgTable('placeholder_pictures', { key: text().primaryKey() });
 
 /** Files that lost a use, to be deleted unless another printing has them too. */

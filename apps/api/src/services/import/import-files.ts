@@ -14,6 +14,9 @@ import { BadFile, describeFileError, FileReport } from './report';
 /** A file with one of the feed's names and other content is a failed download, not a stranger. */
 const FEED_FILE_NAME = /^(groups|products|prices|ProductsAndPrices)(\.csv|\.json)?$/i;
 
+/** `screen` may keep the rows of this many folders in memory. */
+const FOLDERS_PER_ROUND = 24;
+
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
   date?: string;
@@ -21,7 +24,7 @@ export interface FileHooks<File> {
   onSettled?(file: File, report?: FileReport): Promise<void>;
   /** Called for each file that holds no rows. */
   onEmpty?(file: File): Promise<void>;
-  /** Given the files of one format and day just before they go in, resolves to those that may. */
+  /** Given some files of one format and day just before they go in, resolves to those that may. */
   screen?(files: Planned<File>[]): Promise<Planned<File>[]>;
   /** The caller shows progress itself. */
   quiet?: boolean;
@@ -114,6 +117,25 @@ async function linkChangedGames(run: ImportRun): Promise<void> {
   }
 }
 
+/** Each folder's files in their order, and up to `concurrency` folders at once. */
+async function loadSideBySide<File extends SourceFile>(
+  files: Planned<File>[],
+  concurrency: number,
+  loadFile: (file: Planned<File>) => Promise<void>,
+): Promise<void> {
+  const limit = pLimit({ concurrency, rejectOnClear: true });
+  const loading = [...Map.groupBy(files, ({ file }) => dirname(file.path)).values()].map((folder) =>
+    limit(async () => {
+      for (const file of folder) await loadFile(file);
+    }),
+  );
+  // After a failure, nothing may go on writing behind the caller's back.
+  await Promise.all(loading).finally(() => {
+    limit.clearQueue();
+    return Promise.allSettled(loading);
+  });
+}
+
 /** Imports files in the order that their formats need, oldest day first. */
 export async function importFiles<File extends SourceFile>(
   files: File[],
@@ -123,35 +145,33 @@ export async function importFiles<File extends SourceFile>(
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
   let done = 0;
-  const loadFolder = async (folder: Planned<File>[]): Promise<void> => {
-    for (const next of folder) {
-      let counted = 0;
-      const advanceTo = (read: number): void => {
-        done += read - counted;
-        counted = read;
-        if (done < total && !hooks.quiet) run.observer.progress('Importing', done, total);
-      };
-      await load(next, run, advanceTo);
-      advanceTo(next.file.size);
-      const { file, report } = next;
-      if (report.failed) continue;
+  const loadFile = async (next: Planned<File>): Promise<void> => {
+    const { file, report } = next;
+    let counted = 0;
+    const advanceTo = (read: number): void => {
+      done += read - counted;
+      counted = read;
+      if (done < total && !hooks.quiet) run.observer.progress('Importing', done, total);
+    };
+    await load(next, run, advanceTo);
+    advanceTo(file.size);
+    if (!report.failed)
       await (report.rows > 0 ? hooks.onSettled?.(file, report) : hooks.onEmpty?.(file));
-    }
   };
 
   for (const { report } of planned) run.report.files.push(report);
   for (const [format, ofFormat] of Map.groupBy(planned, (each) => each.format)) {
     if (!format.describesCards) await linkChangedGames(run);
     for (const ofDay of Map.groupBy(ofFormat, ({ report }) => report.date).values()) {
-      const admitted = (await hooks.screen?.(ofDay)) ?? ofDay;
-      const folders = Map.groupBy(admitted, ({ file }) => dirname(file.path));
-      const lanes = pLimit({ concurrency: format.feed ? run.lanes : 1, rejectOnClear: true });
-      const loading = [...folders.values()].map((folder) => lanes(loadFolder, folder));
-      // After a failure, nothing may go on writing behind the caller's back.
-      await Promise.all(loading).finally(() => {
-        lanes.clearQueue();
-        return Promise.allSettled(loading);
-      });
+      const folders = [...Map.groupBy(ofDay, ({ file }) => dirname(file.path)).values()];
+      for (let at = 0; at < folders.length; at += FOLDERS_PER_ROUND) {
+        const round = folders.slice(at, at + FOLDERS_PER_ROUND).flat();
+        await loadSideBySide(
+          (await hooks.screen?.(round)) ?? round,
+          format.feed ? run.lanes : 1,
+          loadFile,
+        );
+      }
     }
   }
   await linkChangedGames(run);

@@ -7,8 +7,8 @@ export interface Findings<Value> {
   values: Value[];
   rejected: number;
   firstProblem?: string;
-  /** It cannot be read to its end. */
-  damaged?: string;
+  /** Gives the same rows again without parsing, once. Absent if the reader had more to give or to report. */
+  again?: Recognised['rows'];
 }
 
 /** Reads a file's first rows without importing or reporting anything. */
@@ -22,19 +22,33 @@ export async function lookThrough<Value>(
   const report = new FileReport('', { problem, progress: () => undefined });
   report.format = format;
   const file = { path, report, rows: rowsOf(report, () => undefined) };
+  const rows: Row[] = [];
+  let whole = true;
   try {
     for await (const row of file.rows) {
+      rows.push(row);
       try {
         found.values.push(read(row, file));
       } catch (error) {
         if (!(error instanceof BadRow)) throw error;
         report.reject(row.place, error.message);
       }
-      if (report.rows >= mostRows) break;
+      whole = report.rows < mostRows;
+      if (!whole) break;
     }
   } catch (error) {
     if (!(error instanceof BadFile)) throw error;
-    found.damaged = error.message;
+    whole = false;
   }
-  return { ...found, rejected: report.rejected };
+  async function* again(counted: FileReport): AsyncGenerator<Row> {
+    for (const row of rows.splice(0)) {
+      counted.rows++;
+      yield row;
+    }
+  }
+  return {
+    ...found,
+    rejected: report.rejected,
+    again: whole && rows.length === report.rows ? again : undefined,
+  };
 }

@@ -87,7 +87,7 @@ export function summaryOf(report: ImportReport): string[] {
     ...about(
       report.placeholderPictures,
       'picture',
-      'turned out to be a placeholder that unrelated cards share, and will be asked for again.',
+      'turned out to be a placeholder that unrelated cards share, which is not used.',
     ),
     ...about(report.failedPictures, 'picture', 'could not be read or fetched.'),
     ...[...report.waitingHosts].flatMap(([host, count]) =>

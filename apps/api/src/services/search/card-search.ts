@@ -2,6 +2,7 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import { nameKey, searchTerms } from '../../db/schema';
 import type { Platform } from '../../platform';
+import { rowsAsJson } from '../catalog/json-rows';
 import { inCatalogOrder, nameStartsWith, PLACE, visibleIn, type Place } from '../catalog/listing';
 import { facesOf, loosened, parseQuery, type Query } from './query';
 import { costsFor, mayBeUnfinished, runTogether } from './ranking';
@@ -98,18 +99,24 @@ export class CardSearch {
 
   private byStartOfName(start: string, game?: Game): Promise<Hit[]> {
     const { db, demo } = this.platform;
-    return db.rows(sql`${HITS}
+    return rowsAsJson(
+      db,
+      sql`${HITS}
       WHERE ${nameStartsWith(sql`${start}::text`)} AND ${visibleIn(demo, game)}
-      ORDER BY ${nameKey}, release_date DESC NULLS LAST LIMIT ${MOST_RANKED}`);
+      ORDER BY ${nameKey}, release_date DESC NULLS LAST LIMIT ${MOST_RANKED}`,
+    );
   }
 
   private byTerms(terms: string[], game?: Game): Promise<Hit[]> {
     const { db, demo } = this.platform;
     const tsquery = terms.concat(game ? `'=${game}'` : []).join(' & ');
     // Planned without the limit and the words, which would tempt the planner to read the whole table.
-    return db.rows(sql`
+    return rowsAsJson(
+      db,
+      sql`
       WITH hits AS MATERIALIZED (
         ${HITS} WHERE ${searchTerms} @@ (SELECT ${tsquery}::tsquery) AND ${visibleIn(demo)}
-      ) SELECT * FROM hits LIMIT ${MOST_RANKED}`);
+      ) SELECT * FROM hits LIMIT ${MOST_RANKED}`,
+    );
   }
 }

@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
+import { rowsAsJson } from '../catalog/json-rows';
 import { given, giveWay } from '../catalog/write/batches';
 import { productIdIn } from '../catalog/write/printings';
 import { Skip, type Quote } from '../import/formats/format';
@@ -15,6 +16,7 @@ const PRICES_COMPARED = 40;
 export interface Inspection {
   hasPrices: boolean;
   signs: Signs;
+  again?: Planned['rows'];
   /** Says so, if most of its rows would be rejected. */
   mostlyRejected?: string;
 }
@@ -62,7 +64,9 @@ async function compare(
     market: 'int',
     date: 'date',
   };
-  return db.rows<Comparison>(sql`
+  return rowsAsJson<Comparison>(
+    db,
+    sql`
     SELECT given.id AS "printingId", given.market, known.*
     FROM ${given(rows, types)}, LATERAL (
       SELECT imported_market AS stored, market_month_ago AS "monthAgo",
@@ -71,7 +75,8 @@ async function compare(
       WHERE printing_id = coalesce((SELECT id FROM printings WHERE tcgplayer_id = product_id), given.id)
         AND given.variant IN (cards.variant, '') AND imported_market > 0
       LIMIT 1
-    ) known`);
+    ) known`,
+  );
 }
 
 /** Reads a file without importing it, and holds a sample of its prices against the stored ones. */
@@ -82,7 +87,7 @@ export async function inspect(
 ): Promise<Inspection> {
   const { preview } = planned.format;
   if (!preview) return { hasPrices: false, signs: NO_SIGNS };
-  const { values, rejected, firstProblem } = await lookThrough(
+  const { values, rejected, firstProblem, again } = await lookThrough(
     { ...planned, path: planned.file.path },
     preview,
     ROWS_READ,
@@ -97,6 +102,7 @@ export async function inspect(
   );
   await giveWay();
   return {
+    again,
     hasPrices: quotes.length > 0,
     signs: signsIn(comparisons),
     mostlyRejected:

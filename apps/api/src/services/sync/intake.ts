@@ -89,11 +89,11 @@ export class Intake {
 
     const aboutDay = doubtAbout(this.days.get(date) ?? NO_SIGNS, SHARE_OF_A_BAD_DAY);
     const admitted: Planned<SyncFile>[] = [];
-    for (const { each, hasPrices, signs, mostlyRejected } of inspected) {
+    for (const { each, hasPrices, signs, mostlyRejected, again } of inspected) {
       const withItsDay =
         aboutDay && hasPrices && !looksSound(signs) ? `across its day, ${aboutDay}` : undefined;
       const reason = mostlyRejected ?? doubtAbout(signs) ?? withItsDay;
-      if (!reason) admitted.push(each);
+      if (!reason) admitted.push({ ...each, rows: again ?? each.rows });
       else {
         await this.heldFiles.hold(each.file, date, reason);
         each.report.fail(heldBecause(reason));

@@ -133,7 +133,8 @@ export class UrlSource {
 
     const files: SyncFile[] = [];
     if (!isIn(products)) {
-      const cards = await this.fetch([products, both], !!(known(products) ?? known(both)));
+      const expected = !!(known(products) ?? known(both));
+      const cards = await this.fetch([products, both], expected);
       if (!cards) return [];
       files.push(await this.save(cards, cards.relative === both));
       if (cards.relative === both) return files;
@@ -144,13 +145,13 @@ export class UrlSource {
 
   /** Whatever goes wrong fails the run, and so does the absence of a file that is `expected`. */
   private async fetch(paths: string[], expected: boolean): Promise<FeedFile | undefined> {
-    const fail = (reason: string): undefined =>
-      void failFile(this.run, this.client.urlOf(paths[0] ?? ''), reason);
+    const url = this.client.urlOf(paths[0] ?? '');
+    const fail = (reason: string): undefined => void failFile(this.run, url, reason);
     try {
-      return (
-        (await this.client.first(...paths)) ??
-        (expected ? fail('the source does not have it.') : undefined)
-      );
+      const file = await this.client.first(...paths);
+      if (file) return file;
+      if (expected) return fail('the source does not have it.');
+      this.run.report.ignored.push(`${url}: the source does not have it.`);
     } catch (error) {
       if (!(error instanceof DownloadFailure)) throw error;
       return fail(`${error.message}.`);

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
+import { rowsAsJson } from '../json-rows';
 import { cards } from '../../../db/schema';
 import { newId } from '../../../db/schema/columns';
 import { textKeyOf } from '../keys';
@@ -20,9 +21,12 @@ export async function cardsOf(
   db: Database,
   printingIds: string[],
 ): Promise<Map<string, StoredCard[]>> {
-  const rows = await db.rows<StoredCard>(sql`
+  const rows = await rowsAsJson<StoredCard>(
+    db,
+    sql`
     SELECT id, printing_id AS "printingId", variant, provisional, delisted
-    FROM cards WHERE ${isAnyOf(cards.printingId, [...new Set(printingIds)])}`);
+    FROM cards WHERE ${isAnyOf(cards.printingId, [...new Set(printingIds)])}`,
+  );
   return Map.groupBy(rows, ({ printingId }) => printingId);
 }
 

@@ -65,22 +65,20 @@ const UNLESS_BETTER_KNOWN = sql`
   WHERE ${replacesPrice(sql`excluded`, sql`prices`)}`;
 
 /** The SET clause that lays one row of `price_months` over another, day by day. */
-function overlayDays(top: SQL, under: SQL, onlyDay?: number): SQL {
-  const day = sql.raw(`[${onlyDay}]`);
-  const days = (column: SQL): SQL =>
-    onlyDay
-      ? sql`${column}${day} = coalesce(${top}.${column}${day}, ${under}.${column}${day})`
-      : sql`${column} = ARRAY(
-          SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
+function overlayDays(top: SQL, under: SQL): SQL {
+  const days = (column: SQL): SQL => sql`${column} = ARRAY(
+    SELECT coalesce(a, b) FROM unnest(${top}.${column}, ${under}.${column}) d(a, b))`;
   return sql`${days(sql`market`)}, ${days(sql`low`)}`;
 }
+
+const monthOf = (date: string): string => `${date.slice(0, 8)}01`;
 
 function toMonths(rows: CardPrice[]): Month[] {
   const months = new Map<string, Month>();
   for (const row of rows) {
     const { cardId, condition, date, market, low } = row;
     if (date === null || (market === null && low === null)) continue;
-    const month = `${date.slice(0, 8)}01`;
+    const month = monthOf(date);
     const key = seriesOf(row) + month;
     const days = months.get(key) ?? { cardId, condition, month, market: [], low: [] };
     const day = Number(date.slice(8)) - 1;
@@ -90,18 +88,45 @@ function toMonths(rows: CardPrice[]): Month[] {
   return [...months.values()];
 }
 
+/**
+ * A feed brings one day, nearly always of a month that is stored already, and setting one element
+ * takes a fraction of an upsert's time. Resolves to the rows whose month is new.
+ */
+async function setDay(db: Database, rows: CardPrice[], date: string): Promise<CardPrice[]> {
+  const day = sql.raw(`[${Number(date.slice(8))}]`);
+  const written = await db.rows<{ places: number[] | null }>(sql`
+    WITH written AS (
+      UPDATE price_months m SET market${day} = coalesce(given.market, m.market${day}),
+        low${day} = coalesce(given.low, m.low${day})
+      FROM ${given(
+        rows.map(({ cardId, condition, market, low }, place) => ({
+          cardId,
+          condition,
+          market,
+          low,
+          place,
+        })),
+        { ...SERIES, market: 'int', low: 'int', place: 'int' },
+      )}
+      WHERE (m.card_id, m.condition, m.month) = (given.card_id, given.condition, ${monthOf(date)}::date)
+      RETURNING place
+    )
+    SELECT json_agg(place) AS places FROM written`);
+  const done = new Set(onlyRow(written).places);
+  return rows.filter((_, place) => !done.has(place));
+}
+
 async function writeHistory(db: Database, rows: CardPrice[], onlyGaps = false): Promise<void> {
-  const months = toMonths(rows);
+  const [date, ...otherDates] = new Set(rows.map((row) => row.date));
+  const oneDay = date && otherDates.length === 0 && !onlyGaps;
+  const months = toMonths(oneDay ? await setDay(db, lastOfEach(rows, seriesOf), date) : rows);
   if (months.length === 0) return;
   const [next, stored] = [sql`excluded`, sql`price_months`];
-  // A feed brings one day, and setting one element takes half the time of rebuilding the array.
-  const [date, ...otherDates] = new Set(rows.map((row) => row.date));
-  const day = otherDates.length === 0 ? Number(date?.slice(8)) : undefined;
   await db.rows(sql`
     INSERT INTO price_months (card_id, condition, month, market, low)
     SELECT * FROM ${given(months, { ...SERIES, month: 'date', market: 'int[]', low: 'int[]' })}
     ON CONFLICT (card_id, condition, month) DO UPDATE
-    SET ${onlyGaps ? overlayDays(stored, next, day) : overlayDays(next, stored, day)}`);
+    SET ${onlyGaps ? overlayDays(stored, next) : overlayDays(next, stored)}`);
 }
 
 /** Resolves to the series whose current price is now the given one. */

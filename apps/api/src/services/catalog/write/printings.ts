@@ -2,8 +2,8 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
-import { onlyRow } from '../../../db/rows';
 import { printings } from '../../../db/schema';
+import { rowsAsJson } from '../json-rows';
 import { columnOf, given } from './batches';
 import { addProvisionalCards } from './cards';
 
@@ -89,12 +89,25 @@ export function blankPrinting(id: string, game: Game): Printing {
   };
 }
 
-async function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
-  // One JSON value reads several times faster than its rows.
-  const found = await db.rows<{ rows: Printing[] | null }>(sql`
-    SELECT json_agg(p) AS rows
-    FROM (SELECT ${listOf((column, field) => `${column} AS "${field}"`)} FROM printings WHERE ${where}) p`);
-  return onlyRow(found).rows ?? [];
+function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
+  const columns = listOf((column, field) => `${column} AS "${field}"`);
+  return rowsAsJson(db, sql`SELECT ${columns} FROM printings WHERE ${where}`);
+}
+
+type PricedPrinting = Pick<Printing, 'id' | 'game' | 'language' | 'groupId' | 'tcgplayerId'>;
+
+/** By product id, just what a day's prices need to know of their printings. */
+export async function printingsToPrice(
+  db: Database,
+  productIds: number[],
+): Promise<Map<number | null, PricedPrinting>> {
+  const rows = await rowsAsJson<PricedPrinting>(
+    db,
+    sql`
+    SELECT id, game, language, group_id AS "groupId", tcgplayer_id AS "tcgplayerId"
+    FROM printings WHERE ${isAnyOf(printings.tcgplayerId, productIds)}`,
+  );
+  return new Map(rows.map((row) => [row.tcgplayerId, row]));
 }
 
 export async function printingsBy<Field extends 'id' | 'tcgplayerId'>(

@@ -34,12 +34,13 @@ export function withProduct(
   };
   const described = (field: 'name' | 'artNote' | 'number'): string =>
     (old.catalogSet !== null && old[field]) || product[field];
+  const number = described('number');
   return {
     ...old,
     name: described('name'),
     artNote: described('artNote'),
-    number: described('number'),
-    numberKey: numberKeyOf(described('number')),
+    number,
+    numberKey: number === old.number ? old.numberKey : numberKeyOf(number),
     // The printing is shown with this product's prices, so it names this product's language.
     language: usualLanguage(game),
     tcgplayerId: productId,

@@ -16,17 +16,20 @@ const CARDS_SHARING_A_PLACEHOLDER = 3;
 const KEYS_PER_STEP = 500;
 
 /**
- * Takes placeholders off their printings: those known already, and any of these pictures that a host
+ * Takes placeholders off their printings: those known already, and any of these pictures that a source
  * gave for several unrelated cards. Their links are asked for again later. Resolves to how many went.
  */
 export async function dropPlaceholders(db: Database, newKeys: string[]): Promise<number> {
-  const fetched = sql`p.source ~* '^https?://'`;
+  const imported = sql`p.origin <> 'support'`;
+  // By language, since one card's translations have other names.
   await db.rows(sql`
     INSERT INTO placeholder_pictures
-    SELECT key FROM pictures p WHERE key = ANY(${sql.param(newKeys)}) AND ${fetched} GROUP BY key
-    HAVING count(DISTINCT (SELECT namesake_key FROM printings WHERE id = printing_id)) >= ${CARDS_SHARING_A_PLACEHOLDER}
+    SELECT key FROM pictures p,
+      LATERAL (SELECT namesake_key, language FROM printings WHERE id = printing_id OFFSET 0) card
+    WHERE key = ANY(${sql.param(newKeys)}) AND ${imported}
+    GROUP BY key, language HAVING count(DISTINCT namesake_key) >= ${CARDS_SHARING_A_PLACEHOLDER}
     ON CONFLICT DO NOTHING`);
-  const isPlaceholder = sql`p.key = ANY(ARRAY(SELECT key FROM placeholder_pictures)) AND ${fetched}`;
+  const isPlaceholder = sql`p.key = ANY(ARRAY(SELECT key FROM placeholder_pictures)) AND ${imported}`;
   const shown = await db.rows<{
     printingId: string;
     face: number;
@@ -36,7 +39,10 @@ export async function dropPlaceholders(db: Database, newKeys: string[]): Promise
     SELECT printing_id AS "printingId", face, source AS url, origin FROM pictures p WHERE ${isPlaceholder}`);
   if (shown.length === 0) return 0;
 
-  const links = shown.map((link) => ({ ...link, host: new URL(link.url).host }));
+  const links = shown.flatMap((link) => {
+    const host = URL.parse(link.url)?.host;
+    return host ? { ...link, host } : [];
+  });
   await db.rows(sql`
     INSERT INTO picture_links (printing_id, face, url, host, origin, missing_on)
     SELECT *, current_date

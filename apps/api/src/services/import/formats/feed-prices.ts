@@ -1,7 +1,7 @@
 import { feedStep, lockGroups } from '../../catalog/write/batches';
 import { withCardIds } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
-import { printingsBy, productPrintingId, usualLanguage } from '../../catalog/write/printings';
+import { printingsToPrice, productPrintingId, usualLanguage } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
 import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
@@ -57,7 +57,7 @@ export const feedPricesFormat: Format = {
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
       await feedStep(run.db, async () => {
         const productIds = batch.map(({ productId }) => productId);
-        const printings = await printingsBy(run.db, 'tcgplayerId', productIds);
+        const printings = await printingsToPrice(run.db, productIds);
         await lockGroups(run.db, [...printings.values()]);
         const prices = batch.flatMap(({ productId, price }) => {
           const printing = printings.get(productId);

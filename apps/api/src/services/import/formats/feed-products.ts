@@ -46,16 +46,31 @@ export function readListing(row: Row, file: OpenFile, sealed: SealedNames): List
     if (!sealed.get(groupId)?.push(name)) sealed.set(groupId, [name]);
     return SEALED;
   }
+  const page = row.link('url');
   return {
     productId: row.requiredId('productId'),
     game,
     groupId,
     number,
     ...parseProductName(game, name, number, rarity),
-    url: isWebUrl(row.link('url')) ? row.link('url') : null,
+    url: isWebUrl(page) ? page : null,
     modifiedAt: row.timestamp('modifiedOn'),
     imageUrls: imageUrlsOf(row),
     price: readFeedPrice(row, file),
+  };
+}
+
+/** A CSV repeats a product's whole record for each of its finishes, and once is enough to read it. */
+function listingReader(file: OpenFile, sealed: SealedNames): (row: Row) => Listing | Skip {
+  let last: { version: string; listing: Listing | Skip } | undefined;
+  return (row) => {
+    const version = ['productId', 'modifiedOn', 'name', 'extNumber']
+      .map((column) => row.raw(column))
+      .join();
+    if (last?.version === version && !(last.listing instanceof Skip))
+      return { ...last.listing, price: readFeedPrice(row, file) };
+    last = { version, listing: readListing(row, file, sealed) };
+    return last.listing;
   };
 }
 
@@ -109,10 +124,8 @@ async function compatible(
 
 /** A product's picture is often a stand-in at first, and its record changes when the scan arrives. */
 function hasChanged(before: Printing | undefined, after: Printing): boolean {
-  if (!before?.productKey) return false;
-  const versionOf = ({ productModifiedAt, productKey, numberKey }: Printing): string =>
-    [productModifiedAt, productKey, numberKey].join();
-  return versionOf(before) !== versionOf(after);
+  const fields = ['productModifiedAt', 'productKey', 'numberKey'] as const;
+  return !!before?.productKey && fields.some((field) => before[field] !== after[field]);
 }
 
 export const feedProductsFormat: Format = {
@@ -129,15 +142,17 @@ export const feedProductsFormat: Format = {
   feed: true,
   describesCards: true,
   preview(row, file) {
-    const listing = readListing(row, file, new Map());
-    return listing instanceof Skip ? listing : quoteOf(listing.productId, listing.price);
+    if (!gameOfCategory(row.requiredId('categoryId'))) return OTHER_GAME;
+    if (isSealed(row.required('name'), row.collectorNumber('extNumber'), row.text('extRarity')))
+      return SEALED;
+    return quoteOf(row.requiredId('productId'), readFeedPrice(row, file));
   },
   async load(file, run) {
     const { db } = run;
     const sealed: SealedNames = new Map();
     const lists = new Map<number, ProductList>();
     const writeFeedPrices = feedPriceWriter(file, run);
-    const read = (row: Row): Listing | Skip => readListing(row, file, sealed);
+    const read = listingReader(file, sealed);
 
     for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
       await feedStep(db, async () => {

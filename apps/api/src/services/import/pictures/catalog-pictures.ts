@@ -14,6 +14,7 @@ import {
   type Face,
   type StoredPicture,
 } from '../../catalog/write/pictures';
+import { dropPlaceholders } from '../../catalog/write/unused-pictures';
 import { isWebUrl } from '../download';
 import type { OpenFile, Placed } from '../formats/format';
 import type { ImportRun } from '../import-run';
@@ -77,6 +78,10 @@ export async function loadPictures(
   const links = linked.map(({ printingId, face, image }) => ({ printingId, face, url: image }));
   await writeStep(db, async () => {
     await writePictures(db, stored);
+    report.placeholderPictures += await dropPlaceholders(
+      db,
+      stored.map(({ key }) => key),
+    );
     await queueLinks(db, links, 'catalog');
   });
   report.storedPictures += stored.length;

@@ -8,7 +8,7 @@ const EITHER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const SHOWS_DECIMAL_COMMA = /^\$?\s?(\d+,\d\d?|\d{1,3}(\.\d{3})+,\d+)\s?\$?$|^\d\d?\.\d\d?\.\d{4}$/;
 
 export const readsBothWays = (cell: string): boolean =>
-  EITHER.test(cell.replace(/[$\s]|USD?/g, ''));
+  /^[\s$USD]*[1-9]\d{0,2}[.,]\d{3}[\s$USD]*$/.test(cell);
 
 /** A decimal comma, or a date as the countries that use one write it. */
 export const showsDecimalComma = (cell: string): boolean => SHOWS_DECIMAL_COMMA.test(cell.trim());

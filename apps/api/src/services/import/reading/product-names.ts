@@ -23,6 +23,7 @@ export function parseProductName(
   // One Yu-Gi-Oh! number is up to seven products, which differ in rarity alone.
   const byRarity = game === 'yugioh' && rarity !== '';
   const notes = byRarity ? [rarity] : [];
+  if (!/[([]| [-–] /.test(full)) return { name: full, artNote: notes.join() };
   const numberKey = numberKeyOf(number);
   const isOwnNumber = (text: string): boolean =>
     numberKey !== '' && [numberKey, numberKey.match(/\d+\D?$/)?.[0]].includes(numberKeyOf(text));

@@ -7,6 +7,9 @@ import { parseNumber } from './numbers';
 const MAX_TEXT = 300;
 const MAX_LINK = 2000;
 const NOTHING = /^(#?n\/?a|null|nil|none|nan|[-–—]*)$/i;
+// Nearly every cell of a feed is one of these, and a day has millions.
+const PLAIN_ID = /^\d{1,9}$/;
+const PLAIN_AMOUNT = /^\d{1,6}\.\d\d?$/;
 const DOLLARS = /^(?:US)?\$\s*|\s*\$$|^USD\s*|\s*USD$/i;
 
 const keys = new Map<string, string>();
@@ -77,6 +80,7 @@ export class Row {
 
   /** Null for an empty cell, or one that says so. */
   parsed<Value>(column: string, parse: (text: string) => Value): Value | null {
+    if (this.raw(column) === '') return null;
     const text = this.text(column).normalize('NFKC');
     if (NOTHING.test(text)) return null;
     try {
@@ -104,6 +108,8 @@ export class Row {
   }
 
   id(column: string): number | null {
+    const raw = this.raw(column);
+    if (PLAIN_ID.test(raw)) return Number(raw);
     return this.parsed(column, (text) => {
       const digits = text.replace(/[.,]0{1,2}$/, '').replace(/[,. '’](?=\d{3}(?!\d))/g, '');
       if (!/^\d{1,9}$/.test(digits)) throw new BadRow(`"${text}" is not a whole number.`);
@@ -117,6 +123,8 @@ export class Row {
 
   /** Sources write 0 where they know no price, so 0 is null too. */
   dollars(column: string): Cents | null {
+    const raw = this.raw(column);
+    if (PLAIN_AMOUNT.test(raw)) return Math.round(Number(raw) * 100) || null;
     const cents = this.parsed(column, (text) => {
       const whole = this.splitAmountAt?.(knownKey(column));
       if (whole)
