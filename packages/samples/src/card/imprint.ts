@@ -62,12 +62,12 @@ function magicNumber({ copy, inner }: Design, code: Code): Drawing {
   const [x, y] = [inner.x + 14, inner.y + inner.height - 6];
   return [
     text(`${ofTotal(code)} R`, x, y - 22, smallPrint),
-    text(code.set, x, y, { ...smallPrint, maxWidth: 60 }),
+    text(code.set, x, y, { ...smallPrint, maxWidth: 54 }),
     moved(
-      `translate(${x + 72} ${y - 7})`,
-      copy.finish === 'foil' ? shape(star(5, 9, 4.5), WHITE) : disc(0, 0, 3, WHITE),
+      `translate(${x + 62} ${y - 7})`,
+      copy.finish === 'foil' ? shape(star(5, 6, 3), WHITE) : disc(0, 0, 2, WHITE),
     ),
-    text(code.language, x + 85, y, smallPrint),
+    text(code.language, x + 71, y, smallPrint),
   ];
 }
 

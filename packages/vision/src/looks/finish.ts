@@ -24,11 +24,14 @@ const FOILED_WHOLE = [
   'universus',
   'dragon-ball-masters',
 ];
+/** Enough by itself, and enough beside a sign that looks more like a star than a dot. */
 const IRIDESCENT = 0.6;
+const SHIMMERING = 0.35;
 
-/** In log odds: that the line is there at all, and the lead of one sign over the other. */
+/** In log odds: that the line is there at all, and the lead of each sign over the other. */
 const SURE_LINE = 4;
-const SURE_SIGN = 3.5;
+const SURE_STAR = 2;
+const SURE_DOT = 2.5;
 
 function isReverseHolo(card: CardInPhoto): boolean {
   const { photo, pose, picture } = card;
@@ -42,26 +45,29 @@ function isReverseHolo(card: CardInPhoto): boolean {
   );
 }
 
-/** Since 2014 a star stands between set code and language on a foil, and a dot on the others. */
-function magicSign({ printing, numberLines }: CardInPhoto): Finish | null {
-  for (const line of printing.setCode ? numberLines : []) {
-    const [star, ...dots] = [...'★•.-'].map((sign) => line.support(printing.setCode + sign));
-    const dot = Math.max(...dots);
-    if (Math.max(star, dot) >= SURE_LINE && Math.abs(star - dot) >= SURE_SIGN)
-      return star > dot ? 'foil' : 'normal';
+/**
+ * Since 2014 a star stands between Magic's set code and language on a foil, and a dot on the others.
+ * The log odds of the star; 0 when the line was not read.
+ */
+function starLead({ printing, numberLines }: CardInPhoto): number {
+  for (const line of printing.game === 'magic' && printing.setCode ? numberLines : []) {
+    const [star, dot] = ['★', '•'].map((sign) => line.support(printing.setCode + sign));
+    if (Math.max(star, dot) >= SURE_LINE) return star - dot;
   }
-  return null;
-}
-
-function isIridescent({ photo, pose, picture, printing }: CardInPhoto): boolean {
-  if (!picture || picture.thumbnail.turned || !FOILED_WHOLE.includes(printing.game)) return false;
-  return iridescence(photo, pose, picture.thumbnail) >= IRIDESCENT;
+  return 0;
 }
 
 /** Foil can look like paper in soft light, so only Magic's printed dot ever means normal. */
 export function readFinish(card: CardInPhoto): Finish | null {
+  const { photo, pose, picture } = card;
   const { game } = card.printing;
   if (game.startsWith('pokemon')) return isReverseHolo(card) ? 'reverse' : null;
+  if (!FOILED_WHOLE.includes(game)) return null;
   if (game === 'magic' && !mayDateFrom(card, FIRST_MAGIC_FOIL_YEAR, Infinity)) return null;
-  return (game === 'magic' ? magicSign(card) : null) ?? (isIridescent(card) ? 'foil' : null);
+  const star = starLead(card);
+  if (star >= SURE_STAR) return 'foil';
+  const sheen =
+    picture && !picture.thumbnail.turned ? iridescence(photo, pose, picture.thumbnail) : 0;
+  if (star <= -SURE_DOT) return sheen < IRIDESCENT ? 'normal' : null;
+  return sheen >= (star > 0 ? SHIMMERING : IRIDESCENT) ? 'foil' : null;
 }
