@@ -2,6 +2,7 @@ import { listWishlist } from '@tcscan/contracts/wishlist';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { expect, expectAccessible, test } from './support';
 import { button, choose, pickCard, rowOf } from './support/collection';
+import { pressAgain } from './support/scan';
 
 const { tenDollar, unpriced } = FIXTURES;
 
@@ -72,7 +73,6 @@ test('a trade is filled by scan and search, and follows each condition', async (
   await page.reload();
   await button(give, `Remove ${tenDollar.name}`).first().click();
   await expect(difference).toContainText('You give $3.00 more');
-  await page.waitForTimeout(500);
-  await button(give, `Remove ${tenDollar.name}`).click();
+  await pressAgain(button(give, `Remove ${tenDollar.name}`));
   await expect(difference).toContainText('You get $7.00 more');
 });

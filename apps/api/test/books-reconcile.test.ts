@@ -1,5 +1,5 @@
 import { expect, test } from 'bun:test';
-import { listDeals } from '@tcscan/contracts/deals';
+import { listDeals, voidDeal } from '@tcscan/contracts/deals';
 import { addExpense, closeShow } from '@tcscan/contracts/shows';
 import { listStock } from '@tcscan/contracts/stock';
 import fc from 'fast-check';
@@ -27,7 +27,7 @@ const anyDeal = fc.oneof(
   fc.record({ type: fc.constant('trade'), incoming: side, outgoing: side }),
 );
 
-test('after any buys, sales and trades, stock, cost and cash reconcile', async () => {
+test('after any buys, sales, trades and voids, stock, cost and cash reconcile', async () => {
   const cards = [await addCard(server), await addCard(server)];
   const keyOf = ({ card, condition }) => `${cards[card].id} ${condition}`;
   const toItem = (direction) => (line) => ({
@@ -45,7 +45,7 @@ test('after any buys, sales and trades, stock, cost and cash reconcile', async (
     let held = {};
     let [cash, costOfGoods, broughtAlong] = [0, 0, 0];
 
-    for (const { type, incoming, outgoing } of deals) {
+    for (const [{ type, incoming, outgoing }, voided] of deals) {
       const after = structuredClone(held);
       const stocked = outgoing.map((line) => after[keyOf(line)]?.shift());
       const costs = outgoing.map((line, at) => stocked[at] ?? line.cost);
@@ -55,8 +55,13 @@ test('after any buys, sales and trades, stock, cost and cash reconcile', async (
         expect((await refusalOf(attempt)).code).toBe('conflict');
         continue;
       }
-      const sold = (await attempt).items.slice(0, outgoing.length);
+      const made = await attempt;
+      const sold = made.items.slice(0, outgoing.length);
       expect(sold.map(({ cost }) => cents(cost))).toEqual(costs);
+      if (voided) {
+        await call(voidDeal, { params: made });
+        continue;
+      }
       for (const line of incoming) (after[keyOf(line)] ??= []).push(line.price);
       held = after;
       cash += total(outgoing.map((line) => line.price)) - total(incoming.map((line) => line.price));
@@ -74,7 +79,7 @@ test('after any buys, sales and trades, stock, cost and cash reconcile', async (
         .filter(([, copies]) => copies.length > 0)
         .sort(),
     );
-    const recorded = (await call(listDeals)).items;
+    const recorded = (await call(listDeals)).items.filter(({ voidedAt }) => !voidedAt);
     expect(total(recorded.map((made) => cents(made.cashIn) - cents(made.cashOut)))).toBe(cash);
 
     await call(addExpense, { params, body: { category: 'table', amount: expense / 100 } });
@@ -86,7 +91,14 @@ test('after any buys, sales and trades, stock, cost and cash reconcile', async (
   }
 
   await fc.assert(
-    fc.asyncProperty(fc.array(anyDeal, { maxLength: 16, size: 'max' }), amount, check),
+    fc.asyncProperty(
+      fc.array(fc.tuple(anyDeal, fc.constantFrom(false, false, true)), {
+        maxLength: 16,
+        size: 'max',
+      }),
+      amount,
+      check,
+    ),
     { seed: 9, numRuns: 25 },
   );
 }, 120_000);

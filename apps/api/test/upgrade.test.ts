@@ -28,6 +28,11 @@ async function expectWhole(env) {
     for (const path of stored.files)
       expect(Buffer.from(await server.services.media.read(basename(path))).toString()).toBe(path);
 
+    // A sale of that release, and then the buy behind it, can be voided.
+    for (const { id } of stored.replies['/deals'].items.filter(({ showId }) => showId))
+      expect((await user.fetch(`/deals/${id}/void`, { method: 'POST' })).status).toBe(200);
+    expect(await (await user.fetch('/stock')).json()).toMatchObject(stored.replies['/stock']);
+
     const body = JSON.stringify({ subject: 'After', body: 'Numbers go on from where they were.' });
     expect((await user.fetch('/tickets', { method: 'POST', body })).status).toBe(200);
   } finally {

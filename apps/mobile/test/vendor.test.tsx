@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { isAvailableAsync, shareAsync } from 'expo-sharing';
 import DateTimePicker from 'react-native-modal-datetime-picker';
-import { formatBooked } from '@/features/vendor/amounts';
+import { formatBooked, formatRate } from '@/features/vendor/amounts';
 import { shareTextFile } from '@/lib/share-file';
 import { DayPicker } from '@/features/vendor/shows/DayPicker';
 
@@ -51,4 +51,8 @@ test('an amount keeps every digit that it has, even in a currency without cents'
     '05',
     '420',
   ]);
+});
+
+test('a rate is shown to five digits', () => {
+  expect([1 / 1.1, 25_432.1].map(formatRate)).toEqual(['0.90909', '25,432']);
 });

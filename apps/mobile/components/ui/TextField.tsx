@@ -2,6 +2,7 @@ import { use, useState, type ReactElement, type ReactNode, type Ref } from 'reac
 import { View, type TextInput, type TextInputProps } from 'react-native';
 import { cn } from '@/lib/cn';
 import { useColors } from '@/lib/colors';
+import { forgetLastTap } from './double-tap';
 import { InputContext } from './input-context';
 import { Text } from './Text';
 
@@ -72,6 +73,10 @@ export function TextField({
           inputClassName,
         )}
         {...input}
+        onChangeText={(text) => {
+          forgetLastTap();
+          input.onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setFocused(true);
           input.onFocus?.(event);

@@ -21,7 +21,7 @@ export function isSecondTap(button: unknown, event?: GestureResponderEvent): boo
   return false;
 }
 
-/** A tap after a failure has been shown is a retry, however soon it comes. */
+/** A tap after a failure has been shown, or after typing, is a new one, however soon it comes. */
 export function forgetLastTap(): void {
   last.at = -Infinity;
 }

@@ -42,10 +42,3 @@ export function priceDateOf({ date, importedOn, source }: PricePoint): string {
   if (date) return `${source === 'support' ? 'set by support, ' : ''}${formatDate(date)}`;
   return importedOn ? `date unknown, imported ${formatDate(importedOn)}` : 'date unknown';
 }
-
-/** Stands under what a raw card counts for: the date of that price, and whether it is a stand-in. */
-export function valuationNoteOf(prices: PricePoint[], condition: Condition): string {
-  const price = priceBehind(prices, condition);
-  if (!price) return 'unpriced';
-  return `${price.condition === condition ? '' : 'estimated\n'}${priceDateOf(price)}`;
-}

@@ -1,8 +1,9 @@
 import type { Binder } from '@tcscan/contracts/binders';
 import type { CollectionItem, CollectionSort } from '@tcscan/contracts/collection';
-import { useMemo, useState, type ReactElement } from 'react';
+import { use, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { PagedList } from '@/components/ui';
+import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import type { PagedQuery } from '@/lib/api';
 import { inChunks } from '@/lib/chunks';
 import { countOf } from '@/lib/format';
@@ -37,6 +38,8 @@ export function EntryList({
   ...list
 }: EntryListProps): ReactElement {
   const [width, setWidth] = useState(0);
+  // The list ends above the tab bar, so that no row ever lies under it.
+  const paddingBottom = use(BottomSpaceContext);
   const room = width - GUTTERS + TILE_GAP;
   const columns = grid ? Math.min(MOST_COLUMNS, Math.floor(room / (NARROWEST_TILE + TILE_GAP))) : 0;
   const { data } = entries;
@@ -63,17 +66,23 @@ export function EntryList({
       />
     );
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <PagedList
-        {...list}
-        query={{ ...entries, data: rows } as PagedQuery<LikeCopies[]>}
-        ownSavedNotice
-        keyExtractor={(row) => row[0]?.[0].id ?? ''}
-        extraData={binders}
-        renderItem={(row) => (
-          <View className={columns > 0 ? 'flex-row gap-2' : undefined}>{row.map(itemOf)}</View>
-        )}
-      />
+    <View
+      className="flex-1"
+      style={{ paddingBottom }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <BottomSpaceContext value={0}>
+        <PagedList
+          {...list}
+          query={{ ...entries, data: rows } as PagedQuery<LikeCopies[]>}
+          ownSavedNotice
+          keyExtractor={(row) => row[0]?.[0].id ?? ''}
+          extraData={binders}
+          renderItem={(row) => (
+            <View className={columns > 0 ? 'flex-row gap-2' : undefined}>{row.map(itemOf)}</View>
+          )}
+        />
+      </BottomSpaceContext>
     </View>
   );
 }

@@ -40,7 +40,7 @@ export function useDealDraft(type: DealType, wantedId?: string): DealDraft {
       .drafts.findLast((draft) => draft.type === type && !isSubmitted(draft.id));
     const found = draftOf(wantedId ?? '') ?? unfinished;
     if (found && recordsOf(found).length > 0) return found;
-    const terms = { currency, perDollar, buyPct };
+    const terms = { currency, perDollar, buyPct, useEstimates: true };
     return { id: found?.id ?? randomUUID(), type, terms, amounts: {}, cash: null, faults: {} };
   });
   useEffect(() => saveDraft(first), [first]);
