@@ -119,8 +119,14 @@ test('on the smallest phone the camera keeps its size, and the result needs no s
   });
 
   await page.addStyleTag({ content: 'html { font-size: 130% }' });
-  for (const part of [resultOn(page), button(page, 'Add to collection'), button(page, 'Scan card')])
+  for (const part of [
+    resultOn(page),
+    button(page, 'Add to collection'),
+    button(page, 'Scan card'),
+  ]) {
     await expect(part).toBeInViewport({ ratio: 1 });
+    await part.click({ trial: true });
+  }
 });
 
 test('the result says what it saw, one tap overrules it, and a price that is not its own says so', async ({

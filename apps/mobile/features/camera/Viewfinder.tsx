@@ -17,7 +17,7 @@ import {
 import { Guide, type GuideProps } from './Guide';
 
 /** A small control over the live picture. */
-export const OVER_CAMERA = 'items-center justify-center rounded-control bg-canvas/75';
+export const OVER_CAMERA = 'items-center justify-center rounded-control bg-canvas/85';
 
 function useForeground(): boolean {
   const [foreground, setForeground] = useState(true);
@@ -100,6 +100,7 @@ export function Viewfinder({
           ) : (
             <Guide {...guide}>
               {status === 'starting' && <Spinner label="Starting the camera" />}
+              {guide?.children}
             </Guide>
           )}
           {status === 'live' && (

@@ -19,7 +19,7 @@ export const CAPPED = { maxFontSizeMultiplier: 1.35 };
 export const LOW_ART_WIDTH = 60;
 
 const FACT = { variant: 'small', maxFontSizeMultiplier: 1.35 } as const;
-const FACT_SIZE = 'text-[13px] leading-[17px]';
+const FACT_SIZE = 'text-[0.8125rem] leading-[1.0625rem]';
 
 /** Lies across the foot of the art. */
 function FindMark(): ReactElement {
@@ -29,7 +29,7 @@ function FindMark(): ReactElement {
       <Text
         variant="label"
         tone="inverse"
-        className="font-mono-strong leading-5"
+        className="font-mono-strong text-[12px] leading-[20px]"
         maxFontSizeMultiplier={1}
       >
         Find
@@ -101,7 +101,7 @@ export function ResultSummary({ record, low }: ResultSummaryProps): ReactElement
               testID="market-price"
               className={cn(
                 figure.length > 8 ? 'text-2xl' : !low && 'text-4xl',
-                low && 'leading-[30px]',
+                low && 'leading-7.5',
               )}
               maxFontSizeMultiplier={1.15}
             >

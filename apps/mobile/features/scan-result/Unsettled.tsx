@@ -117,11 +117,13 @@ export function UnrecognizedNotice({
   const failure = record.failure ?? 'unknown-card';
   const reason = record.refusal ?? REASONS[failure];
   // Glare or blur may be blamed for a real card too, which the demo could never name.
-  const message = !demo
-    ? [reason]
-    : failure === 'unknown-card'
-      ? [DEMO_LIMIT]
-      : [reason, DEMO_LIMIT];
+  const message = record.severalCards
+    ? ['Several cards are in view, and none is in the middle.']
+    : !demo
+      ? [reason]
+      : failure === 'unknown-card'
+        ? [DEMO_LIMIT]
+        : [reason, DEMO_LIMIT];
   return (
     <Notice record={record} title={NOT_RECOGNIZED} message={[...message, remark].join(' ').trim()}>
       <Button

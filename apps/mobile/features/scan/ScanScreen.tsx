@@ -29,16 +29,19 @@ export function ScanScreen(): ReactElement {
       {focused && <StatusBar style="light" />}
       <ScannerView
         {...{ scanner, records, places }}
-        topSpace={useSafeAreaInsets().top}
-        summary={<TallyButton onPress={() => scanner.open('list')} />}
-        tools={
-          <IconButton
-            icon={ClockCounterClockwiseIcon}
-            label="Scan history"
-            onPress={() => router.push('/scans')}
-          />
-        }
-        banner={lot && <OpenLotBar lot={lot} />}
+        top={{
+          topSpace: useSafeAreaInsets().top,
+          tally: <TallyButton onPress={() => scanner.open('list')} />,
+          tools: (
+            <IconButton
+              icon={ClockCounterClockwiseIcon}
+              label="Scan history"
+              className="min-w-[44px]"
+              onPress={() => router.push('/scans')}
+            />
+          ),
+          banner: lot && <OpenLotBar lot={lot} />,
+        }}
         aside={<RecentScans records={records} onOpen={scanner.show} />}
         add={(record) => <MainAction record={record} />}
         actions={actionsFor}

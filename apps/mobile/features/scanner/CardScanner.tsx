@@ -19,8 +19,7 @@ export function CardScanner({ destination, summary }: CardScannerProps): ReactEl
     <ScannerView
       scanner={useScanner(destination)}
       records={useScannedFor(destination)}
-      summary={null}
-      banner={summary && <View className="px-4 pb-1">{summary}</View>}
+      top={{ banner: summary && <View className="px-4 py-1">{summary}</View> }}
       add={({ key, chosen, stranded }) =>
         !stranded && (
           <AddButton

@@ -17,7 +17,7 @@ export function GamePicker(): ReactElement {
       options={OPTIONS}
       value={game}
       onChange={chooseGame}
-      className="max-w-28"
+      className="max-w-[104px]"
     />
   );
 }

@@ -21,14 +21,20 @@ function hintOf({ mode, sight, shownKey, batch }: ScannerState, demo: boolean): 
   return !sight || sight.verdict === 'empty' ? `Show ${shownKey ? 'the next' : 'a'} card` : null;
 }
 
+interface HintProps {
+  scanner: Scanner;
+  /** The result card is about a photo that waits, and says itself when the device is offline. */
+  waiting: boolean;
+}
+
 /** What to do next, over the live picture. */
-export function Hint({ scanner }: { scanner: Scanner }): ReactElement | null {
+export function Hint({ scanner, waiting }: HintProps): ReactElement | null {
   const demo = useServerInfo()?.demo ?? false;
   const hint = useStore(scanner, (state) => hintOf(state, demo));
   const online = useOnline();
-  if (online && !hint) return null;
+  if (online ? !hint : waiting) return null;
   return (
-    <View className="absolute inset-x-19 bottom-12 items-center" style={{ pointerEvents: 'none' }}>
+    <View className="absolute inset-x-2 bottom-5 items-center" style={{ pointerEvents: 'none' }}>
       <View className={cn(OVER_CAMERA, 'px-3 py-1.5')}>
         <Text
           variant="small"

@@ -88,17 +88,20 @@ function Conditions({ record, onChosen }: { record: Scanned; onChosen: () => voi
 }
 
 /** One tap for each thing that the photo may have been read wrongly for. */
-function Overrules({ record }: { record: Settled }): ReactNode {
+function Overrules({ record, onDoubt }: { record: Settled; onDoubt: () => void }): ReactNode {
   const { key, copy, chosen, variants } = record;
   const money = useMoney();
   const others = copy.unlistedVariant
     ? variants
     : variants.filter(({ card }) => card.id !== chosen.card.id);
-  const not = (label: string): Pick<CellProps, 'label' | 'icon' | 'aria-label'> => ({
+  const not = (label: string): Pick<CellProps, 'label' | 'icon' | 'className' | 'aria-label'> => ({
     label,
     icon: XIcon,
+    className: 'grow',
     'aria-label': `Not ${label}`,
   });
+  if (others.length === 0 && !copy.language && !copy.slab)
+    return <Cell label="Not this card?" className="grow" onPress={onDoubt} />;
   return (
     <>
       {copy.slab && (
@@ -118,6 +121,7 @@ function Overrules({ record }: { record: Settled }): ReactNode {
         <Cell
           key={variant.card.id}
           label={variant.card.variant}
+          className="grow px-2"
           price={priceOf(variant, copy, money)}
           onPress={() => revise(key, { chosen: variant })}
         />
@@ -165,14 +169,7 @@ export function QuickChoices({ scanner, record, children }: QuickChoicesProps): 
             contentContainerClassName="grow"
           >
             {isSettled(record) && (
-              <>
-                <Overrules record={record} />
-                <Cell
-                  label="Not this card?"
-                  className="grow border-r-0"
-                  onPress={() => scanner.open('chooser')}
-                />
-              </>
+              <Overrules record={record} onDoubt={() => scanner.open('chooser')} />
             )}
           </ScrollView>
           {children}

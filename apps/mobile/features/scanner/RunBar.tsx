@@ -24,30 +24,27 @@ export function RunBar({ withPlace, onPress }: RunBarProps): ReactElement | null
   );
   if (!summary) return null;
   return (
-    <View className="mx-3 mb-1 flex-row">
-      <View className="shrink flex-row rounded-control bg-ink">
-        <Tappable
-          aria-label={`Settings that are on: ${summary}`}
-          onPress={onPress}
-          className="shrink justify-center  py-1 pl-2.5"
-        >
-          <Text
-            variant="name"
-            tone="inverse"
-            maxFontSizeMultiplier={1.3}
-            className="text-[13px] leading-4"
-          >
+    <View className="shrink flex-row">
+      <Tappable
+        aria-label={`Settings that are on: ${summary}`}
+        onPress={onPress}
+        className="shrink py-1.5"
+      >
+        <View className="grow justify-center rounded-l-control bg-ink py-1 pl-2.5">
+          <Text variant="name" tone="inverse" maxFontSizeMultiplier={1.3} className="text-xs">
             {summary}
           </Text>
-        </Tappable>
-        <Tappable
-          aria-label="Turn the settings off"
-          onPress={() => useRunSettings.setState(NO_SETTINGS)}
-          className="items-center justify-center"
-        >
+        </View>
+      </Tappable>
+      <Tappable
+        aria-label="Turn the settings off"
+        onPress={() => useRunSettings.setState(NO_SETTINGS)}
+        className="py-1.5"
+      >
+        <View className="-ml-px grow items-center justify-center rounded-r-control bg-ink">
           <Icon icon={XIcon} size={14} tone="inverse" weight="bold" />
-        </Tappable>
-      </View>
+        </View>
+      </Tappable>
     </View>
   );
 }

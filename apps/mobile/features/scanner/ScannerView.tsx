@@ -2,13 +2,13 @@ import { CONDITIONS } from '@tcscan/contracts/cards';
 import { useIsFocused } from 'expo-router';
 
 import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
-import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
+
 import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { EmptyState, IconButton, showError, Text } from '@/components/ui';
+import { EmptyState, showError, Text } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import { isSecondTap } from '@/components/ui/double-tap';
 import { Rise } from '@/components/ui/Rise';
@@ -23,18 +23,19 @@ import { useWide } from '@/lib/layout';
 import { pickBitmaps } from '@/lib/photo';
 import { useServerInfo } from '@/lib/server-info';
 import { Controls, WithoutCamera } from './Controls';
-import { GamePicker } from './GamePicker';
+
 import { Hint } from './Hint';
 import { LiveOutline } from './LiveOutline';
 import { PageOffer, PANEL, ResultCard, type ResultCardProps } from './ResultCard';
 import type { Place } from './run-settings';
-import { RunBar } from './RunBar';
+
 import { SampleOffer } from './SampleOffer';
 import type { Scanner } from './scanner';
 import { ScannerSheets } from './ScannerSheets';
 import { Shade } from './Shade';
 import { useShortcuts } from './shortcuts';
 import { SideTools } from './SideTools';
+import { TopBar, type TopBarProps } from './TopBar';
 import { useAnnouncement } from './useAnnouncement';
 import { useWatching } from './useWatching';
 
@@ -45,32 +46,14 @@ interface ScannerViewProps
   scanner: Scanner;
   /** The cards of this run, newest first. */
   records: Scanned[];
-  /** At the top left: what they come to. */
-  summary: ReactNode;
-  /** At the top right. */
-  tools?: ReactNode;
-  /** Under those. */
-  banner?: ReactNode;
+  top: TopBarProps;
   /** Under the result on a wide screen. Without it the result stays over the camera. */
   aside?: ReactNode;
   places?: Place[];
-  /** The status bar's height, where the view runs on behind it. */
-  topSpace?: number;
 }
 
 export function ScannerView(props: ScannerViewProps): ReactElement {
-  const {
-    scanner,
-    records,
-    summary,
-    tools,
-    banner,
-    aside,
-    places,
-    actions,
-    add,
-    topSpace = 0,
-  } = props;
+  const { scanner, records, top, aside, places, actions, add } = props;
   const { mode, shownKey, preparing, sheet, outlined } = useStore(
     scanner,
     useShallow(({ sight, ...state }) => ({ ...state, outlined: Boolean(sight?.corners) })),
@@ -135,26 +118,19 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
         ref={camera}
         onStatus={setStatus}
         resolution={mode === 'page' ? 'full' : 'card'}
-        guide={{ shape: mode === 'page' ? 'area' : 'card', hidden: outlined }}
+        guide={{
+          shape: mode === 'page' ? 'area' : 'card',
+          hidden: outlined,
+          children: live && <Hint scanner={scanner} waiting={shown?.status === 'unsent'} />,
+        }}
         overlay={<LiveOutline scanner={scanner} />}
         alternatives={<WithoutCamera scanner={scanner} onChoosePhotos={choosePhotos} />}
         top={
-          <View style={{ paddingTop: topSpace + 6 }}>
-            <Shade edge="top" />
-            <View className="flex-row items-center pr-1 pb-1 pl-4">
-              <View className="flex-1 flex-row pr-2">{summary}</View>
-              <GamePicker />
-              <IconButton
-                icon={SlidersHorizontalIcon}
-                label="Run settings"
-                className="ml-1"
-                onPress={() => scanner.open('settings')}
-              />
-              {tools}
-            </View>
-            <RunBar withPlace={places !== undefined} onPress={() => scanner.open('settings')} />
-            {banner}
-          </View>
+          <TopBar
+            {...top}
+            withPlace={places !== undefined}
+            onSettings={() => scanner.open('settings')}
+          />
         }
         bottom={
           <View className="flex-col-reverse">
@@ -176,7 +152,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
               </View>
             </ScopedTheme>
             {!sideBySide && (
-              <View className={cn('w-full max-w-110 self-center px-3', reserved && 'h-42')}>
+              <View className={cn('w-full max-w-110 self-center px-3', reserved && 'h-[168px]')}>
                 <View className={cn(reserved && 'absolute inset-x-3 bottom-0')}>
                   {mode !== 'page' && (result || samples)}
                 </View>
@@ -185,7 +161,6 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
           </View>
         }
       >
-        {live && <Hint scanner={scanner} />}
         <SideTools
           {...{ scanner, records, shownKey }}
           offersSample={demo && (Boolean(result) || mode === 'page')}

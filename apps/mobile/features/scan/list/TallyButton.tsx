@@ -42,7 +42,7 @@ export function TallyButton({ onPress }: { onPress: () => void }): ReactElement 
         <Icon icon={CaretRightIcon} size={12} weight="bold" />
       </View>
       {caveats ? (
-        <Text variant="caption" tone="loss" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" tone="loss" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {caveats}
         </Text>
       ) : null}
