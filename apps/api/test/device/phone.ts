@@ -96,7 +96,12 @@ export class Phone {
   /** Changes the link, and lets time pass so that whatever waits is tried again. */
   async setLink(link: Link) {
     this.link = link;
-    for (const deliver of this.#held.splice(0)) deliver();
+    const held = this.#held.splice(0);
+    // Replies need not come in the order of their requests.
+    for (const deliver of held.length % 2 ? held : held.reverse()) {
+      deliver();
+      await nextTurn();
+    }
     await this.idle();
     this.app.outbox.sendNow();
     await this.idle();
