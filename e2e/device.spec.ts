@@ -171,3 +171,27 @@ test("what release 0.1 left in the browser's local storage opens", async ({ page
   await page.goto('/support/new');
   await expect(page.getByRole('textbox', { name: 'Subject' })).toHaveValue('Half written');
 });
+
+test('a second tab does not store its older drafts over those of the first', async ({
+  page,
+  signIn,
+  context,
+}) => {
+  const { api } = await signIn({ tier: 'pro' });
+  const items = [{ cardId: await cardIdOf(api, tenDollar), price: 6, direction: 'in' }];
+  await api(recordDeal, { body: { type: 'buy', items } });
+  await page.goto('/vendor');
+  await page.getByRole('radio', { name: 'POS' }).click();
+  const other = await context.newPage();
+  await other.goto('/deals/new?type=sell');
+  await button(other, 'From stock').click();
+  await other.getByRole('dialog').getByRole('button', { name: tenDollar.name }).click();
+  await expect.poll(() => storedOn(page)).toContain(':scanned:');
+
+  // Headless tabs never lose the focus.
+  await page.evaluate(() => window.dispatchEvent(new Event('focus')));
+  await expect(page.getByText('not recorded')).toBeVisible();
+  await button(page, 'Buy').click();
+  await page.goto('/deals/new?type=sell');
+  await expect(page.getByLabel('Price each')).toHaveValue(/^10/);
+});

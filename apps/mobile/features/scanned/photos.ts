@@ -2,6 +2,7 @@ import type { Condition } from '@tcscan/contracts/cards';
 import { ApiError } from '@tcscan/contracts/client';
 import { PLAIN_COPY } from '@tcscan/contracts/copy';
 import {
+  getScan,
   listScans,
   scanPhoto,
   verdictOf,
@@ -98,6 +99,17 @@ async function identify(job: PhotoJob, first: StoredPhoto, { call }: Attempt): P
   }
 }
 
+/** For a photo that is gone, as it is once another tab of the browser has sent it. */
+async function answerInHistory(id: string, { call }: Attempt): Promise<Answer> {
+  const scan = await call(getScan, { params: { id } }).catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === 'not_found')) throw error;
+    throw new UserError('The photo is no longer on this device. Scan the card again.');
+  });
+  const { candidates, seen, corners } = scan;
+  const unknown = { twinCount: 0, failure: null, severalCards: false, certHeldIn: [] };
+  return { reply: { ...unknown, scanId: id, candidates, seen, corners }, unconfirmed: false };
+}
+
 function takeAnswer(record: Scanned, { scanId: _, ...answer }: ScanReply): void {
   const verdict = verdictOf(answer.candidates);
   const status: Scanned['status'] = verdict === 'unrecognized' ? verdict : 'doubtful';
@@ -140,7 +152,7 @@ export const photoWrite = defineWrite<PhotoJob, Answer>({
   invalidates: [listScans],
   async send(job, attempt) {
     const photo = justTaken.get(job.key)?.photo ?? (await keptPhoto(job.key));
-    if (!photo) throw new UserError('The photo is no longer on this device. Scan the card again.');
+    if (!photo) return answerInHistory(job.key, attempt);
     if (!job.page) return identify(job, photo, attempt);
     const body = { ...job.hints, pageId: job.key, photo: photo.file };
     return { page: await attempt.call(scanPage, { body, idempotencyKey: undefined }) };

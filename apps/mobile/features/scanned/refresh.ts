@@ -7,7 +7,7 @@ import { isInCollection, pullEntries } from './collecting';
 import { pullCorrections } from './history';
 import { carryOverList } from './release-list';
 import { completePrices } from './revise';
-import { allScanned, useScanList } from './store';
+import { allScanned, useHasDealCards, useScanList } from './store';
 import { sweepPhotos } from './stored-photos';
 
 const CORRECTIONS_POLL_MS = 15_000;
@@ -35,6 +35,7 @@ export function useScannedUpkeep(): void {
     initialData: null,
     refetchInterval: CORRECTIONS_POLL_MS,
   });
+  useUnsentWork(useHasDealCards() ? 'A deal has not been recorded.' : null);
   const count = useScanList().filter((record) => !isInCollection(record)).length;
   useUnsentWork(
     count > 0 ? `Your list of ${countOf(count, 'scanned card')} is only on this device.` : null,

@@ -95,6 +95,13 @@ function useNewestFirst(wanted: (record: Scanned) => boolean): Scanned[] {
   return useRecords(useShallow(newestFirst));
 }
 
+export const useHasDealCards = (): boolean =>
+  useRecords(({ records }) =>
+    [...records.values()].some(
+      ({ destination, removed }) => destination.kind === 'deal' && !removed,
+    ),
+  );
+
 export const useScanList = (): Scanned[] => useNewestFirst(isListed);
 
 const isFor =

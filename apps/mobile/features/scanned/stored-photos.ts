@@ -1,5 +1,5 @@
 import { announceFailure } from '@/lib/failures';
-import { openAccountId } from '@/lib/session/account-store';
+import { openAccountId, saved } from '@/lib/session/account-store';
 import {
   deletePhotos,
   listPhotos,
@@ -40,7 +40,8 @@ export function keptPhoto(key: string): Promise<StoredPhoto | null> {
 
 export function forgetPhoto({ key }: Pick<Scanned, 'key'>): void {
   const name = nameOf(key);
-  inTurn(() => deletePhotos([name])).catch(announceFailure);
+  // Until its record is saved, a restart would send the photo again.
+  inTurn(() => saved().then(() => deletePhotos([name]))).catch(announceFailure);
 }
 
 /** Deletes the photos of cards that were removed, which Undo needed until now. */

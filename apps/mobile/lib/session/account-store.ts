@@ -2,6 +2,7 @@ import { create, type StateCreator, type StoreApi, type UseBoundStore } from 'zu
 import { persist, type PersistOptions, type StorageValue } from 'zustand/middleware';
 import { announceFailure } from '@/lib/failures';
 import { eraseEntries, readEntries, writeEntries } from '@/lib/storage/entries';
+import { onReturnFromOtherTab, tellOtherTabs } from '@/lib/storage/other-tabs';
 import { deletePhotos, listPhotos } from '@/lib/storage/photos';
 
 // The account's entries are read once, before any screen shows. Stores then load synchronously, so
@@ -17,6 +18,7 @@ export const openAccountId = (): string | null => open?.userId ?? null;
 // What one action changes is saved in one batch, and what changes meanwhile in the next.
 const unsaved = new Map<string, unknown>();
 let saving: Promise<void> | null = null;
+let writeCount = 0;
 
 async function saveAll(): Promise<void> {
   while (unsaved.size > 0) {
@@ -24,6 +26,8 @@ async function saveAll(): Promise<void> {
     unsaved.clear();
     try {
       await writeEntries(batch.map(([key, value]) => [key, value ? JSON.stringify(value) : null]));
+      // Cached replies are no one's work, and each tab reads its own.
+      if (batch.some(([key]) => !key.includes(':reads:'))) tellOtherTabs();
     } catch {
       for (const [key, value] of batch) if (!unsaved.has(key)) unsaved.set(key, value);
       announceFailure("Couldn't save on this device. Free some storage space.");
@@ -38,6 +42,7 @@ function write(name: string, value: object | null): void {
   const key = prefixOf(open.userId) + name;
   open.entries.delete(key);
   unsaved.set(key, value);
+  writeCount += 1;
   saving ??= Promise.resolve().then(saveAll);
 }
 
@@ -66,6 +71,21 @@ export async function openAccountStores(userId: string | null): Promise<void> {
   }
   for (const reload of reloaders) reload();
 }
+
+/** Otherwise this tab would store its older drafts and lists over the other's. */
+async function readAgain(): Promise<void> {
+  const account = open;
+  if (!account) return;
+  await saved();
+  const writesBefore = writeCount;
+  const entries = await readEntries(prefixOf(account.userId));
+  if (open !== account) return;
+  if (writeCount !== writesBefore) return readAgain();
+  account.entries = entries;
+  for (const reload of reloaders) reload();
+}
+
+onReturnFromOtherTab(() => void readAgain().catch(announceFailure));
 
 export async function eraseAccountStores(userId: string): Promise<void> {
   await saved();
