@@ -57,6 +57,7 @@ test('acceptance 10: offline, Card detail shows saved prices with their time, an
 
   await context.setOffline(true);
   await page.getByTestId('market-price').click();
+  await page.getByRole('button', { name: 'Card detail' }).click();
   await expect(page.getByTestId('detail-price')).toHaveText('$10.00');
   await expect(page.getByRole('radio', { name: /^Lightly Played \$7.00/ })).toBeVisible();
   await expect(page.getByText(SAVED_AT)).toBeVisible();

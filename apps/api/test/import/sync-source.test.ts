@@ -172,7 +172,11 @@ describe('prices that cannot be believed', () => {
   beforeEach(() => sync(feedFiles(2, { 10: sane, 11: [5] })));
 
   test.each([
-    ['a hundred times too high', hundredfold, 'times their last price'],
+    [
+      'a hundred times too high',
+      hundredfold,
+      'last price (Mossling 103, Set 10: from $4.00 to $400.00)',
+    ],
     ['a hundred times too low', sane.map((price) => price / 100), 'of their last price or less'],
     ['low prices only', sane.map((lowPrice) => ({ lowPrice })), 'lost their market price'],
     [

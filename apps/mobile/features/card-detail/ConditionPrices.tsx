@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Section, Tappable, Text } from '@/components/ui';
 import { priceAt, priceBehind, priceDateOf } from '@/features/cards/describe';
+import { PriceOrigin } from '@/features/cards/PriceOrigin';
 import { cn } from '@/lib/cn';
 import { useMoney } from '@/lib/money';
-import { PriceOrigin } from './PriceOrigin';
 import type { CardDetail } from './usePricedCard';
 
 const COLUMN = 'min-w-20 text-right';

@@ -13,10 +13,16 @@ interface PriceChartProps {
 
 export function PriceChart({ label, history, condition, loading }: PriceChartProps): ReactElement {
   if (!history) return <NotLoaded loading={loading} />;
-  const points = history[condition];
-  return points ? (
-    <ValueChart label={label} points={points} />
-  ) : (
-    <SectionNote>No {CONDITION_NAMES[condition]} prices were recorded in this time.</SectionNote>
+  const points = history[condition] ?? history.NM;
+  return (
+    <>
+      {!history[condition] && (
+        <SectionNote>
+          No {CONDITION_NAMES[condition]} prices were recorded in this time.
+          {points && ' These are the Near Mint ones.'}
+        </SectionNote>
+      )}
+      {points && <ValueChart label={label} points={points} />}
+    </>
   );
 }

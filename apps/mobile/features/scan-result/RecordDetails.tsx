@@ -8,8 +8,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, Select, Stepper, Text } from '@/components/ui';
 import { ConditionChooser } from '@/features/cards/ConditionChooser';
-import { joinFacts, priceAt } from '@/features/cards/describe';
+import { joinFacts, priceAt, priceBehind } from '@/features/cards/describe';
 import { LANGUAGE_OPTIONS, languageNameOf, slabNameOf } from '@/features/cards/describe-copy';
+import { MarketplaceLink } from '@/features/cards/PriceOrigin';
 import { revise, scanIdOf, type Settled } from '@/features/scanned';
 import { ReportScanButton } from '@/features/support/ReportButton';
 import { useMoney } from '@/lib/money';
@@ -49,6 +50,7 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
   const [asking, setAsking] = useState<'card' | 'slab' | null>(null);
   const money = useMoney();
   const price = copy.slab ? undefined : priceAt(chosen.prices, copy.condition);
+  const basis = copy.slab ? undefined : priceBehind(chosen.prices, copy.condition);
   const reading = readingOf(record);
   const ownLanguage = { value: null, label: languageNameOf(card.language) };
   const otherLanguages = LANGUAGE_OPTIONS.filter(({ value }) => !card.language.startsWith(value));
@@ -66,6 +68,7 @@ export function RecordDetails({ record, actions }: RecordDetailsProps): ReactEle
           )}
         </View>
         {reading ? <Text variant="caption">Read from the photo: {reading}</Text> : null}
+        {basis && <MarketplaceLink price={basis} />}
       </View>
       {!copy.slab && (
         <ConditionChooser

@@ -1,13 +1,14 @@
+import { fromCents, type Cents } from '@tcscan/contracts/money';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { rowsAsJson } from '../catalog/json-rows';
 import { given, giveWay } from '../catalog/write/batches';
-import { productIdIn } from '../catalog/write/printings';
+import { productIdIn, resolvePrintings } from '../catalog/write/printings';
 import { Skip, type Quote } from '../import/formats/format';
 import type { Planned } from '../import/import-files';
 import { lookThrough } from '../import/look-through';
 import type { ProductFinder } from '../import/matching/product-finder';
-import { NO_SIGNS, signsIn, type Comparison, type Signs } from './plausibility';
+import { doubtAbout, NO_SIGNS, signsIn, type Comparison, type Signs } from './plausibility';
 
 /** More than any set has. Of a larger file, the start speaks for the rest. */
 const ROWS_READ = 20_000;
@@ -16,6 +17,8 @@ const PRICES_COMPARED = 40;
 export interface Inspection {
   hasPrices: boolean;
   signs: Signs;
+  /** The card whose price changes most, for an agent to look up. */
+  example?: string;
   again?: Planned['rows'];
   /** Says so, if most of its rows would be rejected. */
   mostlyRejected?: string;
@@ -79,6 +82,19 @@ async function compare(
   );
 }
 
+async function exampleAmong(db: Database, comparisons: Comparison[]): Promise<string | undefined> {
+  const change = ({ market, stored }: Comparison): number => Math.abs((market ?? 0) - stored);
+  const [largest] = comparisons.toSorted((a, b) => change(b) - change(a));
+  const card =
+    largest && (await resolvePrintings(db, [largest.printingId])).get(largest.printingId);
+  const dollars = (cents: Cents | null): string =>
+    cents === null ? 'none' : `$${fromCents(cents).toFixed(2)}`;
+  return (
+    card &&
+    `${card.name}, ${card.setName}: from ${dollars(largest.stored)} to ${dollars(largest.market)}`
+  );
+}
+
 /** Reads a file without importing it, and holds a sample of its prices against the stored ones. */
 export async function inspect(
   db: Database,
@@ -100,11 +116,13 @@ export async function inspect(
     planned.report.date,
     finder,
   );
+  const signs = signsIn(comparisons);
   await giveWay();
   return {
     again,
     hasPrices: quotes.length > 0,
-    signs: signsIn(comparisons),
+    signs,
+    example: doubtAbout(signs) && (await exampleAmong(db, comparisons)),
     mostlyRejected:
       rejected > usable.length
         ? `${rejected} of ${rejected + usable.length} rows are rejected, such as ${firstProblem?.replace(/\.$/, '')}`

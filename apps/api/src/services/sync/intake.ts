@@ -89,10 +89,12 @@ export class Intake {
 
     const aboutDay = doubtAbout(this.days.get(date) ?? NO_SIGNS, SHARE_OF_A_BAD_DAY);
     const admitted: Planned<SyncFile>[] = [];
-    for (const { each, hasPrices, signs, mostlyRejected, again } of inspected) {
+    for (const { each, hasPrices, signs, example, mostlyRejected, again } of inspected) {
       const withItsDay =
         aboutDay && hasPrices && !looksSound(signs) ? `across its day, ${aboutDay}` : undefined;
-      const reason = mostlyRejected ?? doubtAbout(signs) ?? withItsDay;
+      const doubt = doubtAbout(signs);
+      const reason =
+        mostlyRejected ?? (doubt && example ? `${doubt} (${example})` : doubt) ?? withItsDay;
       if (!reason) admitted.push({ ...each, rows: again ?? each.rows });
       else {
         await this.heldFiles.hold(each.file, date, reason);
