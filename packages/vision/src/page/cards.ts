@@ -1,13 +1,7 @@
 import { compose, cornersOf, type Pose, poseOf } from '../image/pose';
-import type { Corners, Recognition } from '../types';
+import type { Recognition } from '../types';
 import { centreOf, overlapOf, shareInView } from './geometry';
 import type { Region } from './regions';
-
-/** One card of a page. Its corners are fractions of the photo. */
-export interface PlacedCard {
-  recognition: Recognition;
-  corners: Corners;
-}
 
 export interface ReadRegion {
   region: Region;
@@ -19,9 +13,9 @@ const WHOLE_PHOTO = { width: 1, height: 1 };
 const LEAST_IN_VIEW = { recognised: 0.8, outlined: 0.84 };
 const SAME_CARD = 0.45;
 
-export function placed({ region, recognition }: ReadRegion): PlacedCard {
-  const found = recognition.corners && compose(region.toPhoto, poseOf(recognition.corners));
-  return { recognition, corners: cornersOf(found ?? region.outline) };
+/** Where the region's card lies, in fractions of the photo. */
+export function placeOf({ region, recognition: { corners } }: ReadRegion): Pose {
+  return corners ? compose(region.toPhoto, poseOf(corners)) : region.outline;
 }
 
 const heightOf = (pose: Pose): number => {
@@ -46,22 +40,18 @@ function inReadingOrder<Card extends { pose: Pose }>(cards: Card[]): Card[] {
 }
 
 /** Of what the regions gave, each face-up card that is in view, once, in reading order. */
-export function cardsOfPage(regions: ReadRegion[]): PlacedCard[] {
-  const found = regions.map((read) => {
-    const card = placed(read);
-    const recognised = !card.recognition.failure;
-    return {
-      card,
-      pose: poseOf(card.corners),
-      recognised,
-      counts: recognised || read.region.showsFace,
-    };
-  });
+export function cardsOfPage<Read extends ReadRegion>(regions: Read[]): Read[] {
+  const found = regions.map((read) => ({
+    read,
+    pose: placeOf(read),
+    recognised: !read.recognition.failure,
+  }));
   const kept: typeof found = [];
   for (const one of found.sort((a, b) => Number(b.recognised) - Number(a.recognised))) {
     const least = LEAST_IN_VIEW[one.recognised ? 'recognised' : 'outlined'];
-    if (!one.counts || shareInView(WHOLE_PHOTO, one.pose) < least) continue;
+    if (!one.recognised && !one.read.region.showsFace) continue;
+    if (shareInView(WHOLE_PHOTO, one.pose) < least) continue;
     if (kept.every(({ pose }) => overlapOf(pose, one.pose) < SAME_CARD)) kept.push(one);
   }
-  return inReadingOrder(kept).map(({ card }) => card);
+  return inReadingOrder(kept).map(({ read }) => read);
 }

@@ -19,6 +19,8 @@ const LABEL: Box = { left: 0, top: -0.42, right: 1, bottom: -0.05 };
 const view = blankPlane(96, 37, 1);
 /** The rows that every label has writing in, and the first and last that its edges may lie in. */
 const WRITING = { from: 12, to: 27 };
+/** A label with two short lines still counts as written on. */
+const WRITING_GAIN = 4;
 /** In grey levels. */
 const FAIR_CHANGE = 10;
 
@@ -44,7 +46,7 @@ export function labelLikeness(photo: Layers, card: Pose): number {
   }
   writing /= (WRITING.to - WRITING.from) * width;
   const [above, below] = [Math.max(...edges.slice(0, 17)), Math.max(...edges.slice(22))];
-  return Math.min(above, below, 2.5 * writing);
+  return Math.min(above, below, WRITING_GAIN * writing);
 }
 
 /** A slab is 80 by 135 mm, and so is most of a photo that was cropped to one. */

@@ -1,11 +1,8 @@
 import type { ScanHints } from '@tcscan/contracts/scan';
-import { MAX_PAGE_CARDS } from '@tcscan/contracts/scan-page';
 import type { Point } from '@tcscan/vision/image/pose';
-import { cardsOfPage, placed, type PlacedCard, type ReadRegion } from '@tcscan/vision/page/cards';
 import type { Region } from '@tcscan/vision/page/regions';
 import type { Recognition, SearchScope } from '@tcscan/vision/types';
-import { onlyRow } from '../../db/rows';
-import { invalidField, Refusal } from '../../errors';
+import { Refusal } from '../../errors';
 import { PATHS } from '../../paths';
 import type { Platform } from '../../platform';
 import { refuseUnreadable } from '../media/photo-faults';
@@ -15,8 +12,6 @@ import type { ScanTasks } from './scan-worker';
 import { WorkerPool } from './worker-pool';
 
 const TASK_TIMEOUT_MS = 30_000;
-/** Cards at the photo's edge are looked at too, and must not get a full page refused. */
-const MISCOUNT = 6;
 
 const busy = (message: string): Refusal =>
   new Refusal('unavailable', message, { retryAfterSeconds: 2 });
@@ -56,9 +51,9 @@ export class Scanner {
       throw busy('The scanner is starting. Try again in a moment.');
   }
 
-  requireRoom(): void {
+  requireRoom(scans = 1): void {
     this.requireReady();
-    this.pool.requireRoom();
+    this.pool.requireRoom(scans);
   }
 
   /** Throws at once, not through its promise, when there is no room for the photo. */
@@ -69,44 +64,16 @@ export class Scanner {
       .catch(refuseUnreadable);
   }
 
-  /** One worker finds the cards; then each is a task of its own, and counts as a scan. */
-  async recognizePage(photo: Uint8Array, hints: ScanHints = {}): Promise<PlacedCard[]> {
-    const regions = await this.findRegions(photo, hints);
-    if (regions.filter(({ showsFace }) => showsFace).length > MAX_PAGE_CARDS + MISCOUNT) {
-      const message = `The photo shows more than ${MAX_PAGE_CARDS} cards. Take it in parts.`;
-      throw invalidField('photo', message);
-    }
-    return cardsOfPage(await this.recognizeRegions(regions, hints));
-  }
-
-  /** The card under a point, given in fractions of the photo. */
-  async recognizeAt(photo: Uint8Array, at: Point, hints: ScanHints): Promise<PlacedCard> {
-    const regions = await this.findRegions(photo, hints, at);
-    return placed(onlyRow(await this.recognizeRegions(regions, hints)));
-  }
-
-  private findRegions(photo: Uint8Array, hints: ScanHints, at?: Point): Promise<Region[]> {
+  /** The part of the photo around each of its cards, or around the one at a point. */
+  findRegions(photo: Uint8Array, hints: ScanHints, at?: Point): Promise<Region[]> {
     this.requireRoom();
     return this.pool
       .run('findRegions', this.index.commit, photo, this.scopeOf(hints), at)
       .catch(refuseUnreadable);
   }
 
-  private recognizeRegions(regions: Region[], hints: ScanHints): Promise<ReadRegion[]> {
-    this.pool.requireRoom(regions.length);
-    const scope = this.scopeOf(hints);
-    return Promise.all(
-      regions.map(async (region) => ({
-        region,
-        recognition: await this.pool.run(
-          'recognizeRegion',
-          this.index.commit,
-          region,
-          scope,
-          hints,
-        ),
-      })),
-    );
+  recognizeRegion(region: Region, hints: ScanHints): Promise<Recognition> {
+    return this.pool.run('recognizeRegion', this.index.commit, region, this.scopeOf(hints), hints);
   }
 
   private scopeOf({ game }: ScanHints): SearchScope {

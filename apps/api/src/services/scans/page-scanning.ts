@@ -1,8 +1,18 @@
 import type { ParsedRequestOf } from '@tcscan/contracts/endpoint';
 import type { CardCorners, ScanAnswer, ScanHints } from '@tcscan/contracts/scan';
-import type { addPageCard, PageCard, PageReply, scanPage } from '@tcscan/contracts/scan-page';
-import type { PlacedCard } from '@tcscan/vision/page/cards';
+import {
+  MAX_PAGE_CARDS,
+  type addPageCard,
+  type PageCard,
+  type PageReply,
+  type scanPage,
+} from '@tcscan/contracts/scan-page';
+import { cornersOf, encloses } from '@tcscan/vision/image/pose';
+import { cardsOfPage, placeOf, type ReadRegion } from '@tcscan/vision/page/cards';
+import type { Region } from '@tcscan/vision/page/regions';
+import { onlyRow } from '../../db/rows';
 import { newId } from '../../db/schema/columns';
+import { invalidField, Refusal } from '../../errors';
 import type { Media, StoredPhoto } from '../media/media';
 import { photoBytes } from '../media/photo-faults';
 import type { Scanner } from '../recognition/scanner';
@@ -11,6 +21,8 @@ import type { ScanHistory } from './scan-history';
 
 /** Enough to recognise a missed card later, and for an agent to read one. */
 const KEPT_PHOTO_MAX_SIDE = 2400;
+/** Cards at the photo's edge are looked at too, and must not get a full page refused. */
+const MISCOUNT = 6;
 
 type PageRequest = ParsedRequestOf<typeof scanPage>['body'];
 type MissedCard = ParsedRequestOf<typeof addPageCard>['body'];
@@ -31,9 +43,16 @@ export class PageScanning {
     private readonly history: ScanHistory,
   ) {}
 
+  /** One worker finds the cards. Each is then a task of its own, and counts as a scan. */
   async identify(photo: Uint8Array, hints: ScanHints = {}): Promise<PlacedAnswer[]> {
-    const cards = await this.scanner.recognizePage(photo, hints);
-    return Promise.all(cards.map((card) => this.answerTo(card, hints)));
+    const regions = await this.scanner.findRegions(photo, hints);
+    if (regions.filter(({ showsFace }) => showsFace).length > MAX_PAGE_CARDS + MISCOUNT) {
+      const message = `The photo shows more than ${MAX_PAGE_CARDS} cards. Take it in parts.`;
+      throw invalidField('photo', message);
+    }
+    this.scanner.requireRoom(regions.length);
+    const read = await Promise.all(regions.map((region) => this.read(region, hints)));
+    return cardsOfPage(read).map(({ answer }) => answer);
   }
 
   /** The slow half, which runs outside any transaction. */
@@ -60,7 +79,12 @@ export class PageScanning {
   async lookAt(userId: string, { photoKey, x, y, ...hints }: MissedCard): Promise<PlacedAnswer> {
     await this.media.requireOwned(userId, photoKey, 'photoKey');
     const photo = await this.media.read(photoKey);
-    return this.answerTo(await this.scanner.recognizeAt(photo, [x, y], hints), hints);
+    const region = onlyRow(await this.scanner.findRegions(photo, hints, [x, y]));
+    const { answer } = await this.read(region, hints);
+    // A neighbour would be counted twice.
+    if (!encloses(answer.corners, x, y))
+      throw new Refusal('not_found', 'No card was found there. Tap the middle of it.');
+    return answer;
   }
 
   async recordMissed(
@@ -72,9 +96,14 @@ export class PageScanning {
     return this.reply(userId, id, answer);
   }
 
-  private async answerTo(card: PlacedCard, hints: ScanHints): Promise<PlacedAnswer> {
-    const answer = await this.answers.to(card.recognition, hints);
-    return { ...answer, corners: roundedCorners(card.corners), severalCards: false };
+  private async read(
+    region: Region,
+    hints: ScanHints,
+  ): Promise<ReadRegion & { answer: PlacedAnswer }> {
+    const read = { region, recognition: await this.scanner.recognizeRegion(region, hints) };
+    const answer = await this.answers.to(read.recognition, hints);
+    const corners = roundedCorners(cornersOf(placeOf(read)));
+    return { ...read, answer: { ...answer, corners, severalCards: false } };
   }
 
   private async reply(userId: string, scanId: string, answer: PlacedAnswer): Promise<PageCard> {
