@@ -6,6 +6,7 @@ import { connectEmbedded } from '../src/db/embedded';
 import { readSharedValue, writeSharedValue } from '../src/platform/shared-values';
 import { scratchDir } from './support/scratch';
 import { useTestServer } from './support/server';
+import { until } from './support/until';
 
 const server = useTestServer();
 
@@ -39,4 +40,17 @@ test('the embedded database survives a cut-short first start, and flushes every 
   fsync.mockRestore();
   await close();
   expect(flushes).toBeGreaterThanOrEqual(20);
+});
+
+test("the embedded database's log does not grow without end", async () => {
+  const { drizzle, close } = await connectEmbedded(join(scratchDir(), 'database'));
+  const logStart = async () =>
+    (await drizzle.execute(sql`SELECT redo_lsn FROM pg_control_checkpoint()`)).rows[0].redo_lsn;
+  const before = await logStart();
+  await drizzle.execute(
+    sql`SELECT pg_logical_emit_message(true, 'filler', repeat('x', 1000000)) FROM generate_series(1, 60)`,
+  );
+  await until(async () => (await logStart()) !== before);
+  expect(await logStart()).not.toBe(before);
+  await close();
 });
