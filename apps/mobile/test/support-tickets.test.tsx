@@ -17,11 +17,26 @@ globalThis.FormData = class extends Map {
   append = this.set;
 };
 
+const reply = {
+  id: 'm1',
+  from: 'agent',
+  text: 'See https://example.com/help.',
+  at,
+  attachments: [],
+  clientId: null,
+};
+
 function ticketOf({ subject, body, clientId }) {
   return {
     ...{ id: 't1', userId: user.id, reference: '#1001', subject, body, clientId, createdAt: at },
     ...{ status: 'open', unread: false, lastMessage: { from: 'user', text: body, at } },
-    ...{ screenshotKey: null, screenshotUrl: null, messages: [], report: null, closedBy: null },
+    ...{
+      screenshotKey: null,
+      screenshotUrl: null,
+      messages: [reply],
+      report: null,
+      closedBy: null,
+    },
     helped: null,
   };
 }
@@ -31,14 +46,15 @@ function answer(path, { method, body }) {
   if (path === '/cards/c1') return { ...card, prices, variants: [] };
   if (!reachable || method !== 'POST') throw new Error('Out of reach');
   sent[path] = path === '/media' ? body.get('photo').textSync() : JSON.parse(body);
+  if (path === '/tickets/guest') return { ok: true, reference: '#1001' };
   return path === '/media' ? { key: 'k1', url: '/k1' } : ticketOf(sent[path]);
 }
 
 beforeEach(async () => {
   sent = {};
   globalThis.fetch = async (url, request) => {
-    const reply = answer(url.split('/api/v1')[1], request);
-    return { ok: true, json: async () => reply };
+    const replied = answer(url.split('/api/v1')[1], request);
+    return { ok: true, json: async () => replied };
   };
   pickPhoto.mockImplementation(async () => {
     const file = new File(Paths.cache, 'picked.jpg');
@@ -70,6 +86,7 @@ test('a report waits with its picture, then goes out with the platform and frees
   await screen.findByText(/^Saved on this device/, {}, PATIENT);
   reachable = true;
   await screen.findByText('#1001 · Open', {}, PATIENT);
+  expect(screen.getByRole('link', { name: 'https://example.com/help' })).toBeTruthy();
   expect(sent).toMatchObject({
     '/media': 'the picture',
     '/tickets': {
@@ -86,6 +103,29 @@ test('a report waits with its picture, then goes out with the platform and frees
 
 test("signing out removes a draft's picture from the phone", async () => {
   await reportWithScreenshot();
+  await waitFor(
+    () => expect(screen.getByRole('button', { name: 'Picture 1' })).toBeEnabled(),
+    PATIENT,
+  );
+  await press('Picture 1');
+  await press('Zoom in');
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
   await act(() => endSession('left'));
   expect(stored()).toEqual([]);
+});
+
+test('someone who is signed out writes from the sign-in screen', async () => {
+  reachable = true;
+  await act(() => endSession('left'));
+  renderRouter('./app', { initialUrl: '/support/guest' });
+  const fields = { email: 'out@example.com', subject: 'Locked out', body: 'No code comes.' };
+  for (const [label, text] of [
+    ['E-mail', fields.email],
+    ['Subject', fields.subject],
+    ['Message', fields.body],
+  ])
+    fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
+  await press('Send');
+  await screen.findByText(/^Your ticket is #1001/, {}, PATIENT);
+  expect(sent['/tickets/guest']).toMatchObject(fields);
 });
