@@ -7,13 +7,14 @@ import {
 } from '@tcscan/contracts/console';
 import type { Page, ParsedRequestOf } from '@tcscan/contracts/endpoint';
 import type { TicketStatus } from '@tcscan/contracts/tickets';
-import { and, count, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, count, eq, gt, isNull, lt, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database';
 import { decodeCursor, encodeCursor, isAnyOf, toPage } from '../../db/paging';
 import { tickets, users } from '../../db/schema';
 import { summaryOf, ticketColumns, type TicketRow } from './ticket-row';
 import { matching } from './ticket-search';
+import { END_OF_OPEN_RANKS } from './ticket-state';
 
 type InboxQuery = ParsedRequestOf<typeof listInbox>['query'];
 
@@ -27,6 +28,12 @@ const isSnoozed = sql`${tickets.snoozedUntil} > now()`;
 const isAwake = sql`(${tickets.snoozedUntil} IS NULL OR ${tickets.snoozedUntil} <= now())`;
 /** Spelt as the index of tags has it. */
 const isTagged = sql`${tickets.tags} <> '{}'`;
+
+/** The rank follows from the status. Saying so keeps a search from reading every open ticket first. */
+function inStatus(status: TicketStatus): SQL | undefined {
+  const side = status === 'open' ? lt : gt;
+  return and(eq(tickets.status, status), side(tickets.inboxRank, END_OF_OPEN_RANKS));
+}
 
 function filteredBy({ assignee, tag, snoozed }: QueueFilters): SQL | undefined {
   return and(
@@ -55,7 +62,7 @@ export class Inbox {
       .from(tickets)
       .where(
         and(
-          status && eq(tickets.status, status),
+          status && inStatus(status),
           isAwake.if(status === 'open' && !filters.snoozed && !q),
           userId ? eq(tickets.userId, userId) : undefined,
           filteredBy(filters),

@@ -49,15 +49,16 @@ const numbered = (rows: { number: number }[]): SQL | undefined =>
 async function byWords(db: Database, search: string): Promise<SQL | undefined> {
   const terms = termsOf(await db.rows<Token>(sql`SELECT * FROM text_tokens(${search})`));
   if (terms.length === 0) return undefined;
-  const inThread = (term: string): SQL =>
-    sql`(bool_or(${has(ticketMessages.words, term)}) OR ${has(tickets.words, term)})`;
-  const longThreads = await db
-    .select({ number: tickets.number })
-    .from(ticketMessages)
-    .innerJoin(tickets, eq(tickets.id, ticketMessages.ticketId))
-    .where(has(ticketMessages.words, terms.join(' | ')))
-    .groupBy(tickets.id)
-    .having(and(...terms.map(inThread)));
+  const inMessages = terms.map((term) => sql`bool_or(${has(ticketMessages.words, term)})`);
+  const inThread = terms.map(
+    (term, place) => sql`(later.found[${place + 1}] OR ${has(tickets.words, term)})`,
+  );
+  const longThreads = await db.rows<{ number: number }>(sql`
+    SELECT number FROM tickets JOIN (
+      SELECT ticket_id, ARRAY[${sql.join(inMessages, sql`, `)}] AS found FROM ticket_messages
+      WHERE ${has(ticketMessages.words, terms.join(' | '))} GROUP BY ticket_id
+    ) later ON ticket_id = id
+    WHERE ${and(...inThread)}`);
   return or(has(tickets.words, terms.join(' & ')), numbered(longThreads));
 }
 

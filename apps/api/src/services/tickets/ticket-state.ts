@@ -7,6 +7,8 @@ import type { TicketRow } from './ticket-row';
 const PREVIEW_LENGTH = 160;
 /** Above every time in milliseconds, and still exact as a number. */
 const LAST_RANK = 2 ** 52;
+/** Open tickets rank below it, and all others above. */
+export const END_OF_OPEN_RANKS = LAST_RANK / 2;
 /** Also above every such time, so that no wait outweighs a priority. */
 const PRIORITY_STEP = 2 ** 44;
 const PRIORITY_STEPS: Record<Priority, number> = { urgent: -2, high: -1, normal: 0, low: 1 };
