@@ -22,9 +22,9 @@ test('hands-free uploads each new card once, defers doubt, and keeps the screen 
       if (body instanceof FormData) window.noteUpload(body.get('scanId'));
       send.call(this, body);
     };
-    const { getImageData } = OffscreenCanvasRenderingContext2D.prototype;
+    const { getImageData } = CanvasRenderingContext2D.prototype;
     window.looks = 0;
-    OffscreenCanvasRenderingContext2D.prototype.getImageData = function (...area) {
+    CanvasRenderingContext2D.prototype.getImageData = function (...area) {
       window.looks++;
       return getImageData.apply(this, area);
     };

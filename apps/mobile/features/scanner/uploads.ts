@@ -2,19 +2,21 @@ import { verdictOf, type ScanReply } from '@tcscan/contracts/scan';
 import { WHOLE, type Crop } from '@tcscan/vision/live/crop';
 import type { PhotoToScan, Upload } from '@/features/scanned';
 import { isOnline } from '@/lib/online';
-import { discardPhoto, type Bitmap, type Photo, type PhotoSize } from '@/lib/photo';
+import { discardPhoto, type Bitmap, type Photo } from '@/lib/photo';
 
 // How much of a picture is sent. `npm run bench -- shutter` measures what these sizes cost and lose.
 
 /** The server reads no more than this. */
-const FULL: PhotoSize = { maxSide: 1600, quality: 0.8 };
-const LEAN_QUALITY = 0.6;
-/** What a typical card's JPEG takes at those two qualities. */
-const BYTES_PER_PIXEL = { full: 0.15, lean: 0.1 };
+const MAX_SIDE = 1600;
+/** JPEG qualities, and the bytes that a pixel of a card takes at each. Under the last, pixels are dropped. */
+const LEAN = { quality: 0.6, bytesPerPixel: 0.1 };
+const QUALITIES = [{ quality: 0.92, bytesPerPixel: 0.4 }, { quality: 0.8, bytesPerPixel: 0.15 }, LEAN];
+/** A photo that has to wait gets no second one. */
+const STORED_BYTES = 200_000;
 
 /** By the rate of whole round trips in bits a second: the bytes of a first photo, and of a second. */
 const LINKS = [
-  { from: 2_000_000, first: 400_000, second: 400_000 },
+  { from: 2_000_000, first: 80_000, second: 300_000 },
   { from: 200_000, first: 54_000, second: 200_000 },
   { from: 60_000, first: 42_000, second: 0 },
   { from: 0, first: 24_000, second: 0 },
@@ -40,16 +42,16 @@ function measure({ bytes, ms, error }: Upload): void {
 
 async function photoWithin(bitmap: Bitmap, crop: Crop, bytes: number): Promise<Photo> {
   const [width, height] = [bitmap.width * crop.width, bitmap.height * crop.height];
-  const side = Math.min(FULL.maxSide, Math.max(width, height));
+  const side = Math.min(MAX_SIDE, Math.max(width, height));
   const pixels = (side * side * Math.min(width, height)) / Math.max(width, height);
-  const lean = side * Math.min(1, Math.sqrt(bytes / (pixels * BYTES_PER_PIXEL.lean)));
-  const fits = pixels * BYTES_PER_PIXEL.full <= bytes;
-  const photo = await bitmap.jpeg(fits ? FULL : { maxSide: lean, quality: LEAN_QUALITY }, crop);
+  const { quality } = QUALITIES.find(({ bytesPerPixel }) => pixels * bytesPerPixel <= bytes) ?? LEAN;
+  const lean = side * Math.min(1, Math.sqrt(bytes / (pixels * LEAN.bytesPerPixel)));
+  const photo = await bitmap.jpeg({ maxSide: lean, quality }, crop);
   const excess = photo.file.size / bytes;
   if (excess < 1.3) return photo;
   // A foil or a busy playmat.
   discardPhoto(photo);
-  return bitmap.jpeg({ maxSide: lean / Math.sqrt(excess), quality: LEAN_QUALITY }, crop);
+  return bitmap.jpeg({ maxSide: lean / Math.sqrt(excess), quality: LEAN.quality }, crop);
 }
 
 function needsDetail({ candidates, seen: { slab } }: ScanReply): boolean {
@@ -65,7 +67,7 @@ export interface PreparedScan extends Pick<PhotoToScan, 'photo' | 'retake'> {
 
 /** A photo of the crop at a size that suits the link, and the means to send a better one. */
 export async function prepareScan(bitmap: Bitmap, crop: Crop): Promise<PreparedScan> {
-  const budget = isOnline() ? link().first : LINKS[0].first;
+  const budget = isOnline() ? link().first : STORED_BYTES;
   const photo = await photoWithin(bitmap, crop, budget).catch((error: unknown) => {
     bitmap.release();
     throw error;

@@ -7,7 +7,7 @@ import type { Scanner } from './scanner';
 
 /** The least pause between two looks, and the pause as a multiple of the last look's own time. */
 const PACE = {
-  handsFree: { ms: 50, times: 1 },
+  handsFree: { ms: 50, times: 0.5 },
   aiming: { ms: 100, times: 6 },
   // A still's time is spent waiting for the camera, not computing.
   stills: { ms: 80, times: 0 },

@@ -6,17 +6,14 @@ import { fitWithin, inPixels, type Bitmap } from './photo';
 // Browsers only.
 
 /** Frames are read many times a second, and Safari runs out of memory for a canvas each. */
-let frameCanvas: OffscreenCanvas | undefined;
+let canvas: HTMLCanvasElement | undefined;
 
-function draw(
-  canvas: OffscreenCanvas,
-  source: CanvasImageSource,
-  from: Crop,
-  maxSide: number,
-): OffscreenCanvasRenderingContext2D {
+/** Its picture lasts until the next call. */
+function draw(source: CanvasImageSource, from: Crop, maxSide: number): CanvasRenderingContext2D {
   const { width, height } = fitWithin(from.width, from.height, maxSide);
-  Object.assign(canvas, { width, height });
-  const context = canvas.getContext('2d', { alpha: false });
+  canvas = Object.assign(canvas ?? document.createElement('canvas'), { width, height });
+  // Unless told, Chromium moves a canvas that is read often off the GPU, and with it the scaling.
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: false });
   if (!context) throw new UserError('This browser cannot prepare photos.');
   // A JPEG has no transparency, and text on a clear ground would vanish into black.
   context.fillStyle = 'white';
@@ -28,7 +25,7 @@ function draw(
 
 /** `from` is in the source's pixels. */
 export function pixelsOf(source: CanvasImageSource, from: Crop, maxSide: number): RgbImage {
-  const context = draw((frameCanvas ??= new OffscreenCanvas(1, 1)), source, from, maxSide);
+  const context = draw(source, from, maxSide);
   const { width, height } = context.canvas;
   const rgba = context.getImageData(0, 0, width, height).data;
   const data = new Uint8Array(3 * width * height);
@@ -46,9 +43,12 @@ export function bitmapOf(image: ImageBitmap): Bitmap {
     height: image.height,
     pixels: async (maxSide) => pixelsOf(image, inPixels(WHOLE, image), maxSide),
     async jpeg({ maxSide, quality }, crop = WHOLE) {
-      const { canvas } = draw(new OffscreenCanvas(1, 1), image, inPixels(crop, image), maxSide);
-      const file = await canvas.convertToBlob({ type: 'image/jpeg', quality });
-      return { uri: URL.createObjectURL(file), file, width: canvas.width, height: canvas.height };
+      const drawn = draw(image, inPixels(crop, image), maxSide).canvas;
+      // Chromium encodes for `toBlob` only while the page is idle, which can take seconds.
+      const text = atob(drawn.toDataURL('image/jpeg', quality).split(',')[1] ?? '');
+      const bytes = new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+      const file = new Blob([bytes], { type: 'image/jpeg' });
+      return { uri: URL.createObjectURL(file), file, width: drawn.width, height: drawn.height };
     },
     release: () => image.close(),
   };
