@@ -10,7 +10,11 @@ import { discardPhoto, type Bitmap, type Photo } from '@/lib/photo';
 const MAX_SIDE = 1600;
 /** JPEG qualities, and the bytes that a pixel of a card takes at each. Under the last, pixels are dropped. */
 const LEAN = { quality: 0.6, bytesPerPixel: 0.1 };
-const QUALITIES = [{ quality: 0.92, bytesPerPixel: 0.4 }, { quality: 0.8, bytesPerPixel: 0.15 }, LEAN];
+const QUALITIES = [
+  { quality: 0.92, bytesPerPixel: 0.4 },
+  { quality: 0.8, bytesPerPixel: 0.15 },
+  LEAN,
+];
 /** A photo that has to wait gets no second one. */
 const STORED_BYTES = 200_000;
 
@@ -44,11 +48,12 @@ async function photoWithin(bitmap: Bitmap, crop: Crop, bytes: number): Promise<P
   const [width, height] = [bitmap.width * crop.width, bitmap.height * crop.height];
   const side = Math.min(MAX_SIDE, Math.max(width, height));
   const pixels = (side * side * Math.min(width, height)) / Math.max(width, height);
-  const { quality } = QUALITIES.find(({ bytesPerPixel }) => pixels * bytesPerPixel <= bytes) ?? LEAN;
+  const { quality } =
+    QUALITIES.find(({ bytesPerPixel }) => pixels * bytesPerPixel <= bytes) ?? LEAN;
   const lean = side * Math.min(1, Math.sqrt(bytes / (pixels * LEAN.bytesPerPixel)));
   const photo = await bitmap.jpeg({ maxSide: lean, quality }, crop);
   const excess = photo.file.size / bytes;
-  if (excess < 1.3) return photo;
+  if (excess < 1.5) return photo;
   // A foil or a busy playmat.
   discardPhoto(photo);
   return bitmap.jpeg({ maxSide: lean / Math.sqrt(excess), quality: LEAN.quality }, crop);
