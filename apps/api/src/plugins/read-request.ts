@@ -15,10 +15,17 @@ async function readBounded(
   if (Number(request.headers.get('content-length')) > limit) throw tooLarge();
   const chunks: Uint8Array<ArrayBuffer>[] = [];
   let size = 0;
-  for await (const chunk of request.body ?? []) {
-    size += chunk.length;
-    if (size > limit) throw tooLarge();
-    chunks.push(chunk);
+  try {
+    for await (const chunk of request.body ?? []) {
+      size += chunk.length;
+      if (size > limit) throw tooLarge();
+      chunks.push(chunk);
+    }
+  } catch (error) {
+    // A user cancelled the upload, or lost the connection: no fault of ours.
+    if ((error as Error).name === 'AbortError')
+      throw new Refusal('bad_request', 'The request was cut short.');
+    throw error;
   }
   return new Blob(chunks);
 }
