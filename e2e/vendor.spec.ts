@@ -1,11 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { listDeals, recordDeal } from '@tcscan/contracts/deals';
-import { addLotItem, createLot, getLot, updateLot } from '@tcscan/contracts/lots';
+import { addLotItem, createLot, getLot, offerLot, updateLot } from '@tcscan/contracts/lots';
 import { addExpense, listShows } from '@tcscan/contracts/shows';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { expect, expectAccessible, test } from './support';
 import { cardIdOf, choose } from './support/collection';
-import { button } from './support/scan';
+import { button, resultOn } from './support/scan';
 
 const { tenDollar, nmOnly, unpriced, withVariants } = FIXTURES;
 const exactly = (within, name) => within.getByRole('button', { name, exact: true });
@@ -186,6 +186,28 @@ test('the exported offer lists each card, keeps text as text and hides the margi
   await button(page, 'Accept lot').click();
   await expect(page.getByText('The offer has changed')).toBeVisible();
   await expect(screenOf(page).getByTestId('lot-offer')).toHaveText('$8.25');
+});
+
+test("a card bought in one lot is not offered to another customer's", async ({
+  page,
+  signIn,
+  camera,
+}) => {
+  const { api } = await signIn({ tier: 'pro' });
+  const params = { id: await lotWith(api, [nmOnly], { customerLabel: 'Blue cap' }) };
+  await api(offerLot, { params });
+  await lotWith(api, []);
+  await page.goto('/scan');
+  await camera.scan(tenDollar);
+  await button(page, 'Add to lot').click();
+  await button(page, 'Lot: Red cap').click();
+  await exactly(page, 'Accept').click();
+  await button(page, 'Accept lot').click();
+  await expect(page.getByText('accepted and is read-only')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(resultOn(page)).toContainText(tenDollar.name);
+  await expect(button(page, /Add to lot|Lot: /)).toHaveCount(0);
+  expect((await api(getLot, { params })).status).toBe('offered');
 });
 
 test('a lot edited offline shows its totals at once, and is saved before it can be decided', async ({
