@@ -16,7 +16,9 @@ import {
   type Choice,
   type Destination,
 } from '@/features/scanned';
+import { buzz } from '@/lib/haptics';
 import { discardPhoto, photoOf, type Bitmap, type Photo } from '@/lib/photo';
+import { openAccountId } from '@/lib/session/account-store';
 import { settingsFor } from './run-settings';
 import { prepareScan } from './uploads';
 
@@ -138,6 +140,8 @@ export function createScanner(destinationNow: () => Destination): Scanner {
         const printingId = printingOf(reply);
         if (taken && printingId) inView = { stretch: taken.stretch, printingId };
         if (taken) taken.missed = reply !== null && !printingId;
+        // Whoever deals cards without looking must notice one that was not counted.
+        if (unattended && taken?.missed) buzz('warning');
         if (!scannedOf(key)) return get().shownKey === key ? show(lastAnsweredKey) : undefined;
         lastCardAt = Date.now();
         lastAnsweredKey = key;
@@ -166,8 +170,10 @@ export function createScanner(destinationNow: () => Destination): Scanner {
 
   async function scan(sources: (() => Promise<Bitmap>)[], from?: 'camera'): Promise<void> {
     const { mode } = get();
-    const total = sources.length;
+    const [total, accountId] = [sources.length, openAccountId()];
     for (const [done, source] of sources.entries()) {
+      // A long batch must not run on into the next account.
+      if (openAccountId() !== accountId) break;
       set({ preparing: done === 0, ...(total > 1 && { batch: { done, total } }) });
       try {
         const bitmap = await source();
