@@ -57,6 +57,12 @@ test('commands work with and without a running server', async () => {
     { file: 'notes.txt', error: expect.stringContaining('not a photo') },
     { file: 'photo.jpg', ms: expect.any(Number), candidates: [{ card: { printingId: 'one' } }] },
   ]);
+  expect(linesOf(await tcscan(['scan', '--all', '--json', photo], env))).toMatchObject([
+    {
+      file: photo,
+      cards: [{ candidates: [{ card: { printingId: 'one' } }], corners: expect.any(Array) }],
+    },
+  ]);
 
   const stopped = await server.stop();
   expect(stopped.code).toBe(0);
