@@ -6,6 +6,7 @@ import { drawCardBack, drawPicture } from '@tcscan/samples/draw';
 import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import { expect, expectAccessible, photoOf, test } from './support';
+import { openDetails } from './support/scan';
 
 const card = FIXTURES.tenDollar;
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -13,7 +14,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 async function openGrade(page, camera) {
   await page.goto('/scan');
   await camera.scan(card);
-  await button(page, 'Grade').click();
+  await button(await openDetails(page), 'Grade').click();
 }
 
 async function photograph(page, camera, side, photo) {
@@ -48,8 +49,7 @@ test('acceptance 3: the third free grade shows its result, and the next opens Pl
   await expect(page.getByText('0 of 3 free grades left')).toBeVisible();
   await expectAccessible(page);
 
-  await button(page, 'Back').click();
-  await button(page, 'Grade').click();
+  await openGrade(page, camera);
   await expect(page).toHaveURL(/\/plans/);
 
   await page.goto('/more');

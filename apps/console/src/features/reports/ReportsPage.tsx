@@ -28,7 +28,7 @@ function ReportEntry({ report }: { report: QueuedReport }): ReactElement {
         <Tag>{targetType}</Tag>
         <span className="font-bold">{author.displayName}</span>
         <span className="fact">{author.email}</span>
-        {!report.removable && targetType !== 'user' && <Tag>Deleted</Tag>}
+        {!report.removable && targetType !== 'user' && <Tag>{`${targetType} deleted`}</Tag>}
         {author.suspended && <Tag className="text-danger">Suspended</Tag>}
       </div>
       <div className="flex items-start gap-3 rounded-control bg-well p-3">
