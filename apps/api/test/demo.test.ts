@@ -1,16 +1,19 @@
 import { describe, expect, test } from 'bun:test';
-import { getSamplePhoto, getSampleSheet } from '@tcscan/contracts/samples';
+import { getSamplePage, getSamplePhoto, getSampleSheet } from '@tcscan/contracts/samples';
 import { scanPhoto } from '@tcscan/contracts/scan';
 import { FIXTURES, PRINTINGS } from '@tcscan/samples/catalog';
+import { SAMPLE_SLABS } from '@tcscan/samples/scenes';
 import { gradedSales, printings } from '../src/db/schema';
 import { refusalOf, useTestServer } from './support/server';
 
 describe('a demo', () => {
   const server = useTestServer({ demo: true, scanner: true });
 
-  async function scanSample(printing?) {
+  async function scanSample(printing?, copy = {}) {
     const user = await server.newUser();
-    const response = await user.call(getSamplePhoto, { query: { printingId: printing?.id } });
+    const response = await user.call(getSamplePhoto, {
+      query: { printingId: printing?.id, ...copy },
+    });
     return user.call(scanPhoto, { body: { photo: await response.blob() } });
   }
 
@@ -19,6 +22,27 @@ describe('a demo', () => {
     expect(top.confidence).toBeGreaterThanOrEqual(0.6);
     expect(top.card).toMatchObject({ printingId: FIXTURES.tenDollar.id, sample: true });
     expect(top.prices.find((price) => price.condition === 'NM').market).toBe(10);
+  });
+
+  test.each([
+    [FIXTURES.stamped, { edition: '1st', language: 'it' }, '1st Edition'],
+    [FIXTURES.editionLine, { edition: '1st', language: 'de' }, '1st Edition'],
+    [FIXTURES.withVariants, { finish: 'reverse' }, 'Reverse Holofoil'],
+    [FIXTURES.foilStar, { finish: 'foil' }, 'Holofoil'],
+  ])('prices sample copy %# as the variant that it shows', async (printing, copy, variant) => {
+    const { candidates, seen } = await scanSample(printing, copy);
+    expect(seen).toMatchObject(copy);
+    expect(candidates[0].card).toMatchObject({ printingId: printing.id, variant });
+  });
+
+  test('serves a slab and a binder page', async () => {
+    expect((await scanSample(undefined, { slab: 'PSA' })).seen.slab).toEqual({
+      company: 'PSA',
+      ...SAMPLE_SLABS.PSA,
+    });
+    expect((await server.nobody.call(getSamplePage)).headers.get('content-type')).toBe(
+      'image/jpeg',
+    );
   });
 
   test('opens the picker for identical twins', async () => {
@@ -63,6 +87,7 @@ describe('an ordinary server', () => {
     await server.services.sampleCatalog.load();
     expect(await server.db.$count(printings)).toBe(0);
     expect((await refusalOf(server.nobody.call(getSamplePhoto))).code).toBe('not_found');
+    expect((await refusalOf(server.nobody.call(getSamplePage))).code).toBe('not_found');
     expect((await refusalOf(server.nobody.call(getSampleSheet))).code).toBe('not_found');
   });
 });

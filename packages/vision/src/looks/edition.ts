@@ -21,8 +21,13 @@ const UNSTAMPED = 0.68;
 const FAINTEST_STAMP = 0.2;
 
 function pokemonEdition(card: CardInPhoto): Edition | null {
-  if (!mayDateFrom(card, 0, LAST_STAMPED_YEAR)) return null;
-  const { image, photo, pose, printing } = card;
+  const { image, photo, pose, printing, picture } = card;
+  // The frame in the photo is the picture's, which may be of another year than the likeliest printing.
+  const dated =
+    printing.releaseDate !== null &&
+    (picture?.reference.setCode ?? printing.setCode) === printing.setCode;
+  const early = mayDateFrom(card, 0, LAST_STAMPED_YEAR);
+  if (dated && !early) return null;
   const isEnergy =
     /\benergy\b(?! (removal|retrieval|search|flow|charge|ark|amplifier|stadium))/i.test(
       printing.name,
@@ -30,13 +35,13 @@ function pokemonEdition(card: CardInPhoto): Edition | null {
   const places = isEnergy ? [STAMP_PLACES.energy] : [STAMP_PLACES.pokemon, STAMP_PLACES.trainer];
   const matches = places.map((place) => matchStamp(image, pose, place));
   // Without a date the card may be a later one, whose symbols in the Trainers' place can pass for a stamp.
-  const least = printing.releaseDate ? STAMPED : STAMPED + 0.05;
+  const least = dated ? STAMPED : STAMPED + 0.05;
   if (matches.some(({ fit, darkness }) => fit >= least && darkness >= FAINTEST_STAMP)) return '1st';
   const bare =
     matches.every(({ fit }) => fit < UNSTAMPED) &&
     places.every((place) => isInPlainView(photo, pose, place));
   // An outline alone may be too far off for a stamp to be found.
-  return bare && printing.releaseDate && card.picture ? 'unlimited' : null;
+  return bare && early && printing.releaseDate && picture ? 'unlimited' : null;
 }
 
 const WORDINGS: [Edition, string[]][] = [

@@ -15,11 +15,13 @@ import type { Hit } from '../index/signature-table';
 import { asPrinted } from '../index/thumbnail';
 import type { Outlines } from '../outline/outlines';
 import type { Corners, SearchScope } from '../types';
+import { align } from './align';
 import { compare, type Comparison, type Evidence, hasSameFrame, weigh } from './evidence';
 import { type Family, findFamily } from './family';
 import { evenlyLit, mirrorsLamp } from './glare';
 import { glaringPoses, guessPoses, type Round } from './guesses';
 import { Likeness } from './likeness';
+import { MEDIUM } from './template';
 
 export interface Finding {
   picture: Picture;
@@ -38,7 +40,10 @@ const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
 const GIVEN_TRIES = 4;
 const GLARE_OUTLINES = 4;
-const GLARE_TRIES = 12;
+const GLARE_HITS = 4;
+const GLARE_TRIES = 3;
+/** Asking for more hits than are used makes the index rank more pictures by value. */
+const GLARE_RANKED = 400;
 const STRETCHES = [1.1, 0.9];
 /** Below these, a lead is not worth the next, dearer step. */
 const FITS_A_FRAME = 0.22;
@@ -71,7 +76,7 @@ export class Search {
   bestFrame: { pose: Pose; game: string; fit: number } | null = null;
   private best: Finding | null = null;
   private readonly tried = new Map<number, Corners[]>();
-  private lookedUp: Corners[] = [];
+  private readonly lookedUp: Corners[] = [];
   private readonly relatives = new Map<number, Family>();
 
   constructor(
@@ -85,22 +90,24 @@ export class Search {
     const rounds: Iterable<Round> = given
       ? [{ poses: given, tries: GIVEN_TRIES }]
       : guessPoses(this.photo, outlines);
-    for (const round of rounds) if (this.settles(round, this.photo)) return this.best;
+    for (const { poses, tries, longShots } of rounds) {
+      const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
+      const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
+      if (this.settles(leads, tries)) return this.best;
+    }
     if (!this.isCertain()) this.lookPastGlare(given ?? outlines.thorough.map(({ pose }) => pose));
     if (!this.isCertain()) this.realign();
     return this.best;
   }
 
-  /** Follows a round's best leads, looked up in `view`. True when the search can end. */
-  private settles({ poses, tries, longShots }: Round, view: Layers): boolean {
-    const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
-    const leads = poses.flatMap((pose) => this.lookUp(view, pose, stride));
+  /** Follows the best leads. True when the search can end. */
+  private settles(leads: Lead[], tries: number): boolean {
     for (let left = tries; left > 0 && leads.length > 0;) {
       const lead = leads.sort((a, b) => a.similarity - b.similarity).pop()!;
       if (!this.isOpen(lead.pose) || this.wasTried(lead)) continue;
       left--;
       const corrected = this.follow(lead);
-      if (corrected) leads.push(...this.lookUp(view, corrected, 1));
+      if (corrected) leads.push(...this.lookUp(corrected, 1));
       if (this.isCertain() && contains(this.best!.pose, middleOf(this.photo))) return true;
     }
     return false;
@@ -108,15 +115,27 @@ export class Search {
 
   /** A lamp and its rainbows mislead the look-up, though not the comparison that follows it. */
   private lookPastGlare(outlined: Pose[]): void {
-    const glaring = outlined
-      .slice(0, GLARE_OUTLINES)
-      .filter((pose) => mirrorsLamp(this.photo, pose));
-    if (glaring.length === 0) return;
-    this.lookedUp = [];
-    this.settles(
-      { poses: glaringPoses(glaring), tries: GLARE_TRIES },
-      evenlyLit(this.photo, glaring[0]),
+    const glaring = outlined.slice(0, GLARE_OUTLINES);
+    if (!glaring.some((pose) => mirrorsLamp(this.photo, pose))) return;
+    const view = evenlyLit(this.photo, glaring[0]);
+    // Such signatures are faint, so many hits are tried on quickly, and the best fits followed.
+    const fits = glaringPoses(glaring).flatMap((start) =>
+      this.index.table
+        .search(this.index.projection!.sign(view, start), this.scope, GLARE_RANKED)
+        .slice(0, GLARE_HITS)
+        .flatMap(({ id }) => this.index.picture(id) ?? [])
+        .map((picture) => {
+          // The coarse grid is left out, since at its scale the lamp is the strongest feature.
+          const likeness = new Likeness(picture.thumbnail);
+          return { picture, likeness, ...align(likeness.template(MEDIUM), this.photo, start, 2) };
+        }),
     );
+    for (const { picture, likeness, pose } of fits
+      .sort((a, b) => b.fit - a.fit)
+      .slice(0, GLARE_TRIES)) {
+      const near = align(likeness.template(MEDIUM), this.photo, pose, 6).pose;
+      this.examine(picture, likeness, likeness.settle(this.photo, near).pose);
+    }
   }
 
   /** Where a card's lower edge is lost in the dark, its text may have settled a line or two off. */
@@ -141,12 +160,12 @@ export class Search {
     return !this.isCertain() || upstages(this.photo, pose, this.best!.pose);
   }
 
-  private lookUp(view: Layers, pose: Pose, stride: number): Lead[] {
+  private lookUp(pose: Pose, stride: number): Lead[] {
     if (!this.isOpen(pose)) return [];
     const corners = cornersOf(pose);
     if (this.lookedUp.some((other) => isNear(corners, other, SAME_GUESS))) return [];
     if (stride === 1) this.lookedUp.push(corners);
-    const signature = this.index.projection!.sign(view, pose);
+    const signature = this.index.projection!.sign(this.photo, pose);
     return this.index.table
       .search(signature, this.scope, HITS_PER_GUESS, stride)
       .map((hit) => ({ ...hit, pose }));
