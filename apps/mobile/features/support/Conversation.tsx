@@ -80,8 +80,20 @@ export function ThreadScroller({
   scroller,
   children,
 }: Pick<ThreadScroll, 'scroller'> & { children: ReactNode }): ReactElement {
+  const last = useRef({ y: 0, height: 0 });
+
+  /** What stood above the reply box stays there when the keyboard or more lines push the box up. */
+  function keepBottom({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    const lost = last.current.height - layout.height;
+    last.current.height = layout.height;
+    if (lost > 0) scroller.current?.scrollTo({ y: last.current.y + lost, animated: false });
+  }
+
   return (
     <ScrollView
+      onLayout={keepBottom}
+      onScroll={({ nativeEvent }) => (last.current.y = nativeEvent.contentOffset.y)}
+      scrollEventThrottle={100}
       ref={scroller}
       tabIndex={0}
       className="border-t border-rule"

@@ -61,16 +61,14 @@ export function GuestThreadScreen(): ReactElement {
       back="/"
       scroll={false}
       footer={
-        ticket && (
-          <ReplyBox
-            text={message.text}
-            closed={ticket.status === 'closed'}
-            sending={send.isPending}
-            fault={send.error ? messageOf(send.error) : undefined}
-            onChange={type}
-            onSend={() => send.mutate({ params, body: message })}
-          />
-        )
+        <ReplyBox
+          text={message.text}
+          closed={ticket?.status === 'closed'}
+          sending={send.isPending}
+          fault={send.error ? messageOf(send.error) : undefined}
+          onChange={type}
+          onSend={() => send.mutate({ params, body: message })}
+        />
       }
     >
       <ThreadScroller scroller={scroller}>
