@@ -119,7 +119,7 @@ export function RecordRow({
       figure={`${find ? '★ ' : ''}${formatValue(market && market * quantity, money)}`}
       tone={find ? 'gain' : 'ink'}
       lines={[
-        placeOf(chosen.card),
+        joinFacts(placeOf(chosen.card), chosen.card.sample && 'Sample'),
         joinFacts(each, copyFactsOf(chosen.card, copy), collected && 'In collection'),
       ]}
       note={stranded ? { text: stranded, caution: true } : priceNoteOf(chosen, copy)}

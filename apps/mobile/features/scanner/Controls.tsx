@@ -32,7 +32,12 @@ function Tool({ icon, label, on, ...press }: ToolProps): ReactElement {
           weight={on ? 'fill' : 'regular'}
         />
       </View>
-      <Text variant="name" numberOfLines={1} maxFontSizeMultiplier={1} className="text-xs">
+      <Text
+        variant="name"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1}
+        className="text-[12px] leading-[16px]"
+      >
         {label}
       </Text>
     </Tappable>

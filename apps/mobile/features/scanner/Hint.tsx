@@ -34,8 +34,8 @@ export function Hint({ scanner, waiting }: HintProps): ReactElement | null {
   const online = useOnline();
   if (online ? !hint : waiting) return null;
   return (
-    <View className="absolute inset-x-2 bottom-5 items-center" style={{ pointerEvents: 'none' }}>
-      <View className={cn(OVER_CAMERA, 'px-3 py-1.5')}>
+    <View className="absolute -inset-x-8 bottom-10 items-center" style={{ pointerEvents: 'none' }}>
+      <View className={cn(OVER_CAMERA, 'max-w-60 px-3 py-1.5')}>
         <Text
           variant="small"
           tone={online ? 'ink' : 'loss'}

@@ -50,7 +50,10 @@ export function HistoryRow({
       art={<CardArt card={card} />}
       title={card.name}
       figure={formatValue(valueOf(scan, copy, money).market, money)}
-      lines={[placeOf(card), joinFacts(copyFactsOf(card, copy), when)]}
+      lines={[
+        joinFacts(placeOf(card), card.sample && 'Sample'),
+        joinFacts(copyFactsOf(card, copy), when),
+      ]}
       note={priceNoteOf({ ...scan, card }, copy)}
       onPress={() => router.push({ pathname: '/card/[id]', params })}
     >
