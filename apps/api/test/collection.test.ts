@@ -120,7 +120,7 @@ test('a new price counts at once, and still does when the stored values have cau
     observer: { problem() {}, progress() {} },
     signal: new AbortController().signal,
   };
-  await server.services.importer.run('import', quietly, () =>
+  await server.services.importer.load('import', quietly, () =>
     server.services.catalogWriter.prices([
       { printingId, variant, condition: 'LP', market: 60, low: null, date: '2026-03-02' },
     ]),
