@@ -132,8 +132,8 @@ test('a batch of photos runs through, with doubt left to check and a non-photo r
   const account = await signIn();
   await page.goto('/scan');
   const large = await sharp(await photoOf(tenDollar))
-    .resize(2400)
-    .png({ compressionLevel: 1 })
+    .resize(1500)
+    .webp({ effort: 0 })
     .toBuffer();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose photos').click();
@@ -142,7 +142,7 @@ test('a batch of photos runs through, with doubt left to check and a non-photo r
   ).setFiles([
     { name: 'twin.jpg', mimeType: 'image/jpeg', buffer: Buffer.from(await photoOf(identicalTwin)) },
     { name: 'notes.jpg', mimeType: 'image/jpeg', buffer: Buffer.from('not a photo') },
-    { name: 'card.png', mimeType: 'image/png', buffer: large },
+    { name: 'card.webp', mimeType: 'image/webp', buffer: large },
   ]);
   await expect(page.getByText("can't read that file")).toBeVisible();
   await expect(priceOn(page)).toHaveText('$10.00');
