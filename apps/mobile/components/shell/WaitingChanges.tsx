@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button, confirm, Text } from '@/components/ui';
-import { cn } from '@/lib/cn';
 import { countOf } from '@/lib/format';
 import { cancelWrite, retryWrite, sendNow, useDelay, type PendingWrite } from '@/lib/outbox';
 
@@ -46,11 +45,12 @@ async function askToDiscard(writes: PendingWrite[]): Promise<void> {
 
 interface WaitingChangesProps {
   writes: PendingWrite[];
-  className?: string;
+  /** For a footer, which does not scroll: it names no waiting write and one refused at a time. */
+  brief?: boolean;
 }
 
 /** Writes that are held up or were refused. It shows nothing for those that are simply on their way. */
-export function WaitingChanges({ writes, className }: WaitingChangesProps): ReactElement | null {
+export function WaitingChanges({ writes, brief }: WaitingChangesProps): ReactElement | null {
   const delay = useDelay(writes[0]?.lane);
   const refused = writes.filter(({ state }) => state === 'refused');
   const unsent = writes.filter(({ state }) => state !== 'refused');
@@ -58,15 +58,15 @@ export function WaitingChanges({ writes, className }: WaitingChangesProps): Reac
   const needsPlan = waiting.filter(({ state }) => state === 'needs-plan');
   if (refused.length + waiting.length === 0) return null;
   return (
-    <View className={cn('gap-2', className)}>
+    <View className="gap-2">
       {waiting.length > 0 && (
         <Notice
           title={`${countOf(waiting.length, 'change')} kept on this device`}
           text={[
-            ...named(waiting),
+            ...(brief ? [] : named(waiting)),
             needsPlan.length > 0
-              ? 'Sent by itself once your plan allows it again.'
-              : 'Sent by itself, so there is no need to enter it again.',
+              ? 'Sent automatically once your plan allows it.'
+              : 'Sent automatically. Nothing to enter again.',
           ].join('\n')}
         >
           {needsPlan.length > 0 ? (
@@ -81,7 +81,7 @@ export function WaitingChanges({ writes, className }: WaitingChangesProps): Reac
           )}
         </Notice>
       )}
-      {refused.map(({ key, label, reason }) => (
+      {refused.slice(0, brief ? 1 : undefined).map(({ key, label, reason }) => (
         <Notice key={key} failed title={`Not saved: ${label}`} text={reason}>
           <Button compact label="Retry" variant="ghost" onPress={() => retryWrite(key)} />
           <Button compact label="Dismiss" variant="ghost" onPress={() => cancelWrite(key)} />

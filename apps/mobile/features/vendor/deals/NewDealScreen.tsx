@@ -72,7 +72,7 @@ export function NewDealScreen(): ReactElement {
           {waiting && (
             <Notice
               title="Not confirmed yet"
-              text={`${draft.write?.reason ?? ''} It is kept on this device and recorded once, by itself.`.trim()}
+              text="It is kept on this device, and recorded once as soon as the server takes it."
             >
               <Button
                 compact

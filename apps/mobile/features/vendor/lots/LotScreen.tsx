@@ -114,7 +114,7 @@ export function LotScreen(): ReactElement {
       footer={
         lot && (
           <>
-            <WaitingChanges writes={writes} />
+            <WaitingChanges brief writes={writes} />
             <TotalsBar lot={lot} />
             <LotActions lot={lot} saving={writes.some(({ state }) => state !== 'refused')} />
           </>
