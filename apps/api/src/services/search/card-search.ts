@@ -9,7 +9,7 @@ import { costsFor, mayBeUnfinished, runTogether } from './ranking';
 import { Vocabulary } from './vocabulary';
 
 /** A common word matches tens of thousands of printings; only this many of the likeliest are ranked. */
-const MOST_RANKED = 1000;
+const MOST_RANKED = 500;
 const MOST_LOOKUP_PHRASES = 10;
 
 type Hit = Place & { searchText: string };
