@@ -1,5 +1,6 @@
 import type { Game } from '@tcscan/contracts/games';
 import { textKeyOf } from '../../catalog/keys';
+import { naturally } from '../../catalog/listing';
 import { mergePrintings, type Merger } from '../../catalog/write/merge';
 import { printingsOfSet, type Printing } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
@@ -28,6 +29,8 @@ function notesAgree(row: Printing, product: Printing): boolean {
   return ours === theirs || (plainProduct && ONLY_A_FINISH.test(ours));
 }
 
+const byId = (a: Printing, b: Printing): number => naturally(a.id, b.id);
+
 function reportAmbiguous(
   row: Printing,
   products: Printing[],
@@ -35,10 +38,12 @@ function reportAmbiguous(
   run: ImportRun,
 ): void {
   if (++run.report.ambiguousNumbers > AMBIGUITIES_SHOWN) return;
-  const choices = products.map(
-    ({ tcgplayerId, name, artNote }) =>
-      `${tcgplayerId} (${[name, artNote].filter(Boolean).join(', ')})`,
-  );
+  const choices = products
+    .toSorted(byId)
+    .map(
+      ({ tcgplayerId, name, artNote }) =>
+        `${tcgplayerId} (${[name, artNote].filter(Boolean).join(', ')})`,
+    );
   run.observer.problem(`"${row.id}" may be product ${choices.join(' or ')}, but ${reason}.`);
 }
 
