@@ -58,7 +58,7 @@ describe('the reader', () => {
   test('reads a number, the same after a wider line', async () => {
     const image = await decodePhoto(await drawPicture(FIXTURES.unpicturedReprint.id));
     const pose = boxPose(0, 0, image.width, image.height);
-    const read = () => readPlace(image, pose, layoutOf('magic').numbers[0]);
+    const read = () => readPlace(image, pose.slice(), layoutOf('magic').numbers[0]);
     const first = read();
     expect(Math.min(...first.map((line) => line.cost('019/160')))).toBeLessThan(1);
     readLine(image, pose, { ...WHOLE, bottom: 0.001 });

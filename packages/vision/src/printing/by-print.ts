@@ -35,12 +35,15 @@ async function tryName(
   return [{ contest, print, pose, twins: [], picture: null, odds, confirmed }];
 }
 
-/** A name alone is no reason to offer printings whose pictures do not match, or whose numbers clash. */
-function hasOpenPrintings({ contest }: Trial): boolean {
-  const unpictured = contest
+/**
+ * A name alone is no reason to offer printings whose numbers clash, or whose pictures do not match.
+ * Where no frame fitted, as under heavy glare, the pictures had no fair chance.
+ */
+function hasOpenPrintings({ contest }: Trial, framed: boolean): boolean {
+  const open = contest
     .standings()
-    .filter(({ contender }) => contender.printing.pictureIds.length === 0);
-  return unpictured.reduce((sum, { chance }) => sum + chance, 0) >= 0.5;
+    .filter(({ contender }) => !framed || contender.printing.pictureIds.length === 0);
+  return open.reduce((sum, { chance }) => sum + chance, 0) >= 0.5;
 }
 
 /** Names that read alike share the chance, unless a number speaks for one. */
@@ -48,6 +51,7 @@ async function bestOf(
   scene: Scene,
   names: NameRead[],
   pose: Pose | null,
+  framed = true,
 ): Promise<Identified | null> {
   const close = names
     .slice(0, NAMES_TRIED)
@@ -57,7 +61,7 @@ async function bestOf(
   if (!best) return null;
   const chance = best.odds / trials.reduce((sum, { odds }) => sum + odds, 1);
   if (best.confirmed) return { ...best, chance };
-  return best.odds >= Math.exp(NAME.sure) && hasOpenPrintings(best)
+  return best.odds >= Math.exp(NAME.sure) && hasOpenPrintings(best, framed)
     ? { ...best, chance: Math.min(DOUBTFUL, chance) }
     : null;
 }
@@ -72,7 +76,7 @@ export async function identifyByPrint(
   const { image, catalog, scope, label } = scene;
   for (const guess of guesses) {
     const names = await readName(image, guess, catalog, scope);
-    const identified = await bestOf(scene, names, guess.pose);
+    const identified = await bestOf(scene, names, guess.pose, guess.game !== undefined);
     if (isSure(identified)) return identified;
     if (names.length === 0 || names[0].logOdds < NAME.sure) continue;
     for (const pose of outsidesOf(guess.pose)) {

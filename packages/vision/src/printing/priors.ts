@@ -40,11 +40,7 @@ function yearsApart({ releaseDate: a }: Printing, { releaseDate: b }: Printing):
 /** From 0 to 1: how far an unpictured printing could look like a pictured one. */
 function resemblance(printing: Printing, pictured: Printing, framed?: Printing): number {
   if (rarityOf(printing).alternate !== rarityOf(pictured).alternate) return OTHER_ARTWORK_NOTE;
-  if (
-    hasSameNumber(printing, pictured) &&
-    (shareImprint(printing, pictured) || framesApart(printing, pictured) === 0)
-  )
-    return 1;
+  if (hasSameNumber(printing, pictured) && shareImprint(printing, pictured)) return 1;
   const years = yearsApart(printing, pictured);
   if (layoutOf(printing.game).sameArtwork < RARELY_REPRINTED) {
     return OTHER_FRAME ** Math.min(1, framesApart(printing, pictured)) / (1 + years / 2);

@@ -26,7 +26,15 @@ function onItsSide({ top, bottom, capHeight, ...place }: TextPlace): TextPlace {
   return { ...place, top: moved(top), bottom: moved(bottom), capHeight: capHeight / CARD_ASPECT };
 }
 
-export function readPlace(image: RgbImage, pose: Pose, upright: TextPlace): Line[] {
+/** A pose belongs to one photo, and is read again for each name that the card may have. */
+const alreadyRead = new WeakMap<Pose, Map<TextPlace, Line[]>>();
+
+export function readPlace(image: RgbImage, pose: Pose, place: TextPlace): Line[] {
+  const read = alreadyRead.getOrInsertComputed(pose, () => new Map());
+  return read.getOrInsertComputed(place, () => linesAt(image, pose, place));
+}
+
+function linesAt(image: RgbImage, pose: Pose, upright: TextPlace): Line[] {
   const [width, height] = sizeOf(pose);
   const place = width > 1.2 * height ? onItsSide(upright) : upright;
   return findLines(image, pose, place, place.capHeight)

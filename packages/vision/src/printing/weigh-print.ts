@@ -1,3 +1,4 @@
+import { ramp } from '../image/linear';
 import { type Pose, sizeOf } from '../image/pose';
 import { readLine } from '../reading/read-line';
 import type { RgbImage } from '../types';
@@ -10,8 +11,8 @@ import { readPlace, SmallPrint } from './small-print';
 const SETTLED = 0.04;
 /** In nats: the leader's number is there, rather than the least bad guess. */
 export const NUMBER_FOUND = 6;
-/** In the photo's pixels. Under the first, capitals are past reading; under the second, past a second try. */
-const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5 };
+/** In the photo's pixels. The reader never trained on the smallest print, and is too sure of it. */
+const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5, trusted: 5 };
 /** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
 const MISREAD_DIGIT = 3;
 
@@ -30,9 +31,12 @@ function doubtOfNumber(contest: Contest): number {
   );
 }
 
-function score(contest: Contest, print: SmallPrint): void {
-  for (const contender of contest.listed)
-    Object.assign(contender.clues, print.evidenceFor(contender.printing));
+function score(contest: Contest, print: SmallPrint, capPixels: number): void {
+  const trust = ramp(capPixels, CAP_HEIGHT.least, CAP_HEIGHT.trusted);
+  for (const { printing, clues } of contest.listed) {
+    const { number, setCode } = print.evidenceFor(printing);
+    Object.assign(clues, { number: trust * number, setCode: trust * setCode });
+  }
   // What is printed alike says nothing between two printings, however much the catalog knows of each.
   for (const namesakes of Map.groupBy(
     contest.listed,
@@ -51,7 +55,7 @@ function score(contest: Contest, print: SmallPrint): void {
     }
   }
   const { printing, clues } = contest.leader;
-  const clash = print.clashWith(printing) - MISREAD_DIGIT;
+  const clash = trust * print.clashWith(printing) - MISREAD_DIGIT;
   contest.unlisted.clues = clash > 0 ? { ...clues, otherNumber: clash } : {};
 }
 
@@ -78,7 +82,7 @@ export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): Small
   for (const { place, chance, pixels } of places) {
     if (chance < SETTLED && pixels < CAP_HEIGHT.worthRetrying) break;
     print.add(readPlace(image, pose, place));
-    score(contest, print);
+    score(contest, print, places[0].pixels);
     if (isFound()) break;
   }
 
@@ -104,7 +108,7 @@ export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): Small
         stretch,
       ),
     ]);
-    score(contest, print);
+    score(contest, print, places[0].pixels);
   }
   return print;
 }

@@ -33,6 +33,8 @@ function surpriseOf(char: number): number {
   return /\p{L}/u.test(ALPHABET[char]) ? SURPRISE.letter : SURPRISE.sign;
 }
 
+const SURPRISES = Array.from({ length: WILDCARD + 1 }, (_, char) => surpriseOf(char));
+
 function patternOf(text: string): number[] {
   return text
     .split(ANY_DIGIT)
@@ -49,7 +51,7 @@ export class Line {
   readonly confidence: number;
   readonly frames: number;
   private readonly tracks = new Map<number, Float64Array>();
-  private readonly fits = new Map<string, number>();
+  private readonly fits = new Map<string, { cost: number; support: number }>();
   private numberEdges?: [before: Float64Array, after: Float64Array];
 
   constructor(
@@ -82,7 +84,7 @@ export class Line {
    * Case, accents and spaces are ignored. "19" is not found in "119".
    */
   cost(text: string): number {
-    return this.fits.getOrInsertComputed(text, () => this.search(patternOf(text)));
+    return this.fit(text).cost;
   }
 
   /** Like `cost`, for a text that must be all that the line holds. */
@@ -92,8 +94,18 @@ export class Line {
 
   /** The log odds that the line holds the text, against holding random characters. */
   support(text: string): number {
-    const surprise = patternOf(text).reduce((sum, char) => sum + surpriseOf(char), 0);
-    return surprise - PLACES - this.cost(text);
+    return this.fit(text).support;
+  }
+
+  private fit(text: string): { cost: number; support: number } {
+    return this.fits.getOrInsertComputed(text, () => {
+      const pattern = patternOf(text);
+      const cost = this.search(pattern);
+      return {
+        cost,
+        support: pattern.reduce((sum, char) => sum + SURPRISES[char], -PLACES - cost),
+      };
+    });
   }
 
   /** The CTC forward pass, free to begin and end at any frame that `edges` allow. */
