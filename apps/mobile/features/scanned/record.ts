@@ -113,9 +113,18 @@ export function nameOfDestination(to: Destination): string {
   return to.kind === 'lot' ? `lot:${to.id}` : 'list';
 }
 
+/** A long list is added up again after each scan, when all records but one are as they were. */
+const values = new WeakMap<Settled, { money: Denomination; value: Valuation }>();
+
 /** Of one copy. */
-export const valueOfScanned = (record: Settled, money: Denomination = DOLLARS): Valuation =>
-  valueOf(record.chosen, record.copy, money);
+export function valueOfScanned(record: Settled, money: Denomination = DOLLARS): Valuation {
+  const known = values.get(record);
+  if (known?.money.currency === money.currency && known.money.perDollar === money.perDollar)
+    return known.value;
+  const value = valueOf(record.chosen, record.copy, money);
+  values.set(record, { money, value });
+  return value;
+}
 
 /** What a doubtful card may be worth. Null when no candidate has a price. */
 export function rangeOf(
@@ -136,9 +145,9 @@ export interface Tally extends Totals {
 export function tallyOf(records: Scanned[], money: Denomination = DOLLARS): Tally {
   const counted = records.filter(isCounted);
   const unsent = records.filter(({ status }) => status === 'unsent').length;
-  const lines = counted.map((record) => ({
-    ...valueOfScanned(record, money),
-    quantity: record.quantity,
-  }));
+  const lines = counted.map((record) => {
+    const { market, estimated } = valueOfScanned(record, money);
+    return { market, estimated, quantity: record.quantity };
+  });
   return { ...totalOf(lines), toCheck: records.length - counted.length - unsent, unsent };
 }
