@@ -46,7 +46,7 @@ async function renewBatch(
   return last ? [last.userId, last.id] : null;
 }
 
-/** The last step of an import, so that no total is slow once it is done. The job does the rest. */
+/** Follows an import of prices, so that no total is slow once it is done. The job does the rest. */
 export async function revalueLargeCollections(db: Database): Promise<void> {
   const owners = await db
     .select({ userId: items.userId })
