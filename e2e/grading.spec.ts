@@ -91,7 +91,12 @@ test("a Collector's grade of both sides gives cross-grades, here and on Card det
   await openGrade(page, camera);
   await photograph(page, camera, 'front', await simulatePhoto(miscut, { seed: 1 }));
   await button(page, 'Add back').click();
-  await photograph(page, camera, 'back', await simulatePhoto(await drawCardBack(), { seed: 1 }));
+  await photograph(
+    page,
+    camera,
+    'back',
+    await simulatePhoto(await drawCardBack(), { seed: 1, table: 'plain' }),
+  );
   await button(page, 'Grade this card').click();
 
   await expect(page.getByTestId('overall-grade')).toHaveText('9');

@@ -30,7 +30,7 @@ describe('grading', () => {
       worn: await simulatePhoto(await withWear(picture, { seed: 1, corners: 0.6 }), { seed: 1 }),
       miscut: await simulatePhoto(await withWear(picture, { seed: 1, miscut: 1 }), { seed: 1 }),
       turned: await simulatePhoto(picture, { seed: 2, rotation: 176, table: 'plain' }),
-      back: await simulatePhoto(await drawCardBack(), { seed: 1 }),
+      back: await simulatePhoto(await drawCardBack(), { seed: 1, table: 'plain' }),
       blurred: await simulatePhoto(picture, { seed: 1, blur: 4 }),
     };
   }, 120_000);
@@ -88,7 +88,7 @@ describe('grading', () => {
     const { failure } = await grade(user, photos.mint, photos.turned);
     expect(failure).toMatchObject({ reason: 'same-side', photo: 'back' });
     expect(await gradesUsed(user)).toBe(0);
-    expect((await grade(user, photos.mint, photos.back)).status).toBe('done');
+    expect((await grade(user, photos.mint, photos.back)).overall).toBe(10);
   });
 
   test('a slab is refused free of charge, whether or not its card is named', async () => {

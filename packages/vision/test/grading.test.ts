@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'bun:test';
 import { FIXTURES } from '@tcscan/samples/catalog';
-import { drawPicture } from '@tcscan/samples/draw';
+import { drawCardBack, drawPicture } from '@tcscan/samples/draw';
 import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import fc from 'fast-check';
@@ -69,6 +69,17 @@ test(
   'a print half a millimetre off centre on a 2.4 mm border measures about 60/40',
   async () => {
     expect((await grade({ miscut: 0.5 })).centering).toBeWithin(58, 63);
+  },
+  SLOW,
+);
+
+test(
+  'a dark back whose edge is lost against the table is refused, and not called worn',
+  async () => {
+    const resaved = (photo, quality) => sharp(photo).jpeg({ quality }).toBuffer();
+    const photo = await simulatePhoto(await drawCardBack(), { seed: 1 });
+    const front = await resaved(await resaved(photo, 92), 88);
+    expect(await gradeCard({ front, pictures: [] })).toMatchObject({ fault: 'unclear-edges' });
   },
   SLOW,
 );

@@ -78,13 +78,14 @@ const WORDINGS: [Edition, string[]][] = [
 const BOTTOM_LINE: Box = { left: 0.02, top: 0.935, right: 0.46, bottom: 0.985 };
 const UNDER_ARTWORK: Box = { left: 0.07, top: 0.705, right: 0.44, bottom: 0.748 };
 const PASSCODE: Box = { ...BOTTOM_LINE, left: 0.05, right: 0.15 };
+const AFTER_PASSCODE: Box = { ...BOTTOM_LINE, left: 0.21, right: 0.31 };
 const UNDER_ARTWORK_WORDS: Box = { ...UNDER_ARTWORK, left: 0.14, right: 0.26 };
 /** A place with less than this share of the passcode's ink holds no words. */
 const BARE = 0.5;
 const CAP_HEIGHT = 0.016;
 const SURE_WORDING = 5;
-/** Eight digits and nothing after them, give or take a misread one. */
-const PASSCODE_ALONE = /^(?=(.*\d){6}).{7,10}$/;
+/** Eight digits, give or take a misread one. */
+const LEGIBLE_PASSCODE = /^\W*(\D?\d){6}/;
 
 function strongestLine({ image, pose }: CardInPhoto, region: Box): Line | null {
   const [box] = findLines(image, pose, region, CAP_HEIGHT);
@@ -113,12 +114,15 @@ function yugiohEdition(card: CardInPhoto): Edition | null {
   const bottom = strongestLine(card, BOTTOM_LINE);
   const named = editionIn(bottom);
   if (named) return named;
-  if (inkIn(card, UNDER_ARTWORK_WORDS) > BARE * inkIn(card, PASSCODE)) {
+  const isBare = (box: Box): boolean => inkIn(card, box) <= BARE * inkIn(card, PASSCODE);
+  if (!isBare(UNDER_ARTWORK_WORDS)) {
     return editionIn(strongestLine(card, UNDER_ARTWORK));
   }
   // A legible passcode shows that words of that size would have been read too.
   const bare =
-    PASSCODE_ALONE.test(bottom?.text ?? '') && isInPlainView(card.photo, card.pose, [0.2, 0.73]);
+    LEGIBLE_PASSCODE.test(bottom?.text ?? '') &&
+    isBare(AFTER_PASSCODE) &&
+    isInPlainView(card.photo, card.pose, [0.2, 0.73]);
   return bare ? 'unlimited' : null;
 }
 
