@@ -16,7 +16,7 @@ import { identify } from './printing/identify';
 import { matchesOf } from './printing/matches';
 import type { Scene } from './printing/scene';
 import { numberOfUnknownCard } from './printing/small-print';
-import { weighHints, weighLanguage } from './printing/weigh-facts';
+import { weighFirstEdition, weighHints, weighLanguage } from './printing/weigh-facts';
 import { isNumberFound } from './printing/weigh-print';
 import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
 import type {
@@ -140,6 +140,7 @@ export class Recognizer {
     };
     const looks = pose && readLooks({ ...card, pose });
     if (looks?.language) weighLanguage(contest, looks.language);
+    if (looks?.edition === '1st') weighFirstEdition(contest);
     onContest?.(contest);
     weighHints(contest, hints);
 

@@ -35,14 +35,11 @@ async function tryName(
   return [{ contest, print, pose, twins: [], picture: null, odds, confirmed }];
 }
 
-/**
- * A name alone is no reason to offer printings whose numbers clash, or whose pictures do not match.
- * Where no frame fitted, as under heavy glare, the pictures had no fair chance.
- */
-function hasOpenPrintings({ contest }: Trial, framed: boolean): boolean {
+/** A name alone is no reason to offer printings whose numbers clash, or whose pictures do not match. */
+function hasOpenPrintings({ contest }: Trial): boolean {
   const open = contest
     .standings()
-    .filter(({ contender }) => !framed || contender.printing.pictureIds.length === 0);
+    .filter(({ contender }) => contender.printing.pictureIds.length === 0);
   return open.reduce((sum, { chance }) => sum + chance, 0) >= 0.5;
 }
 
@@ -51,7 +48,6 @@ async function bestOf(
   scene: Scene,
   names: NameRead[],
   pose: Pose | null,
-  framed = true,
 ): Promise<Identified | null> {
   const close = names
     .slice(0, NAMES_TRIED)
@@ -61,7 +57,7 @@ async function bestOf(
   if (!best) return null;
   const chance = best.odds / trials.reduce((sum, { odds }) => sum + odds, 1);
   if (best.confirmed) return { ...best, chance };
-  return best.odds >= Math.exp(NAME.sure) && hasOpenPrintings(best, framed)
+  return best.odds >= Math.exp(NAME.sure) && hasOpenPrintings(best)
     ? { ...best, chance: Math.min(DOUBTFUL, chance) }
     : null;
 }
@@ -76,7 +72,7 @@ export async function identifyByPrint(
   const { image, catalog, scope, label } = scene;
   for (const guess of guesses) {
     const names = await readName(image, guess, catalog, scope);
-    const identified = await bestOf(scene, names, guess.pose, guess.game !== undefined);
+    const identified = await bestOf(scene, names, guess.pose);
     if (isSure(identified)) return identified;
     if (names.length === 0 || names[0].logOdds < NAME.sure) continue;
     for (const pose of outsidesOf(guess.pose)) {

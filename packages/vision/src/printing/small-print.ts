@@ -76,7 +76,8 @@ export class SmallPrint {
     );
     return {
       number: evidenceOf(this.bestFit(printing).support),
-      setCode: evidenceOf(Math.max(...codes) - FAINT_PRINT / 2),
+      // Many catalog codes are not printed at all, so a faint fit is only chance.
+      setCode: Math.max(0, evidenceOf(Math.max(...codes) - FAINT_PRINT / 2) - 1),
     };
   }
 

@@ -100,6 +100,16 @@ export function weighLanguage(contest: Contest, language: string): void {
     contender.facts -= Math.max(0, gap(contender.printing) - least);
 }
 
+const LAST_POKEMON_FIRST_EDITION = '2002-03-01';
+
+export function weighFirstEdition(contest: Contest): void {
+  for (const contender of contest.listed) {
+    const { game, releaseDate } = contender.printing;
+    if (game === 'pokemon' && (releaseDate ?? '') > LAST_POKEMON_FIRST_EDITION)
+      contender.facts -= PLAIN_FACT;
+  }
+}
+
 export function weighHints(contest: Contest, { setCode, language }: Hints): void {
   const best = Math.max(evidenceIn(contest.leader), evidenceIn(contest.unlisted));
   const open = contest
