@@ -12,7 +12,7 @@ import { doubtAbout, NO_SIGNS, signsIn, type Comparison, type Signs } from './pl
 
 /** More than any set has. Of a larger file, the start speaks for the rest. */
 const ROWS_READ = 20_000;
-const PRICES_COMPARED = 40;
+const PRICES_COMPARED = 24;
 
 export interface Inspection {
   hasPrices: boolean;

@@ -90,9 +90,14 @@ function toMonths(rows: CardPrice[]): Month[] {
 
 /**
  * A feed brings one day, nearly always of a month that is stored already, and setting one element
- * takes a fraction of an upsert's time. Resolves to the rows whose month is new.
+ * takes a fraction of an upsert's time. Resolves to the rows that are left to write.
  */
 async function setDay(db: Database, rows: CardPrice[], date: string): Promise<CardPrice[]> {
+  // The first row tells whether this day starts the month, when looking for the others would be in vain.
+  const begun = await db.rows(sql`
+    SELECT 1 FROM price_months
+    WHERE (card_id, condition, month) = (${rows[0]?.cardId}, ${rows[0]?.condition}, ${monthOf(date)}::date)`);
+  if (begun.length === 0) return rows;
   const day = sql.raw(`[${Number(date.slice(8))}]`);
   const written = await db.rows<{ places: number[] | null }>(sql`
     WITH written AS (

@@ -16,7 +16,7 @@ const contentSchema = z.union([
 
 /** The keys near a JSON file's start, which stand in for a header. */
 export function jsonKeysIn(head: string): string[] {
-  return Array.from(head.matchAll(/"(\w+)"\s*:/g), ([, key = '']) => columnKeyOf(key));
+  return Array.from(new Set(head.match(/"\w+"(?=\s*:)/g)), columnKeyOf);
 }
 
 async function readRecords(path: string): Promise<unknown[]> {
