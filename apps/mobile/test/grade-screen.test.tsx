@@ -9,7 +9,15 @@ jest.mock('expo-file-system', () => require('./support/phone').fileSystem);
 
 const PATIENT = { timeout: 60_000 };
 const REPORT = {
-  ...{ id: 'g1', userId: user.id, cardId: null, frontKey: 'k1', frontUrl: '/k1', backKey: null },
+  ...{
+    id: 'g1',
+    userId: user.id,
+    cardId: null,
+    card: null,
+    frontKey: 'k1',
+    frontUrl: '/k1',
+    backKey: null,
+  },
   ...{ status: 'done', corners: 8, edges: 9, surface: 10, overall: 8.5, centering: 57 },
   ...{ caveats: [], failure: null, createdAt: user.createdAt },
 };
@@ -23,7 +31,7 @@ test('a photo from the camera is uploaded large, and its grade is shown', async 
     const path = url.split('/api/v1')[1];
     if (!replies[path]) throw new Error('Out of reach');
     sent[path] = body;
-    return { ok: true, json: async () => replies[path] };
+    return Response.json(replies[path]);
   };
   await startSession({ token: 'token-1', user });
   renderRouter('./app', { initialUrl: '/grade' });
