@@ -18,6 +18,12 @@ export interface Product {
   modifiedAt: string | null;
 }
 
+/** The feed's JSON links to the product's own page, and its CSV only to a short link that leads there. */
+function betterLink(stored: string | null, { url, productId }: Product): string | null {
+  const isDirect = (link: string | null): boolean => !!link?.includes(`/${productId}`);
+  return isDirect(stored) && !isDirect(url) ? stored : (url ?? stored);
+}
+
 /** The stored printing with the feed's word on it, which only fills a catalog row's blanks. */
 export function withProduct(
   stored: Printing | undefined,
@@ -51,7 +57,7 @@ export function withProduct(
     feedSetName: group.name,
     productName: product.name,
     productNumber: product.number,
-    productUrl: product.url ?? old.productUrl,
+    productUrl: betterLink(old.productUrl, product),
     productModifiedAt: modifiedAt ?? old.productModifiedAt,
   };
 }
