@@ -18,12 +18,15 @@ const QUALITIES = [
 /** A photo that has to wait gets no second one. */
 const STORED_BYTES = 200_000;
 
+/** Under this rate, asking the user is quicker than a second photo. */
+const SLOW = 200_000;
+
 /** By the rate of whole round trips in bits a second: the bytes of a first photo, and of a second. */
 const LINKS = [
   { from: 2_000_000, first: 80_000, second: 300_000 },
-  { from: 200_000, first: 54_000, second: 200_000 },
-  { from: 60_000, first: 42_000, second: 0 },
-  { from: 0, first: 24_000, second: 0 },
+  { from: SLOW, first: 54_000, second: 200_000 },
+  { from: 60_000, first: 42_000, second: 120_000 },
+  { from: 0, first: 24_000, second: 120_000 },
 ] as const;
 
 /** An answer from a lean photo that is less likely than this may change with more detail. */
@@ -94,10 +97,12 @@ export async function prepareScan(bitmap: Bitmap, crop: Crop): Promise<PreparedS
     if (!reply) return photoWithin(bitmap, crop, Math.min(link().first, last.bytes / 2));
     // Hands-free leaves such a frame unrecorded, and takes another by itself.
     if (!reply.scanId || !needsDetail(reply)) return null;
+    const [verdict, slow] = [verdictOf(reply.candidates), bitsPerSecond < SLOW];
     // The outline may have been that of something else.
-    if (verdictOf(reply.candidates) === 'unrecognized' && crop.width * crop.height < 0.9)
-      return photoWithin(bitmap, WHOLE, link().second || link().first);
-    if (link().second <= budget) return null;
+    if (verdict === 'unrecognized' && crop.width * crop.height < 0.9)
+      return photoWithin(bitmap, WHOLE, slow ? link().first : link().second);
+    // A price that shows at once can mislead, so it earns its detail on any link.
+    if (link().second <= budget || (slow && verdict !== 'direct')) return null;
     const sharper = await photoWithin(bitmap, crop, link().second);
     if (sharper.file.size > 1.3 * last.bytes) return sharper;
     discardPhoto(sharper);
