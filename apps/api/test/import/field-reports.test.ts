@@ -92,6 +92,15 @@ describe('a relisted product', () => {
     expect((await catalogOf(server)).filter(({ delisted }) => delisted)).toHaveLength(1);
   });
 
+  test('is not a product that an older, undated list could not know', async () => {
+    const rows = ['1,Owl,1,Rare', '2,Bat,2,Rare'];
+    await importFolder(server, {
+      p: productsCsv([...rows, '3,Elk,3,Rare'], { modified: '2026-02-01T00:00:00' }),
+    });
+    await importFolder(server, { p: productsCsv(rows, { modified: '2026-01-01T00:00:00' }) });
+    expect((await catalogOf(server)).filter(({ delisted }) => delisted)).toEqual([]);
+  });
+
   test('is not what an excerpt of a set leaves out', async () => {
     await load('relisted-product/day1.csv');
     await importFolder(server, {

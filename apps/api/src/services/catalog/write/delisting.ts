@@ -39,6 +39,8 @@ export async function markDroppedVariants(db: Database, printingIds: string[]): 
 export interface ProductList {
   groupId: number;
   date: string | null;
+  /** The latest change to any of its products. */
+  modifiedAt: string | null;
   productIds: Set<number>;
   /** Those of them that the catalog did not have before. */
   newIds: Set<number>;
@@ -46,7 +48,8 @@ export interface ProductList {
 
 /**
  * Marks the products that the set's newest list lacks. A list of less than half the set may be
- * someone's excerpt, and tells only of products whose number it gives to another.
+ * someone's excerpt, and tells only of products whose number it gives to another. An undated
+ * list tells nothing of a product that changed after all of its own: the list may be older than that.
  */
 export async function markDroppedProducts(db: Database, list: ProductList): Promise<void> {
   const day = sql`coalesce(${list.date}::date, current_date - ${UNDATED_AGE_DAYS}::int)`;
@@ -62,13 +65,14 @@ export async function markDroppedProducts(db: Database, list: ProductList): Prom
     WITH known AS (
       SELECT id, number_key, namesake_key, delisted,
         tcgplayer_id = ANY(${sql.param([...list.productIds])}) AS listed,
-        tcgplayer_id = ANY(${sql.param([...list.newIds])}) AS added
+        tcgplayer_id = ANY(${sql.param([...list.newIds])}) AS added,
+        ${list.date === null} AND (product_modified_at > ${list.modifiedAt}) IS TRUE AS younger
       FROM printings
       WHERE game = ${group.game} AND set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL
     ), judged AS (
-      SELECT id, delisted AS was, NOT listed AND (delisted
-        OR 2 * count(*) FILTER (WHERE listed AND NOT added) OVER () >= count(*) FILTER (WHERE NOT delisted AND NOT added) OVER ()
-        OR bool_or(added) OVER (PARTITION BY number_key, namesake_key)) AS now
+      SELECT id, delisted AS was, NOT listed AND (delisted OR NOT younger AND (
+        2 * count(*) FILTER (WHERE listed AND NOT added) OVER () >= count(*) FILTER (WHERE NOT delisted AND NOT added) OVER ()
+        OR bool_or(added) OVER (PARTITION BY number_key, namesake_key))) AS now
       FROM known
     )
     UPDATE printings SET delisted = now FROM judged WHERE printings.id = judged.id AND was <> now`);

@@ -19,9 +19,9 @@ export interface Product {
 }
 
 /** The feed's JSON links to the product's own page, and its CSV only to a short link that leads there. */
-function betterLink(stored: string | null, { url, productId }: Product): string | null {
+function betterLink(productId: number, older: string | null, newer: string | null): string | null {
   const isDirect = (link: string | null): boolean => !!link?.includes(`/${productId}`);
-  return isDirect(stored) && !isDirect(url) ? stored : (url ?? stored);
+  return isDirect(older) && !isDirect(newer) ? older : (newer ?? older);
 }
 
 /** The stored printing with the feed's word on it, which only fills a catalog row's blanks. */
@@ -31,7 +31,8 @@ export function withProduct(
   group: ProductGroup,
 ): Printing {
   const { productId, game, groupId, modifiedAt } = product;
-  if (modifiedAt && stored && modifiedAt < (stored.productModifiedAt ?? '')) return stored;
+  if (modifiedAt && stored && modifiedAt < (stored.productModifiedAt ?? ''))
+    return { ...stored, productUrl: betterLink(productId, product.url, stored.productUrl) };
   const old = stored ?? {
     ...blankPrinting(productPrintingId(productId), game),
     setCode: group.code,
@@ -57,7 +58,7 @@ export function withProduct(
     feedSetName: group.name,
     productName: product.name,
     productNumber: product.number,
-    productUrl: betterLink(old.productUrl, product),
+    productUrl: betterLink(productId, old.productUrl, product.url),
     productModifiedAt: modifiedAt ?? old.productModifiedAt,
   };
 }

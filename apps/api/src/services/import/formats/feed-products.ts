@@ -167,17 +167,19 @@ export const feedProductsFormat: Format = {
           return { listing, before, after: withProduct(before, listing, group) };
         });
         for (const {
-          listing: { groupId, productId },
+          listing: { groupId, productId, modifiedAt },
           before,
         } of changes) {
           const list = lists.get(groupId) ?? {
             groupId,
             date: file.report.date,
+            modifiedAt,
             productIds: new Set(),
             newIds: new Set(),
           };
           lists.set(groupId, list);
           list.productIds.add(productId);
+          if (modifiedAt && modifiedAt > (list.modifiedAt ?? '')) list.modifiedAt = modifiedAt;
           if (!before?.productKey) list.newIds.add(productId);
         }
         const saved = await savePrintings(db, changes);
