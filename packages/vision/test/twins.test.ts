@@ -9,7 +9,7 @@ import { workingLayersOf } from '../src/image/layers';
 import { boxPose, quarterTurned, upsideDown } from '../src/image/pose';
 import { contestOfArtwork } from '../src/printing/priors';
 import { weighPictures } from '../src/printing/weigh-pictures';
-import { weighPrint } from '../src/printing/weigh-print';
+import { printCeiling, weighPrint } from '../src/printing/weigh-print';
 
 setDefaultTimeout(120_000);
 
@@ -71,7 +71,10 @@ async function rank(picture, twins, blur = 0.8) {
   });
   return contest
     .standings()
-    .map(({ contender, chance }) => ({ id: +contender.printing.id, probability: chance }));
+    .map(({ contender, chance }) => ({
+      id: +contender.printing.id,
+      probability: Math.min(chance, printCeiling(contest)),
+    }));
 }
 
 function expectDecided([top], twin) {

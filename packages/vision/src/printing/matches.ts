@@ -5,6 +5,7 @@ import { shareImprint } from './imprint';
 import { hasListEmblem, layoutOf, usesPlace } from './layouts';
 import { rarityOf } from './rarity';
 import { LIST_EMBLEM } from './weigh-facts';
+import { printCeiling } from './weigh-print';
 
 const MOST_MATCHES = 5;
 /** A match shows as 1% likely or more. One far behind the first is not listed. */
@@ -35,7 +36,8 @@ export function matchesOf(
 ): Pick<Recognition, 'matches' | 'twinCount' | 'difference'> {
   const standings = identified.contest.standings();
   const [first] = standings;
-  const share = Math.min(identified.chance, ceiling / first.chance);
+  const most = Math.min(ceiling, printCeiling(identified.contest));
+  const share = Math.min(identified.chance, most / first.chance);
   const open = standings.filter(({ chance }) => chance >= LEAST_SHARE_OF_FIRST * first.chance);
   const matches = standings.flatMap((standing, place): Match[] => {
     const { printing, facts, clues } = standing.contender;

@@ -15,6 +15,7 @@ export const NUMBER_FOUND = 6;
 const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5, trusted: 5 };
 /** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
 const MISREAD_DIGIT = 3;
+const UNREAD = { mostDoubt: 0.2, ceiling: 0.55 };
 
 export function isNumberFound({ leader, unlisted }: Contest): boolean {
   const { number = 0, setCode = 0 } = leader.clues;
@@ -29,6 +30,18 @@ function doubtOfNumber(contest: Contest): number {
     (left, { contender, chance }) => left - (shareImprint(contender.printing, leader) ? chance : 0),
     1,
   );
+}
+
+/** Without the number, only a wide lead rules out a twin: faint clues all err together on a soft photo. */
+export function printCeiling(contest: Contest): number {
+  if (isNumberFound(contest)) return 1;
+  const { printing } = contest.leader;
+  const rivals = contest
+    .standings()
+    .filter(({ contender }) => !shareImprint(contender.printing, printing));
+  return rivals.reduce((sum, { chance }) => sum + chance, 0) <= UNREAD.mostDoubt
+    ? 1
+    : UNREAD.ceiling;
 }
 
 function score(contest: Contest, print: SmallPrint, capPixels: number): void {
