@@ -3,6 +3,12 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { folders } from './scripts/folder-order.js';
+
+const SOURCE = [
+  '{apps,packages}/*/src/**/*.{ts,tsx}',
+  'apps/mobile/{app,components,features,lib}/**/*.{ts,tsx}',
+];
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '.data/', '**/test-results/', '**/uniwind-types.d.ts']),
@@ -18,6 +24,12 @@ export default defineConfig(
         { argsIgnorePattern: '^_', ignoreRestSiblings: true },
       ],
     },
+  },
+  {
+    files: SOURCE,
+    plugins: { folders },
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { 'folders/one-way': 'error', '@typescript-eslint/no-floating-promises': 'error' },
   },
   {
     files: ['apps/{mobile,console}/**/*.{ts,tsx}'],

@@ -1,5 +1,8 @@
-// Every check, one after another. All of them run, so that one failure does not hide the next.
-import { spawnSync } from 'node:child_process';
+// Every check. All of them run, so that one failure does not hide the next.
+import { spawn, spawnSync } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
+import pLimit from 'p-limit';
 
 const { CI, REAL_DATA_DIR, TEST_DATABASE_URL } = process.env;
 const isInstalled = (program) => !spawnSync(program, ['version'], { stdio: 'ignore' }).error;
@@ -23,29 +26,40 @@ const skipped = [
 
 const apiTests = 'npm test -w apps/api';
 
-const steps = [
-  ['Lint', 'npm run lint'],
-  ['Format', 'npm run format:check'],
-  ['Types', 'npm run typecheck'],
-  ['Build', 'npm run build'],
-  ['Packages', 'npm test -w packages --if-present'],
+// Most of these use one core, so they run side by side, the longest first.
+const checks = [
   ['API on PGlite', apiTests, { TEST_DATABASE_URL: '' }],
   ...(TEST_DATABASE_URL ? [['API on Postgres', apiTests]] : []),
+  ['Packages', 'npm test -w packages --if-present'],
   ['App in Jest, iOS and Android presets', 'npm test -w apps/mobile'],
   ['iOS and Android bundles', 'npm run export:native -w apps/mobile'],
-  ['Browser', 'npm run test:e2e'],
+  ['Types', 'npm run typecheck'],
+  ['Lint', 'npm run lint'],
+  ['Format', 'npm run format:check'],
 ];
 
-const results = steps.map(([name, command, env]) => {
-  console.log(`\n=== ${name}: ${command}\n`);
+/** Prints a step's output in one piece, when it ends. */
+async function run([name, command, env]) {
+  console.log(`Started ${name}`);
   const started = Date.now();
-  const { status } = spawnSync(command, {
+  const child = spawn(command, {
     shell: true,
-    stdio: 'inherit',
+    stdio: ['ignore', 'pipe', 'pipe'],
     env: { ...process.env, ...env },
   });
+  const output = [];
+  for (const stream of [child.stdout, child.stderr])
+    stream.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  console.log(`\n=== ${name}: ${command}\n\n${Buffer.concat(output)}`);
   return { name, passed: status === 0, seconds: Math.round((Date.now() - started) / 1000) };
-});
+}
+
+const results = [
+  await run(['Build', 'npm run build']),
+  ...(await pLimit(Math.max(2, availableParallelism() - 1)).map(checks, run)),
+  await run(['Browser', 'npm run test:e2e']),
+];
 
 console.log();
 for (const { name, passed, seconds } of results) {
@@ -58,4 +72,4 @@ const failed = results.length - passed + forbiddenSkips;
 console.log(
   `Steps: ${passed} passed, ${failed} failed, ${skipped.length - forbiddenSkips} skipped`,
 );
-process.exit(failed > 0 ? 1 : 0);
+process.exitCode = failed > 0 ? 1 : 0;
