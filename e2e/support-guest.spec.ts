@@ -25,12 +25,12 @@ test('someone who cannot sign in is offered help, writes, and goes on through a 
   await button(page, /^Send$/).click();
   await expect(page.getByText(`We will answer to ${email}`)).toBeVisible();
 
-  const desk = await context.newPage();
-  await openConsole(desk, agent, `tickets?q=${email}`);
-  await desk.getByRole('link', { name: 'Unverified' }).click();
-  await desk.getByLabel('Your reply').fill('Which provider do you use?');
-  await expectAccessible(desk);
-  await button(desk, /^Reply$/).click();
+  const agentPage = await context.newPage();
+  await openConsole(agentPage, agent, `tickets?q=${email}`);
+  await agentPage.getByRole('link', { name: 'Unverified' }).click();
+  await agentPage.getByLabel('Your reply').fill('Which provider do you use?');
+  await expectAccessible(agentPage);
+  await button(agentPage, /^Reply$/).click();
 
   await expect.poll(() => mailTo(email)).toHaveLength(1);
   await page.bringToFront();
@@ -40,5 +40,5 @@ test('someone who cannot sign in is offered help, writes, and goes on through a 
   await button(page, 'Send').click();
   await expect(page.getByRole('log')).toContainText('My own server.');
   await expectAccessible(page);
-  await expect(desk.getByRole('article')).toContainText('My own server.');
+  await expect(agentPage.getByRole('article')).toContainText('My own server.');
 });

@@ -80,11 +80,11 @@ test('a wrong price goes from scan to report to pin to the next scan', async ({
   await expect(page.getByText('#1001 · Open')).toBeVisible();
   const thread = page.url();
 
-  const desk = await context.newPage();
-  await openConsole(desk, agent, 'tickets');
-  await desk.setViewportSize({ width: 1280, height: 800 });
-  await desk.getByRole('link', { name: '#1001' }).click();
-  const ticket = desk.getByRole('article');
+  const agentPage = await context.newPage();
+  await openConsole(agentPage, agent, 'tickets');
+  await agentPage.setViewportSize({ width: 1280, height: 800 });
+  await agentPage.getByRole('link', { name: '#1001' }).click();
+  const ticket = agentPage.getByRole('article');
   await expect(ticket.getByText('Played, it costs more')).toBeInViewport({ ratio: 1 });
   await expect(ticket).toContainText('LP $700.00 (seen as €560.00)');
   await expect(ticket).toContainText('Price nowLP $650.00');
@@ -98,22 +98,22 @@ test('a wrong price goes from scan to report to pin to the next scan', async ({
     body: { subject: 'Too dear', body: 'Is LP right?', report },
   });
   await expect(cardPage).toContainText('1 more report');
-  await expectAccessible(desk);
+  await expectAccessible(agentPage);
 
   await cardPage.click();
-  await expect(desk.getByRole('region', { name: 'Prices that users see' })).toContainText(
+  await expect(agentPage.getByRole('region', { name: 'Prices that users see' })).toContainText(
     'tuesday.csv',
   );
-  await button(desk, 'Pin LP').click();
-  await desk.getByLabel('Price in US$').fill('7');
-  await desk.getByLabel('Reason').fill('The file lost its decimal point');
-  await expectAccessible(desk);
-  await button(desk.getByRole('dialog'), /^Pin$/).click();
-  await expect(button(desk, 'Unpin LP')).toBeVisible();
-  await desk.getByLabel('One reply for all').fill('Fixed. Thank you!');
-  await expectAccessible(desk);
-  await button(desk, 'Reply and close 2').click();
-  await expect(desk.getByRole('region', { name: 'Open reports' })).toContainText('None.');
+  await button(agentPage, 'Pin LP').click();
+  await agentPage.getByLabel('Price in US$').fill('7');
+  await agentPage.getByLabel('Reason').fill('The file lost its decimal point');
+  await expectAccessible(agentPage);
+  await button(agentPage.getByRole('dialog'), /^Pin$/).click();
+  await expect(button(agentPage, 'Unpin LP')).toBeVisible();
+  await agentPage.getByLabel('One reply for all').fill('Fixed. Thank you!');
+  await expectAccessible(agentPage);
+  await button(agentPage, 'Reply and close 2').click();
+  await expect(agentPage.getByRole('region', { name: 'Open reports' })).toContainText('None.');
   expect((await neighbour.api(getTicket, { params: second })).messages).toMatchObject([
     { text: 'Fixed. Thank you!' },
   ]);
@@ -130,7 +130,7 @@ test('a wrong price goes from scan to report to pin to the next scan', async ({
   await expect(resultOn(page)).toContainText(/set by support/i);
   await expectAccessible(page);
 
-  await desk.getByRole('link', { name: 'Overview' }).click();
-  await expect(desk.getByRole('main')).toContainText('Said it helped, 30 d1 of 1');
-  await expectAccessible(desk);
+  await agentPage.getByRole('link', { name: 'Overview' }).click();
+  await expect(agentPage.getByRole('main')).toContainText('Said it helped, 30 d1 of 1');
+  await expectAccessible(agentPage);
 });

@@ -85,9 +85,9 @@ test('after any buys, sales, trades and voids, stock, cost and cash reconcile', 
     await call(addExpense, { params, body: { category: 'table', amount: expense / 100 } });
     const { summary } = await call(closeShow, { params });
     expect(cents(summary.costOfGoods)).toBe(costOfGoods);
-    // Profit is what the till and the shelf gained, less what was spent outside the deals.
-    const shelf = total(Object.values(stock).flat());
-    expect(summary.profit).toBe((cash + shelf - broughtAlong - expense) / 100);
+    // Profit is what the till and the stock gained, less what was spent outside the deals.
+    const stocked = total(Object.values(stock).flat());
+    expect(summary.profit).toBe((cash + stocked - broughtAlong - expense) / 100);
   }
 
   await fc.assert(

@@ -82,7 +82,8 @@ test("the crop leaves out the table, and keeps the place of a slab's label", asy
   const frame = await frameOf(tenDollar, { fill: 0.4, offCentre: 0, holder: 'slab' });
   const { x, y, width, height } = cropOf(frame);
   expect(width * height).toBeLessThan(0.5);
-  expect(y).toBeLessThan(0.3 - 0.4 * 0.4);
+  // The simulator centres the slab, which puts the top of its label 126 of 640 pixels down.
+  expect(y).toBeLessThan(120 / 640);
   for (const [across, down] of outlineOf(frame)) {
     expect(across).toBeWithin(x, x + width);
     expect(down).toBeWithin(y, y + height);

@@ -11,7 +11,7 @@ import { layoutOf } from '../src/printing/layouts';
 import { NameIndex } from '../src/printing/name-index';
 import { readPlace } from '../src/printing/small-print';
 import { ALPHABET, BLANK } from '../src/reading/alphabet';
-import { Line } from '../src/reading/line';
+import { TextLine } from '../src/reading/line';
 import { readLine } from '../src/reading/read-line';
 
 const WHOLE = { left: 0, top: 0, right: 1, bottom: 1 };
@@ -21,7 +21,7 @@ function lineOf(text) {
   const frames = [...text].flatMap((char) => [ALPHABET.indexOf(char), BLANK]);
   const chances = new Float32Array(frames.length * ALPHABET.length);
   frames.forEach((char, at) => (chances[at * ALPHABET.length + char] = 1));
-  return new Line(chances, WHOLE);
+  return new TextLine(chances, WHOLE);
 }
 
 const printingOf = (facts) =>

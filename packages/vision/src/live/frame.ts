@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, layersOf, type Plane, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, layersOf, sampleCard } from '../image/layers';
 import { boxPose, contains, cornersOf, type Pose, project, scaled, sizeOf } from '../image/pose';
+import { sharpnessOf } from '../image/sharpness';
 import { brightnessEdges } from '../outline/edges';
 import { findOutlines } from '../outline/quads';
 import type { Corners, RgbImage } from '../types';
@@ -29,22 +30,6 @@ export interface Frame {
 }
 
 const view = blankPlane(80, 112, 1);
-
-/** Change between neighbours against change four pixels apart, in the direction that has less. */
-export function sharpnessOf({ data, width }: Plane): number {
-  const along = (step: number): number => {
-    let near = 0;
-    let far = 1;
-    for (let at = 0; at < data.length - 4 * step; at++) {
-      if (at % width >= width - 4) continue;
-      near += (data[at + step] - data[at]) ** 2;
-      far += (data[at + 4 * step] - data[at]) ** 2;
-    }
-    return Math.sqrt(near / far);
-  };
-  // A shaken phone blurs one direction only.
-  return Math.min(along(1), along(width));
-}
 
 export function liesSideways(pose: Pose): boolean {
   const [[topX, topY], [bottomX, bottomY]] = [project(pose, 0.5, 0), project(pose, 0.5, 1)];

@@ -1,7 +1,7 @@
 import type { Layers } from '../image/layers';
 import type { Pose } from '../image/pose';
 import type { Picture } from '../index/reader';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import type { RgbImage } from '../types';
 
 /** A recognised card, and what is already known about it. */
@@ -21,9 +21,9 @@ export interface CardInPhoto {
   /** The reference that `pose` is aligned to, which may be a twin's. Null when named by print alone. */
   picture: Picture | null;
   /** The lines that were read for the number and set code. */
-  numberLines: Line[];
+  numberLines: TextLine[];
   /** The label of the slab that the card is in. */
-  labelLines?: Line[];
+  labelLines?: TextLine[];
 }
 
 /** A grading company has had the card in hand, so its word outranks the photo. */

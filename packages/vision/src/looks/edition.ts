@@ -1,6 +1,6 @@
 import type { Point } from '../image/pose';
 import { findLines } from '../reading/find-lines';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import { type Box, rectify } from '../reading/rectify';
 import { type CardInPhoto, labelSays, mayDateFrom } from './card-in-photo';
@@ -87,7 +87,7 @@ const SURE_WORDING = 5;
 /** Eight digits, give or take a misread one. */
 const LEGIBLE_PASSCODE = /^\W*(\D?\d){6}/;
 
-function strongestLine({ image, pose }: CardInPhoto, region: Box): Line | null {
+function strongestLine({ image, pose }: CardInPhoto, region: Box): TextLine | null {
   const [box] = findLines(image, pose, region, CAP_HEIGHT);
   return box ? readLine(image, pose, box) : null;
 }
@@ -100,7 +100,7 @@ function inkIn({ image, pose }: CardInPhoto, box: Box): number {
   return Math.sqrt(steps.reduce((sum, step) => sum + step) / width);
 }
 
-function editionIn(line: Line | null): Edition | null {
+function editionIn(line: TextLine | null): Edition | null {
   if (!line) return null;
   const [best] = WORDINGS.flatMap(([edition, texts]) =>
     texts.map((text) => ({ edition, support: line.support(text) })),

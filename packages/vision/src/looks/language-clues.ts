@@ -2,7 +2,7 @@ import germanSpecies from 'pokemon/data/de.json';
 import englishSpecies from 'pokemon/data/en.json';
 import frenchSpecies from 'pokemon/data/fr.json';
 import { clamp } from '../image/linear';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { PHRASES } from './phrases';
 import { Spelling } from './spelling';
 import type { Word } from './words';
@@ -44,7 +44,7 @@ const SPECIES = { fr: frenchSpecies, de: germanSpecies };
 const SPECIES_NUMBERS = new Map(englishSpecies.map((name, number) => [name.toLowerCase(), number]));
 const MOST_FOR_A_NAME = 8;
 
-export function clueOfSpecies(line: Line, nameWords: string[]): Clue {
+export function clueOfSpecies(line: TextLine, nameWords: string[]): Clue {
   const number = nameWords
     .map((word) => SPECIES_NUMBERS.get(word))
     .find((each) => each !== undefined);
@@ -62,7 +62,7 @@ export function clueOfSpecies(line: Line, nameWords: string[]): Clue {
 }
 
 /** The other scripts are known by their characters alone. Artwork can pass for a few of them. */
-export function clueOfScript({ glyphs }: Line): Clue {
+export function clueOfScript({ glyphs }: TextLine): Clue {
   const count = (chars: RegExp): number =>
     glyphs.reduce((sum, { char, chance }) => sum + (chars.test(char) ? chance : 0), 0);
   const [kana, han, hangul, cyrillic, letters] = [/あ/, /字/, /한/, /ж/, /\p{L}/u].map(count);
@@ -93,7 +93,7 @@ const CODES = {
 export const LANGUAGES = Object.keys(CODES);
 
 /** As in MP22-DE024 or UMA • EN. */
-export function clueOfCode(line: Line, setCode: string): Clue {
+export function clueOfCode(line: TextLine, setCode: string): Clue {
   const [start] = ['-', '•', '★', '']
     .map((sign) => setCode + sign)
     .sort((a, b) => line.support(b) - line.support(a));
@@ -124,7 +124,7 @@ const LABEL_WORDS = {
   ru: 'russian',
 };
 
-export function clueOfLabel(line: Line): Clue {
+export function clueOfLabel(line: TextLine): Clue {
   return Object.fromEntries(
     Object.entries(LABEL_WORDS).flatMap(([language, word]) =>
       line.text.includes(word) ? [[language, 12]] : [],

@@ -1,5 +1,5 @@
 import { ALPHABET, BLANK, SPACE } from '../reading/alphabet';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 
 export const LETTERS = ALPHABET.flatMap((char, at) => (/[a-z]/.test(char) ? [at] : []));
 /** Digits and signs are alike in every language, and only part words. */
@@ -37,7 +37,7 @@ function frameAt(chances: Float32Array, start: number): Frame {
 }
 
 /** The line's legible words in Latin letters, each with every way in which it might be read. */
-export function wordsOf(line: Line): Word[] {
+export function wordsOf(line: TextLine): Word[] {
   const frameOf = (glyph: number): number => Math.floor(line.glyphs[glyph].at * line.frames);
   // One glyph is one UTF-16 unit, so a place in the text is a place among the glyphs.
   return [...line.text.matchAll(WORD)].flatMap(({ 0: text, index }) => {

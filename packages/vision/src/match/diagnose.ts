@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, type Plane, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, sampleCard } from '../image/layers';
 import { boxPose, type Pose, scaled } from '../image/pose';
+import { sharpnessOf } from '../image/sharpness';
 import type { Outline } from '../outline/quads';
 import type { FailureReason } from '../types';
 
@@ -14,22 +15,6 @@ const SHARP_ENOUGH = 0.3;
 
 const view = blankPlane(128, 176, 1);
 
-/** Change between neighbours against change four pixels apart: 0.25 for a ramp, 0.5 for a step. */
-function sharpness({ data, width }: Plane): number {
-  const along = (step: number): number => {
-    let near = 0;
-    let far = 1;
-    for (let at = 0; at < data.length - 4 * step; at++) {
-      if (at % width >= width - 4) continue;
-      near += (data[at + step] - data[at]) ** 2;
-      far += (data[at + 4 * step] - data[at]) ** 2;
-    }
-    return Math.sqrt(near / far);
-  };
-  // A shaken phone blurs one direction only.
-  return Math.min(along(1), along(width));
-}
-
 /** The likeliest reason why no card was recognised, judged inside the best outline. */
 export function diagnose(photo: Layers, outline: Outline | undefined): FailureReason {
   if (Math.min(photo.width, photo.height) < SMALLEST_PHOTO) return 'no-card';
@@ -42,6 +27,6 @@ export function diagnose(photo: Layers, outline: Outline | undefined): FailureRe
   if (levelAt(0.97) < DIM_HIGHLIGHTS) return 'dark';
   if (levelAt(0.97) - levelAt(0.03) < LEAST_CONTRAST) return 'no-card';
   if (levelAt(1 - GLARING_SHARE) >= BURNT_OUT) return 'glare';
-  if (sharpness(view) < SHARP_ENOUGH) return 'blurred';
+  if (sharpnessOf(view) < SHARP_ENOUGH) return 'blurred';
   return card ? 'unknown-card' : 'no-card';
 }

@@ -1,7 +1,7 @@
 import type { Edges } from './edges';
 
 /** The points where `x·normalX + y·normalY = offset`, in the edge map's pixels. */
-export interface Line {
+export interface EdgeLine {
   normalX: number;
   normalY: number;
   offset: number;
@@ -11,7 +11,7 @@ export interface Line {
 }
 
 /** A line, and the places along it between which its own pixels lie. */
-export interface Segment extends Line {
+export interface Segment extends EdgeLine {
   from: number;
   to: number;
 }
@@ -143,10 +143,10 @@ function joinCollinear(runs: Run[], most: number, onlyClose: boolean): Run[] {
 
 function lineWith(
   { width, height }: Edges,
-  { normalX, normalY, offset }: Omit<Line, 'start' | 'support'>,
+  { normalX, normalY, offset }: Omit<EdgeLine, 'start' | 'support'>,
   evidenceAt: (at: number) => number,
   [first, last] = [-Infinity, Infinity],
-): Line {
+): EdgeLine {
   const reach = Math.ceil(Math.hypot(width, height));
   const start = Math.max(Math.floor(first), -reach);
   const support = new Float32Array(Math.min(Math.ceil(last), reach) - start + 1);
@@ -159,7 +159,7 @@ function lineWith(
   return { normalX, normalY, offset, start, support };
 }
 
-function measuredLine(edges: Edges, run: Run, within?: [number, number]): Line {
+function measuredLine(edges: Edges, run: Run, within?: [number, number]): EdgeLine {
   const { width, strength, normalX, normalY } = edges;
   const step = Math.abs(run.normalX) > Math.abs(run.normalY) ? 1 : width;
   const evidenceAt = (centre: number): number => {
@@ -175,7 +175,7 @@ function measuredLine(edges: Edges, run: Run, within?: [number, number]): Line {
 }
 
 /** The evidence, at most 1 a pixel, between two places along the line. */
-export function supportBetween({ start, support }: Line, from: number, to: number): number {
+export function supportBetween({ start, support }: EdgeLine, from: number, to: number): number {
   const last = support.length - 1;
   const a = Math.max(0, Math.min(last, (from - start) | 0));
   const b = Math.max(0, Math.min(last, (to - start) | 0));
@@ -183,7 +183,7 @@ export function supportBetween({ start, support }: Line, from: number, to: numbe
 }
 
 /** The longest straight edges, and the four sides of the photo. */
-export function findLines(edges: Edges, most: number): Line[] {
+export function findLines(edges: Edges, most: number): EdgeLine[] {
   const runs = joinCollinear(traceRuns(edges), MOST_RUNS, false);
   const frame = [
     { normalX: 1, normalY: 0, offset: 0 },

@@ -9,7 +9,7 @@ import {
 } from '../image/pose';
 import type { Corners } from '../types';
 import type { Edges } from './edges';
-import { findLines, type Line, supportBetween } from './lines';
+import { findLines, type EdgeLine, supportBetween } from './lines';
 
 /** Four straight edges that may bound a card. Which end is the top is not known. */
 export interface Outline {
@@ -36,7 +36,7 @@ const SCORE_RANGE = 0.25;
 const DISTINCT = 0.025;
 
 /** For each two lines that cross squarely, how far along the first one they meet; else NaN. */
-function crossings(lines: Line[], { width, height }: Edges): Float64Array {
+function crossings(lines: EdgeLine[], { width, height }: Edges): Float64Array {
   const places = new Float64Array(lines.length ** 2).fill(NaN);
   lines.forEach((a, i) =>
     lines.forEach((b, j) => {
@@ -53,11 +53,11 @@ function crossings(lines: Line[], { width, height }: Edges): Float64Array {
   return places;
 }
 
-export function pointOn({ normalX, normalY, offset }: Line, place: number): Point {
+export function pointOn({ normalX, normalY, offset }: EdgeLine, place: number): Point {
   return [offset * normalX - place * normalY, offset * normalY + place * normalX];
 }
 
-function parallel(a: Line, b: Line): boolean {
+function parallel(a: EdgeLine, b: EdgeLine): boolean {
   return Math.abs(a.normalX * b.normalX + a.normalY * b.normalY) > NEARLY_PARALLEL;
 }
 
@@ -75,7 +75,7 @@ function penaltyOf(a: number, b: number, c: number, d: number, photoArea: number
 }
 
 /** The quadrilaterals that score within `SCORE_RANGE` of the best one so far. */
-function findQuads(lines: Line[], edges: Edges): Quad[] {
+function findQuads(lines: EdgeLine[], edges: Edges): Quad[] {
   const { width, height } = edges;
   const count = lines.length;
   const places = crossings(lines, edges);

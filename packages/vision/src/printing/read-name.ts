@@ -1,5 +1,5 @@
 import { findLines } from '../reading/find-lines';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { CardName, Catalog, RgbImage, SearchScope } from '../types';
 import type { CardGuess } from './card-guesses';
@@ -21,11 +21,11 @@ const LETTERS_BESIDE = 3;
 const OTHER_GAME = 2;
 const LEAST_LOG_ODDS = -6;
 
-function clearLetters({ glyphs }: Line): number {
+function clearLetters({ glyphs }: TextLine): number {
   return glyphs.filter(({ char, chance }) => chance > 0.6 && /[a-z]/.test(char)).length;
 }
 
-const isWordy = (line: Line): boolean => clearLetters(line) >= 3;
+const isWordy = (line: TextLine): boolean => clearLetters(line) >= 3;
 
 /** Keys of Flesh and Blood names end in the pitch colour, which the card does not print. */
 function asPrinted({ game, namesakeKey }: CardName): string {
@@ -34,8 +34,8 @@ function asPrinted({ game, namesakeKey }: CardName): string {
 
 /** A line that may hold a name, and the line under it on which the name may run on. */
 interface NameLines {
-  line: Line;
-  subtitle?: Line;
+  line: TextLine;
+  subtitle?: TextLine;
   /** False on a slab's label, which says much besides. */
   alone: boolean;
 }
@@ -83,7 +83,7 @@ export function readName(
     : {};
   const places = names.some(({ bottom }) => bottom < 0.2) ? names : [...names, TOP_NAME];
   const lines = places.flatMap((place) => readPlace(image, pose, place)).filter(isWordy);
-  const under = ({ box }: Line): Line | undefined => {
+  const under = ({ box }: TextLine): TextLine | undefined => {
     if (!capHeight) return undefined;
     const top = box.bottom - capHeight / 2;
     const [below] = findLines(
@@ -103,7 +103,7 @@ export function readName(
 }
 
 export function namesOnLabel(
-  label: Line[],
+  label: TextLine[],
   catalog: Catalog,
   scope: SearchScope,
 ): Promise<NameRead[]> {

@@ -1,7 +1,7 @@
 import type { Layers } from '../image/layers';
 import type { Pose } from '../image/pose';
 import type { Picture } from '../index/reader';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import type { Catalog, PictureLoader, Printing, RgbImage, SearchScope } from '../types';
 import type { Contest } from './contest';
 import { SmallPrint } from './small-print';
@@ -16,7 +16,7 @@ export interface Scene {
   catalog: Catalog;
   loadPicture: PictureLoader;
   /** The lines of a slab's label, if the card is in one. */
-  label: Line[];
+  label: TextLine[];
 }
 
 export interface Identified {

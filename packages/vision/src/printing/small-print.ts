@@ -1,6 +1,6 @@
 import { CARD_ASPECT, type Pose, sizeOf } from '../image/pose';
 import { findLines } from '../reading/find-lines';
-import { ANY_DIGIT, type Line } from '../reading/line';
+import { ANY_DIGIT, type TextLine } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { Printing, RgbImage } from '../types';
 import { imprintOf, spellingsOf } from './imprint';
@@ -27,14 +27,14 @@ function onItsSide({ top, bottom, capHeight, ...place }: TextPlace): TextPlace {
 }
 
 /** A pose belongs to one photo, and is read again for each name that the card may have. */
-const alreadyRead = new WeakMap<Pose, Map<TextPlace, Line[]>>();
+const alreadyRead = new WeakMap<Pose, Map<TextPlace, TextLine[]>>();
 
-export function readPlace(image: RgbImage, pose: Pose, place: TextPlace): Line[] {
+export function readPlace(image: RgbImage, pose: Pose, place: TextPlace): TextLine[] {
   const read = alreadyRead.getOrInsertComputed(pose, () => new Map());
   return read.getOrInsertComputed(place, () => linesAt(image, pose, place));
 }
 
-function linesAt(image: RgbImage, pose: Pose, upright: TextPlace): Line[] {
+function linesAt(image: RgbImage, pose: Pose, upright: TextPlace): TextLine[] {
   const [width, height] = sizeOf(pose);
   const place = width > 1.2 * height ? onItsSide(upright) : upright;
   return findLines(image, pose, place, place.capHeight)
@@ -50,11 +50,11 @@ interface Fit {
 
 /** The lines of a card that may hold its number, and what they say for each printing. */
 export class SmallPrint {
-  readonly lines: Line[] = [];
+  readonly lines: TextLine[] = [];
   private numbers: Fit[] = [];
   private totals: string[] = [];
 
-  add(lines: Line[]): void {
+  add(lines: TextLine[]): void {
     this.lines.push(...lines);
     this.numbers = this.lines
       .flatMap((line) =>

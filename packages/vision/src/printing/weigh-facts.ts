@@ -2,7 +2,7 @@ import type { Layers } from '../image/layers';
 import { ramp } from '../image/linear';
 import { type Pose, project, sizeOf } from '../image/pose';
 import { borderLightness } from '../match/border';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { rectify } from '../reading/rectify';
 import type { Box, Hints, Printing, RgbImage } from '../types';
 import { type Contest, evidenceIn } from './contest';
@@ -61,7 +61,7 @@ export function weighListEmblem(contest: Contest, image: RgbImage, pose: Pose): 
 }
 
 /** A slab's label gives the year, the set and the number, each in the grader's own spelling. */
-export function weighLabel(contest: Contest, label: Line[]): void {
+export function weighLabel(contest: Contest, label: TextLine[]): void {
   const best = (texts: string[]): number =>
     Math.min(
       PLAIN_FACT,

@@ -42,7 +42,7 @@ function patternOf(text: string): number[] {
 }
 
 /** What the reader made of one line: its likeliest text, and how well any other text would fit. */
-export class Line {
+export class TextLine {
   /** In lower case without accents, with spaces. */
   readonly text: string;
   /** One for each character of `text`. */

@@ -1,6 +1,6 @@
 import { compose, type Pose } from '../image/pose';
 import { ALPHABET, BLANK, classesOf, SPACE } from '../reading/alphabet';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import type { RgbImage } from '../types';
 import type { Phrase } from './phrases';
@@ -20,7 +20,7 @@ const SHORTEST = 6;
 const CLEAR_DIGIT = 0.75;
 
 /** The line, read as nothing but digits, with the chance of the least clear one. */
-function digitsOf({ chances, frames }: Line): { digits: string; clarity: number } {
+function digitsOf({ chances, frames }: TextLine): { digits: string; clarity: number } {
   const peaks: number[] = [];
   let [digits, previous] = ['', -1];
   for (let frame = 0; frame < frames; frame++) {

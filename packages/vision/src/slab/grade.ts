@@ -1,4 +1,4 @@
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import type { Phrase } from './phrases';
 
 /** The words beside a whole grade, at any company. A plus after them adds half a grade. */
@@ -48,12 +48,12 @@ const LOOK_ALIKE = 1;
 const bare = (text: string): string => text.replace(/[-./ ]/g, '');
 
 /** Points and dashes are often lost, and say nothing that the rest does not. */
-function wholeCost(line: Line, text: string): number {
+function wholeCost(line: TextLine, text: string): number {
   return Math.min(line.wholeCost(text), line.wholeCost(bare(text)));
 }
 
 /** With no word around it, the reader cannot know that a B must be an 8. */
-function figureCost(line: Line, grade: number): number {
+function figureCost(line: TextLine, grade: number): number {
   const lettered = String(grade).replace('8', 'b').replace('5', 's');
   return Math.min(wholeCost(line, String(grade)), wholeCost(line, lettered) + LOOK_ALIKE);
 }

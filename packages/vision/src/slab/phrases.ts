@@ -1,5 +1,5 @@
 import { CARD_ASPECT, compose, type Pose } from '../image/pose';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import { readLine } from '../reading/read-line';
 import { type Box, rectify } from '../reading/rectify';
 import type { RgbImage } from '../types';
@@ -29,7 +29,7 @@ export class Phrase implements Box {
   readonly top: number;
   readonly right: number;
   readonly bottom: number;
-  private read: Line | undefined;
+  private read: TextLine | undefined;
 
   constructor(
     private readonly image: RgbImage,
@@ -60,7 +60,7 @@ export class Phrase implements Box {
   }
 
   /** Read when first asked for, since reading is what costs. */
-  get line(): Line {
+  get line(): TextLine {
     return (this.read ??= this.readAgain(1, 0.5));
   }
 
@@ -70,7 +70,7 @@ export class Phrase implements Box {
   }
 
   /** `margin` is the room above and below, in its heights. */
-  readAgain(stretch: number, margin: number): Line {
+  readAgain(stretch: number, margin: number): TextLine {
     const [across, down] = [(0.5 * this.height) / CARD_ASPECT, margin * this.height];
     const { left, top, right, bottom } = this;
     const box = {

@@ -1,7 +1,7 @@
 import type { Layers } from '../image/layers';
 import { cornersOf, isNear, type Pose } from '../image/pose';
 import type { Outlines } from '../outline/outlines';
-import type { Line } from '../reading/line';
+import type { TextLine } from '../reading/line';
 import type { RgbImage } from '../types';
 import { readBars, readSquareCode } from './barcode';
 import { readNumber, readUpright } from './certificate';
@@ -22,7 +22,7 @@ export interface Slab {
 export interface SlabReading {
   slab: Slab;
   /** The label's lines of text, which name the card's year, set, number and edition. */
-  lines: Line[];
+  lines: TextLine[];
   /** Where the card lies under the label. */
   pose: Pose;
 }

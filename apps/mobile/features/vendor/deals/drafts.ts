@@ -82,12 +82,12 @@ function itemsOf(draft: Draft) {
   }));
 }
 
-type Line = Pick<
+type DraftItem = Pick<
   ReturnType<typeof itemsOf>[number],
   'cardId' | 'condition' | 'direction' | 'price'
 >;
 
-const summaryOf = (items: Line[]): string =>
+const summaryOf = (items: DraftItem[]): string =>
   items
     .map(({ cardId, condition, direction, price }) => [cardId, condition, direction, price].join())
     .sort()
