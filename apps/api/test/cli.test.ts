@@ -111,7 +111,12 @@ if (!POSTGRES_URL) {
     await server.stop();
 
     const cut = join(scratchDir(), 'cut.tgz');
-    writeFileSync(cut, await Bun.file(archive).slice(0, 100_000).bytes());
+    writeFileSync(
+      cut,
+      await Bun.file(archive)
+        .slice(0, Bun.file(archive).size >> 1)
+        .bytes(),
+    );
     expect((await tcscan(['restore', archive], env)).stderr).toContain('already holds data');
     expect((await tcscan(['restore', cut, '--replace'], env)).stderr).toContain('not a whole');
     expect(readdirSync(env.DATA_DIR).sort()).toEqual(['database', 'files', 'instances']);

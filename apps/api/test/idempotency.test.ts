@@ -33,14 +33,12 @@ test("a file's bytes count as its body", async () => {
 test('a key that release 0.1 stored without a digest is still answered', async () => {
   const user = await server.newUser();
   const reply = { id: 'b', userId: user.id, name: 'Old', createdAt: '2026-01-01T00:00:00.000Z' };
-  await server.db
-    .insert(idempotencyKeys)
-    .values({
-      userId: user.id,
-      key: 'k',
-      call: 'POST /api/v1/binders',
-      reply: JSON.stringify(reply),
-    });
+  await server.db.insert(idempotencyKeys).values({
+    userId: user.id,
+    key: 'k',
+    call: 'POST /api/v1/binders',
+    reply: JSON.stringify(reply),
+  });
   expect(await user.call(createBinder, { body: { name: 'Old' }, idempotencyKey: 'k' })).toEqual(
     reply,
   );

@@ -26,15 +26,13 @@ export async function addCard({ db, services }: TestServer, fixed: Fixed = {}) {
     .onConflictDoNothing();
   const [{ id: cardId }] = await db.insert(cards).values({ printingId: id, variant }).returning();
   for (const [condition, market] of Object.entries(dollars)) {
-    await db
-      .insert(prices)
-      .values({
-        cardId,
-        condition,
-        importedMarket: toCents(market),
-        date: today,
-        importedOn: today,
-      });
+    await db.insert(prices).values({
+      cardId,
+      condition,
+      importedMarket: toCents(market),
+      date: today,
+      importedOn: today,
+    });
   }
   return (await services.cards.require(cardId)).card;
 }
