@@ -69,12 +69,10 @@ async function rank(picture, twins, blur = 0.8) {
     twins,
     loadPicture: async (key) => twins.find(({ pictureKey }) => pictureKey === key).picture,
   });
-  return contest
-    .standings()
-    .map(({ contender, chance }) => ({
-      id: +contender.printing.id,
-      probability: Math.min(chance, printCeiling(contest)),
-    }));
+  return contest.standings().map(({ contender, chance }) => ({
+    id: +contender.printing.id,
+    probability: Math.min(chance, printCeiling(contest)),
+  }));
 }
 
 function expectDecided([top], twin) {

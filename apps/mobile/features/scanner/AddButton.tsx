@@ -19,9 +19,17 @@ export function AddButton({ added, name, label = 'Add', onPress }: AddButtonProp
     <Tappable
       aria-label={name}
       onPress={onPress}
-      className={cn('min-w-22 flex-row items-center justify-center gap-1.5 px-3', added ? 'bg-overlay' : 'bg-ink')}
+      className={cn(
+        'min-w-22 flex-row items-center justify-center gap-1.5 px-3',
+        added ? 'bg-overlay' : 'bg-ink',
+      )}
     >
-      <Icon icon={added ? CheckIcon : PlusIcon} tone={added ? 'gain' : tone} size={16} weight="bold" />
+      <Icon
+        icon={added ? CheckIcon : PlusIcon}
+        tone={added ? 'gain' : tone}
+        size={16}
+        weight="bold"
+      />
       <Text variant="name" tone={tone} maxFontSizeMultiplier={1.35}>
         {added ? 'Undo' : label}
       </Text>

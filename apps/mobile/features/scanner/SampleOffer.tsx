@@ -35,7 +35,7 @@ export function SampleOffer({ scanner }: { scanner: Scanner }): ReactElement {
         <Button
           compact
           label="Try a sample card"
-          
+
           className="grow"
           onPress={tryIn('card', () => scanSample(scanner))}
         />

@@ -26,7 +26,12 @@ export function SideTools({
 }: SideToolsProps): ReactElement {
   const { toCheck, unsent } = unfinishedOf(records);
   const counts = [
-    { label: 'to check', count: toCheck.filter(({ key, status }) => key !== shownKey || status !== 'unrecognized').length, urgent: true },
+    {
+      label: 'to check',
+      count: toCheck.filter(({ key, status }) => key !== shownKey || status !== 'unrecognized')
+        .length,
+      urgent: true,
+    },
     { label: 'waiting', count: unsent.some(({ key }) => key !== shownKey) ? unsent.length : 0 },
   ];
   return (
