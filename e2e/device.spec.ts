@@ -18,8 +18,11 @@ const cutOff = (page) => page.route(API, (route) => route.abort());
 const loseReplies = (page, url) =>
   page.route(url, async (route) => {
     if (route.request().method() === 'GET') return route.continue();
-    await route.fetch();
-    await route.abort('connectionreset');
+    // The test may take the route away while a retry is under way.
+    await route
+      .fetch()
+      .then(() => route.abort('connectionreset'))
+      .catch(() => undefined);
   });
 
 async function doubleTap(page, target) {

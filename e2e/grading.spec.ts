@@ -6,7 +6,7 @@ import { drawCardBack, drawPicture } from '@tcscan/samples/draw';
 import { simulatePhoto } from '@tcscan/samples/simulate';
 import { withWear } from '@tcscan/samples/wear';
 import { expect, expectAccessible, photoOf, test } from './support';
-import { openDetails } from './support/scan';
+import { openDetails, pressAgain } from './support/scan';
 
 const card = FIXTURES.tenDollar;
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -21,7 +21,7 @@ async function photograph(page, camera, side, photo) {
   const shutter = button(page, `Photograph the ${side}`);
   await shutter.click({ trial: true });
   await camera.showPhoto(photo);
-  await shutter.click();
+  await pressAgain(shutter);
 }
 
 test('acceptance 3: the third free grade shows its result, and the next opens Plans', async ({
@@ -38,7 +38,7 @@ test('acceptance 3: the third free grade shows its result, and the next opens Pl
   await openGrade(page, camera);
   await photograph(page, camera, 'front', photo);
   await expect(page.getByText('1 of 3 free grades left')).toBeVisible();
-  await button(page, 'Grade this card').click();
+  await pressAgain(button(page, 'Grade this card'));
 
   await expect(page.getByTestId('overall-grade')).toHaveText('10');
   await expect(page.getByText('not a professional certification')).toBeVisible();
@@ -68,7 +68,7 @@ test('acceptance 4: a failed analysis is not counted, and offers Retry', async (
   const { api } = await signIn();
   await openGrade(page, camera);
   await photograph(page, camera, 'front', await photoOf(card, { blur: 4 }));
-  await button(page, 'Grade this card').click();
+  await pressAgain(button(page, 'Grade this card'));
 
   await expect(page.getByText('The photo is blurred.')).toBeVisible();
   await expect(page.getByText('3 of 3 free grades left')).toBeVisible();
@@ -76,7 +76,7 @@ test('acceptance 4: a failed analysis is not counted, and offers Retry', async (
 
   await button(page, 'Retry').click();
   await photograph(page, camera, 'front', await photoOf(card));
-  await button(page, 'Grade this card').click();
+  await pressAgain(button(page, 'Grade this card'));
   await expect(page.getByTestId('overall-grade')).toBeVisible();
   await expect(page.getByText('2 of 3 free grades left')).toBeVisible();
 });
@@ -90,14 +90,14 @@ test("a Collector's grade of both sides gives cross-grades, here and on Card det
   const miscut = await withWear(await drawPicture(card.id), { seed: 1, miscut: 0.4 });
   await openGrade(page, camera);
   await photograph(page, camera, 'front', await simulatePhoto(miscut, { seed: 1 }));
-  await button(page, 'Add back').click();
+  await pressAgain(button(page, 'Add back'));
   await photograph(
     page,
     camera,
     'back',
     await simulatePhoto(await drawCardBack(), { seed: 1, table: 'plain' }),
   );
-  await button(page, 'Grade this card').click();
+  await pressAgain(button(page, 'Grade this card'));
 
   await expect(page.getByTestId('overall-grade')).toHaveText('9');
   await expect(page.getByText('The centering limits the grade to 9.')).toBeVisible();

@@ -5,7 +5,7 @@ import { addExpense, listShows } from '@tcscan/contracts/shows';
 import { FIXTURES } from '@tcscan/samples/catalog';
 import { expect, expectAccessible, test } from './support';
 import { cardIdOf, choose } from './support/collection';
-import { button, resultOn } from './support/scan';
+import { button, resultOn, setCondition } from './support/scan';
 
 const { tenDollar, nmOnly, unpriced, withVariants } = FIXTURES;
 const exactly = (within, name) => within.getByRole('button', { name, exact: true });
@@ -53,8 +53,7 @@ test('acceptance 6: a scanned card totals 10.00 and 6.00, then 7.00, 4.20 and 2.
   await camera.scan(tenDollar);
   await button(page, 'Add to lot').click();
   await expectTotals(screenOf(page), '$10.00', '$6.00', '$4.00');
-  await button(page, /^Condition:/).click();
-  await pick(page, 'Lightly Played');
+  await setCondition(page, 'Lightly Played');
   await expectTotals(screenOf(page), '$7.00', '$4.20', '$2.80');
 
   await button(page, 'Lot: Red cap').click();

@@ -25,7 +25,7 @@ export async function openDetails(page: Page): Promise<Locator> {
 export const historyOf = async ({ api }: Account): Promise<ScanRecord[]> =>
   (await api(listScans)).items;
 
-/** Presses a button again, later than a double tap would. */
+/** Presses a button, or the one that took its place, later than a double tap would. */
 export async function pressAgain(target: Locator): Promise<void> {
   await target.page().waitForTimeout(500);
   await target.click();

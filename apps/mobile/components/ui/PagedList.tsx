@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { use, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { use, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type ViewProps } from 'react-native';
 import type { PagedQuery } from '@/lib/api';
 import { formatDateTime } from '@/lib/format';
 import { useOnline } from '@/lib/online';
@@ -13,11 +13,22 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'renderItem'> {
   renderItem: (item: Item, index: number) => ReactElement;
 }
 
+/** A browser reports a layout late, and FlashList throws if that row has left the list meanwhile. */
+function Cell({ onLayout, index: _index, ...view }: ViewProps & { index: number }): ReactElement {
+  const current = useRef(onLayout);
+  useLayoutEffect(() => {
+    current.current = onLayout;
+    return () => (current.current = undefined);
+  }, [onLayout]);
+  return <View {...view} onLayout={(event) => current.current?.(event)} />;
+}
+
 /** A long list that fills a `<Screen scroll={false}>`, with its gutters and room for the tab bar. */
 export function List<Item>({ renderItem, ...list }: ListProps<Item>): ReactElement {
   const bottomSpace = use(BottomSpaceContext);
   return (
     <FlashList
+      CellRendererComponent={Cell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: bottomSpace + 16 }}
