@@ -1,5 +1,4 @@
 import { existsSync } from 'node:fs';
-import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { damageNotePath } from '@tcscan/vision/index/store';
 import type { Reference } from '@tcscan/vision/types';
@@ -72,7 +71,7 @@ export class PictureIndex {
     const workers = (size: number, timeoutMs: number): WorkerPool<IndexTasks> =>
       new WorkerPool(PATHS.indexWorker, this.setup, size, timeoutMs);
     const writer = workers(1, WRITE_TIMEOUT_MS);
-    const describers = workers(availableParallelism(), DESCRIBE_TIMEOUT_MS);
+    const describers = workers(this.platform.settings.SCAN_WORKERS, DESCRIBE_TIMEOUT_MS);
     const write = async (...change: Parameters<IndexTasks['write']>): Promise<void> => {
       await writer.run('write', ...change);
       if (change[2]) this.commit++;
