@@ -1,7 +1,8 @@
 import { createHash, randomBytes } from 'node:crypto';
 import type { Session } from '@tcscan/contracts/account';
 import { addDays } from 'date-fns';
-import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { and, eq, isNull, lt, sql } from 'drizzle-orm';
+import type { Database } from '../../db/database';
 import { deletedSessions, sessions, users } from '../../db/schema';
 import { Refusal } from '../../errors';
 import type { Platform } from '../../platform';
@@ -15,31 +16,43 @@ const hashOf = (token: string): string => createHash('sha256').update(token).dig
 
 export const signInNeeded = (): Refusal => new Refusal('unauthenticated', 'Sign in to continue.');
 
+/** Every request pays for this query, and building and planning it cost more than running it. */
+const prepareLookup = (db: Database) =>
+  db
+    .select({ user: users, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isNull(users.deletedAt)))
+    .prepare('session');
+
 export class Sessions {
+  private readonly lookup: ReturnType<typeof prepareLookup>;
+
   constructor(
     private readonly platform: Platform,
     private readonly users: Users,
-  ) {}
-
-  async open(userId: string): Promise<Session> {
-    const token = randomBytes(24).toString('hex');
-    const expiresAt = addDays(new Date(), SESSION_DAYS);
-    await this.platform.db.insert(sessions).values({ userId, tokenHash: hashOf(token), expiresAt });
-    return this.resume(token);
+  ) {
+    this.lookup = prepareLookup(platform.db);
   }
 
-  /** One query, as every request pays for it. A session in use keeps being extended. */
+  async open(userId: string): Promise<Session> {
+    const { db } = this.platform;
+    const [user] = await db.select().from(users).where(eq(users.id, userId));
+    if (!user || user.deletedAt) throw signInNeeded();
+    const token = randomBytes(24).toString('hex');
+    const expiresAt = addDays(new Date(), SESSION_DAYS);
+    await db.insert(sessions).values({ userId, tokenHash: hashOf(token), expiresAt });
+    return { token, user: this.users.present(user) };
+  }
+
+  /** Never in a transaction, which a prepared query cannot join. A session in use is extended. */
   async resume(token: string): Promise<Session> {
     const { db, disk } = this.platform;
     const now = new Date();
     const tokenHash = hashOf(token);
     const isThis = eq(sessions.tokenHash, tokenHash);
-    const [row] = await db
-      .select({ user: users, expiresAt: sessions.expiresAt })
-      .from(sessions)
-      .innerJoin(users, eq(users.id, sessions.userId))
-      .where(and(isThis, gt(sessions.expiresAt, now), isNull(users.deletedAt)));
-    if (!row) {
+    const [row] = await this.lookup.execute({ tokenHash });
+    if (!row || row.expiresAt <= now) {
       const deleted = await db.$count(deletedSessions, eq(deletedSessions.tokenHash, tokenHash));
       throw deleted ? new Refusal('account_deleted', 'This account was deleted.') : signInNeeded();
     }
