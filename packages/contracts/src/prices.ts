@@ -63,3 +63,27 @@ export const getCardPrices = endpoint({
   params: idParams,
   reply: cardPricesSchema,
 });
+
+export const MAX_PRICED_IDS = 100;
+
+export const listCurrentPrices = endpoint({
+  method: 'GET',
+  path: '/prices',
+  summary: "Several cards' current prices, by ids separated by commas",
+  access: 'user',
+  query: z.object({
+    ids: z
+      .string()
+      .refine(
+        (ids) => ids.split(',').length <= MAX_PRICED_IDS,
+        `Ask for at most ${MAX_PRICED_IDS} ids.`,
+      )
+      .default(''),
+  }),
+  reply: z.object({
+    /** Stays the same for as long as no price or graded sale changes. */
+    revision: z.string(),
+    /** An unknown id is left out. */
+    items: z.array(z.object({ cardId: z.string(), ...currentPricesShape })),
+  }),
+});

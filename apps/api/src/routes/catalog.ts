@@ -13,7 +13,7 @@ import {
   listHeldFiles,
   releaseHeldFile,
 } from '@tcscan/contracts/held-files';
-import { getCardPrices } from '@tcscan/contracts/prices';
+import { getCardPrices, listCurrentPrices } from '@tcscan/contracts/prices';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 
@@ -27,6 +27,7 @@ export function catalogRoutes({
     route(searchCards, ({ query }) => browsing.search(query.q, query.game, query)),
     route(getCard, ({ params }) => browsing.withVariants(params.id)),
     route(getCardPrices, ({ user, params }) => cardPricing.of(user, params.id)),
+    route(listCurrentPrices, ({ query }) => cardPricing.current(query.ids.match(/[^,]+/g) ?? [])),
     route(listPrintings, ({ params, query }) => browsing.printingsOf(params.id, query)),
     route(listSets, ({ params }) => browsing.sets(params.game)),
     route(listSetCards, ({ params, query }) => browsing.setCards(params.game, query.set, query)),

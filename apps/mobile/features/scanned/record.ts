@@ -30,6 +30,8 @@ export interface Scanned extends Omit<ScanReply, 'scanId'> {
   chosen: ScannedVariant | null;
   /** Of the chosen printing, the chosen one included. Empty until they are known. */
   variants: ScannedVariant[];
+  /** Says which of the server's prices it has, once they have been checked. */
+  pricesStamp?: string;
   copy: Copy;
   /** What the user has said of the copy, which outranks what the photo shows. */
   corrections: CopyCorrections;

@@ -6,6 +6,7 @@ import { useUnsentWork } from '@/lib/session/unsent-work';
 import { isInCollection, pullEntries } from './collecting';
 import { pullCorrections } from './history';
 import { carryOverList } from './release-list';
+import { pullPrices } from './reprice';
 import { completePrices } from './revise';
 import { allScanned, useHasDealCards, useScanList } from './store';
 import { sweepPhotos } from './stored-photos';
@@ -19,11 +20,12 @@ onAccountOpened(() => {
 
 async function pullAll(): Promise<null> {
   await Promise.all([pullCorrections(), pullEntries()]);
+  await pullPrices();
   for (const { key, removed } of allScanned()) if (!removed) await completePrices(key);
   return null;
 }
 
-/** Takes in what agents and other devices have changed. Without a connection it does nothing. */
+/** Takes in what imports, agents and other devices have changed. Without a connection it does nothing. */
 export const refreshScanned = (): Promise<unknown> => pullAll().catch(() => null);
 
 /** Mounted once. */
@@ -34,6 +36,12 @@ export function useScannedUpkeep(): void {
     queryFn: () => pullCorrections().then(() => null),
     initialData: null,
     refetchInterval: CORRECTIONS_POLL_MS,
+  });
+  useQuery({
+    queryKey: ['scanned', 'prices'],
+    queryFn: () => pullPrices().then(() => null),
+    initialData: null,
+    refetchInterval: millisecondsInMinute,
   });
   useUnsentWork(useHasDealCards() ? 'A deal has not been recorded.' : null);
   const count = useScanList().filter((record) => !isInCollection(record)).length;

@@ -29,7 +29,7 @@ export function copyFor(card: Card, { seen, corrections, runLanguage }: Scanned)
   return { ...copy, language: foreignLanguage(card, copy.language) };
 }
 
-const gradeOf = ({ slab }: Copy): string => `${slab?.company} ${slab?.grade}`;
+export const gradeOf = ({ slab }: Copy): string => `${slab?.company} ${slab?.grade}`;
 const withoutSlabValue = <Priced extends ScannedVariant>(priced: Priced): Priced => ({
   ...priced,
   slabValue: undefined,
@@ -50,19 +50,26 @@ export function withCopy<Record extends Scanned>(record: Record, copy: Copy): Re
   };
 }
 
+/** Null for a record that shows no graded card. */
+export async function loadSlabValue({
+  chosen,
+  copy: { slab },
+}: Scanned): Promise<Pick<ScannedVariant, 'slabValue'> | null> {
+  const company = GRADING_COMPANIES.find((known) => known === slab?.company);
+  if (!chosen || !company || !slab?.grade) return null;
+  const query = { company, grade: slab.grade };
+  return backgroundApi(getSlabValue, { params: { id: chosen.card.id }, query });
+}
+
 /** Loads what a search or a new grade left unknown. The record stands without it, should that fail. */
 export async function completePrices(key: string): Promise<void> {
   const record = scannedOf(key);
   if (!record || !isSettled(record)) return;
   const { chosen, variants, copy } = record;
   const params = { id: chosen.card.id };
-  const company = GRADING_COMPANIES.find((known) => known === copy.slab?.company);
-  const grade = copy.slab?.grade;
   const [card, graded] = await Promise.all([
     variants.length === 0 ? backgroundApi(getCard, { params }).catch(() => null) : null,
-    company && grade && chosen.slabValue === undefined
-      ? backgroundApi(getSlabValue, { params, query: { company, grade } }).catch(() => null)
-      : null,
+    chosen.slabValue === undefined ? loadSlabValue(record).catch(() => null) : null,
   ]);
   const now = scannedOf(key);
   if (now?.chosen?.card.id !== chosen.card.id) return;

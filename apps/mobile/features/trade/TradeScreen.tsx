@@ -1,17 +1,23 @@
-import { useQuery } from '@tanstack/react-query';
 import { fromCents, toCents } from '@tcscan/contracts/money';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Screen } from '@/components/shell/Screen';
 import { Button, Sheet, showToast, Text } from '@/components/ui';
 import { describeCounts } from '@/features/cards/describe-totals';
 import { RecordSheet } from '@/features/scan-result/RecordSheet';
-import { addCard, removeScanned, tallyOf, useScannedFor, type Tally } from '@/features/scanned';
+import {
+  addCard,
+  refreshScanned,
+  removeScanned,
+  tallyOf,
+  useScannedFor,
+  type Tally,
+} from '@/features/scanned';
 import { CardScanner } from '@/features/scanner/CardScanner';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { countOf } from '@/lib/format';
 import { formatAmount, useMoney } from '@/lib/money';
-import { repriceTrade, SIDE_NAMES, SIDES, tradeSide, type Side } from './trade';
+import { SIDE_NAMES, SIDES, tradeSide, type Side } from './trade';
 import { TradeColumn } from './TradeColumn';
 
 function Difference({ give, get }: Record<Side, Tally>): ReactElement {
@@ -57,7 +63,7 @@ export function TradeScreen(): ReactElement {
   const [openKey, setOpenKey] = useState<string | null>(null);
   const stopAdding = (): void => setAddingBy(null);
   const clear = (): void => showToast('Trade cleared', { undo: removeScanned(keys) });
-  useQuery({ queryKey: ['trade'], queryFn: repriceTrade });
+  useEffect(() => void refreshScanned(), []);
 
   return (
     <Screen

@@ -1,5 +1,6 @@
 import { hasAccess, type User } from '@tcscan/contracts/account';
 import { GRADING_COMPANIES, type Card, type GradingCompany } from '@tcscan/contracts/cards';
+import type { ReplyOf } from '@tcscan/contracts/endpoint';
 import { fromCents, toCents } from '@tcscan/contracts/money';
 import {
   FRESH_DAYS,
@@ -7,6 +8,7 @@ import {
   type CardPrices,
   type GradedComp,
   type GradedValue,
+  type listCurrentPrices,
   type Prediction,
 } from '@tcscan/contracts/prices';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -14,6 +16,7 @@ import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { onlyRow } from '../../db/rows';
 import type { CardReader } from '../catalog/card-reader';
+import { catalogRevision } from '../catalog/revision';
 import { gradedValue } from './graded-value';
 import { forecast, HORIZON_DAYS } from './prediction';
 import { priceHistory, type DatedPrice } from './price-history';
@@ -50,6 +53,17 @@ export class CardPricing {
     private readonly db: Database,
     private readonly cards: CardReader,
   ) {}
+
+  async current(cardIds: string[]): Promise<ReplyOf<typeof listCurrentPrices>> {
+    const { revision } = onlyRow(
+      await this.db.rows<{ revision: string }>(sql`SELECT ${catalogRevision} AS revision`),
+    );
+    const cards = [...(await this.cards.byIds(cardIds))];
+    return {
+      revision,
+      items: cards.map(([cardId, { prices, estimates }]) => ({ cardId, prices, estimates })),
+    };
+  }
 
   async of(user: User, cardId: string): Promise<CardPrices> {
     const { card, prices, estimates } = await this.cards.require(cardId);
