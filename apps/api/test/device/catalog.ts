@@ -40,22 +40,39 @@ export async function addCatalog(server: TestServer) {
   ];
   const photos = await Promise.all(answers.map((_, at) => plainPhoto(at)));
   const hashes = await Promise.all(photos.map(async (photo) => Bun.hash(await photo.bytes())));
+  const unremarkable = {
+    twinCount: 1,
+    failure: null,
+    seen: NOTHING_SEEN,
+    corners: null,
+    severalCards: false,
+    difference: null,
+  };
   server.services.scanning.identify = async (bytes) => ({
-    ...{
-      twinCount: 1,
-      failure: null,
-      seen: NOTHING_SEEN,
-      corners: null,
-      severalCards: false,
-      difference: null,
-    },
+    ...unremarkable,
     ...answers[hashes.indexOf(Bun.hash(bytes))],
   });
+  server.services.scanner.requireRoom = () => undefined;
+  // Every page shows one clear card and a doubtful one.
+  const corners = [0, 1, 2, 3].map((corner) => [corner % 2, corner >> 1]);
+  server.services.pageScanning.identify = async () =>
+    [answers[1], answers[printings.length]].map((answer) => ({
+      ...unremarkable,
+      ...answer,
+      corners,
+    }));
   const [doubtful, blurred, italianSlab] = photos.slice(printings.length);
   return {
     printings,
     choices: printings.map((variants) => candidate(variants, 0.31)),
-    photos: { of: photos.slice(0, printings.length), doubtful, blurred, italianSlab },
+    photos: {
+      of: photos.slice(0, printings.length),
+      doubtful,
+      blurred,
+      italianSlab,
+      page: photos[0],
+    },
+    pageCardIds: [printings[1][0].card.id, null],
     slab,
   };
 }

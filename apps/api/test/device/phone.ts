@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { getLot } from '@tcscan/contracts/lots';
 import { listCollection } from '@tcscan/contracts/collection';
 import { pagedOptions, readOptions } from '@tcscan/contracts/queries';
+import { listTickets } from '@tcscan/contracts/tickets';
 import { emptyDisk, standInsFor, type Disk } from './stand-ins';
 
 const MOBILE = join(import.meta.dir, '../../../mobile');
@@ -131,6 +132,7 @@ export class Phone {
   }
 
   readLot = (id: string) => this.read(getLot, { params: { id } });
+  readTickets = async () => (await this.read(listTickets, {}, pagedOptions))?.pages[0].items ?? [];
   readCollection = () => this.read(listCollection, this.app.cached.listRequest({}), pagedOptions);
 
   /** The entries that the Collection screen shows, put together as `useCollection` does. */
