@@ -1,15 +1,16 @@
 import { NOTHING_SEEN } from '@tcscan/contracts/seen';
 import { decodePhoto } from './decode';
-import { type Layers, workingLayersOf } from './image/layers';
+import { workingLayersOf } from './image/layers';
 import { cornersOf, type Pose } from './image/pose';
 import { IndexReader, type Picture } from './index/reader';
 import { readLooks } from './looks/read-looks';
 import { confidenceCeiling, PICKER } from './match/confidence';
 import { diagnose } from './match/diagnose';
 import { isArtworkInView } from './match/evidence';
-import { type Finding, Search } from './match/search';
+import type { Finding } from './match/search';
 import { Outlines } from './outline/outlines';
 import { showsSeveralCards } from './page/several';
+import { askedOnce } from './printing/asked-once';
 import { type CardGuess, cardGuesses } from './printing/card-guesses';
 import type { Contest } from './printing/contest';
 import { identify } from './printing/identify';
@@ -18,7 +19,6 @@ import type { Scene } from './printing/scene';
 import { numberOfUnknownCard } from './printing/small-print';
 import { weighFirstEdition, weighHints, weighLanguage } from './printing/weigh-facts';
 import { isNumberFound } from './printing/weigh-print';
-import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
 import type {
   Catalog,
   Hints,
@@ -28,6 +28,7 @@ import type {
   RgbImage,
   SearchScope,
 } from './types';
+import { whereaboutsOf } from './whereabouts';
 
 export interface RecognizeOptions {
   hints?: Hints;
@@ -36,37 +37,6 @@ export interface RecognizeOptions {
   /** These are shown what the confidence rests on, for fitting its constants. */
   onFinding?: (finding: Finding) => void;
   onContest?: (contest: Contest) => void;
-}
-
-interface Searching {
-  image: RgbImage;
-  photo: Layers;
-  outlines: Outlines;
-  /** Null while the index is empty. */
-  search: Search | null;
-  poses?: Pose[];
-  onFinding?: (finding: Finding) => void;
-}
-
-/** The artwork and the slab. Either shows where to look for the other. */
-async function locate({
-  image,
-  photo,
-  outlines,
-  search,
-  poses,
-  onFinding,
-}: Searching): Promise<{ finding: Finding | null; slab: SlabReading | null }> {
-  const find = (given?: Pose[]): Finding | null => {
-    const finding = search?.run(outlines, given);
-    if (finding) onFinding?.(finding);
-    return finding && finding.evidence.chance >= PICKER ? finding : null;
-  };
-  const finding = find(poses);
-  const pose = finding?.pose ?? poses?.[0];
-  if (pose) return { finding, slab: await readSlab(image, photo, pose) };
-  const slab = await findSlab(image, photo, outlines);
-  return { finding: slab && find([slab.pose]), slab };
 }
 
 /** Names the card in a photo. Use one for each thread; any number may share an index folder. */
@@ -103,14 +73,23 @@ export class Recognizer {
   async recognizeImage(
     image: RgbImage,
     scope: SearchScope,
-    { hints = {}, poses, onFinding, onContest }: RecognizeOptions = {},
+    options: RecognizeOptions = {},
   ): Promise<Recognition> {
-    const photo = workingLayersOf(image);
+    const [photo, catalog] = [workingLayersOf(image), askedOnce(this.catalog)];
+    const scene = { image, photo, scope, catalog, loadPicture: this.loadPicture, label: [] };
+    return this.recognizeScene(scene, options).finally(catalog.answered);
+  }
+
+  private async recognizeScene(
+    unlabelled: Scene,
+    { hints = {}, poses, onFinding, onContest }: RecognizeOptions,
+  ): Promise<Recognition> {
+    const { image, photo } = unlabelled;
     const outlines = new Outlines(photo);
-    const search = this.index.projection && new Search(this.index, scope, photo);
-    const { finding, slab } = await locate({ image, photo, outlines, search, poses, onFinding });
-    const { catalog, loadPicture } = this;
-    const scene: Scene = { image, photo, scope, catalog, loadPicture, label: slab?.lines ?? [] };
+    const found = await whereaboutsOf(this.index, unlabelled, outlines, poses);
+    const { finding, slab, frame } = found;
+    if (found.best) onFinding?.(found.best);
+    const scene = { ...unlabelled, label: slab?.lines ?? [] };
     const view: Pick<Recognition, 'size' | 'severalCards'> = {
       size: [image.width, image.height],
       severalCards: !poses && showsSeveralCards(image, photo, outlines, finding?.pose ?? null),
@@ -119,13 +98,13 @@ export class Recognizer {
 
     const guesses = (): CardGuess[] =>
       cardGuesses(
-        search?.bestFrame,
+        frame,
         slab ? [slab.pose] : (poses?.slice(0, 1) ?? outlines.thorough.map(({ pose }) => pose)),
       );
     const identified = await identify(scene, finding, guesses);
     if (!identified || identified.chance < PICKER) {
       const failure = diagnose(photo, outlines.thorough[0]);
-      seen.number = search?.bestFrame ? numberOfUnknownCard(image, search.bestFrame) : null;
+      seen.number = frame && numberOfUnknownCard(image, frame);
       return { matches: [], twinCount: 0, corners: null, ...view, difference: null, seen, failure };
     }
 

@@ -9,7 +9,7 @@ import { boxPose } from '../src/image/pose';
 import { shareImprint, spellingsOf } from '../src/printing/imprint';
 import { layoutOf } from '../src/printing/layouts';
 import { NameIndex } from '../src/printing/name-index';
-import { readPlace } from '../src/printing/small-print';
+import { readPlace } from '../src/printing/read-place';
 import { ALPHABET, BLANK } from '../src/reading/alphabet';
 import { TextLine } from '../src/reading/line';
 import { readLine } from '../src/reading/read-line';

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, setDefaultTimeout, test } from 'bun:test';
+import { afterAll, beforeAll, describe, expect, setDefaultTimeout, spyOn, test } from 'bun:test';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -168,6 +168,22 @@ describe('by its print', () => {
       await bare.recognize(await photoOf(unpictured, sharply), { includeSamples: true }),
       unpictured,
     );
+  });
+
+  test('its name leads to a picture that the look-up misses', async () => {
+    const { table } = recognizer.index;
+    const search = table.search.bind(table);
+    const missing = spyOn(table, 'search').mockImplementation((signature, scope, ...rest) =>
+      search(signature, { ...scope, exclude: new Set([idOf(card)]) }, ...rest),
+    );
+    let found;
+    const onFinding = ({ picture }) => (found = picture.reference.id);
+    const photo = await photoOf(card, { width: 1100 });
+    const result = await recognizer
+      .recognize(photo, { includeSamples: true }, { onFinding })
+      .finally(() => missing.mockRestore());
+    expect(found).toBe(idOf(card));
+    expectShown(result, card);
   });
 
   test("a run's set settles doubt, and does not overrule a number that was read", async () => {

@@ -1,12 +1,6 @@
-import {
-  blankPlane,
-  lumaOf,
-  type Plane,
-  type Pyramid,
-  pyramidOf,
-  sampleCard,
-} from '../image/layers';
+import { blankPlane, lumaOf, type Plane, type Pyramid, pyramidOf } from '../image/layers';
 import { boxPose, compose, type Pose, quarterTurned } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import type { RgbImage } from '../types';
 
 /** Every card is measured as if it were of the standard size, at this many pixels a millimetre. */

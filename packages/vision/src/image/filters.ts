@@ -1,5 +1,7 @@
-import { blankPlane, type Plane, type Pyramid, sampleCard } from './layers';
+import { blankPlane, type Plane, type Pyramid } from './layers';
+import { clamp } from './linear';
 import type { Pose } from './pose';
+import { sampleCard } from './sampling';
 
 type Pass = (
   row: Float32Array,
@@ -15,8 +17,8 @@ function separable(plane: Plane, radius: number, pass: Pass): Plane {
     const turned = blankPlane(height, width, 1);
     const padded = new Float32Array(width + 2 * radius);
     for (let y = 0; y < height; y++) {
-      padded.fill(data[y * width], 0, radius).fill(data[(y + 1) * width - 1], -radius);
-      padded.set(data.subarray(y * width, (y + 1) * width), radius);
+      for (let x = 0; x < padded.length; x++)
+        padded[x] = data[y * width + clamp(x - radius, 0, width - 1)];
       pass(padded, radius, turned.data, y, height);
     }
     return turned;
@@ -27,7 +29,7 @@ function separable(plane: Plane, radius: number, pass: Pass): Plane {
 const maximum: Pass = (row, radius, out, at, stride) => {
   for (let x = 2 * radius; x < row.length; x++, at += stride) {
     let most = row[x];
-    for (let near = x - 2 * radius; near < x; near++) most = Math.max(most, row[near]);
+    for (let near = x - 2 * radius; near < x; near++) most = row[near] > most ? row[near] : most;
     out[at] = most;
   }
 };

@@ -1,5 +1,4 @@
 import type { RgbImage } from '../types';
-import { type Pose, sizeOf } from './pose';
 
 export interface Plane {
   data: Float32Array;
@@ -56,11 +55,29 @@ export function pyramidOf(base: Plane): Pyramid {
   return levels;
 }
 
-export function lumaOf({ data, width, height }: RgbImage): Plane {
+/** A part of a picture, in its pixels. */
+export interface Window {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export function lumaOf(
+  image: RgbImage,
+  { left, top, width, height }: Window = { ...image, left: 0, top: 0 },
+): Plane {
+  const { data } = image;
   const luma = blankPlane(width, height, 1);
   const grey = luma.data;
-  for (let to = 0, from = 0; to < grey.length; to++, from += 3) {
-    grey[to] = (77 * data[from] + 150 * data[from + 1] + 29 * data[from + 2]) >> 8;
+  for (let y = 0, to = 0; y < height; y++) {
+    for (
+      let from = 3 * ((top + y) * image.width + left), end = to + width;
+      to < end;
+      to++, from += 3
+    ) {
+      grey[to] = (77 * data[from] + 150 * data[from + 1] + 29 * data[from + 2]) >> 8;
+    }
   }
   return luma;
 }
@@ -120,50 +137,11 @@ export function layersOf(image: RgbImage, halved: boolean = false): Layers {
   };
 }
 
-/** Enough of a photo to find and name its card. */
+const workingLayers = new WeakMap<RgbImage, Layers>();
+
+/** Enough of a photo to find and name its card. Made once for each photo. */
 export function workingLayersOf(image: RgbImage): Layers {
-  return layersOf(image, Math.max(image.width, image.height) > LONGEST_WORKING_SIDE);
-}
-
-/** The smallest level that still has about one pixel for each of `samples` on the card. */
-function levelFor(pyramid: Pyramid, pose: Pose, samples: number): Plane {
-  const [width, height] = sizeOf(pose);
-  const step = Math.sqrt((width * height) / samples);
-  let level = 0;
-  while (level + 1 < pyramid.length && step * pyramid[level + 1].scale >= 0.85) level++;
-  return pyramid[level];
-}
-
-/** Fills `out` with the card at `pose`, seen straight on. The picture's edge repeats beyond it. */
-export function sampleCard(pyramid: Pyramid, pose: Pose, out: Plane): void {
-  const { data, width, height, scale } = levelFor(pyramid, pose, out.data.length);
-  const target = out.data;
-  const columns = out.width;
-  const stepX = (scale * pose[0]) / columns;
-  const stepY = (scale * pose[3]) / columns;
-  const stepDepth = pose[6] / columns;
-  const lastX = width - 1.001;
-  const lastY = height - 1.001;
-  for (let row = 0, to = 0; row < out.height; row++) {
-    const v = (row + 0.5) / out.height;
-    let rawX = scale * (pose[1] * v + pose[2]) + stepX / 2;
-    let rawY = scale * (pose[4] * v + pose[5]) + stepY / 2;
-    let depth = pose[7] * v + pose[8] + stepDepth / 2;
-    for (const end = to + columns; to < end; to++) {
-      const inverse = 1 / depth;
-      let x = rawX * inverse - 0.5;
-      let y = rawY * inverse - 0.5;
-      x = x > 0 ? (x < lastX ? x : lastX) : 0;
-      y = y > 0 ? (y < lastY ? y : lastY) : 0;
-      const left = x | 0;
-      const top = y | 0;
-      const at = top * width + left;
-      const upper = data[at] + (x - left) * (data[at + 1] - data[at]);
-      const lower = data[at + width] + (x - left) * (data[at + width + 1] - data[at + width]);
-      target[to] = upper + (y - top) * (lower - upper);
-      rawX += stepX;
-      rawY += stepY;
-      depth += stepDepth;
-    }
-  }
+  return workingLayers.getOrInsertComputed(image, () =>
+    layersOf(image, Math.max(image.width, image.height) > LONGEST_WORKING_SIDE),
+  );
 }

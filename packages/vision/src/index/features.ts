@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, type Plane, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, type Plane } from '../image/layers';
 import { type Pose, scaled } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 
 /** The card, straightened and small. */
 export interface Patch {

@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, layersOf, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, layersOf } from '../image/layers';
 import { boxPose, contains, cornersOf, type Pose, project, scaled, sizeOf } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import { sharpnessOf } from '../image/sharpness';
 import { brightnessEdges } from '../outline/edges';
 import { findOutlines } from '../outline/quads';

@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, sampleCard } from '../image/layers';
+import { blankPlane, type Layers } from '../image/layers';
 import { boxPose, compose, type Pose, scaled, upsideDown } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 
 const COLUMNS = 10;
 const ROWS = 14;

@@ -1,5 +1,5 @@
 import type { Layers } from '../image/layers';
-import { sampleCard } from '../image/layers';
+import { sampleCard } from '../image/sampling';
 import type { Pose } from '../image/pose';
 import { inView } from './align';
 import { FINE } from './template';

@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, type Plane, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, type Plane } from '../image/layers';
 import type { Pose } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import type { Thumbnail } from '../index/thumbnail';
 import { inView } from './align';
 

@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, sampleCard } from '../image/layers';
+import { blankPlane, type Layers } from '../image/layers';
 import { boxPose, type Pose, scaled } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import { sharpnessOf } from '../image/sharpness';
 import type { Outline } from '../outline/quads';
 import type { FailureReason } from '../types';

@@ -91,20 +91,32 @@ export function glaringPoses(outlined: Pose[]): Pose[] {
   return bothWaysUp(outlined).flatMap((pose) => [pose, compose(pose, AROUND_FRAME)]);
 }
 
-/** Where the card may be, in rounds from the likeliest and cheapest to the last resort. */
-export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round> {
-  const whole = framed(photo, 1, photo.width > photo.height);
-  const obvious = posesOf(outlines.obvious);
-  yield { poses: bothWaysUp(obvious), tries: 1 };
+const fillingPose = (photo: Layers): Pose => framed(photo, 1, photo.width > photo.height);
+const isOutlined = ({ thorough }: Outlines): boolean =>
+  thorough.some(({ score }) => score >= UNMISTAKABLE);
+
+/** Where the card is in all but a few photos, the cheapest round first. */
+export function* likelyPoses(photo: Layers, outlines: Outlines): Generator<Round> {
+  yield { poses: bothWaysUp(posesOf(outlines.obvious)), tries: 1 };
 
   const thorough = posesOf(outlines.thorough);
-  const best = thorough.slice(0, 1);
-  const outlined = outlines.thorough.some(({ score }) => score >= UNMISTAKABLE);
-  const filling = outlined ? [] : [whole];
+  const filling = isOutlined(outlines) ? [] : [fillingPose(photo)];
   yield {
-    poses: bothWaysUp([...best.flatMap(resized), ...thorough.slice(1, 3), ...filling]),
+    poses: bothWaysUp([
+      ...thorough.slice(0, 1).flatMap(resized),
+      ...thorough.slice(1, 3),
+      ...filling,
+    ]),
     tries: 3,
   };
+}
+
+/** Where else the card may be, in rounds down to the last resort. */
+export function* unlikelyPoses(photo: Layers, outlines: Outlines): Generator<Round> {
+  const whole = fillingPose(photo);
+  const [obvious, thorough] = [posesOf(outlines.obvious), posesOf(outlines.thorough)];
+  const best = thorough.slice(0, 1);
+  const outlined = isOutlined(outlines);
   yield { poses: bothWaysUp(outlined ? best : [...best, whole]).map(mirrored), tries: 1 };
 
   // A card seen from a low angle looks wider than it is high.
@@ -127,4 +139,9 @@ export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round>
   const large = best.some((pose) => sizeOf(pose)[1] > 0.8 * sizeOf(whole)[1]);
   const sizes = outlined ? (large ? OVERFLOWING : []) : [...OVERFLOWING, ...FITTING];
   yield { poses: sweep(photo, sizes), tries: 2, longShots: true };
+}
+
+export function* guessPoses(photo: Layers, outlines: Outlines): Generator<Round> {
+  yield* likelyPoses(photo, outlines);
+  yield* unlikelyPoses(photo, outlines);
 }

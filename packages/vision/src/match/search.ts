@@ -12,14 +12,14 @@ import {
 } from '../image/pose';
 import type { IndexReader, Picture } from '../index/reader';
 import type { Hit } from '../index/signature-table';
+import { nameKey } from '../index/store';
 import { asPrinted } from '../index/thumbnail';
-import type { Outlines } from '../outline/outlines';
 import type { Corners, SearchScope } from '../types';
 import { align } from './align';
 import { compare, type Comparison, type Evidence, hasSameFrame, weigh } from './evidence';
 import { type Family, findFamily } from './family';
 import { evenlyLit, mirrorsLamp } from './glare';
-import { glaringPoses, guessPoses, type Round } from './guesses';
+import { glaringPoses, type Round } from './guesses';
 import { Likeness } from './likeness';
 import { MEDIUM } from './template';
 
@@ -31,6 +31,15 @@ export interface Finding {
   evidence: Evidence;
 }
 
+/** Where a picture fits the photo. Even another card's shows the frame and the game. */
+export interface Frame {
+  /** As printed, and as the index holds it, which differ for a landscape card. */
+  pose: Pose;
+  upright: Pose;
+  game: string;
+  fit: number;
+}
+
 interface Lead extends Hit {
   pose: Pose;
 }
@@ -38,7 +47,7 @@ interface Lead extends Hit {
 const CERTAIN = 0.97;
 const LIKELY = 0.5;
 const HITS_PER_GUESS = 3;
-const GIVEN_TRIES = 4;
+const NAMESAKE_TRIES = 3;
 const GLARE_OUTLINES = 4;
 const GLARE_HITS = 4;
 const GLARE_TRIES = 3;
@@ -72,9 +81,9 @@ export function upstages(photo: Layers, pose: Pose, found: Pose): boolean {
 
 /** One photo's search: guess where the card is, look the guess up, align, weigh the evidence. */
 export class Search {
-  /** Of the pictures tried, the one that fitted best. Even another card's shows the frame and game. */
-  bestFrame: { pose: Pose; game: string; fit: number } | null = null;
-  private best: Finding | null = null;
+  /** Of the picture that fitted best. */
+  bestFrame: Frame | null = null;
+  best: Finding | null = null;
   private readonly tried = new Map<number, Corners[]>();
   private readonly lookedUp: Corners[] = [];
   private readonly relatives = new Map<number, Family>();
@@ -83,21 +92,42 @@ export class Search {
     private readonly index: IndexReader,
     private readonly scope: SearchScope,
     private readonly photo: Layers,
+    /** Is told of a picture that will probably be the finding, before its twins are gathered. */
+    private readonly onLikely: (picture: Picture) => void,
   ) {}
 
-  /** `given` are the only poses to try. */
-  run(outlines: Outlines, given?: Pose[]): Finding | null {
-    const rounds: Iterable<Round> = given
-      ? [{ poses: given, tries: GIVEN_TRIES }]
-      : guessPoses(this.photo, outlines);
+  /** True when the search can end. */
+  tryPoses(rounds: Iterable<Round>): boolean {
     for (const { poses, tries, longShots } of rounds) {
       const stride = longShots ? Math.ceil(this.index.table.size / SCOUTED_PICTURES) : 1;
       const leads = poses.flatMap((pose) => this.lookUp(pose, stride));
-      if (this.settles(leads, tries)) return this.best;
+      if (this.settles(leads, tries)) return true;
     }
-    if (!this.isCertain()) this.lookPastGlare(given ?? outlines.thorough.map(({ pose }) => pose));
+    return false;
+  }
+
+  /** The pictures of cards with these names, on the frame that fitted best. */
+  tryNames(names: string[]): void {
+    const pose = this.bestFrame?.upright;
+    if (!pose || names.length === 0) return;
+    const signature = this.index.projection!.sign(this.photo, pose);
+    const hits = [...new Set(names.map(nameKey))].flatMap((name) =>
+      this.index.table.namesakes(name, signature, this.scope, NAMESAKE_TRIES),
+    );
+    this.settles(
+      hits.map((hit) => ({ ...hit, pose })),
+      NAMESAKE_TRIES,
+    );
+  }
+
+  /** For a card that is still uncertain, and lies at one of these poses. */
+  tryHarder(outlined: Pose[]): void {
+    if (!this.isCertain()) this.lookPastGlare(outlined);
     if (!this.isCertain()) this.realign();
-    return this.best;
+  }
+
+  isSettled(): boolean {
+    return this.isCertain() && contains(this.best!.pose, middleOf(this.photo));
   }
 
   /** Follows the best leads. True when the search can end. */
@@ -108,7 +138,7 @@ export class Search {
       left--;
       const corrected = this.follow(lead);
       if (corrected) leads.push(...this.lookUp(corrected, 1));
-      if (this.isCertain() && contains(this.best!.pose, middleOf(this.photo))) return true;
+      if (this.isSettled()) return true;
     }
     return false;
   }
@@ -188,6 +218,7 @@ export class Search {
     if (fit > (this.bestFrame?.fit ?? 0)) {
       this.bestFrame = {
         pose: asPrinted(settled, picture.thumbnail),
+        upright: settled,
         game: picture.reference.game,
         fit,
       };
@@ -198,7 +229,9 @@ export class Search {
 
   private examine(picture: Picture, likeness: Likeness, pose: Pose): void {
     const comparison = compare(likeness, this.photo, pose);
-    if (!(weigh(comparison).chance >= WORTH_WEIGHING)) return;
+    const { chance } = weigh(comparison);
+    if (!(chance >= WORTH_WEIGHING)) return;
+    if (chance >= CERTAIN) this.onLikely(picture);
     const { id } = picture.reference;
     const family = this.relatives.get(id) ?? findFamily(this.index, this.scope, picture, likeness);
     this.relatives.set(id, family);

@@ -1,7 +1,9 @@
-import { blankPlane, type Greys, type Plane, type Pyramid, sampleCard } from '../image/layers';
+import { blankPlane, type Greys, type Plane, type Pyramid } from '../image/layers';
 import { boxPose, type Pose } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 
 const LIGHT_REACH = 3;
+const LIGHT_SIDE = 2 * LIGHT_REACH + 1;
 
 /** A grid of square blocks over the card at one size. */
 export class Grid {
@@ -13,6 +15,8 @@ export class Grid {
   /** Reused for whatever is being compared. */
   readonly view: Plane;
   private readonly sums: Float64Array;
+  /** For each pixel, one over the number of pixels within the light's reach. */
+  private readonly shares: Float64Array;
 
   constructor(
     readonly width: number,
@@ -36,34 +40,39 @@ export class Grid {
       this.v[i] = (top + block / 2) / height;
     }
     this.view = blankPlane(width, height, 1);
-    this.sums = new Float64Array((width + 1) * (height + 1));
+    this.sums = new Float64Array((width + LIGHT_SIDE) * (height + 1));
+    const within = (at: number, extent: number): number =>
+      Math.min(extent, at + LIGHT_REACH + 1) - Math.max(0, at - LIGHT_REACH);
+    this.shares = Float64Array.from(
+      this.view.data,
+      (_, at) => 1 / (within(at % width, width) * within(Math.floor(at / width), height)),
+    );
   }
 
   /** Fills `view` with the card at `pose`, less its local mean: glare and shade change slowly. */
   look(luma: Pyramid, pose: Pose): void {
-    const { width, height, view, sums } = this;
+    const { width, height, view, sums, shares } = this;
     const { data } = view;
-    const pitch = width + 1;
+    const pitch = width + LIGHT_SIDE;
     sampleCard(luma, pose, view);
+    // The sums repeat past the sides, so that the loop below needs no case for them.
     for (let y = 0, at = 0; y < height; y++) {
       let row = 0;
-      for (let to = (y + 1) * pitch + 1, end = to + width; to < end; to++) {
-        row += data[at++];
-        sums[to] = sums[to - pitch] + row;
+      let to = (y + 1) * pitch + LIGHT_REACH + 1;
+      for (const end = at + width; at < end; at = (at + 1) | 0, to = (to + 1) | 0) {
+        row += data[at];
+        sums[to] = sums[(to - pitch) | 0] + row;
       }
+      for (const end = to + LIGHT_REACH; to < end; to++) sums[to] = sums[to - 1];
     }
     for (let y = 0, at = 0; y < height; y++) {
-      const top = Math.max(0, y - LIGHT_REACH);
-      const bottom = Math.min(height, y + LIGHT_REACH + 1);
-      for (let x = 0; x < width; x++) {
-        const left = Math.max(0, x - LIGHT_REACH);
-        const right = Math.min(width, x + LIGHT_REACH + 1);
+      let top = pitch * Math.max(0, y - LIGHT_REACH);
+      const tall = pitch * Math.min(height, y + LIGHT_REACH + 1) - top;
+      for (const end = at + width; at < end; at = (at + 1) | 0, top = (top + 1) | 0) {
+        const bottom = (top + tall) | 0;
         const sum =
-          sums[bottom * pitch + right] -
-          sums[bottom * pitch + left] -
-          sums[top * pitch + right] +
-          sums[top * pitch + left];
-        data[at++] -= sum / ((right - left) * (bottom - top));
+          sums[(bottom + LIGHT_SIDE) | 0] - sums[bottom] - sums[(top + LIGHT_SIDE) | 0] + sums[top];
+        data[at] -= sum * shares[at];
       }
     }
   }

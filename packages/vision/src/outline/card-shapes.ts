@@ -68,31 +68,38 @@ function areLongSides(a: Segment, b: Segment, [least, most]: Widths): boolean {
   );
 }
 
-/** The segments that cross `side`, or would if they were a card's width longer. */
-function across(side: Segment, segments: Segment[], [, widest]: Widths): Segment[] {
-  return segments.filter((other) => {
-    if (Math.abs(cosineOf(side, other)) > NEARLY_SQUARE) return false;
-    const [onSide, onOther] = [crossing(side, other), crossing(other, side)];
-    const reach = Math.min(widest, side.to - side.from);
-    return (
-      onSide > side.from - reach &&
-      onSide < side.to + reach &&
-      onOther > other.from - 0.7 * widest &&
-      onOther < other.to + 0.7 * widest
-    );
-  });
+/** A segment that crosses a long side, and how far along each of the two it does. */
+interface Crossing {
+  segment: Segment;
+  onSide: number;
+  onSegment: number;
 }
 
-function endsBetween(left: Segment, right: Segment, candidates: Segment[]): End[] {
+/** The segments that cross `side`, or would if they were a card's width longer, in their order along it. */
+function across(side: Segment, segments: Segment[], [, widest]: Widths): Crossing[] {
+  const reach = Math.min(widest, side.to - side.from);
+  const found: Crossing[] = [];
+  for (const segment of segments) {
+    if (Math.abs(cosineOf(side, segment)) > NEARLY_SQUARE) continue;
+    const onSide = crossing(side, segment);
+    if (!(onSide > side.from - reach && onSide < side.to + reach)) continue;
+    const onSegment = crossing(segment, side);
+    if (onSegment > segment.from - 0.7 * widest && onSegment < segment.to + 0.7 * widest)
+      found.push({ segment, onSide, onSegment });
+  }
+  return found.sort((a, b) => a.onSide - b.onSide);
+}
+
+function endsBetween(left: Crossing[], right: Segment): End[] {
   const ends: End[] = [];
-  for (const segment of candidates) {
-    const [first, second] = [crossing(segment, left), crossing(segment, right)];
+  for (const { segment, onSide: onLeft, onSegment: first } of left) {
+    const second = crossing(segment, right);
     const support = sideSupport(segment, first, second);
     if (!support) continue;
-    const [onLeft, onRight] = [crossing(left, segment), crossing(right, segment)];
+    const onRight = crossing(right, segment);
     ends.push({ segment, onLeft, onRight, length: Math.abs(first - second), support });
   }
-  return ends.sort((a, b) => a.onLeft - b.onLeft);
+  return ends;
 }
 
 /** The best shape that has these long sides and the end at `first`. */
@@ -123,7 +130,8 @@ function binOf({ left, right, top, bottom }: Shape): number {
   const [from, to] = [pointOn(left, top.onLeft), pointOn(right, bottom.onRight)];
   const size = Math.round(Math.log(distance(from, to)) / SAME_SHAPE);
   const step = 0.6 * SAME_SHAPE * Math.exp(size * SAME_SHAPE);
-  const [x, y] = [0, 1].map((axis) => Math.round((from[axis] + to[axis]) / 2 / step) & 1023);
+  const x = Math.round((from[0] + to[0]) / 2 / step) & 1023;
+  const y = Math.round((from[1] + to[1]) / 2 / step) & 1023;
   return (((size << 10) | x) << 11) | (y << 1) | Number(Math.abs(left.normalX) > Math.SQRT1_2);
 }
 
@@ -145,7 +153,7 @@ export function findCardShapes(segments: Segment[], widths: Widths, most: number
     const rights = segments.slice(place + 1).filter((right) => areLongSides(left, right, widths));
     const candidates = rights.length > 0 ? across(left, segments, widths) : [];
     for (const right of rights) {
-      const ends = endsBetween(left, right, candidates);
+      const ends = endsBetween(candidates, right);
       for (let first = 0; first < ends.length; first++) {
         const shape = shapeFrom(left, right, ends, first);
         if (!shape) continue;

@@ -1,5 +1,6 @@
-import { blankPlane, type Layers, type Plane, sampleCard } from '../image/layers';
+import { blankPlane, type Layers, type Plane } from '../image/layers';
 import { boxPose, compose, type Pose, quarterTurned, scaled } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 
 /** The border is left out: it is as regular on a face as on a back. */
 const INSET = 0.84;

@@ -42,11 +42,12 @@ export function shareInView(
   { width, height }: { width: number; height: number },
   pose: Pose,
 ): number {
+  const isInView = ([x, y]: Point): boolean => x >= 0 && y >= 0 && x <= width && y <= height;
+  if (cornersOf(pose).every(isInView)) return 1;
   let count = 0;
   for (let at = 0; at < VIEW_GRID ** 2; at++) {
     const [u, v] = [(at % VIEW_GRID) + 0.5, Math.floor(at / VIEW_GRID) + 0.5];
-    const [x, y] = project(pose, u / VIEW_GRID, v / VIEW_GRID);
-    if (x >= 0 && y >= 0 && x <= width && y <= height) count++;
+    if (isInView(project(pose, u / VIEW_GRID, v / VIEW_GRID))) count++;
   }
   return count / VIEW_GRID ** 2;
 }

@@ -1,5 +1,6 @@
 import type { Pose } from '../image/pose';
 import { DOUBTFUL } from '../match/confidence';
+import type { CardName, Printing } from '../types';
 import { type CardGuess, outsidesOf } from './card-guesses';
 import { contestOfName } from './priors';
 import { type NameRead, namesOnLabel, readName } from './read-name';
@@ -18,12 +19,22 @@ interface Trial extends Omit<Identified, 'chance'> {
   confirmed: boolean;
 }
 
+async function printingsOf({ catalog, scope }: Scene, name: CardName): Promise<Printing[]> {
+  return withoutExcluded(await catalog.named(name, scope), scope);
+}
+
+function closest(names: NameRead[]): NameRead[] {
+  return names
+    .slice(0, NAMES_TRIED)
+    .filter(({ logOdds }) => logOdds >= names[0].logOdds - NAME.behind);
+}
+
 async function tryName(
   scene: Scene,
   { name, logOdds }: NameRead,
   pose: Pose | null,
 ): Promise<Trial[]> {
-  const printings = withoutExcluded(await scene.catalog.named(name, scene.scope), scene.scope);
+  const printings = await printingsOf(scene, name);
   if (printings.length === 0) return [];
   const contest = contestOfName(printings);
   const print = weighCard(contest, scene, pose);
@@ -49,10 +60,9 @@ async function bestOf(
   names: NameRead[],
   pose: Pose | null,
 ): Promise<Identified | null> {
-  const close = names
-    .slice(0, NAMES_TRIED)
-    .filter(({ logOdds }) => logOdds >= names[0].logOdds - NAME.behind);
-  const trials = (await Promise.all(close.map((name) => tryName(scene, name, pose)))).flat();
+  const trials = (
+    await Promise.all(closest(names).map((name) => tryName(scene, name, pose)))
+  ).flat();
   const [best] = trials.sort((a, b) => b.odds - a.odds);
   if (!best) return null;
   const chance = best.odds / trials.reduce((sum, { odds }) => sum + odds, 1);
@@ -63,6 +73,17 @@ async function bestOf(
 }
 
 const isSure = (identified: Identified | null): boolean => (identified?.chance ?? 0) > DOUBTFUL;
+
+/** The printings of the card whose name stands in the frame, and whether one's number does too. */
+export async function readFrame(
+  scene: Scene,
+  frame: CardGuess,
+): Promise<{ printings: Printing[]; sure: boolean }> {
+  const names = await readName(scene.image, frame, scene.catalog, scene.scope);
+  if (!(names[0]?.logOdds >= NAME.sure)) return { printings: [], sure: false };
+  const printings = await Promise.all(closest(names).map(({ name }) => printingsOf(scene, name)));
+  return { printings: printings.flat(), sure: isSure(await bestOf(scene, names, frame.pose)) };
+}
 
 /** Names a card whose artwork the index lacks by its printed name and number, or its slab's label. */
 export async function identifyByPrint(

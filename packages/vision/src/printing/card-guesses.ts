@@ -47,7 +47,7 @@ function topUp(pose: Pose): Pose {
 }
 
 /** Where to look for a name: on the frame that fitted best, then in the best two outlines. */
-export function cardGuesses(frame: CardGuess | null | undefined, outlines: Pose[]): CardGuess[] {
+export function cardGuesses(frame: CardGuess | null, outlines: Pose[]): CardGuess[] {
   const [best, second] = outlines.slice(0, 2).map(topUp);
   const poses = best
     ? [best, outsidesOf(best)[0], upsideDown(best), ...(second ? [second] : [])]

@@ -19,7 +19,11 @@ async function identifyByArtwork(scene: Scene, finding: Finding): Promise<Identi
   const { picture, family, evidence, comparison } = finding;
   const references = [picture.reference, ...family.twins];
   const ids = new Set(references.map(({ id }) => id));
-  const relatives = withoutExcluded(await scene.catalog.relatives([...ids]), scene.scope);
+  const namesakes = await scene.catalog.relatives([picture.reference.id]);
+  const known = new Set(namesakes.flatMap(({ pictureIds }) => pictureIds));
+  // A twin under another name brings namesakes of its own.
+  const all = ids.isSubsetOf(known) ? namesakes : await scene.catalog.relatives([...ids]);
+  const relatives = withoutExcluded(all, scene.scope);
   const twins = relatives.filter(({ pictureIds }) => pictureIds.some((id) => ids.has(id)));
   if (twins.length === 0) return null;
 

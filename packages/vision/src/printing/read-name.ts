@@ -4,7 +4,7 @@ import { readLine } from '../reading/read-line';
 import type { CardName, Catalog, RgbImage, SearchScope } from '../types';
 import type { CardGuess } from './card-guesses';
 import { type Layout, layoutOf, TOP_NAME } from './layouts';
-import { readPlace } from './small-print';
+import { readPlace } from './read-place';
 
 export interface NameRead {
   name: CardName;

@@ -1,10 +1,9 @@
-import { CARD_ASPECT, type Pose, sizeOf } from '../image/pose';
-import { findLines } from '../reading/find-lines';
+import type { Pose } from '../image/pose';
 import { ANY_DIGIT, type TextLine } from '../reading/line';
-import { readLine } from '../reading/read-line';
 import type { Printing, RgbImage } from '../types';
 import { imprintOf, spellingsOf } from './imprint';
-import { layoutOf, type TextPlace } from './layouts';
+import { layoutOf } from './layouts';
+import { readPlace } from './read-place';
 
 /** The reader says less of faint print than it could, so even a poor fit is worth something. */
 const FAINT_PRINT = 3;
@@ -18,28 +17,6 @@ const SEEN_SUPPORT = 3;
 /** Near 0 for log odds far below zero, and near the odds themselves above: unreadable is not wrong. */
 export function evidenceOf(support: number): number {
   return Math.log1p(Math.exp(support + FAINT_PRINT));
-}
-
-/** On a landscape card print keeps its size, and its distance from the top or bottom edge. */
-function onItsSide({ top, bottom, capHeight, ...place }: TextPlace): TextPlace {
-  const moved = (v: number): number => (top < 0.5 ? v / CARD_ASPECT : 1 - (1 - v) / CARD_ASPECT);
-  return { ...place, top: moved(top), bottom: moved(bottom), capHeight: capHeight / CARD_ASPECT };
-}
-
-/** A pose belongs to one photo, and is read again for each name that the card may have. */
-const alreadyRead = new WeakMap<Pose, Map<TextPlace, TextLine[]>>();
-
-export function readPlace(image: RgbImage, pose: Pose, place: TextPlace): TextLine[] {
-  const read = alreadyRead.getOrInsertComputed(pose, () => new Map());
-  return read.getOrInsertComputed(place, () => linesAt(image, pose, place));
-}
-
-function linesAt(image: RgbImage, pose: Pose, upright: TextPlace): TextLine[] {
-  const [width, height] = sizeOf(pose);
-  const place = width > 1.2 * height ? onItsSide(upright) : upright;
-  return findLines(image, pose, place, place.capHeight)
-    .slice(0, place.lines)
-    .map((box) => readLine(image, pose, box));
 }
 
 interface Fit {
@@ -100,7 +77,9 @@ export class SmallPrint {
       return this.clearNumber()?.text ?? null;
     const number = fit.text.toUpperCase().replace(new RegExp(`/.*${ANY_DIGIT}`), '');
     const read = this.clearNumber()?.text;
-    return read?.startsWith(`${number}/`) || read?.endsWith(`-${number}`) ? read : number;
+    // A total with fewer digits than the number has lost one at the line's end.
+    const hasTotal = read?.startsWith(`${number}/`) && read.length > 2 * number.length;
+    return read && (hasTotal || read.endsWith(`-${number}`)) ? read : number;
   }
 
   private clearNumber(): Fit | undefined {

@@ -1,11 +1,11 @@
 import { ramp } from '../image/linear';
 import { type Pose, sizeOf } from '../image/pose';
-import { readLine } from '../reading/read-line';
 import type { RgbImage } from '../types';
 import type { Contest } from './contest';
 import { imprintOf, shareImprint } from './imprint';
 import { layoutOf, showsNumber, type TextPlace, usesPlace } from './layouts';
-import { readPlace, SmallPrint } from './small-print';
+import { readAgain, readPlace, type Retry } from './read-place';
+import { SmallPrint } from './small-print';
 
 /** Printings with another number have so little chance left that nothing more need be read. */
 const SETTLED = 0.04;
@@ -15,6 +15,10 @@ export const NUMBER_FOUND = 6;
 const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5, trusted: 5 };
 /** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
 const MISREAD_DIGIT = 3;
+const RETRIES: Retry[] = [
+  { margin: -0.1, stretch: 1.15 },
+  { margin: 0.08, stretch: 1.25 },
+];
 const UNREAD = { mostDoubt: 0.2, ceiling: 0.55 };
 
 export function isNumberFound({ leader, unlisted }: Contest): boolean {
@@ -107,20 +111,9 @@ export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): Small
     ((best.box.bottom - best.box.top) / 2) * cardHeight < CAP_HEIGHT.worthRetrying
   )
     return print;
-  for (const [margin, stretch] of [
-    [-0.1, 1.15],
-    [0.08, 1.25],
-  ]) {
+  for (const retry of RETRIES) {
     if (doubtOfNumber(contest) < SETTLED) break;
-    const grown = margin * (best.box.bottom - best.box.top);
-    print.add([
-      readLine(
-        image,
-        pose,
-        { ...best.box, top: best.box.top - grown, bottom: best.box.bottom + grown },
-        stretch,
-      ),
-    ]);
+    print.add([readAgain(image, pose, best, retry)]);
     score(contest, print, places[0].pixels);
   }
   return print;

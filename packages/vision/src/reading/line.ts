@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { ALPHABET, BLANK, classesOf, SPACE } from './alphabet';
 import type { Box } from './rectify';
 
@@ -35,11 +36,16 @@ function surpriseOf(char: number): number {
 
 const SURPRISES = Array.from({ length: WILDCARD + 1 }, (_, char) => surpriseOf(char));
 
-function patternOf(text: string): number[] {
-  return text
-    .split(ANY_DIGIT)
-    .flatMap((part, at) => (at ? [WILDCARD, ...classesOf(part)] : classesOf(part)));
-}
+/** A card's hundred printings are each scored against every line that is read. */
+const patterns = new LRUCache<string, number[]>({
+  max: 5000,
+  memoMethod: (text) =>
+    text
+      .split(ANY_DIGIT)
+      .flatMap((part, at) => (at ? [WILDCARD, ...classesOf(part)] : classesOf(part))),
+});
+
+const patternOf = (text: string): number[] => patterns.memo(text);
 
 /** What the reader made of one line: its likeliest text, and how well any other text would fit. */
 export class TextLine {
@@ -50,8 +56,9 @@ export class TextLine {
   /** The mean chance of its characters; 0 without any. */
   readonly confidence: number;
   readonly frames: number;
-  private readonly tracks = new Map<number, Float64Array>();
+  private readonly tracks: Float64Array[] = [];
   private readonly fits = new Map<string, { cost: number; support: number }>();
+  private ready?: Float64Array;
   private numberEdges?: [before: Float64Array, after: Float64Array];
 
   constructor(
@@ -111,48 +118,56 @@ export class TextLine {
   /** The CTC forward pass, free to begin and end at any frame that `edges` allow. */
   private search(pattern: number[], edges?: [Float64Array, Float64Array]): number {
     if (pattern.length === 0) return 0;
-    const tracks = pattern.map((char) => this.track(char));
+    const { frames } = this;
     const gap = this.track(BLANK);
     const last = pattern.length - 1;
     const [before, after] =
       edges ?? (this.numberEdges ??= [this.noDigitNext(-1), this.noDigitNext(1)]);
     const [opens, closes] = [edges ?? isDigit(pattern[0]), edges ?? isDigit(pattern[last])];
-    // The chance of having read up to each character, and of being in the gap after it.
-    const on = new Float64Array(pattern.length);
-    const past = new Float64Array(pattern.length);
+    // For each frame, the chance that the next character may begin in it.
+    const ready = (this.ready ??= new Float64Array(frames));
     let best = Number.MIN_VALUE;
-    for (let frame = 0; frame < this.frames; frame++) {
-      for (let at = Math.min(last, frame); at > 0; at--) {
-        const repeats = pattern[at] === pattern[at - 1];
-        past[at] = (past[at] + on[at]) * gap[frame];
-        on[at] = (on[at] + past[at - 1] + (repeats ? 0 : on[at - 1])) * tracks[at][frame];
+    for (let at = 0; at <= last; at++) {
+      const track = this.track(pattern[at]);
+      const runsOn = Number(pattern[at + 1] !== pattern[at]);
+      // The chance of having read up to this character, and of being in the gap after it.
+      let on = 0;
+      let past = 0;
+      for (let frame = 0; frame < frames; frame++) {
+        const opening = opens ? before[frame] : 1;
+        const reached = at > 0 ? on + ready[frame] : on > opening ? on : opening;
+        ready[frame] = past + runsOn * on;
+        past = (past + on) * gap[frame];
+        on = reached * track[frame];
+        if (at < last) continue;
+        const whole = closes ? on * after[frame] : on;
+        if (whole > best) best = whole;
       }
-      past[0] = (past[0] + on[0]) * gap[frame];
-      on[0] = Math.max(on[0], opens ? before[frame] : 1) * tracks[0][frame];
-      best = Math.max(best, on[last] * (closes ? after[frame] : 1));
     }
     return Math.max(0, -Math.log(best));
   }
 
   /** The chance of the character, or one that passes for it, in each frame. */
   private track(char: number): Float64Array {
-    return this.tracks.getOrInsertComputed(char, () => {
-      const alike = LOOK_ALIKES.find((group) => group.includes(char)) ?? [char];
-      const passing =
-        char === WILDCARD
-          ? DIGIT_SHAPES
-          : char === DIGIT
-            ? DIGITS
-            : char === BLANK
-              ? [BLANK, SPACE]
-              : alike;
-      const track = new Float64Array(this.frames).fill(LEAST_CHANCE);
-      for (const each of passing) {
-        for (let frame = 0; frame < this.frames; frame++)
-          track[frame] += this.chances[frame * CLASSES + each];
-      }
-      return track;
-    });
+    return (this.tracks[char] ??= this.trackOf(char));
+  }
+
+  private trackOf(char: number): Float64Array {
+    const alike = LOOK_ALIKES.find((group) => group.includes(char)) ?? [char];
+    const passing =
+      char === WILDCARD
+        ? DIGIT_SHAPES
+        : char === DIGIT
+          ? DIGITS
+          : char === BLANK
+            ? [BLANK, SPACE]
+            : alike;
+    const track = new Float64Array(this.frames).fill(LEAST_CHANCE);
+    for (const each of passing) {
+      for (let frame = 0; frame < this.frames; frame++)
+        track[frame] += this.chances[frame * CLASSES + each];
+    }
+    return track;
   }
 
   /** For each frame, the chance that no character lies further in that direction. */

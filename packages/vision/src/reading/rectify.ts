@@ -1,5 +1,7 @@
-import { blankPlane, type Plane } from '../image/layers';
-import { boxPose, compose, type Pose, sizeOf } from '../image/pose';
+import { blankPlane, lumaOf, type Plane, workingLayersOf } from '../image/layers';
+import { clamp } from '../image/linear';
+import { boxPose, compose, cornersOf, type Pose, sizeOf } from '../image/pose';
+import { samplePlane } from '../image/sampling';
 import type { Box, RgbImage } from '../types';
 
 export type { Box };
@@ -8,9 +10,10 @@ export function poseOfBox(pose: Pose, { left, top, right, bottom }: Box): Pose {
   return compose(pose, boxPose(left, top, right - left, bottom - top));
 }
 
-const MOST_SAMPLES = 4;
+/** From this many of the photo's pixels to each of ours, its half-size plane has enough detail. */
+const COARSE_STEP = 1.7;
 
-/** The box in grey, seen straight on, from the photo's own pixels. Its edge repeats beyond it. */
+/** The box in grey, seen straight on. The photo's edge repeats beyond it. */
 export function rectify(
   image: RgbImage,
   pose: Pose,
@@ -19,38 +22,31 @@ export function rectify(
   height: number,
 ): Plane {
   const part = poseOfBox(pose, box);
-  const { data } = image;
-  const row = 3 * image.width;
-  const [lastX, lastY] = [image.width - 1.001, image.height - 1.001];
-  const samples = Math.min(MOST_SAMPLES, Math.ceil(sizeOf(part)[1] / height / 1.6));
+  const [across, down] = sizeOf(part);
+  const step = Math.min(across / width, down / height);
+  const { luma } = workingLayersOf(image);
   const out = blankPlane(width, height, 1);
-  const target = out.data;
-  const grey = (at: number): number => 77 * data[at] + 150 * data[at + 1] + 29 * data[at + 2];
-  const share = 1 / (256 * samples * samples);
-  const [stepX, stepY, stepDepth] = [part[0] / width, part[3] / width, part[6] / width];
-  for (let line = 0; line < height * samples; line++) {
-    const v = (line + 0.5) / (height * samples);
-    const first = Math.floor(line / samples) * width;
-    for (let sample = 0.5; sample < samples; sample++) {
-      let rawX = part[1] * v + part[2] + (stepX * sample) / samples;
-      let rawY = part[4] * v + part[5] + (stepY * sample) / samples;
-      let depth = part[7] * v + part[8] + (stepDepth * sample) / samples;
-      for (let to = first; to < first + width; to++) {
-        let x = rawX / depth - 0.5;
-        let y = rawY / depth - 0.5;
-        x = x > 0 ? (x < lastX ? x : lastX) : 0;
-        y = y > 0 ? (y < lastY ? y : lastY) : 0;
-        const left = x | 0;
-        const top = y | 0;
-        const at = top * row + 3 * left;
-        const upper = grey(at) * (1 + left - x) + grey(at + 3) * (x - left);
-        const lower = grey(at + row) * (1 + left - x) + grey(at + row + 3) * (x - left);
-        target[to] += share * (upper + (y - top) * (lower - upper));
-        rawX += stepX;
-        rawY += stepY;
-        depth += stepDepth;
-      }
-    }
+  if (luma[0].scale === 1 || step >= COARSE_STEP) {
+    samplePlane(
+      luma.findLast(({ scale }) => 2 * step * scale >= COARSE_STEP) ?? luma[0],
+      part,
+      out,
+    );
+  } else {
+    const { plane, origin } = fullSizeGrey(image, part);
+    samplePlane(plane, compose(origin, part), out);
   }
   return out;
+}
+
+/** The photo's own pixels around `part`, and the move from the photo's pixels to these. */
+function fullSizeGrey(image: RgbImage, part: Pose): { plane: Plane; origin: Pose } {
+  const corners = cornersOf(part);
+  const span = (axis: 0 | 1, size: number): [start: number, length: number] => {
+    const places = corners.map((corner) => corner[axis]);
+    const start = clamp(Math.floor(Math.min(...places)) - 1 || 0, 0, size - 2);
+    return [start, clamp(Math.ceil(Math.max(...places)) + 1 || 0, start + 2, size) - start];
+  };
+  const [[left, width], [top, height]] = [span(0, image.width), span(1, image.height)];
+  return { plane: lumaOf(image, { left, top, width, height }), origin: boxPose(-left, -top, 1, 1) };
 }

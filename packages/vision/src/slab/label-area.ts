@@ -1,4 +1,4 @@
-import { blankPlane, type Layers, sampleCard } from '../image/layers';
+import { blankPlane, type Layers } from '../image/layers';
 import {
   boxPose,
   CARD_ASPECT,
@@ -8,6 +8,7 @@ import {
   sizeOf,
   upsideDown,
 } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import { inView } from '../match/align';
 import type { Outlines } from '../outline/outlines';
 import { isSideways } from '../page/geometry';

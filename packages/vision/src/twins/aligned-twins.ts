@@ -1,5 +1,6 @@
-import { blankPlane, type Greys, pyramidOf, sampleCard } from '../image/layers';
+import { blankPlane, type Greys, pyramidOf } from '../image/layers';
 import { boxPose, type Pose, quarterTurned, upsideDown } from '../image/pose';
+import { sampleCard } from '../image/sampling';
 import { align } from '../match/align';
 import { FINE, MEDIUM, Template } from '../match/template';
 import type { Reference } from '../types';

@@ -1,4 +1,5 @@
 import type { Plane } from '../image/layers';
+import type { Ink } from './ink';
 
 /** A cut-out with zero mean and unit length, so that a dot product is a correlation. */
 export interface Patch {
@@ -39,7 +40,8 @@ export function cutPatch(plane: Plane, x: number, y: number, width: number, heig
   }
   const mean = sum / data.length;
   const length = Math.sqrt(Math.max(squares - sum * mean, 1e-6));
-  for (let i = 0; i < data.length; i++) data[i] = (data[i] - mean) / length;
+  const gain = 1 / length;
+  for (let i = 0; i < data.length; i++) data[i] = (data[i] - mean) * gain;
   return { data, width, height, contrast: length / Math.sqrt(data.length) };
 }
 
@@ -50,24 +52,26 @@ function correlate(a: Patch, b: Patch): number {
 }
 
 /** The plane is band-passed, so its local mean is taken as zero. Widths are multiples of 4. */
-function fitAt(patch: Patch, plane: Plane, x: number, y: number, rowStep: number): number {
+function fitAt(
+  patch: Patch,
+  plane: Plane,
+  x: number,
+  y: number,
+  step: number,
+  rowStep = step,
+): number {
   const { data, width, height } = patch;
   const { data: source, width: stride } = plane;
   if (x < 1 || y < 1 || x + width + 1 >= stride || y + height + 1 >= plane.height) return -1;
   let sum = 0;
   let squares = 1e-6;
   for (let row = rowStep >> 1; row < height; row += rowStep) {
-    for (
-      let i = row * width, end = i + width, at = (y + row) * stride + x;
-      i < end;
-      i += 4, at += 4
-    ) {
-      const a = source[at];
-      const b = source[at + 1];
-      const c = source[at + 2];
-      const d = source[at + 3];
-      sum += a * data[i] + b * data[i + 1] + (c * data[i + 2] + d * data[i + 3]);
-      squares += a * a + b * b + (c * c + d * d);
+    const offset = (y + row) * stride + x - row * width;
+    for (let i = row * width, end = i + width; i < end; i = (i + 2 * step) | 0) {
+      const a = source[(i + offset) | 0];
+      const b = source[(i + offset + step) | 0];
+      sum += a * data[i] + b * data[(i + step) | 0];
+      squares += a * a + b * b;
     }
   }
   return sum / Math.sqrt(squares);
@@ -79,15 +83,15 @@ function peakOffset(before: number, peak: number, after: number): number {
 }
 
 /** The nearest peak of the fit uphill from a point, to a fraction of a pixel. */
-export function settle(patch: Patch, plane: Plane, startX: number, startY: number): PatchMatch {
+export function settle(patch: Patch, plane: Ink, startX: number, startY: number): PatchMatch {
   let x = Math.max(1, Math.min(plane.width - patch.width - 2, Math.round(startX)));
   let y = Math.max(1, Math.min(plane.height - patch.height - 2, Math.round(startY)));
-  let peak = fitAt(patch, plane, x, y, 1);
+  let peak = fitAt(patch, plane, x, y, plane.step);
   for (let steps = 0; steps < 4; steps++) {
-    const left = fitAt(patch, plane, x - 1, y, 1);
-    const right = fitAt(patch, plane, x + 1, y, 1);
-    const up = fitAt(patch, plane, x, y - 1, 1);
-    const down = fitAt(patch, plane, x, y + 1, 1);
+    const left = fitAt(patch, plane, x - 1, y, plane.step);
+    const right = fitAt(patch, plane, x + 1, y, plane.step);
+    const up = fitAt(patch, plane, x, y - 1, plane.step);
+    const down = fitAt(patch, plane, x, y + 1, plane.step);
     const best = Math.max(left, right, up, down);
     if (best <= peak) {
       x += peakOffset(left, peak, right);
@@ -105,20 +109,15 @@ export function settle(patch: Patch, plane: Plane, startX: number, startY: numbe
 }
 
 /** The best fit within `reach` pixels of a point. */
-export function locate(
-  patch: Patch,
-  plane: Plane,
-  x: number,
-  y: number,
-  reach: number,
-): PatchMatch {
+export function locate(patch: Patch, plane: Ink, x: number, y: number, reach: number): PatchMatch {
+  const { step } = plane;
   let best = -Infinity;
   let bestX = x;
   let bestY = y;
   // Every other row and a chequerboard of shifts: a quarter of the work finds the same hill.
-  for (let dy = -reach; dy <= reach; dy++) {
-    for (let dx = -reach + (dy & 1); dx <= reach; dx += 2) {
-      const fit = fitAt(patch, plane, x + dx, y + dy, 2);
+  for (let dy = -reach, row = 0; dy <= reach; dy += step, row++) {
+    for (let dx = -reach + (row & 1) * step; dx <= reach; dx += 2 * step) {
+      const fit = fitAt(patch, plane, x + dx, y + dy, step, 2);
       if (fit > best) {
         best = fit;
         bestX = x + dx;

@@ -5,15 +5,18 @@ import type { PictureLoader, Reference } from '../types';
 
 /** Up to here a picture is used as it is, since shrinking it a little costs more than it saves. */
 const LONGEST_SIDE = 900;
+const LARGE_CARD = 540;
+/** Sizes go in these steps, so that a decoded picture serves the next photo too. */
+const SIDE_STEP = 32;
 
 const recent = new LRUCache<string, Greys>({
   maxSize: 48 * 2 ** 20,
   sizeCalculation: ({ luma }) => luma.reduce((bytes, { data }) => bytes + data.byteLength, 0),
 });
 
-async function decodePicture(bytes: Uint8Array): Promise<Greys> {
+async function decodePicture(bytes: Uint8Array, side: number): Promise<Greys> {
   const { data, info } = await sharp(bytes, { autoOrient: true })
-    .resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+    .resize(side, side, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: '#808080' })
     .toColourspace('srgb')
     .raw()
@@ -22,13 +25,22 @@ async function decodePicture(bytes: Uint8Array): Promise<Greys> {
   return { width, height, luma: pyramidOf(lumaOf({ data, width, height })) };
 }
 
-/** Null when the picture is lost or damaged, which must not cost the user the whole scan. */
-export async function openPicture(twin: Reference, load: PictureLoader): Promise<Greys | null> {
-  const key = `${twin.id} ${twin.pictureKey}`;
+/**
+ * The picture, no sharper than a card `cardLength` pixels long: detail that the photo cannot show
+ * would only lower every fit. Null when it is lost or damaged, which must not cost the whole scan.
+ */
+export async function openPicture(
+  twin: Reference,
+  load: PictureLoader,
+  cardLength: number,
+): Promise<Greys | null> {
+  const side =
+    cardLength > LARGE_CARD ? LONGEST_SIDE : SIDE_STEP * Math.ceil(cardLength / SIDE_STEP);
+  const key = `${twin.id} ${twin.pictureKey} ${side}`;
   const picture =
     recent.get(key) ??
     (await load(twin.pictureKey)
-      .then(decodePicture)
+      .then((bytes) => decodePicture(bytes, side))
       .catch(() => null));
   if (picture) recent.set(key, picture);
   return picture;

@@ -1,12 +1,5 @@
-import {
-  blankPlane,
-  type Greys,
-  type Layers,
-  lumaOf,
-  pyramidOf,
-  sampleCard,
-} from '../image/layers';
-import { boxPose, type Pose, sizeOf } from '../image/pose';
+import { type Layers, lumaOf } from '../image/layers';
+import { type Pose, sizeOf } from '../image/pose';
 import type { PictureLoader, Reference, RgbImage } from '../types';
 import { type AlignedTwin, alignTwins } from './aligned-twins';
 import { finalOf } from './final';
@@ -36,16 +29,6 @@ export interface TwinRanking {
 }
 
 const BOLDEST_MARKS = 4;
-const SMALL_PHOTO = 0.75;
-
-/** A small photo cannot show a picture's fine detail, which would only lower every fit. */
-function noSharperThan(picture: Greys, pose: Pose): Greys {
-  const scale = Math.max(...sizeOf(pose)) / Math.max(picture.width, picture.height);
-  if (scale > SMALL_PHOTO) return picture;
-  const plane = blankPlane(Math.ceil(scale * picture.width), Math.ceil(scale * picture.height), 1);
-  sampleCard(picture.luma, boxPose(0, 0, picture.width, picture.height), plane);
-  return { width: plane.width, height: plane.height, luma: pyramidOf(plane) };
-}
 
 function marksFit(photo: CardView, { view }: AlignedTwin): number {
   const fits = [SYMBOL_PLACE, ...NUMBER_PLACES].flatMap((place) =>
@@ -60,9 +43,11 @@ function marksFit(photo: CardView, { view }: AlignedTwin): number {
 /** Compares the small marks of pictures that share an artwork. Null when none can be opened. */
 export async function rankTwins(question: TwinQuestion): Promise<TwinRanking | null> {
   const { image, photo, pose, twins, loadPicture } = question;
-  const pictures = await Promise.all(twins.map((twin) => openPicture(twin, loadPicture)));
+  const pictures = await Promise.all(
+    twins.map((twin) => openPicture(twin, loadPicture, Math.max(...sizeOf(pose)))),
+  );
   const opened = pictures.flatMap((picture, at) =>
-    picture ? { reference: twins[at], picture: noSharperThan(picture, pose) } : [],
+    picture ? { reference: twins[at], picture } : [],
   );
   if (opened.length === 0) return null;
   const { scale } = photo.luma[0];

@@ -1,6 +1,7 @@
-import { blankPlane, type Plane, type Pyramid, sampleCard } from '../image/layers';
-import { boxPose, CARD_ASPECT, compose, type Pose, quarterTurned } from '../image/pose';
-import { inkOf } from './ink';
+import { blankPlane, type Plane, type Pyramid } from '../image/layers';
+import { boxPose, CARD_ASPECT, compose, type Pose, quarterTurned, sizeOf } from '../image/pose';
+import { sampleCard } from '../image/sampling';
+import { type Ink, inkOf } from './ink';
 import { findMarks, type Mark } from './marks';
 import { locate, settle, type PatchMatch } from './patch';
 import type { Place } from './places';
@@ -11,7 +12,9 @@ const UNMISTAKABLE_FIT = 0.85;
 /** The photo or one twin's picture. Views of one scan show the same spot at the same pixel. */
 export class CardView {
   private readonly pose: Pose;
-  private readonly inks = new Map<Place, Plane>();
+  /** The card's long side, in the picture's own pixels. */
+  private readonly length: number;
+  private readonly inks = new Map<Place, Ink>();
   private readonly marksByPlace = new Map<Place, Mark[]>();
   private readonly patchMatches = new Map<Mark, PatchMatch>();
   private readonly shifts = new Map<Plane, [across: number, down: number]>();
@@ -22,9 +25,10 @@ export class CardView {
     private readonly landscape: boolean,
   ) {
     this.pose = landscape ? quarterTurned(pose) : pose;
+    this.length = Math.max(...sizeOf(pose));
   }
 
-  ink(place: Place): Plane {
+  ink(place: Place): Ink {
     return this.inks.getOrInsertComputed(place, () => {
       const long = place.grain.cardLength;
       const short = long * CARD_ASPECT;
@@ -40,7 +44,7 @@ export class CardView {
         height / cardHeight,
       );
       sampleCard(this.luma, compose(this.pose, window), grey);
-      return inkOf(grey);
+      return inkOf(grey, long / this.length);
     });
   }
 
