@@ -10,6 +10,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Text } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
+import { useToastsOverTitle } from '@/components/ui/toast';
 import { cn } from '@/lib/cn';
 import { DemoMark } from './DemoMark';
 
@@ -45,6 +46,7 @@ export function Screen({
   const bottomSpace = use(BottomSpaceContext);
   const focused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastsOverTitle(focused && Boolean(footer));
   const spaceUnderContent = footer ? 0 : bottomSpace;
   const footerBar = footer ? (
     <View className="border-t border-rule bg-canvas" style={{ paddingBottom: bottomSpace }}>

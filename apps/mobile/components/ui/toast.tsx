@@ -1,9 +1,10 @@
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
+import { cn } from '@/lib/cn';
 import { messageOf } from '@/lib/errors';
 import { onFailure } from '@/lib/failures';
 import { TAB_BAR } from '@/lib/layout';
@@ -21,7 +22,7 @@ interface ToastOptions {
 export function showToast(message: string, { undo, failed }: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
   const dismiss = presentToast(
-    <View className="items-center px-4">
+    <ToastRow>
       <View
         role={failed ? 'alert' : 'status'}
         className="min-h-13 w-full max-w-100 flex-row items-center gap-3 rounded-card border border-rule bg-overlay py-1 pr-1 pl-3"
@@ -37,6 +38,7 @@ export function showToast(message: string, { undo, failed }: ToastOptions = {}):
         {undo && (
           <Button
             compact
+            guardsSpot
             label="Undo"
             variant="ghost"
             onPress={() => {
@@ -46,7 +48,7 @@ export function showToast(message: string, { undo, failed }: ToastOptions = {}):
           />
         )}
       </View>
-    </View>,
+    </ToastRow>,
     undo || failed ? 7000 : 3500,
   );
 }
@@ -58,9 +60,13 @@ export function showError(error: unknown): void {
 
 onFailure(showError);
 
-type Place = 'underHeader' | 'overSheet';
+type Place = 'underHeader' | 'overTitle' | 'overSheet';
 
-const usePlaceRequests = create<Record<Place, number>>(() => ({ underHeader: 0, overSheet: 0 }));
+const usePlaceRequests = create<Record<Place, number>>(() => ({
+  underHeader: 0,
+  overTitle: 0,
+  overSheet: 0,
+}));
 const HEADER_HEIGHT = 60;
 const EDGE_GAP = 4;
 
@@ -80,11 +86,20 @@ export const useToastsOnTop = (active: boolean): void => usePlace('underHeader',
 /** Moves toasts to the screen's upper edge, clear of the fields and buttons of an open sheet. */
 export const useToastsOverSheet = (): void => usePlace('overSheet', true);
 
+/** Moves toasts over the screen's title while `active`, clear of a form's fields and buttons. */
+export const useToastsOverTitle = (active: boolean): void => usePlace('overTitle', active);
+
+function ToastRow({ children }: { children: ReactNode }): ReactElement {
+  const besideBack = usePlaceRequests(({ overTitle, overSheet }) => overTitle > 0 && !overSheet);
+  return <View className={cn('items-center px-4', besideBack && 'ml-9')}>{children}</View>;
+}
+
 export function ToastHost(): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const { underHeader, overSheet } = usePlaceRequests();
-  return underHeader + overSheet > 0 ? (
-    <Toaster position="top-center" offset={top + (overSheet > 0 ? EDGE_GAP : HEADER_HEIGHT)} />
+  const { underHeader, overTitle, overSheet } = usePlaceRequests();
+  const atEdge = overTitle + overSheet > 0;
+  return atEdge || underHeader > 0 ? (
+    <Toaster position="top-center" offset={top + (atEdge ? EDGE_GAP : HEADER_HEIGHT)} />
   ) : (
     <Toaster position="bottom-center" offset={bottom + TAB_BAR.height + 2 * TAB_BAR.margin} />
   );
