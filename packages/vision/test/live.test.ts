@@ -78,6 +78,18 @@ test('a card that was scanned by hand is not sent again', () => {
   expect([100, 500, 5000].map((at) => gate.judge(card, at))).toEqual(['taken', 'taken', 'taken']);
 });
 
+test('the shutter may use the outline only of a card that was just seen at rest', () => {
+  const steadyAfter = (frames, ms) => {
+    const gate = new Gate();
+    for (const [place, frame] of frames.entries()) gate.judge(frame, 100 * place);
+    return gate.steadyFrame(100 * (frames.length - 1) + ms);
+  };
+  expect(steadyAfter([card, card], 100)).toBe(card);
+  expect(steadyAfter([card, card], 500)).toBeUndefined();
+  for (const last of [other, dark, table])
+    expect(steadyAfter([card, card, last], 0)).toBeUndefined();
+});
+
 test("the crop leaves out the table, and keeps the place of a slab's label", async () => {
   const frame = await frameOf(tenDollar, { fill: 0.4, offCentre: 0, holder: 'slab' });
   const { x, y, width, height } = cropOf(frame);

@@ -1,6 +1,6 @@
 import type { ColorName } from '@tcscan/theme/tokens';
 import type { Icon as Glyph, IconWeight } from 'phosphor-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useColors } from '@/lib/colors';
 import type { Tone } from './Text';
@@ -18,14 +18,19 @@ interface IconProps {
 }
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({ icon: Shape, size = 20, tone = 'ink', weight }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Shape,
+  size = 20,
+  tone = 'ink',
+  weight,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <View aria-hidden>
       <Shape size={size} weight={weight} color={colors[colorOf(tone)]} />
     </View>
   );
-}
+});
 
 export function Spinner({
   tone = 'soft',

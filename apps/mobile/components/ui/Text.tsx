@@ -1,5 +1,5 @@
 import { cva, type VariantProps } from 'class-variance-authority';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { cn } from '@/lib/cn';
 
@@ -33,7 +33,12 @@ const styles = cva('text-ink', {
 export type TextProps = NativeTextProps & VariantProps<typeof styles>;
 export type Tone = NonNullable<TextProps['tone']>;
 
-export function Text({ variant, tone, className, ...props }: TextProps): ReactElement {
+export const Text = memo(function Text({
+  variant,
+  tone,
+  className,
+  ...props
+}: TextProps): ReactElement {
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -41,4 +46,4 @@ export function Text({ variant, tone, className, ...props }: TextProps): ReactEl
       {...props}
     />
   );
-}
+});

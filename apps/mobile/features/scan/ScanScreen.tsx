@@ -6,7 +6,6 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { IconButton } from '@/components/ui';
-import { useScanList } from '@/features/scanned';
 import { ScannerView } from '@/features/scanner/ScannerView';
 import { useScanner } from '@/features/scanner/useScanner';
 import { OpenLotBar, useOpenLot } from '@/features/vendor/lots/OpenLot';
@@ -21,14 +20,13 @@ export function ScanScreen(): ReactElement {
   const lot = useOpenLot();
   const { places, destination } = usePlaces(lot);
   const scanner = useScanner(destination);
-  const records = useScanList();
   const listOpen = useStore(scanner, ({ sheet }) => sheet === 'list');
   const focused = useIsFocused();
   return (
     <View role="main" aria-label="Scan" className={cn('flex-1', !focused && 'web:invisible')}>
       {focused && <StatusBar style="light" />}
       <ScannerView
-        {...{ scanner, records, places }}
+        {...{ scanner, places }}
         top={{
           topSpace: useSafeAreaInsets().top,
           tally: <TallyButton onPress={() => scanner.open('list')} />,
@@ -42,12 +40,12 @@ export function ScanScreen(): ReactElement {
           ),
           banner: lot && <OpenLotBar lot={lot} />,
         }}
-        aside={<RecentScans records={records} onOpen={scanner.show} />}
+        aside={<RecentScans onOpen={scanner.show} />}
         add={(record) => <MainAction record={record} />}
         actions={actionsFor}
       />
       {focused && listOpen && (
-        <ScanListSheet records={records} actions={actionsFor} onClose={() => scanner.open(null)} />
+        <ScanListSheet actions={actionsFor} onClose={() => scanner.open(null)} />
       )}
     </View>
   );

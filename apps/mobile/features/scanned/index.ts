@@ -49,4 +49,5 @@ export {
   useScanned,
   useScannedFor,
   useTally,
+  useUnfinished,
 } from './store';

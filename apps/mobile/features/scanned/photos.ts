@@ -192,8 +192,10 @@ export function addPhoto(scan: PhotoToScan): { key: string; answered: Promise<Sc
   if (photoWrite.pending().length >= MAX_UNSENT_PHOTOS)
     throw new UserError(`${MAX_UNSENT_PHOTOS} photos are waiting. Reconnect to scan more.`);
   const key = randomUUID();
-  saveRecords([{ ...recordFor(key, scan), isPage: page }]);
   justTaken.set(key, { photo, retake });
+  // First, so that the upload leaves ahead of the saving and rendering that follow in the same task.
+  const submitted = photoWrite.submit({ key, hints, handsFree, page }, key);
+  saveRecords([{ ...recordFor(key, scan), isPage: page }]);
   const kept = keepPhoto(key, photo);
 
   async function afterFirstAttempt(answer: Answer | null): Promise<void> {
@@ -207,7 +209,7 @@ export function addPhoto(scan: PhotoToScan): { key: string; answered: Promise<Sc
     discardPhoto(photo);
   }
 
-  const answered = photoWrite.submit({ key, hints, handsFree, page }, key).then((answer) => {
+  const answered = submitted.then((answer) => {
     afterFirstAttempt(answer).catch(announceFailure);
     return answer && 'reply' in answer ? answer.reply : null;
   });

@@ -116,6 +116,10 @@ export const scannedFor = (destination: Destination): Scanned[] =>
 export const useScannedFor = (destination: Destination): Scanned[] =>
   useNewestFirst(isFor(destination));
 
+/** What waits for the user or the server, of a destination's cards or else of the list's. */
+export const useUnfinished = (only?: Destination): Scanned[] =>
+  useNewestFirst((record) => !isCounted(record) && (only ? isFor(only) : isListed)(record));
+
 /** In reading order. */
 export const usePageCards = (pageKey: string): Scanned[] =>
   useRecords(

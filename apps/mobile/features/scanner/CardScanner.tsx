@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { showToast } from '@/components/ui';
-import { removeScanned, useScannedFor, type Destination } from '@/features/scanned';
+import { removeScanned, type Destination } from '@/features/scanned';
 import { AddButton } from './AddButton';
 import { ScannerView } from './ScannerView';
 import { useScanner } from './useScanner';
@@ -18,7 +18,7 @@ export function CardScanner({ destination, summary }: CardScannerProps): ReactEl
   return (
     <ScannerView
       scanner={useScanner(destination)}
-      records={useScannedFor(destination)}
+      only={destination}
       top={{ banner: summary && <View className="px-4 py-1">{summary}</View> }}
       add={({ key, chosen, stranded }) =>
         !stranded && (

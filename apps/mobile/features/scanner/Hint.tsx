@@ -7,6 +7,7 @@ import { cn } from '@/lib/cn';
 import { useOnline } from '@/lib/online';
 import { useServerInfo } from '@/lib/server-info';
 import type { Scanner, ScannerState } from './scanner';
+import { useShown } from './useScanner';
 
 function hintOf({ mode, sight, shownKey, batch }: ScannerState, demo: boolean): string | null {
   if (batch) return `Photo ${batch.done + 1} of ${batch.total}`;
@@ -21,17 +22,13 @@ function hintOf({ mode, sight, shownKey, batch }: ScannerState, demo: boolean): 
   return !sight || sight.verdict === 'empty' ? `Show ${shownKey ? 'the next' : 'a'} card` : null;
 }
 
-interface HintProps {
-  scanner: Scanner;
-  /** The result card is about a photo that waits, and says itself when the device is offline. */
-  waiting: boolean;
-}
-
 /** What to do next, over the live picture. */
-export function Hint({ scanner, waiting }: HintProps): ReactElement | null {
+export function Hint({ scanner }: { scanner: Scanner }): ReactElement | null {
   const demo = useServerInfo()?.demo ?? false;
   const hint = useStore(scanner, (state) => hintOf(state, demo));
   const online = useOnline();
+  // The result card of a photo that waits says itself when the device is offline.
+  const waiting = useShown(scanner)?.status === 'unsent';
   if (online ? !hint : waiting) return null;
   return (
     <View className="absolute -inset-x-8 bottom-10 items-center" style={{ pointerEvents: 'none' }}>

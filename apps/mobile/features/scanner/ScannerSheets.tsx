@@ -6,7 +6,7 @@ import type { RecordDetailsProps } from '@/features/scan-result/RecordDetails';
 import { RecordSheet } from '@/features/scan-result/RecordSheet';
 import { SlabSheet } from '@/features/scan-result/SlabSheet';
 import { CheckQueue } from '@/features/scan-result/ToCheck';
-import { useScanned, type Scanned } from '@/features/scanned';
+import { useScanned, useUnfinished, type Destination } from '@/features/scanned';
 import { CardSearchSheet } from '@/features/search/CardSearchSheet';
 import { runHints, type Place } from './run-settings';
 import { RunSettingsSheet } from './RunSettingsSheet';
@@ -14,19 +14,20 @@ import type { Scanner } from './scanner';
 
 interface ScannerSheetsProps extends Pick<RecordDetailsProps, 'actions'> {
   scanner: Scanner;
-  records: Scanned[];
+  only?: Destination;
   places?: Place[];
 }
 
 export function ScannerSheets({
   scanner,
-  records,
+  only,
   places,
   actions,
 }: ScannerSheetsProps): ReactElement | null {
   const sheet = useStore(scanner, (state) => state.sheet);
   const recordKey = useStore(scanner, (state) => state.sheetKey) ?? '';
   const record = useScanned(recordKey);
+  const records = useUnfinished(only);
   const onClose = (): void => scanner.open(null);
   switch (sheet) {
     case 'settings':

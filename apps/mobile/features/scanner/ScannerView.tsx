@@ -1,51 +1,42 @@
-import { CONDITIONS } from '@tcscan/contracts/cards';
+import { CONDITIONS, type Condition } from '@tcscan/contracts/cards';
 import { useIsFocused } from 'expo-router';
-
-import { ScanIcon } from 'phosphor-react-native/src/icons/Scan';
-
 import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { ScopedTheme } from 'uniwind';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { EmptyState, showError, Text } from '@/components/ui';
+import { showError } from '@/components/ui';
 import { BottomSpaceContext } from '@/components/ui/bottom-space';
 import { isSecondTap } from '@/components/ui/double-tap';
-import { Rise } from '@/components/ui/Rise';
 import { useToastsOnTop } from '@/components/ui/toast';
 import { isTrouble, type CameraHandle, type CameraStatus } from '@/features/camera/feed';
 import { Viewfinder } from '@/features/camera/Viewfinder';
-import { RecordDetails, type RecordDetailsProps } from '@/features/scan-result/RecordDetails';
-import { isSettled, revise, useScanned, type Scanned } from '@/features/scanned';
+import { revise, scannedOf, type Destination } from '@/features/scanned';
 import { cn } from '@/lib/cn';
 import { buzz } from '@/lib/haptics';
 import { useWide } from '@/lib/layout';
 import { pickBitmaps } from '@/lib/photo';
 import { useServerInfo } from '@/lib/server-info';
 import { Controls, WithoutCamera } from './Controls';
-
 import { Hint } from './Hint';
 import { LiveOutline } from './LiveOutline';
-import { PageOffer, PANEL, ResultCard, type ResultCardProps } from './ResultCard';
+import { PANEL } from './ResultCard';
 import type { Place } from './run-settings';
-
 import { SampleOffer } from './SampleOffer';
-import type { Scanner } from './scanner';
+import { shownKeyOf } from './scanner';
 import { ScannerSheets } from './ScannerSheets';
 import { Shade } from './Shade';
 import { useShortcuts } from './shortcuts';
+import { LowResult, SpokenResult, WideResult, type ShownResultProps } from './ShownResult';
 import { SideTools } from './SideTools';
 import { TopBar, type TopBarProps } from './TopBar';
-import { useAnnouncement } from './useAnnouncement';
 import { useWatching } from './useWatching';
 
 const MOST_PHOTOS = 100;
 
-interface ScannerViewProps
-  extends Pick<RecordDetailsProps, 'actions'>, Pick<ResultCardProps, 'add'> {
-  scanner: Scanner;
-  /** The cards of this run, newest first. */
-  records: Scanned[];
+interface ScannerViewProps extends Omit<ShownResultProps, 'otherwise'> {
+  /** The run is of the cards scanned for this. Without it, of the whole list. */
+  only?: Destination;
   top: TopBarProps;
   /** Under the result on a wide screen. Without it the result stays over the camera. */
   aside?: ReactNode;
@@ -53,14 +44,15 @@ interface ScannerViewProps
 }
 
 export function ScannerView(props: ScannerViewProps): ReactElement {
-  const { scanner, records, top, aside, places, actions, add } = props;
-  const { mode, shownKey, preparing, sheet, outlined } = useStore(
+  const { scanner, only, top, aside, places, actions, add } = props;
+  const { mode, covered, outlined } = useStore(
     scanner,
-    useShallow(({ sight, ...state }) => ({ ...state, outlined: Boolean(sight?.corners) })),
+    useShallow(({ mode, sheet, sight }) => ({
+      mode,
+      covered: sheet !== null,
+      outlined: Boolean(sight?.corners),
+    })),
   );
-  const record = useScanned(shownKey);
-  // The last card's price must not pass for the next one's, nor take its condition.
-  const shown = preparing || record?.removed ? undefined : record;
   const camera = useRef<CameraHandle>(null);
   const [status, setStatus] = useState<CameraStatus>('starting');
   const live = status === 'live';
@@ -70,7 +62,6 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
   const sideBySide = (useWide() || width > 1.5 * height) && aside !== undefined;
   const focused = useIsFocused();
   const demo = useServerInfo()?.demo ?? false;
-  const announcement = useAnnouncement(shown);
 
   function shoot(): void {
     const lens = camera.current;
@@ -83,27 +74,24 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
     pickBitmaps(MOST_PHOTOS).then(scanner.scan, showError);
   }
 
-  useWatching(scanner, camera, live && !sheet);
+  function setCondition(condition: Condition): void {
+    const shown = scannedOf(shownKeyOf(scanner.getState()) ?? '');
+    if (shown && !shown.removed) revise(shown.key, { condition });
+  }
+
+  useWatching(scanner, camera, live && !covered);
   useToastsOnTop(focused);
   useShortcuts(
     focused
       ? {
           s: () => isSecondTap(scanner) || shoot(),
           ...Object.fromEntries(
-            CONDITIONS.map((condition, index) => [
-              index + 1,
-              () => shown && revise(shown.key, { condition }),
-            ]),
+            CONDITIONS.map((condition, index) => [index + 1, () => setCondition(condition)]),
           ),
         }
       : null,
   );
 
-  const result = (shown || preparing) && (
-    <Rise>
-      <ResultCard scanner={scanner} record={shown} add={add} reportable={actions !== undefined} />
-    </Rise>
-  );
   // The slot keeps its height, so the guide stays put. A taller card grows over it.
   const reserved = !isTrouble(status) && mode !== 'page';
   const samples = demo && (
@@ -111,6 +99,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
       <SampleOffer scanner={scanner} />
     </View>
   );
+  const result = { scanner, add, actions, otherwise: samples };
 
   return (
     <View className="flex-1 flex-row">
@@ -121,7 +110,7 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
         guide={{
           shape: mode === 'page' ? 'area' : 'card',
           hidden: outlined,
-          children: live && <Hint scanner={scanner} waiting={shown?.status === 'unsent'} />,
+          children: live && <Hint scanner={scanner} />,
         }}
         overlay={<LiveOutline scanner={scanner} />}
         alternatives={<WithoutCamera scanner={scanner} onChoosePhotos={choosePhotos} />}
@@ -154,54 +143,27 @@ export function ScannerView(props: ScannerViewProps): ReactElement {
             {!sideBySide && (
               <View className={cn('w-full max-w-110 self-center px-3', reserved && 'h-[168px]')}>
                 <View className={cn(reserved && 'absolute inset-x-3 bottom-0')}>
-                  {mode !== 'page' && (result || samples)}
+                  {mode !== 'page' && <LowResult {...result} />}
                 </View>
               </View>
             )}
           </View>
         }
       >
-        <SideTools
-          {...{ scanner, records, shownKey }}
-          offersSample={demo && (Boolean(result) || mode === 'page')}
-        />
+        <SideTools {...{ scanner, only, demo }} />
       </Viewfinder>
       {sideBySide && (
         <View className="w-100 max-w-1/2 border-l border-rule bg-surface">
           <ScrollView contentContainerStyle={{ paddingBottom: bottomSpace }}>
             <View className="p-6">
-              {shown && isSettled(shown) ? (
-                <View role="region" aria-label="Scan result" className="gap-3">
-                  <PageOffer scanner={scanner} record={shown} />
-                  <RecordDetails key={shown.key} record={shown} actions={actions} />
-                </View>
-              ) : (
-                result || (
-                  <>
-                    <EmptyState
-                      icon={ScanIcon}
-                      title="Hold a card up to the camera"
-                      message="Its price appears here. Press S to scan, and 1 to 5 for the condition."
-                    />
-                    {samples}
-                  </>
-                )
-              )}
+              <WideResult {...result} />
             </View>
             {aside}
           </ScrollView>
         </View>
       )}
-      {Platform.OS === 'web' && (
-        <Text
-          aria-live="polite"
-          role="status"
-          className="absolute size-px overflow-hidden opacity-0"
-        >
-          {announcement}
-        </Text>
-      )}
-      {focused && <ScannerSheets {...{ scanner, records, places, actions }} />}
+      <SpokenResult scanner={scanner} />
+      {focused && <ScannerSheets {...{ scanner, only, places, actions }} />}
     </View>
   );
 }

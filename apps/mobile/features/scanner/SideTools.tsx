@@ -1,30 +1,29 @@
 import { SparkleIcon } from 'phosphor-react-native/src/icons/Sparkle';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { Icon, Tappable, Text } from '@/components/ui';
 import { OVER_CAMERA } from '@/features/camera/Viewfinder';
 import { unfinishedOf } from '@/features/scan-result/ToCheck';
-import type { Scanned } from '@/features/scanned';
+import { useUnfinished, type Destination } from '@/features/scanned';
 import { cn } from '@/lib/cn';
 import { scanSample } from './SampleOffer';
 import type { Scanner } from './scanner';
+import { useShown } from './useScanner';
 
 interface SideToolsProps {
   scanner: Scanner;
-  records: Scanned[];
-  /** The result card speaks for its own photo. */
-  shownKey: string | null;
-  offersSample: boolean;
+  only?: Destination;
+  demo: boolean;
 }
 
 /** At the left of the guide: what waits for the user or for the server. */
-export function SideTools({
-  scanner,
-  records,
-  shownKey,
-  offersSample,
-}: SideToolsProps): ReactElement {
-  const { toCheck, unsent } = unfinishedOf(records);
+export function SideTools({ scanner, only, demo }: SideToolsProps): ReactElement {
+  const { toCheck, unsent } = unfinishedOf(useUnfinished(only));
+  // The result card speaks for its own photo.
+  const shownKey = useStore(scanner, (state) => state.shownKey);
+  const offerCovered = useStore(scanner, ({ mode, preparing }) => mode === 'page' || preparing);
+  const offersSample = (useShown(scanner) !== undefined || offerCovered) && demo;
   const counts = [
     {
       label: 'to check',

@@ -25,6 +25,9 @@ import { prepareScan } from './uploads';
 /** Hands-free keeps the screen awake, which a phone that was put down must not do for ever. */
 const IDLE_MS = 5 * 60_000;
 
+/** Most answers come within this of a press, and a look that is under way would hold one up. */
+const ANSWER_MS = 250;
+
 export type Mode = 'card' | 'hands-free' | 'page';
 export type ScannerSheet =
   'record' | 'chooser' | 'slab' | 'check' | 'settings' | 'search' | 'page' | 'list';
@@ -62,6 +65,10 @@ export interface Scanner extends StoreApi<ScannerState> {
   setMode(mode: Mode): void;
 }
 
+/** The last card's price must not pass for the next one's, nor take its condition. */
+export const shownKeyOf = ({ preparing, shownKey }: ScannerState): string | null =>
+  preparing ? null : shownKey;
+
 const printingOf = (reply: ScanReply | null): string | undefined =>
   reply && verdictOf(reply.candidates) !== 'unrecognized'
     ? reply.candidates[0]?.card.printingId
@@ -89,6 +96,16 @@ export function createScanner(destinationNow: () => Destination): Scanner {
   let lastAnsweredKey: string | null = null;
   /** All of a picture that turned out to show several cards. */
   let wholePage: { key: string; photo: Promise<Photo> } | undefined;
+
+  let pressedAt = -Infinity;
+  let preparingTimer: ReturnType<typeof setTimeout> | undefined;
+
+  /** It shows from the next task on. By then a browser has sent its photo, with no render in the way. */
+  function setPreparing(preparing: boolean): void {
+    clearTimeout(preparingTimer);
+    if (preparing) preparingTimer = setTimeout(() => set({ preparing }));
+    else set({ preparing });
+  }
 
   function show(key: string | null): void {
     if (missKey && missKey !== key && scannedOf(missKey)?.status === 'unrecognized')
@@ -135,7 +152,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
       try {
         const { key, answered } = addPhoto({ ...settings, ...photo, handsFree });
         show(key);
-        set({ preparing: false });
+        setPreparing(false);
         const reply = await answered;
         const printingId = printingOf(reply);
         if (taken && printingId) inView = { stretch: taken.stretch, printingId };
@@ -164,27 +181,31 @@ export function createScanner(destinationNow: () => Destination): Scanner {
   async function sendPage(photo: Photo, opens: boolean): Promise<void> {
     const { key, answered } = addPhoto({ ...settingsFor(destinationNow()), photo, page: true });
     show(null);
-    set({ preparing: false, ...(opens && { sheetKey: key, sheet: 'page' }) });
+    setPreparing(false);
+    if (opens) set({ sheetKey: key, sheet: 'page' });
     await answered;
   }
 
   async function scan(sources: (() => Promise<Bitmap>)[], from?: 'camera'): Promise<void> {
     const { mode } = get();
     const [total, accountId] = [sources.length, openAccountId()];
+    if (from === 'camera') pressedAt = Date.now();
     for (const [done, source] of sources.entries()) {
       // A long batch must not run on into the next account.
       if (openAccountId() !== accountId) break;
-      set({ preparing: done === 0, ...(total > 1 && { batch: { done, total } }) });
+      setPreparing(done === 0);
+      if (total > 1) set({ batch: { done, total } });
       try {
         const bitmap = await source();
         if (mode === 'page') await sendPage(await photoOf(bitmap, PAGE_PHOTO_SIZE), total === 1);
         else {
-          const frame = readFrame(await bitmap.pixels(FRAME_SIDE));
+          const frame =
+            (from && gate.steadyFrame(Date.now())) ?? readFrame(await bitmap.pixels(FRAME_SIDE));
           const taken = from === 'camera' ? gate.take(frame, Date.now()) : undefined;
           await send(bitmap, { frame, taken, alone: total === 1 });
         }
       } catch (error) {
-        set({ preparing: false });
+        setPreparing(false);
         showError(error);
       }
     }
@@ -192,6 +213,7 @@ export function createScanner(destinationNow: () => Destination): Scanner {
   }
 
   async function look(camera: CameraHandle): Promise<void> {
+    if (Date.now() - pressedAt < ANSWER_MS) return;
     let still = camera.frame ? undefined : await camera.still();
     try {
       const pixels = camera.frame?.(FRAME_SIDE) ?? (await still?.pixels(FRAME_SIDE));

@@ -78,11 +78,11 @@ export function put(write: PendingWrite): void {
   const earlier = writeOf(write.key);
   const queuedAt =
     earlier?.queuedAt ?? Math.max(Date.now(), (allWrites().at(-1)?.queuedAt ?? 0) + 1);
+  // After the action that queued it, which may queue more, and before the renders that it causes.
+  queueMicrotask(sendNext);
   kinds.get(write.kind)?.store(write.key, { ...write, queuedAt });
   if (earlier) show(write.key, { ...write, queuedAt });
   else useOutbox.setState({ writes: [...allWrites(), { ...write, queuedAt }] });
-  // After the action that queued it, which may queue more.
-  queueMicrotask(sendNext);
 }
 
 /** Takes in a kind's stored writes when an account is opened or closed. */

@@ -18,7 +18,8 @@ function draw(source: CanvasImageSource, from: Crop, maxSide: number): CanvasRen
   // A JPEG has no transparency, and text on a clear ground would vanish into black.
   context.fillStyle = 'white';
   context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
+  // Down to half the size `low` skips no pixel, and is several times quicker.
+  context.imageSmoothingQuality = 2 * width >= from.width ? 'low' : 'medium';
   context.drawImage(source, from.x, from.y, from.width, from.height, 0, 0, width, height);
   return context;
 }
@@ -46,7 +47,8 @@ export function bitmapOf(image: ImageBitmap): Bitmap {
       const drawn = draw(image, inPixels(crop, image), maxSide).canvas;
       // Chromium encodes for `toBlob` only while the page is idle, which can take seconds.
       const text = atob(drawn.toDataURL('image/jpeg', quality).split(',')[1] ?? '');
-      const bytes = new Uint8Array(text.length).map((_, at) => text.charCodeAt(at));
+      const bytes = new Uint8Array(text.length);
+      for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
       const file = new Blob([bytes], { type: 'image/jpeg' });
       return { uri: URL.createObjectURL(file), file, width: drawn.width, height: drawn.height };
     },

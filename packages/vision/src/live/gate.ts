@@ -16,6 +16,8 @@ const SOFT = { from: 0.33, afterMs: 800 };
 const GONE_AFTER_MS = 400;
 const RETRY_AFTER_MS = 700;
 const MOST_TRIES = 2;
+/** Nobody moves a card at rest out of its crop, and stops it again, in less. */
+const OUTLINE_HOLDS_MS = 200;
 
 /** `taken` and `unknown`: the card in view was sent already, and was or was not recognized. */
 export type Verdict = 'take' | 'empty' | 'dark' | 'moving' | 'blurred' | 'taken' | 'unknown';
@@ -53,8 +55,11 @@ export class Gate {
   private taken: Taken | undefined;
   private absentSince: number | undefined;
   private stretch = 0;
+  /** The last frame. `held` is the card that was taken, if it showed that. */
+  private judged: { frame: Frame; at: number; still: boolean; held?: Taken } | undefined;
 
   judge(frame: Frame, at: number): Verdict {
+    this.judged = undefined;
     if (frame.dark) return 'dark';
     const now = sight(frame, at);
     const hadCard = frame.card !== null;
@@ -63,6 +68,7 @@ export class Gate {
     if (!this.rest || !still || (hadCard && !this.rest.hadCard)) this.rest = { ...now, hadCard };
 
     const held = this.follow(frame, at, still);
+    this.judged = { frame, at, still, held };
     if (held && !(held.missed && held.tries < MOST_TRIES && at - held.at >= RETRY_AFTER_MS))
       return held.missed ? 'unknown' : 'taken';
     if (!hadCard) return 'empty';
@@ -71,10 +77,18 @@ export class Gate {
     return at - this.rest.at >= afterMs ? 'take' : 'moving';
   }
 
+  /** The last frame, if it showed a card at rest so lately that a photo taken `at` can be cut by it. */
+  steadyFrame(at: number): Frame | undefined {
+    const { judged } = this;
+    const holds = judged?.still && judged.frame.card && at - judged.at <= OUTLINE_HOLDS_MS;
+    return holds ? judged.frame : undefined;
+  }
+
   /** Notes that the frame's card was sent, by hand or on a verdict of `take`. */
   take(frame: Frame, at: number): Taken {
-    const tries = (this.follow(frame, at, false)?.tries ?? 0) + 1;
-    this.absentSince = undefined;
+    const held = this.judged?.frame === frame ? this.judged.held : this.follow(frame, at, false);
+    const tries = (held?.tries ?? 0) + 1;
+    this.absentSince = this.judged = undefined;
     return (this.taken = { ...sight(frame, at), tries, missed: false, stretch: this.stretch });
   }
 

@@ -29,6 +29,7 @@ import {
   addAllToCollection,
   refreshScanned,
   removeScanned,
+  useScanList,
   useTally,
   type Scanned,
 } from '@/features/scanned';
@@ -40,7 +41,6 @@ import { csvOf } from './list-csv';
 import { caveatsOf } from './TallyButton';
 
 interface ScanListSheetProps extends Pick<RecordDetailsProps, 'actions'> {
-  records: Scanned[];
   onClose: () => void;
 }
 
@@ -80,7 +80,8 @@ function Totals({ records }: { records: Scanned[] }): ReactElement {
   );
 }
 
-export function ScanListSheet({ records, actions, onClose }: ScanListSheetProps): ReactElement {
+export function ScanListSheet({ actions, onClose }: ScanListSheetProps): ReactElement {
+  const records = useScanList();
   const [view, setView] = useState<Arrangement>({
     order: 'newest',
     words: '',
@@ -135,6 +136,7 @@ export function ScanListSheet({ records, actions, onClose }: ScanListSheetProps)
         <RecordRow record={record} onPress={() => setOpenKey(record.key)}>
           <IconButton
             icon={TrashIcon}
+            guardsSpot
             label={`Remove ${name}`}
             onPress={() => showToast(`Removed ${name}`, { undo: removeScanned([record.key]) })}
           />
