@@ -72,6 +72,7 @@ export function WaitingChanges({ writes, brief }: WaitingChangesProps): ReactEle
           {needsPlan.length > 0 ? (
             <Button
               compact
+              guardsSpot
               label="Discard"
               variant="ghost"
               onPress={() => askToDiscard(needsPlan)}

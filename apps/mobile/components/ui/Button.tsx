@@ -7,10 +7,10 @@ import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 const VARIANTS = {
-  primary: { box: 'border-ink bg-ink', tone: 'inverse' },
-  outline: { box: 'border-rule bg-surface', tone: 'ink' },
-  ghost: { box: 'border-transparent', tone: 'ink' },
-  danger: { box: 'border-danger', tone: 'danger' },
+  primary: { box: 'border-ink bg-ink', tone: 'inverse', guardsSpot: true },
+  outline: { box: 'border-rule bg-surface', tone: 'ink', guardsSpot: false },
+  ghost: { box: 'border-transparent', tone: 'ink', guardsSpot: false },
+  danger: { box: 'border-danger', tone: 'danger', guardsSpot: true },
 } as const;
 
 interface ButtonProps extends Omit<TappableProps, 'children'> {
@@ -33,10 +33,11 @@ export function Button({
   className,
   ...props
 }: ButtonProps): ReactElement {
-  const { box, tone } = VARIANTS[variant];
+  const { box, tone, guardsSpot } = VARIANTS[variant];
   const still = useReducedMotion();
   return (
     <Tappable
+      guardsSpot={guardsSpot}
       aria-busy={loading}
       disabled={disabled || loading}
       className={cn(
@@ -69,9 +70,10 @@ export function IconButton({
   className,
   ...props
 }: Omit<ButtonProps, 'compact' | 'loading'> & { icon: Glyph }): ReactElement {
-  const { box, tone } = VARIANTS[variant];
+  const { box, tone, guardsSpot } = VARIANTS[variant];
   return (
     <Tappable
+      guardsSpot={guardsSpot}
       aria-label={label}
       className={cn('items-center justify-center rounded-control border', box, className)}
       {...props}

@@ -13,12 +13,18 @@ function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
 export interface TappableProps extends PressableProps {
   /** Each tap of a quick run counts, as on a stepper. Otherwise a button's double tap acts once. */
   repeatable?: boolean;
+  /**
+   * For a button that adds, records, sends or removes. Its double tap also leaves alone whatever
+   * takes its place, such as the next row's Delete.
+   */
+  guardsSpot?: boolean;
 }
 
 /** The base of everything that is tapped: a button of at least 44 points that shows a press. */
 export function Tappable({
   className,
   repeatable,
+  guardsSpot,
   onPress,
   ...props
 }: TappableProps): ReactElement {
@@ -35,7 +41,9 @@ export function Tappable({
         props.disabled && 'opacity-50',
         className,
       )}
-      onPress={onPress && ((event) => (once && isSecondTap(id, event)) || onPress(event))}
+      onPress={
+        onPress && ((event) => (once && isSecondTap(id, event, guardsSpot)) || onPress(event))
+      }
       {...props}
     />
   );

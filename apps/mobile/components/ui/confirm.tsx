@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 import { Button } from './Button';
+import { guardLastSpot } from './double-tap';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -21,6 +22,7 @@ interface ConfirmState {
 const useConfirm = create<ConfirmState>(() => ({ asked: null }));
 
 export function confirm(question: Question): Promise<boolean> {
+  guardLastSpot();
   useConfirm.getState().asked?.answer(false);
   return new Promise((resolve) => {
     function answer(agreed: boolean): void {

@@ -13,6 +13,7 @@ interface ShutterProps {
 export function Shutter({ label, icon = ScanIcon, ...press }: ShutterProps): ReactElement {
   return (
     <Tappable
+      guardsSpot
       aria-label={label}
       className="size-16 rounded-card border-2 border-ink p-1"
       {...press}

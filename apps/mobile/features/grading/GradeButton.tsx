@@ -10,6 +10,7 @@ export function GradeButton({ cardId }: { cardId: string }): ReactElement {
   return (
     <Button
       compact
+      guardsSpot
       label="Grade"
       variant="outline"
       onPress={() => router.push(spent ? '/plans' : { pathname: '/grade', params: { cardId } })}

@@ -169,7 +169,11 @@ function CandidateRow({ record, candidate, place, onPress }: CandidateRowProps):
   const note = priceNoteOf(candidate, copy);
   const shown = card.printingId === record.chosen?.card.printingId;
   return (
-    <Tappable onPress={onPress} className="flex-row items-center gap-3 border-b border-rule py-2">
+    <Tappable
+      guardsSpot
+      onPress={onPress}
+      className="flex-row items-center gap-3 border-b border-rule py-2"
+    >
       {place &&
         (card.imageUrl ? (
           <CloseUp uri={card.imageUrl} place={place} />

@@ -53,6 +53,7 @@ export function CheckQueue({ records, onClose, actions }: CheckQueueProps): Reac
       </Text>
       <Button
         compact
+        guardsSpot
         label="Remove"
         variant="ghost"
         onPress={() => showToast('Removed the card', { undo: removeScanned([key]) })}

@@ -61,7 +61,13 @@ function Notice({ record, title, message, children }: NoticeProps): ReactElement
 
 function DiscardButton({ record }: { record: Scanned }): ReactElement {
   return (
-    <Button compact label="Discard" variant="outline" onPress={() => removeScanned([record.key])} />
+    <Button
+      compact
+      guardsSpot
+      label="Discard"
+      variant="outline"
+      onPress={() => removeScanned([record.key])}
+    />
   );
 }
 

@@ -17,6 +17,7 @@ export function AddButton({ added, name, label = 'Add', onPress }: AddButtonProp
   const tone = added ? 'ink' : 'inverse';
   return (
     <Tappable
+      guardsSpot
       aria-label={name}
       onPress={onPress}
       className={cn(

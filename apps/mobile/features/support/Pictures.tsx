@@ -53,6 +53,7 @@ export function StoredPictures({ names, onRemove }: StoredPicturesProps): ReactE
           {onRemove ? (
             <IconButton
               icon={XIcon}
+              guardsSpot
               label={`Remove picture ${index + 1}`}
               onPress={() => onRemove(name)}
             />

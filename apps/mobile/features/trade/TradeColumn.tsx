@@ -73,6 +73,7 @@ function Line({ record, onOpen }: { record: Settled; onOpen: () => void }): Reac
         )}
         <IconButton
           icon={XIcon}
+          guardsSpot
           label={`Remove ${card.name}`}
           onPress={() => removeScanned([key])}
         />

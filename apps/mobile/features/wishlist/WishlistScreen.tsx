@@ -63,6 +63,7 @@ function WishRow({ wish, onOpen, onTarget, onRemove }: WishRowProps): ReactEleme
         {isAtTarget(wish, money) && <Tag label="At target" tone="gain" />}
         <IconButton
           icon={TrashIcon}
+          guardsSpot
           label={`Remove ${card.name}`}
           className="ml-auto"
           onPress={onRemove}

@@ -31,6 +31,7 @@ function PastImportRow({ past }: { past: PastImport }): ReactElement {
       right={
         <Button
           compact
+          guardsSpot
           label="Undo"
           variant="outline"
           loading={undo.isPending}

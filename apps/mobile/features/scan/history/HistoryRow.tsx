@@ -28,6 +28,7 @@ export function HistoryRow({
   const remove = (
     <IconButton
       icon={TrashIcon}
+      guardsSpot
       label={`Delete scan of ${card?.name ?? 'an unknown card'}`}
       onPress={() => showToast('Scan deleted', { undo: deleteFromHistory(scan) })}
     />

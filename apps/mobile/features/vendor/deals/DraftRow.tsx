@@ -33,7 +33,12 @@ export function DraftRow({ draft, line }: { draft: DealDraft; line: DraftLine })
         />
       }
       trailing={
-        <IconButton icon={XIcon} label={`Remove ${card.name}`} onPress={() => remove(key)} />
+        <IconButton
+          icon={XIcon}
+          guardsSpot
+          label={`Remove ${card.name}`}
+          onPress={() => remove(key)}
+        />
       }
     >
       {!slab && (

@@ -96,6 +96,7 @@ export function LotItemSheet({
         }
       />
       <Button
+        guardsSpot
         label="Remove from lot"
         icon={TrashIcon}
         variant="danger"

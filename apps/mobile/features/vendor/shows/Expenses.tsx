@@ -101,6 +101,7 @@ export function Expenses({ show }: { show: Show }): ReactElement {
           {active && (
             <IconButton
               icon={TrashIcon}
+              guardsSpot
               label={`Delete ${expense.category} expense`}
               onPress={() => askToDelete(expense)}
             />
