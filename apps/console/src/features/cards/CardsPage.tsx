@@ -1,16 +1,13 @@
-import { CardsIcon, MagnifyingGlassIcon } from '@phosphor-icons/react';
+import { CardsIcon } from '@phosphor-icons/react';
 import type { Card } from '@tcscan/contracts/cards';
-import { MAX_SEARCH_LENGTH, searchCards } from '@tcscan/contracts/catalog';
 import { getConsoleCard, listReportedCards } from '@tcscan/contracts/console-cards';
-import { valueOf } from '@tcscan/contracts/valuation';
 import { useState, type ReactElement } from 'react';
 import { NavLink, useParams } from 'react-router';
 import { usePages, useRead } from '../../lib/api';
-import { dollars } from '../../lib/format';
-import { TextField } from '../../ui/fields';
 import { QueueLayout } from '../../ui/layouts';
 import { CardLine } from '../../ui/parts';
 import { Empty, Loaded, Paged } from '../../ui/states';
+import { CardSearchField, FoundCards } from './CardSearch';
 import { CardView } from './CardView';
 
 function CardRow({ card, figure }: { card: Card; figure: string }): ReactElement {
@@ -27,21 +24,10 @@ function CardRow({ card, figure }: { card: Card; figure: string }): ReactElement
 }
 
 function Found({ q }: { q: string }): ReactElement {
-  const empty = (
-    <Empty
-      icon={MagnifyingGlassIcon}
-      title="No card matches"
-      message="Search by name, set or collector number."
-    />
-  );
   return (
-    <Paged query={usePages(searchCards, { query: { q, limit: 20 } })} empty={empty}>
-      {(cards) =>
-        cards.map((card) => (
-          <CardRow key={card.id} card={card} figure={dollars(valueOf(card).market)} />
-        ))
-      }
-    </Paged>
+    <FoundCards q={q}>
+      {(card, value) => <CardRow key={card.id} card={card} figure={value} />}
+    </FoundCards>
   );
 }
 
@@ -87,17 +73,7 @@ export function CardsPage(): ReactElement {
     <QueueLayout
       title="Cards"
       chosen={Boolean(id)}
-      filters={
-        <TextField
-          hideLabel
-          type="search"
-          label="Search the catalog"
-          placeholder="Name, set or number"
-          maxLength={MAX_SEARCH_LENGTH}
-          value={typed}
-          onChange={({ target }) => setTyped(target.value)}
-        />
-      }
+      filters={<CardSearchField label="Search the catalog" value={typed} onChange={setTyped} />}
       queue={q ? <Found q={q} /> : <Reported />}
     >
       {id ? (

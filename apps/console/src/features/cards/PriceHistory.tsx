@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { day, dollars } from '../../lib/format';
 import { Segments } from '../../ui/Segments';
 import { Table } from '../../ui/Table';
+import { UnitDrawing } from '../../ui/UnitDrawing';
 
 interface Day {
   date: string;
@@ -23,18 +24,9 @@ function Chart({ days }: { days: Day[] }): ReactElement | null {
   return (
     <figure className="fact flex flex-col gap-1">
       {dollars(highest)}
-      <svg
-        viewBox="0 0 1 1"
-        preserveAspectRatio="none"
-        aria-hidden
-        className="h-28 w-full overflow-visible border-y"
-      >
-        <polyline
-          points={points.join(' ')}
-          vectorEffect="non-scaling-stroke"
-          className="fill-none stroke-ink stroke-[1.5]"
-        />
-      </svg>
+      <UnitDrawing className="h-28 w-full overflow-visible border-y">
+        <polyline points={points.join(' ')} className="stroke-ink stroke-[1.5]" />
+      </UnitDrawing>
       <figcaption className="flex justify-between">
         <span>{day(first.date)}</span>
         <span>{day(last.date)}</span>

@@ -8,6 +8,7 @@ import { Link } from 'react-router';
 import { dollars } from '../../lib/format';
 import { Button, buttonStyles } from '../../ui/Button';
 import { CardArt, CardLine, CardName, Picture, Section, Tag } from '../../ui/parts';
+import { UnitDrawing } from '../../ui/UnitDrawing';
 import { CardPicker } from '../cards/CardPicker';
 import { describePrice, describeSlab } from '../cards/describe-price';
 import { PinDialog } from '../cards/PinDialog';
@@ -91,18 +92,9 @@ function ScannedPhoto({
     <div className="relative flex w-44 shrink-0">
       <Picture url={url} label="The scanned photo" className="w-44" />
       {corners && (
-        <svg
-          viewBox="0 0 1 1"
-          preserveAspectRatio="none"
-          aria-hidden
-          className="pointer-events-none absolute size-full"
-        >
-          <polygon
-            points={corners.join(' ')}
-            vectorEffect="non-scaling-stroke"
-            className="fill-none stroke-gain stroke-2"
-          />
-        </svg>
+        <UnitDrawing className="pointer-events-none absolute size-full">
+          <polygon points={corners.join(' ')} className="stroke-gain stroke-2" />
+        </UnitDrawing>
       )}
     </div>
   );
