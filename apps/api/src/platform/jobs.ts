@@ -92,6 +92,8 @@ export function createJobs(
   };
   const boss = new PgBoss({
     ...connection.jobOptions,
+    // Its heartbeat measures the heap, which in Bun holds every request while it counts each object.
+    registerInstance: false,
     ...(waitingForRoom && { db: waitingForRoom }),
   });
   boss.on('error', (error) => reportFault(error, 'job queue'));
