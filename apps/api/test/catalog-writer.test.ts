@@ -4,8 +4,10 @@ import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { gradedSales, pictures, prices } from '../src/db/schema';
+import { rowsAsJson, selectionOf } from '../src/services/catalog/json-rows';
 import { numberKeyOf } from '../src/services/catalog/keys';
 import { readPicture } from '../src/services/catalog/picture-files';
+import { given } from '../src/services/catalog/write/batches';
 import { plainPicture } from './support/photos';
 import { useTestServer } from './support/server';
 
@@ -107,4 +109,30 @@ test('a picture that fits is stored as it is, and a large one is scaled down', a
   const second = await store(await plainPicture(1500, 2100).png().toBuffer());
   expect(second.id).not.toBe(first.id);
   expect((await sharp(second.bytes).metadata()).height).toBe(680);
+});
+
+test('rows come back from the database as they were given', async () => {
+  const text = fc.oneof(
+    fc.constantFrom('', 'NULL', 'null', '{a,"b"}', '\\', ' \n'),
+    fc.string({ unit: 'grapheme' }),
+  );
+  const row = fc.record({
+    name: fc.option(text),
+    artNote: text,
+    low: fc.option(fc.integer()),
+    delisted: fc.option(fc.boolean()),
+    date: fc.constantFrom('2024-02-29', null),
+  });
+  const types = { name: 'text', artNote: 'text', low: 'int', delisted: 'bool', date: 'date' };
+  const rowsOf = fc.oneof(
+    fc.array(row),
+    row.map((same) => [same, same]),
+  );
+  await fc.assert(
+    fc.asyncProperty(rowsOf, async (rows) => {
+      const selection = selectionOf(Object.keys(types));
+      expect(await rowsAsJson(server.db, selection, given(rows, types))).toEqual(rows);
+    }),
+    { seed: 1, numRuns: 60 },
+  );
 });

@@ -1,7 +1,10 @@
 import { beforeAll, describe, expect, test } from 'bun:test';
 import { searchCards } from '@tcscan/contracts/catalog';
+import { sql } from 'drizzle-orm';
 import fc from 'fast-check';
+import { Vocabulary } from '../src/services/search/vocabulary';
 import { addCard } from './support/catalog';
+import { catalogCsv, importFolder } from './support/import';
 import { refusalOf, useTestServer } from './support/server';
 
 const server = useTestServer();
@@ -196,4 +199,33 @@ test('pages hold every variant once, each with its own prices', async () => {
   const everything = await user.call(searchCards, { query: { limit: 200 } });
   expect(await walk('')).toEqual(everything.items);
   expect(everything.items.length).toBeGreaterThan(CATALOG.length);
+});
+
+test('a card that an import renames can be mistyped under its new name, also after a start', async () => {
+  for (const name of ['Mossling', 'Fernling'])
+    await importFolder(server, { c: catalogCsv(`renamed,lorcana,DT,Deep Tides,1,${name}`) });
+  expect(await find('fernlnig')).toEqual(['renamed']);
+
+  // Only the stored list still has the word.
+  await server.db.rows(sql`UPDATE printings SET name = 'Other' WHERE id = 'renamed'`);
+  const started = new Vocabulary(server.services.platform);
+  const { phrases } = await started.respell({ phrases: [{ words: ['fernlnig'] }] });
+  expect([...phrases[0].respellings]).toEqual([['fernling', 1]]);
+});
+
+test('among thousands of cards with a common word, the closest still come first', async () => {
+  const card = (id, name, setName = 'Quarry') => ({ id, game: 'magic', name, setName });
+  await server.services.catalogWriter.printings(
+    [
+      ...Array.from({ length: 2100 }, (_, at) => card(`filler-${at}`, `Pebble ${at}`, 'Golems')),
+      card('golem', 'Iron Golem'),
+      card('lonely', 'Lonely Pebble'),
+      card('hill', 'Lonely Hill'),
+    ],
+    { sample: false },
+  );
+  await server.services.vocabulary.rebuild();
+  expect(await find('lonley pebb')).toEqual(['lonely']);
+  expect(await find('pebb lonely')).toEqual(['lonely']);
+  expect((await find('golem'))[0]).toBe('golem');
 });

@@ -10,6 +10,7 @@ import {
 } from '@tcscan/contracts/scan';
 import { addPageCard, scanPage } from '@tcscan/contracts/scan-page';
 import { getSlabValue } from '@tcscan/contracts/slab-value';
+import { withPrecedence } from '../platform/precedence';
 import { route, type Route } from '../plugins/route';
 import type { Services } from '../services';
 import { slabValuesOf } from '../services/prices/slab-values';
@@ -23,12 +24,12 @@ export function scanRoutes({
 }: Services): Route[] {
   return [
     route(scanPhoto, {
-      prepare: ({ user, body }) => scanning.look(user.id, body),
+      prepare: ({ user, body }) => withPrecedence(scanning.look(user.id, body)),
       isReadOnly: (looked) => !looked.photo,
       commit: (looked, { user, body }) => scanning.record(user.id, looked, body.scanId),
     }),
     route(scanPage, {
-      prepare: ({ user, body }) => pageScanning.look(user.id, body),
+      prepare: ({ user, body }) => withPrecedence(pageScanning.look(user.id, body)),
       commit: (looked, { body }) => pageScanning.record(looked, body.pageId),
     }),
     route(addPageCard, {

@@ -37,6 +37,7 @@ import { PageScanning } from './scans/page-scanning';
 import { ScanHistory } from './scans/scan-history';
 import { Scanning } from './scans/scanning';
 import { CardSearch } from './search/card-search';
+import { Vocabulary } from './search/vocabulary';
 import { FeedSync } from './sync/feed-sync';
 import { HeldFiles } from './sync/held-files';
 import { createSupport } from './tickets';
@@ -55,13 +56,15 @@ export function createServices(platform: Platform) {
 
   const cards = new CardReader(db);
   const catalogWriter = new CatalogWriter(platform);
-  const browsing = new Browsing(platform, cards, new CardSearch(platform));
+  const vocabulary = new Vocabulary(platform);
+  const browsing = new Browsing(platform, cards, new CardSearch(platform, vocabulary));
   const movers = new Movers(platform, cards);
   const cardPricing = new CardPricing(db, cards);
   const pictureIndex = new PictureIndex(platform);
-  const importer = new Importer(platform, catalogWriter, pictureIndex, () =>
-    revalueLargeCollections(db),
-  );
+  const importer = new Importer(platform, catalogWriter, pictureIndex, async (run) => {
+    if (run.changedCards) await vocabulary.rebuild();
+    await revalueLargeCollections(db);
+  });
   const audit = new AuditTrail(db);
   const feedSync = new FeedSync(platform, importer, new HeldFiles(platform, audit));
 
@@ -116,6 +119,7 @@ export function createServices(platform: Platform) {
     support,
     users,
     vendor: createVendor(db, cards),
+    vocabulary,
     wishlist,
   };
 }

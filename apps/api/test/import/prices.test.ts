@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'bun:test';
 import { GAMES } from '@tcscan/contracts/games';
+import { sql } from 'drizzle-orm';
 import { priceMonths } from '../../src/db/schema';
 import {
   catalogCsv,
@@ -242,5 +243,34 @@ describe('a seller export', () => {
     expect([(await current()).market, await history()]).toEqual([5, [[500]]]);
     await load({ '2025-03-02/f': files.seller });
     expect([(await current()).market, await history()]).toEqual([4, [[500, 400]]]);
+  });
+});
+
+describe('files that go in together', () => {
+  const dozen = (first, market) =>
+    Array.from({ length: 12 }, (_, at) => `${first + at},Card ${at},${at},C,Normal,${market}`);
+  const set = (group, market, modified = '') =>
+    productsCsv(dozen(group * 100, market), { group, modified });
+  const marketsOf = (...ids) =>
+    Promise.all(ids.map(async (id) => (await marketOf(server, `tcgplayer-${id}`)).Normal.NM));
+
+  test('are each judged alone, and each named as the origin of its prices', async () => {
+    await load({ '2025-01-01/1/p': set(1, 1), '2025-01-01/2/p': set(2, 2) });
+    const { report } = await load({ '2025-01-02/1/p': set(1, ''), '2025-01-02/2/p': set(2, 3) });
+    expect([await marketsOf(100, 200), report.distrustedGaps]).toEqual([[1, 3], 12]);
+    const origins = await server.db.rows(
+      sql`SELECT DISTINCT right(name, 14) AS file FROM prices JOIN source_files ON id = file_id ORDER BY 1`,
+    );
+    expect(origins).toEqual([{ file: '2025-01-01/1/p' }, { file: '2025-01-02/2/p' }]);
+  });
+
+  test('keep their order where they share a set', async () => {
+    const renamed = set(1, 1, '2025-01-02T00:00:00').replace('Card 0', 'Renamed');
+    const older = set(1, 2, '2025-01-01T00:00:00').replace(/.*Card 11.*\n/, '');
+    await load({ '2025-01-03/a': renamed, '2025-01-03/b': older });
+    const catalog = await catalogOf(server);
+    expect(catalog[0].name).toBe('Renamed');
+    expect(catalog.filter(({ delisted }) => delisted)).toMatchObject([{ name: 'Card 11' }]);
+    expect(await marketsOf(100, 111)).toEqual([2, 1]);
   });
 });

@@ -77,7 +77,8 @@ export const prices = pgTable(
 export const priceMonths = pgTable(
   'price_months',
   {
-    cardId: cardColumn().notNull(),
+    /** No foreign key, whose check would double the time of a month's first day. `movePrices` follows a merge. */
+    cardId: text().notNull(),
     condition: text().$type<Condition>().notNull(),
     month: date().notNull(),
     market: integer().array().$type<(number | null)[]>().notNull(),

@@ -1,5 +1,6 @@
 import {
   CONDITIONS,
+  type Card,
   type Condition,
   type ConditionEstimate,
   type PricedCard,
@@ -7,12 +8,13 @@ import {
   type PriceSource,
 } from '@tcscan/contracts/cards';
 import { fromCents, type Cents } from '@tcscan/contracts/money';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { isAnyOf } from '../../db/paging';
-import { cardAliases, cards, pictures, prices, printings } from '../../db/schema';
+import { cardAliases, cards, prices } from '../../db/schema';
 import { found } from '../../errors';
 import { estimateFrom, WORN_CONDITIONS } from './estimates';
+import { rowsAsJson, selectionOf, type Selection } from './json-rows';
 import { pictureUrl } from './picture-files';
 import { plainestFirst } from './variant-order';
 
@@ -38,6 +40,24 @@ const priceCells = sql<PriceCells[] | null>`(
     CASE WHEN pinned_market IS NULL THEN date ELSE pinned_on END, imported_on, market_month_ago,
     CASE WHEN pinned_market IS NULL THEN source ELSE 'support' END, ${estimateCells}))
   FROM ${prices} WHERE card_id = cards.id)`;
+
+type CardRow = Omit<Card, 'imageUrl' | 'delisted'> & {
+  delisted: boolean;
+  url: string | null;
+  pictureKey: string | null;
+  cells: PriceCells[] | null;
+};
+
+const CARD_ROW: Selection<CardRow> = {
+  id: 'cards.id',
+  printingId: 'cards.printing_id',
+  ...selectionOf(['variant', 'game', 'setCode', 'setName', 'number', 'name', 'artNote']),
+  ...selectionOf(['language', 'releaseDate', 'sample']),
+  delisted: 'cards.delisted OR printings.delisted',
+  url: 'product_url',
+  pictureKey: '(SELECT key FROM pictures WHERE printing_id = printings.id AND face = 0)',
+  cells: priceCells,
+};
 
 function toPricePoint(cardId: string, cells: PriceCells, productUrl: string | null): PricePoint {
   const [condition, market, low, date, importedOn, monthAgo, source] = cells;
@@ -99,30 +119,19 @@ export class CardReader {
   }
 
   private async where(condition: SQL): Promise<Map<string, PricedCard>> {
-    const { game, setCode, setName, number, name, artNote, language, releaseDate, sample } =
-      printings;
-    const rows = await this.db
-      .select({
-        card: { id: cards.id, printingId: cards.printingId, variant: cards.variant },
-        printing: { game, setCode, setName, number, name, artNote, language, releaseDate, sample },
-        delisted: sql<boolean>`${cards.delisted} OR ${printings.delisted}`,
-        url: printings.productUrl,
-        pictureKey: pictures.key,
-        cells: priceCells,
-      })
-      .from(cards)
-      .innerJoin(printings, eq(printings.id, cards.printingId))
-      .leftJoin(pictures, and(eq(pictures.printingId, printings.id), eq(pictures.face, 0)))
-      .where(condition);
+    const rows = await rowsAsJson<CardRow>(
+      this.db,
+      CARD_ROW,
+      sql`cards JOIN printings ON printings.id = printing_id WHERE ${condition}`,
+    );
 
     const rank = (price: PricePoint): number => CONDITIONS.indexOf(price.condition);
     return new Map(
-      rows.map(({ card, printing, delisted, url, pictureKey, cells }) => [
+      rows.map(({ delisted, url, pictureKey, cells, ...card }) => [
         card.id,
         {
           card: {
             ...card,
-            ...printing,
             imageUrl: pictureKey && pictureUrl(pictureKey),
             ...(delisted && { delisted }),
           },

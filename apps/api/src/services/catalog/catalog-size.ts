@@ -5,7 +5,7 @@ import { giveWay } from './write/batches';
 import { SAMPLE_ID_PREFIX } from './write/printings';
 
 /** Counting a whole catalog at once would hold the embedded database for a second. */
-const ROWS_PER_COUNT = 25_000;
+const ROWS_PER_COUNT = 10_000;
 
 async function countInParts(
   db: Database,

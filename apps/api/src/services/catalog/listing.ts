@@ -1,6 +1,7 @@
 import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
 import { nameKey } from '../../db/schema';
+import { selectionOf, type Selection } from './json-rows';
 
 /** Where a printing stands in the catalog. */
 export interface Place {
@@ -14,7 +15,10 @@ export interface Place {
 }
 
 /** Selects a Place from `printings`. */
-export const PLACE = sql`id, set_key AS "setKey", number, delisted, length(name || art_note) AS wordiness, release_date::text AS "releaseDate"`;
+export const PLACE: Selection<Place> = {
+  ...selectionOf(['id', 'setKey', 'number', 'releaseDate', 'delisted']),
+  wordiness: 'length(name || art_note)',
+};
 
 /** The condition on `printings` for any list: sample cards show only in a demo. */
 export function visibleIn(demo: boolean, game?: Game): SQL {

@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { unlinkedGames } from '../../db/schema';
 import { FileDates, type SourceFile } from './find-files';
 import { FORMATS } from './formats';
+import type { Format, OpenFile } from './formats/format';
 import type { ImportRun } from './import-run';
 import { joinByNumber } from './matching/join-by-number';
 import { linkSets } from './matching/link-sets';
@@ -16,6 +17,8 @@ const FEED_FILE_NAME = /^(groups|products|prices|ProductsAndPrices)(\.csv|\.json
 
 /** `screen` may keep the rows of this many folders in memory. */
 const FOLDERS_PER_ROUND = 24;
+/** These are settled together, so an interrupted sync reads at most this many again. */
+const FOLDERS_LOADED_TOGETHER = 12;
 
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
@@ -85,12 +88,8 @@ async function plan<File extends SourceFile>(
   );
 }
 
-async function load(
-  planned: Planned,
-  run: ImportRun,
-  onBytes: (read: number) => void,
-): Promise<void> {
-  const { file, format, report } = planned;
+function open(planned: Planned, run: ImportRun, onBytes: (read: number) => void): OpenFile {
+  const { file, report } = planned;
   // A fault ends the rows rather than the import, so that the whole rows before it still go in.
   async function* rows(): AsyncGenerator<Row> {
     try {
@@ -102,9 +101,15 @@ async function load(
       report.fail(reasonFor(error));
     }
   }
-  await format.load({ path: file.path, report, rows: rows() }, run);
-  if (report.rejected > 0 && report.rejected === report.rows)
-    report.fail('none of its rows could be used.');
+  return { path: file.path, report, rows: rows() };
+}
+
+async function load(format: Format, files: OpenFile[], run: ImportRun): Promise<void> {
+  if ('loadTogether' in format) await format.loadTogether(files, run);
+  else for (const file of files) await format.load(file, run);
+  for (const { report } of files)
+    if (report.rejected > 0 && report.rejected === report.rows)
+      report.fail('none of its rows could be used.');
 }
 
 async function linkChangedGames(run: ImportRun): Promise<void> {
@@ -117,18 +122,33 @@ async function linkChangedGames(run: ImportRun): Promise<void> {
   }
 }
 
-/** Each folder's files in their order, and up to `concurrency` folders at once. */
-async function loadSideBySide<File extends SourceFile>(
+/** The files of `count` folders at a time. */
+function byFolders<File extends SourceFile>(
   files: Planned<File>[],
-  concurrency: number,
-  loadFile: (file: Planned<File>) => Promise<void>,
-): Promise<void> {
-  const limit = pLimit({ concurrency, rejectOnClear: true });
-  const loading = [...Map.groupBy(files, ({ file }) => dirname(file.path)).values()].map((folder) =>
-    limit(async () => {
-      for (const file of folder) await loadFile(file);
-    }),
+  count: number,
+): Planned<File>[][] {
+  const folders = [...Map.groupBy(files, ({ file }) => dirname(file.path)).values()];
+  return Array.from({ length: Math.ceil(folders.length / count) }, (_, at) =>
+    folders.slice(at * count, (at + 1) * count).flat(),
   );
+}
+
+/** Each folder's files in their order, and the feed's in several lanes at once. */
+async function loadSideBySide<File extends SourceFile>(
+  format: Format,
+  files: Planned<File>[],
+  { lanes }: ImportRun,
+  loadFiles: (files: Planned<File>[]) => Promise<void>,
+): Promise<void> {
+  const limit = pLimit({ concurrency: format.feed ? lanes : 1, rejectOnClear: true });
+  const loading =
+    'loadTogether' in format
+      ? byFolders(files, FOLDERS_LOADED_TOGETHER / lanes).map((some) => limit(loadFiles, some))
+      : byFolders(files, 1).map((folder) =>
+          limit(async () => {
+            for (const file of folder) await loadFiles([file]);
+          }),
+        );
   // After a failure, nothing may go on writing behind the caller's back.
   await Promise.all(loading).finally(() => {
     limit.clearQueue();
@@ -145,32 +165,31 @@ export async function importFiles<File extends SourceFile>(
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
   let done = 0;
-  const loadFile = async (next: Planned<File>): Promise<void> => {
-    const { file, report } = next;
-    let counted = 0;
-    const advanceTo = (read: number): void => {
-      done += read - counted;
-      counted = read;
+  const loadFiles = async (format: Format, some: Planned<File>[]): Promise<void> => {
+    const counted = new Map<File, number>();
+    const advance = (file: File, read: number): void => {
+      done += read - (counted.get(file) ?? 0);
+      counted.set(file, read);
       if (done < total && !hooks.quiet) run.observer.progress('Importing', done, total);
     };
-    await load(next, run, advanceTo);
-    advanceTo(file.size);
-    if (!report.failed)
-      await (report.rows > 0 ? hooks.onSettled?.(file, report) : hooks.onEmpty?.(file));
+    const opened = some.map((each) => open(each, run, (read) => advance(each.file, read)));
+    await load(format, opened, run);
+    await run.db.atomically(async () => {
+      for (const { file, report } of some) {
+        advance(file, file.size);
+        if (!report.failed)
+          await (report.rows > 0 ? hooks.onSettled?.(file, report) : hooks.onEmpty?.(file));
+      }
+    });
   };
 
   for (const { report } of planned) run.report.files.push(report);
   for (const [format, ofFormat] of Map.groupBy(planned, (each) => each.format)) {
     if (!format.describesCards) await linkChangedGames(run);
     for (const ofDay of Map.groupBy(ofFormat, ({ report }) => report.date).values()) {
-      const folders = [...Map.groupBy(ofDay, ({ file }) => dirname(file.path)).values()];
-      for (let at = 0; at < folders.length; at += FOLDERS_PER_ROUND) {
-        const round = folders.slice(at, at + FOLDERS_PER_ROUND).flat();
-        await loadSideBySide(
-          (await hooks.screen?.(round)) ?? round,
-          format.feed ? run.lanes : 1,
-          loadFile,
-        );
+      for (const round of byFolders(ofDay, FOLDERS_PER_ROUND)) {
+        const admitted = (await hooks.screen?.(round)) ?? round;
+        await loadSideBySide(format, admitted, run, (some) => loadFiles(format, some));
       }
     }
   }

@@ -41,7 +41,7 @@ export class Importer {
     private readonly writer: CatalogWriter,
     private readonly pictureIndex: PictureIndex,
     /** Renews what is stored elsewhere from the catalog, once its prices are in. */
-    private readonly afterImport: () => Promise<void>,
+    private readonly afterImport: (run: ImportRun) => Promise<void>,
   ) {}
 
   /** Resolves once the new cards can be scanned. */
@@ -73,7 +73,7 @@ export class Importer {
       await this.writer.prepare();
       await bring(run);
       await this.settle(run.report);
-      await this.afterImport();
+      await this.afterImport(run);
       return run.report;
     });
   }

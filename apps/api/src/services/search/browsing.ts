@@ -7,6 +7,7 @@ import { decodeCursor, encodeCursor } from '../../db/paging';
 import type { Platform } from '../../platform';
 import type { CardSearch } from './card-search';
 import type { CardReader } from '../catalog/card-reader';
+import { rowsAsJson } from '../catalog/json-rows';
 import {
   byNumber,
   inCatalogOrder,
@@ -51,9 +52,13 @@ export class Browsing {
 
   async printingsOf(cardId: string, page: PageQuery): Promise<Page<ListedCard>> {
     const { printingId } = (await this.cards.require(cardId)).card;
-    const namesakes = await this.platform.db.rows<Place>(sql`
-      SELECT ${PLACE} FROM printings WHERE (game, namesake_key, sample) =
-        (SELECT game, namesake_key, sample FROM printings WHERE id = ${printingId})`);
+    const namesakes = await rowsAsJson<Place>(
+      this.platform.db,
+      PLACE,
+      sql`
+      printings WHERE (game, namesake_key, sample) =
+        (SELECT game, namesake_key, sample FROM printings WHERE id = ${printingId})`,
+    );
     const ownSet = namesakes.find(({ id }) => id === printingId)?.setKey;
     const distance = ({ id, setKey }: Place): number => +(id !== printingId) + +(setKey !== ownSet);
     namesakes.sort((a, b) => distance(a) - distance(b) || inCatalogOrder(a, b));
@@ -80,8 +85,10 @@ export class Browsing {
 
   async setCards(game: Game, setKey: string, page: PageQuery): Promise<Page<ListedCard>> {
     const { db, demo } = this.platform;
-    const places = await db.rows<Place>(
-      sql`SELECT ${PLACE} FROM printings WHERE set_key = ${setKey} AND ${visibleIn(demo, game)}`,
+    const places = await rowsAsJson<Place>(
+      db,
+      PLACE,
+      sql`printings WHERE set_key = ${setKey} AND ${visibleIn(demo, game)}`,
     );
     return this.pageOf(idsOf(places.sort(byNumber)), page);
   }

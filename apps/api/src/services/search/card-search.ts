@@ -5,58 +5,37 @@ import type { Platform } from '../../platform';
 import { rowsAsJson } from '../catalog/json-rows';
 import { inCatalogOrder, nameStartsWith, PLACE, visibleIn, type Place } from '../catalog/listing';
 import { facesOf, loosened, parseQuery, type Query } from './query';
-import { costsFor, mayBeUnfinished, runTogether } from './ranking';
-import { Vocabulary } from './vocabulary';
+import { costsFor, runTogether } from './ranking';
+import {
+  expectedHits,
+  strictestFirst,
+  termsOf,
+  wholeWord,
+  withoutCommon,
+  type Term,
+} from './terms';
+import type { Vocabulary } from './vocabulary';
 
 /** A common word matches tens of thousands of printings; only this many of the likeliest are ranked. */
 const MOST_RANKED = 500;
-const MOST_LOOKUP_PHRASES = 10;
+/** Up to this many, ranking all is quicker than looking the likeliest up by themselves. */
+const MOST_RANKED_AT_ONCE = 1200;
 
 type Hit = Place & { searchText: string };
 
-const HITS = sql`SELECT ${PLACE}, search_text AS "searchText" FROM printings`;
-
-interface Reach {
-  nameOnly?: boolean;
-  unfinished?: boolean;
-}
-
-/** A tsquery over `search_terms`. Words hold no quotes or backslashes, so they need no escaping. */
-function termsOf({ phrases }: Query, { nameOnly, unfinished }: Reach): string[] {
-  const term = (word: string): string => `'${nameOnly ? '^' : ''}${word}'`;
-  return phrases.slice(0, MOST_LOOKUP_PHRASES).map(({ words, respellings }, at) => {
-    if (words.length > 1) return [...new Set(words)].map(term).join(' & ');
-    const [word = ''] = words;
-    // A lone letter begins too many words to look up, unless it is the one being typed.
-    const worthExpanding = word.length > 1 || at === phrases.length - 1;
-    const ending = unfinished && worthExpanding && mayBeUnfinished(words) ? ':*' : '';
-    return `(${[term(word) + ending, ...[...(respellings?.keys() ?? [])].map(term)].join(' | ')})`;
-  });
-}
-
-function strictestFirst(query: Query): string[][] {
-  const whole = termsOf(query, {});
-  return [
-    ...(query.total ? [[...whole, `'${query.total}'`]] : []),
-    termsOf(query, { nameOnly: true }),
-    termsOf(query, { nameOnly: true, unfinished: true }),
-    whole,
-  ];
-}
+const HIT = { ...PLACE, searchText: 'search_text' };
 
 /** Finds printings by what people type. Indexes narrow the catalog; `ranking.ts` orders the rest. */
 export class CardSearch {
-  private readonly vocabulary: Vocabulary;
-
-  constructor(private readonly platform: Platform) {
-    this.vocabulary = new Vocabulary(platform.db);
-  }
+  constructor(
+    private readonly platform: Platform,
+    private readonly vocabulary: Vocabulary,
+  ) {}
 
   /** Printing ids, best match first. */
   async find(typed: string, game?: Game): Promise<string[]> {
     const query = await parseQuery(this.platform.db, typed);
-    // Reading a large catalog's words takes seconds, so it starts before the first typo.
-    this.vocabulary.catchUp().catch((error) => this.platform.log.warn({ error }, 'search words'));
+    this.vocabulary.keepFresh();
     const found = await this.rankOrLoosen(query, game);
     if (found.length > 0) return found;
     for (const face of facesOf(typed)) {
@@ -79,18 +58,16 @@ export class CardSearch {
     const admit = (hits: Hit[]): void => {
       for (const hit of hits) {
         const cost = ranked.has(hit.id) ? Infinity : costOf(hit.searchText);
-        if (cost < Infinity) ranked.set(hit.id, { ...hit, cost });
+        if (cost < Infinity) ranked.set(hit.id, Object.assign(hit, { cost }));
       }
     };
 
     admit(await this.byStartOfName(runTogether(query), game));
     if (ranked.size < MOST_RANKED) {
-      const loose = await this.byTerms(termsOf(query, { unfinished: true }), game);
-      // A list that was cut short may lack the best matches, so those are looked up by themselves.
-      for (const terms of loose.length < MOST_RANKED ? [] : strictestFirst(query)) {
-        if (ranked.size < MOST_RANKED) admit(await this.byTerms(terms, game));
+      for await (const hits of this.byWords(query, game)) {
+        admit(hits);
+        if (ranked.size >= MOST_RANKED) break;
       }
-      if (ranked.size < MOST_RANKED) admit(loose);
     }
     return [...ranked.values()]
       .sort((a, b) => a.cost - b.cost || inCatalogOrder(a, b))
@@ -99,24 +76,52 @@ export class CardSearch {
 
   private byStartOfName(start: string, game?: Game): Promise<Hit[]> {
     const { db, demo } = this.platform;
-    return rowsAsJson(
+    return rowsAsJson<Hit>(
       db,
-      sql`${HITS}
+      HIT,
+      sql`printings
       WHERE ${nameStartsWith(sql`${start}::text`)} AND ${visibleIn(demo, game)}
       ORDER BY ${nameKey}, release_date DESC NULLS LAST LIMIT ${MOST_RANKED}`,
     );
   }
 
-  private byTerms(terms: string[], game?: Game): Promise<Hit[]> {
+  /** Lists of printings that may have the query's words, those with the best matches first. */
+  private async *byWords(query: Query, game?: Game): AsyncGenerator<Hit[]> {
+    const { words, printings } = this.vocabulary;
+    const ofGame = game ? [wholeWord(`=${game}`, words)] : [];
+    const asked = new Map<string, Hit[]>();
+    const lookUp = async (terms: Term[], most = MOST_RANKED): Promise<Hit[]> => {
+      const tsquery = [...terms, ...ofGame].map(({ text }) => text).join(' & ');
+      const hits = asked.get(tsquery) ?? (await this.byTerms(tsquery, most));
+      asked.set(tsquery, hits);
+      return hits;
+    };
+
+    const loose = termsOf(query, words, { unfinished: true });
+    const expected = expectedHits([...loose, ...ofGame], printings);
+    if (expected < MOST_RANKED_AT_ONCE) {
+      const most = Math.max(MOST_RANKED, Math.ceil(expected * 1.5));
+      for (const terms of [withoutCommon(loose, MOST_RANKED), loose]) {
+        const hits = await lookUp(terms, most);
+        if (hits.length < most) return yield hits;
+      }
+    }
+    // A list that is cut short may lack the best matches, so those are looked up by themselves.
+    for (const terms of [...strictestFirst(query, words), loose]) yield await lookUp(terms);
+  }
+
+  private byTerms(tsquery: string, most: number): Promise<Hit[]> {
     const { db, demo } = this.platform;
-    const tsquery = terms.concat(game ? `'=${game}'` : []).join(' & ');
     // Planned without the limit and the words, which would tempt the planner to read the whole table.
-    return rowsAsJson(
+    return rowsAsJson<Hit>(
       db,
-      sql`
-      WITH hits AS MATERIALIZED (
-        ${HITS} WHERE ${searchTerms} @@ (SELECT ${tsquery}::tsquery) AND ${visibleIn(demo)}
-      ) SELECT * FROM hits LIMIT ${MOST_RANKED}`,
+      HIT,
+      sql`(
+        WITH hits AS MATERIALIZED (
+          SELECT id, set_key, number, release_date, delisted, name, art_note, search_text FROM printings
+          WHERE ${searchTerms} @@ (SELECT ${tsquery}::tsquery) AND ${visibleIn(demo)}
+        ) SELECT * FROM hits LIMIT ${most}
+      ) hits`,
     );
   }
 }

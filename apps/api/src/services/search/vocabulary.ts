@@ -1,93 +1,121 @@
 import { sql } from 'drizzle-orm';
-import { distance } from 'fastest-levenshtein';
-import type { Database } from '../../db/database';
+import pLimit from 'p-limit';
 import { onlyRow } from '../../db/rows';
+import type { Platform } from '../../platform';
+import { readSharedValue, writeSharedValue } from '../../platform/shared-values';
+import { giveWay } from '../catalog/write/batches';
 import type { Query } from './query';
+import { isRespellable, sortWords, WordList, type Words } from './word-list';
 
 const PRINTINGS_PER_READ = 4000;
-const RESPELLINGS_PER_WORD = 12;
 const RESPELLED_WORDS = 8;
-/** "zard" for "charizard" counts as less than a typo. */
-const INSIDE_WORD = 0.75;
+const LOOK_FOR_NEWS_MS = 10_000;
 
-const isRespellable = (word: string): boolean => /^\p{L}{3,}$/u.test(word);
-const typosAllowedIn = (word: string): number => (word.length < 6 ? 1 : word.length < 10 ? 2 : 3);
-const sortedLetters = (word: string): string => [...word].sort().join('');
+/** The shared values that spare each instance the seconds that reading a large catalog takes. */
+const STORED = 'search words';
+const STORED_REVISION = 'search words revision';
 
-/** A bit for each letter that the word has. */
-const lettersOf = (word: string): number =>
-  [...word].reduce((bits, letter) => bits | (1 << (letter.charCodeAt(0) % 31)), 0);
-
-function typosBetween(typed: string, word: string): number {
-  if (typed.length >= 4 && word.includes(typed)) return INSIDE_WORD;
-  const edits = distance(typed, word);
-  // Two swapped letters are one slip.
-  if (edits === 2 && sortedLetters(typed) === sortedLetters(word)) return 1;
-  // A word can be mistyped before it is finished.
-  const unfinished = typed.length >= 5 && word.length > typed.length;
-  return unfinished ? Math.min(edits, distance(typed, word.slice(0, typed.length)) + 0.5) : edits;
+interface Reading extends Words {
+  printings: number;
+  lastOrdinal: number;
 }
 
-/** The catalog's distinct words, in memory, to tell what a mistyped one may have meant. */
+/**
+ * The catalog's distinct words, in memory: to tell what a mistyped one may have meant, and how
+ * long one would take to look up. A printing's game counts as a word, after "=".
+ */
 export class Vocabulary {
-  private readonly words = new Set<string>();
-  private readonly entries: { word: string; letters: number }[] = [];
+  words = new WordList();
+  printings = 0;
   private lastOrdinal = 0;
-  private reading: Promise<void> = Promise.resolve();
+  private revision: string | null = null;
+  private lookedAt = -Infinity;
+  private readonly oneAtATime = pLimit(1);
 
-  constructor(private readonly db: Database) {}
+  constructor(private readonly platform: Platform) {}
 
-  /** Learns the words of printings added since the last call. */
-  catchUp(): Promise<void> {
-    const read = (): Promise<void> => this.readNewPrintings();
-    return (this.reading = this.reading.then(read, read));
+  /** Call after printings have changed. Every instance takes the new list up. */
+  async rebuild(): Promise<void> {
+    await this.store(await this.read(new Map(), 0, 0));
+  }
+
+  /** Catches up now and then, without holding the caller up. */
+  keepFresh(): void {
+    if (Date.now() - this.lookedAt > LOOK_FOR_NEWS_MS) this.inBackground(this.catchUp());
   }
 
   async respell(query: Query): Promise<Query> {
     await this.catchUp();
     const phrases = query.phrases.map(({ words, respellings }, at) =>
       !respellings && at < RESPELLED_WORDS && words.length === 1 && isRespellable(words.join())
-        ? { words, respellings: this.nearest(words.join()) }
+        ? { words, respellings: this.words.nearest(words.join()) }
         : { words, respellings },
     );
     return { ...query, phrases };
   }
 
-  private nearest(typed: string): Map<string, number> {
-    const allowed = typosAllowedIn(typed);
-    const near: [word: string, typos: number][] = [];
-    const letters = lettersOf(typed);
-    this.entries.forEach(({ word, letters: held }) => {
-      // Each typed letter that the word lacks is a typo, which rules out most words cheaply.
-      let lacking = letters & ~held;
-      for (let spared = 0; spared < allowed; spared++) lacking &= lacking - 1;
-      if (lacking || word.length < typed.length - allowed || word.startsWith(typed)) return;
-      const typos = typosBetween(typed, word);
-      if (Math.floor(typos) <= allowed) near.push([word, typos]);
+  /** Takes up the stored list, and the words of printings added since. */
+  private catchUp(): Promise<void> {
+    const { db } = this.platform;
+    this.lookedAt = Date.now();
+    return this.oneAtATime(async () => {
+      const { revision, last } = onlyRow(
+        await db.rows<{ revision: string | null; last: number | null }>(sql`
+          SELECT (SELECT value FROM shared_values WHERE name = ${STORED_REVISION}) AS revision,
+            (SELECT max(ordinal) FROM printings) AS last`),
+      );
+      const stored = revision !== this.revision && (await readSharedValue(db, STORED));
+      if (stored) this.adopt(JSON.parse(stored) as Reading);
+      this.revision = revision;
+      if ((last ?? 0) <= this.lastOrdinal) return;
+
+      const reading = await this.read(this.words.counts, this.printings, this.lastOrdinal);
+      if (revision === null && reading.printings > PRINTINGS_PER_READ)
+        this.inBackground(this.store(reading));
+      this.adopt(reading);
     });
-    near.sort(([a, typosA], [b, typosB]) => typosA - typosB || (a < b ? -1 : 1));
-    return new Map(near.slice(0, RESPELLINGS_PER_WORD));
   }
 
-  private async readNewPrintings(): Promise<void> {
-    for (;;) {
-      const { text, last } = onlyRow(
-        await this.db.rows<{ text: string; last: number | null }>(sql`
-        SELECT string_agg(search_text, ' ') AS text, max(ordinal) AS last FROM (
-          SELECT search_text, ordinal FROM printings
-          WHERE ordinal > ${this.lastOrdinal} ORDER BY ordinal LIMIT ${PRINTINGS_PER_READ}
-        ) batch`),
+  private adopt(reading: Reading): void {
+    this.words = new WordList(reading);
+    [this.printings, this.lastOrdinal] = [reading.printings, reading.lastOrdinal];
+  }
+
+  private inBackground(work: Promise<void>): void {
+    work.catch((error: unknown) => this.platform.log.warn({ error }, 'search words'));
+  }
+
+  private store(reading: Reading): Promise<void> {
+    const { db } = this.platform;
+    return db.atomically(async () => {
+      await writeSharedValue(db, STORED, JSON.stringify(reading));
+      await writeSharedValue(db, STORED_REVISION, crypto.randomUUID());
+    });
+  }
+
+  /** Adds the words of the printings after `lastOrdinal` to those counted so far. */
+  private async read(
+    counts: Map<string, number>,
+    printings: number,
+    lastOrdinal: number,
+  ): Promise<Reading> {
+    for (; ; await giveWay()) {
+      const { text, count, last } = onlyRow(
+        await this.platform.db.rows<{ text: string; count: number; last: number | null }>(sql`
+          SELECT string_agg(search_text || ' =' || game, ' ') AS text, count(*)::int, max(ordinal) AS last
+          FROM (
+            SELECT search_text, game, ordinal FROM printings
+            WHERE ordinal > ${lastOrdinal} ORDER BY ordinal LIMIT ${PRINTINGS_PER_READ}
+          ) batch`),
       );
-      if (last === null) return;
+      if (last === null) return { ...sortWords(counts), printings, lastOrdinal };
       for (const word of text.split(' ')) {
-        if (this.words.has(word) || !isRespellable(word)) continue;
-        // A slice would keep the whole batch in memory.
-        const copy = [...word].join('');
-        this.words.add(copy);
-        this.entries.push({ word: copy, letters: lettersOf(copy) });
+        if (word === '\n' || word === '') continue;
+        const before = counts.get(word);
+        // A copy, since a slice would keep the whole batch in memory.
+        counts.set(before ? word : [...word].join(''), (before ?? 0) + 1);
       }
-      this.lastOrdinal = last;
-      await new Promise(setImmediate);
+      [printings, lastOrdinal] = [printings + count, last];
     }
   }
 }

@@ -4,7 +4,6 @@ import type { SourceFile } from '../import/find-files';
 import { failFile, importFiles, type Planned } from '../import/import-files';
 import type { ImportRun } from '../import/import-run';
 import { NEWEST_PRICE_DATE } from '../import/importer';
-import { ProductFinder } from '../import/matching/product-finder';
 import type { FileReport } from '../import/report';
 import type { HeldFiles } from './held-files';
 import { inspect } from './inspection';
@@ -69,23 +68,18 @@ export class Intake {
   }
 
   private async screen(planned: Planned<SyncFile>[]): Promise<Planned<SyncFile>[]> {
-    const { db, signal } = this.run;
     for (const row of await this.heldFiles.named(planned.map(({ file }) => file.name)))
       this.held.set(row.name, row);
-    const finder = new ProductFinder(db);
     const date = planned[0]?.report.date ?? null;
-    const inspected = [];
-    for (const each of planned) {
-      signal.throwIfAborted();
-      const held = this.held.get(each.file.name);
-      if (held?.fingerprint === each.file.fingerprint) {
-        this.stillHeld.push({ report: each.report, reason: held.reason });
-        continue;
-      }
-      const inspection = await inspect(db, each, finder);
-      this.days.set(date, addSigns(this.days.get(date) ?? NO_SIGNS, inspection.signs));
-      inspected.push({ each, ...inspection });
-    }
+    const fresh = planned.filter(({ file, report }) => {
+      const held = this.held.get(file.name);
+      if (held?.fingerprint !== file.fingerprint) return true;
+      this.stillHeld.push({ report, reason: held.reason });
+      return false;
+    });
+    const inspected = await Array.fromAsync(inspect(this.run, fresh));
+    for (const { signs } of inspected)
+      this.days.set(date, addSigns(this.days.get(date) ?? NO_SIGNS, signs));
 
     const aboutDay = doubtAbout(this.days.get(date) ?? NO_SIGNS, SHARE_OF_A_BAD_DAY);
     const admitted: Planned<SyncFile>[] = [];

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
-import { rowsAsJson } from '../json-rows';
+import { rowsAsJson, selectionOf } from '../json-rows';
 import { cards } from '../../../db/schema';
 import { newId } from '../../../db/schema/columns';
 import { textKeyOf } from '../keys';
@@ -11,6 +11,8 @@ import { given } from './batches';
 export const PLAIN_VARIANT = 'Normal';
 
 export type StoredCard = typeof cards.$inferSelect;
+
+const CARD = selectionOf(['id', 'printingId', 'variant', 'provisional', 'delisted']);
 
 export interface VariantRef {
   printingId: string;
@@ -23,9 +25,8 @@ export async function cardsOf(
 ): Promise<Map<string, StoredCard[]>> {
   const rows = await rowsAsJson<StoredCard>(
     db,
-    sql`
-    SELECT id, printing_id AS "printingId", variant, provisional, delisted
-    FROM cards WHERE ${isAnyOf(cards.printingId, [...new Set(printingIds)])}`,
+    CARD,
+    sql`cards WHERE ${isAnyOf(cards.printingId, [...new Set(printingIds)])}`,
   );
   return Map.groupBy(rows, ({ printingId }) => printingId);
 }

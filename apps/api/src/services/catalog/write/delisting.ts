@@ -53,22 +53,28 @@ export interface ProductList {
  */
 export async function markDroppedProducts(db: Database, list: ProductList): Promise<void> {
   const day = sql`coalesce(${list.date}::date, current_date - ${UNDATED_AGE_DAYS}::int)`;
-  const [group] = await db.rows<{ game: string }>(sql`
+  const ofSet = sql`set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL`;
+  const listed = sql`tcgplayer_id = ANY(${sql.param([...list.productIds])})`;
+  const [group] = await db.rows<{ game: string; differs: boolean }>(sql`
     UPDATE product_groups SET listed_on = ${day}
-    WHERE id = ${list.groupId} AND (listed_on > ${day}) IS NOT TRUE RETURNING game`);
+    WHERE id = ${list.groupId} AND (listed_on > ${day}) IS NOT TRUE
+    RETURNING game, EXISTS (
+      SELECT FROM printings WHERE game = product_groups.game AND ${ofSet} AND (${listed}) = delisted
+    ) AS differs`);
   if (!group) {
     await db.rows(sql`
       UPDATE printings SET delisted = true WHERE tcgplayer_id = ANY(${sql.param([...list.newIds])})`);
     return;
   }
+  if (!group.differs) return;
   await db.rows(sql`
     WITH known AS (
       SELECT id, number_key, namesake_key, delisted,
-        tcgplayer_id = ANY(${sql.param([...list.productIds])}) AS listed,
+        ${listed} AS listed,
         tcgplayer_id = ANY(${sql.param([...list.newIds])}) AS added,
         ${list.date === null} AND (product_modified_at > ${list.modifiedAt}) IS TRUE AS younger
       FROM printings
-      WHERE game = ${group.game} AND set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL
+      WHERE game = ${group.game} AND ${ofSet}
     ), judged AS (
       SELECT id, delisted AS was, NOT listed AND (delisted OR NOT younger AND (
         2 * count(*) FILTER (WHERE listed AND NOT added) OVER () >= count(*) FILTER (WHERE NOT delisted AND NOT added) OVER ()

@@ -18,11 +18,16 @@ export interface PriceRow extends VariantRef {
   date: string | null;
 }
 
-export interface PriceOrigin extends Origin {
+/** Prices, and the file that they came from. */
+export interface FilePrices extends Pick<Origin, 'fileId'> {
+  rows: PriceRow[];
+}
+
+interface PriceOrigin extends Pick<Origin, 'importId'> {
   source: ImportedSource;
 }
 
-type CardPrice = PriceRow & { cardId: string };
+type CardPrice = PriceRow & Pick<Origin, 'fileId'> & { cardId: string };
 
 interface Month {
   cardId: string;
@@ -37,12 +42,15 @@ const seriesOf = ({ cardId, condition }: CardPrice): string => cardId + conditio
 
 /** The market price 30 days before the row's date, or the nearest in the six days before that. */
 function marketMonthAgo(row: SQL): SQL {
+  const day = sql`${row}.date - m.month`;
+  const nearest = sql`coalesce(${sql.join(
+    [29, 30, 31, 32, 33, 34, 35].map((back) => sql`m.market[${day} - ${sql.raw(`${back}`)}]`),
+    sql`, `,
+  )})`;
   return sql`(
-    SELECT known[cardinality(known)]
-    FROM price_months m,
-      array_remove(m.market[${row}.date - m.month - 35 : ${row}.date - m.month - 29], NULL) known
+    SELECT ${nearest} FROM price_months m
     WHERE m.card_id = ${row}.card_id AND m.condition = ${row}.condition
-      AND m.month BETWEEN ${row}.date - 66 AND ${row}.date - 30 AND cardinality(known) > 0
+      AND m.month BETWEEN ${row}.date - 66 AND ${row}.date - 30 AND ${nearest} IS NOT NULL
     ORDER BY m.month DESC LIMIT 1
   )`;
 }
@@ -71,6 +79,9 @@ function overlayDays(top: SQL, under: SQL): SQL {
   return sql`${days(sql`market`)}, ${days(sql`low`)}`;
 }
 
+const asSqlArray = (days: (Cents | null)[]): string =>
+  `{${Array.from(days, (cents) => cents ?? 'NULL').join()}}`;
+
 const monthOf = (date: string): string => `${date.slice(0, 8)}01`;
 
 function toMonths(rows: CardPrice[]): Month[] {
@@ -88,69 +99,60 @@ function toMonths(rows: CardPrice[]): Month[] {
   return [...months.values()];
 }
 
-/**
- * A feed brings one day, nearly always of a month that is stored already, and setting one element
- * takes a fraction of an upsert's time. Resolves to the rows that are left to write.
- */
-async function setDay(db: Database, rows: CardPrice[], date: string): Promise<CardPrice[]> {
-  // The first row tells whether this day starts the month, when looking for the others would be in vain.
-  const begun = await db.rows(sql`
-    SELECT 1 FROM price_months
-    WHERE (card_id, condition, month) = (${rows[0]?.cardId}, ${rows[0]?.condition}, ${monthOf(date)}::date)`);
-  if (begun.length === 0) return rows;
-  const day = sql.raw(`[${Number(date.slice(8))}]`);
-  const written = await db.rows<{ places: number[] | null }>(sql`
-    WITH written AS (
-      UPDATE price_months m SET market${day} = coalesce(given.market, m.market${day}),
-        low${day} = coalesce(given.low, m.low${day})
-      FROM ${given(
-        rows.map(({ cardId, condition, market, low }, place) => ({
-          cardId,
-          condition,
-          market,
-          low,
-          place,
-        })),
-        { ...SERIES, market: 'int', low: 'int', place: 'int' },
-      )}
-      WHERE (m.card_id, m.condition, m.month) = (given.card_id, given.condition, ${monthOf(date)}::date)
-      RETURNING place
-    )
-    SELECT json_agg(place) AS places FROM written`);
-  const done = new Set(onlyRow(written).places);
-  return rows.filter((_, place) => !done.has(place));
+/** A feed brings one day, and setting one element takes a fraction of the time of laying months over another. */
+async function writeDay(db: Database, rows: CardPrice[], date: string): Promise<void> {
+  const day = sql.raw(`${Number(date.slice(8))}`);
+  const earlierDays = sql`array_fill(NULL::int, ARRAY[${day} - 1])`;
+  await db.rows(sql`
+    INSERT INTO price_months AS m (card_id, condition, month, market, low)
+    SELECT card_id, condition, ${monthOf(date)}::date, ${earlierDays} || market, ${earlierDays} || low
+    FROM ${given(lastOfEach(rows, seriesOf), { ...SERIES, market: 'int', low: 'int' })}
+    WHERE coalesce(market, low) IS NOT NULL
+    ON CONFLICT (card_id, condition, month) DO UPDATE
+    SET market[${day}] = coalesce(excluded.market[${day}], m.market[${day}]),
+      low[${day}] = coalesce(excluded.low[${day}], m.low[${day}])`);
 }
 
 async function writeHistory(db: Database, rows: CardPrice[], onlyGaps = false): Promise<void> {
   const [date, ...otherDates] = new Set(rows.map((row) => row.date));
-  const oneDay = date && otherDates.length === 0 && !onlyGaps;
-  const months = toMonths(oneDay ? await setDay(db, lastOfEach(rows, seriesOf), date) : rows);
+  if (date && otherDates.length === 0 && !onlyGaps) return writeDay(db, rows, date);
+  const months = toMonths(rows).map((month) => ({
+    ...month,
+    market: asSqlArray(month.market),
+    low: asSqlArray(month.low),
+  }));
   if (months.length === 0) return;
   const [next, stored] = [sql`excluded`, sql`price_months`];
   await db.rows(sql`
     INSERT INTO price_months (card_id, condition, month, market, low)
-    SELECT * FROM ${given(months, { ...SERIES, month: 'date', market: 'int[]', low: 'int[]' })}
+    SELECT card_id, condition, month, market::int[], low::int[]
+    FROM ${given(months, { ...SERIES, month: 'date', market: 'text', low: 'text' })}
     ON CONFLICT (card_id, condition, month) DO UPDATE
     SET ${onlyGaps ? overlayDays(stored, next) : overlayDays(next, stored)}`);
 }
 
-/** Resolves to the series whose current price is now the given one. */
+/** Resolves to the rows whose series kept the price that it had. */
 async function writeCurrent(
   db: Database,
   newest: CardPrice[],
-  { source, importId, fileId }: PriceOrigin,
-): Promise<Set<string>> {
+  { source, importId }: PriceOrigin,
+): Promise<CardPrice[]> {
   const written = await db.rows<{ series: string[] | null }>(sql`
     WITH written AS (
-      INSERT INTO prices (card_id, condition, imported_market, low, date,
-        imported_on, source, import_id, file_id, market_month_ago)
-      SELECT given.*, current_date, ${source}, ${importId}::int, ${fileId}::int, ${marketMonthAgo(sql`given`)}
-      FROM ${given(newest, { ...SERIES, market: 'int', low: 'int', date: 'date' })}
+      INSERT INTO prices (card_id, condition, imported_market, low, date, file_id,
+        imported_on, source, import_id, market_month_ago)
+      SELECT given.*, (SELECT current_date), ${source}, ${importId}::int, ${marketMonthAgo(sql`given`)}
+      FROM ${given(newest, { ...SERIES, market: 'int', low: 'int', date: 'date', fileId: 'int' })}
       ${UNLESS_BETTER_KNOWN}
       RETURNING card_id, condition
     )
-    SELECT json_agg(card_id || condition) AS series FROM written`);
-  return new Set(onlyRow(written).series);
+    SELECT CASE WHEN count(*) < ${newest.length}
+      THEN to_json(ARRAY(SELECT card_id || condition FROM written)) END AS series
+    FROM written`);
+  const { series } = onlyRow(written);
+  if (!series) return [];
+  const current = new Set(series);
+  return newest.filter((row) => !current.has(seriesOf(row)));
 }
 
 /** For cards whose history changed under a current price that stayed. */
@@ -186,9 +188,10 @@ function mayHaveDropped(newest: CardPrice[], stored: Map<string, StoredCard[]>):
  */
 export async function writePrices(
   db: Database,
-  batch: PriceRow[],
+  files: FilePrices[],
   origin: PriceOrigin,
 ): Promise<number> {
+  const batch = files.flatMap(({ fileId, rows }) => rows.map((row) => ({ ...row, fileId })));
   if (batch.length === 0) return 0;
   const { source } = origin;
   const stored = await cardsOf(
@@ -201,11 +204,8 @@ export async function writePrices(
 
   // History does not know who wrote a day, so a seller replaces only the day that it made current.
   await writeHistory(db, rows, source === 'seller');
-  const current = await writeCurrent(db, newest, origin);
-  const { won = [], lost = [] } = Object.groupBy(newest, (row) =>
-    current.has(seriesOf(row)) ? 'won' : 'lost',
-  );
-  if (source === 'seller') await writeHistory(db, won);
+  const lost = await writeCurrent(db, newest, origin);
+  if (source === 'seller') await writeHistory(db, [...new Set(newest).difference(new Set(lost))]);
   await refreshTrends(
     db,
     lost.map(({ cardId }) => cardId),

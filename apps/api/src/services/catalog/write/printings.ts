@@ -3,8 +3,8 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
 import { printings } from '../../../db/schema';
-import { rowsAsJson } from '../json-rows';
-import { columnOf, given } from './batches';
+import { rowsAsJson, selectionOf } from '../json-rows';
+import { given } from './batches';
 import { addProvisionalCards } from './cards';
 
 export const SAMPLE_ID_PREFIX = 'sample-';
@@ -48,8 +48,9 @@ const COLUMNS = {
 export type Printing = Pick<typeof printings.$inferSelect, keyof typeof COLUMNS>;
 
 const FIELDS = Object.keys(COLUMNS) as (keyof Printing)[];
-const listOf = (each: (column: string, field: string) => string): SQL =>
-  sql.raw(FIELDS.map((field) => each(columnOf(field), field)).join(', '));
+const PRINTING = selectionOf(FIELDS);
+const listOf = (each: (column: string) => string): SQL =>
+  sql.raw(Object.values(PRINTING).map(each).join(', '));
 
 /** The language of a game's products in the feed, and of a catalog row that names none. */
 export const usualLanguage = (game: Game): string => (game === 'pokemon-japan' ? 'ja' : 'en');
@@ -90,8 +91,7 @@ export function blankPrinting(id: string, game: Game): Printing {
 }
 
 function readPrintings(db: Database, where: SQL): Promise<Printing[]> {
-  const columns = listOf((column, field) => `${column} AS "${field}"`);
-  return rowsAsJson(db, sql`SELECT ${columns} FROM printings WHERE ${where}`);
+  return rowsAsJson<Printing>(db, PRINTING, sql`printings WHERE ${where}`);
 }
 
 type PricedPrinting = Pick<Printing, 'id' | 'game' | 'language' | 'groupId' | 'tcgplayerId'>;
@@ -103,9 +103,8 @@ export async function printingsToPrice(
 ): Promise<Map<number | null, PricedPrinting>> {
   const rows = await rowsAsJson<PricedPrinting>(
     db,
-    sql`
-    SELECT id, game, language, group_id AS "groupId", tcgplayer_id AS "tcgplayerId"
-    FROM printings WHERE ${isAnyOf(printings.tcgplayerId, productIds)}`,
+    selectionOf(['id', 'game', 'language', 'groupId', 'tcgplayerId']),
+    sql`printings WHERE ${isAnyOf(printings.tcgplayerId, productIds)}`,
   );
   return new Map(rows.map((row) => [row.tcgplayerId, row]));
 }

@@ -1,11 +1,13 @@
-import { feedStep, lockGroups } from '../../catalog/write/batches';
+import { lockGroups } from '../../catalog/write/batches';
 import { withCardIds } from '../../catalog/write/cards';
 import type { PriceRow } from '../../catalog/write/prices';
 import { printingsToPrice, productPrintingId, usualLanguage } from '../../catalog/write/printings';
 import type { ImportRun } from '../import-run';
 import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
-import { priceDateOf, readBatches, Skip, type Format, type OpenFile, type Quote } from './format';
+import type { FileReport } from '../report';
+import { loadInSteps } from './feed-steps';
+import { priceDateOf, Skip, type Format, type OpenFile, type Quote } from './format';
 
 /** This many rows without one price are a failed export, not a market where nothing sells. */
 const SUSPICIOUS_GAPS = 10;
@@ -24,18 +26,22 @@ export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
 export const quoteOf = (productId: number, price: FeedPrice | null): Quote | null =>
   price && { ...price, printingId: productPrintingId(productId) };
 
-/** Returns a function that writes one file's prices, a batch at a time. */
+/** Returns a function that writes some files' prices, a step at a time. */
 export function feedPriceWriter(
-  file: OpenFile,
   run: ImportRun,
-): (prices: PriceRow[]) => Promise<void> {
-  let hasPrices = false;
+): (prices: (PriceRow & { file: OpenFile })[]) => Promise<void> {
+  const withPrices = new Set<OpenFile>();
   return async (prices) => {
-    hasPrices ||= prices.some(({ market, low }) => market !== null || low !== null);
-    if (hasPrices || prices.length < SUSPICIOUS_GAPS)
-      return run.writePrices(prices, 'feed', file.report);
-    run.report.distrustedGaps += prices.length;
-    await withCardIds(run.db, prices);
+    const trusted: [FileReport, PriceRow[]][] = [];
+    for (const [file, rows] of Map.groupBy(prices, (price) => price.file)) {
+      if (rows.some(({ market, low }) => market !== null || low !== null)) withPrices.add(file);
+      if (withPrices.has(file) || rows.length < SUSPICIOUS_GAPS) trusted.push([file.report, rows]);
+      else {
+        run.report.distrustedGaps += rows.length;
+        await withCardIds(run.db, rows);
+      }
+    }
+    await run.writePrices('feed', ...trusted);
   };
 }
 
@@ -48,29 +54,30 @@ export const feedPricesFormat: Format = {
   dateColumn: 'date',
   feed: true,
   preview: (row, file) => quoteOf(row.requiredId('productId'), readFeedPrice(row, file)),
-  async load(file, run) {
-    const read = (row: Row): { productId: number; price: FeedPrice } | Skip => {
-      const price = readFeedPrice(row, file);
-      return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
-    };
-    const write = feedPriceWriter(file, run);
-    for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
-      await feedStep(run.db, async () => {
-        const productIds = batch.map(({ productId }) => productId);
+  loadTogether(files, run) {
+    const writePrices = feedPriceWriter(run);
+    return loadInSteps<{ productId: number; price: FeedPrice }>(files, run, {
+      readerOf: (file) => (row) => {
+        const price = readFeedPrice(row, file);
+        return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
+      },
+      subjectsOf: ({ productId }) => [productId],
+      async write({ rows }) {
+        const productIds = rows.map(({ productId }) => productId);
         const printings = await printingsToPrice(run.db, productIds);
         await lockGroups(run.db, [...printings.values()]);
-        const prices = batch.flatMap(({ productId, price }) => {
+        const prices = rows.flatMap(({ productId, price, file }) => {
           const printing = printings.get(productId);
           if (printing && printing.language === usualLanguage(printing.game))
-            return { ...price, printingId: printing.id };
+            return { ...price, printingId: printing.id, file };
           if (!printing) file.report.awaitedIds.add(productPrintingId(productId));
           file.report.skipped.add(
             printing ? 'in another language' : 'sealed or not in the catalog',
           );
           return [];
         });
-        await write(prices);
-      });
-    }
+        await writePrices(prices);
+      },
+    });
   },
 };

@@ -2,7 +2,7 @@ import { basename } from 'node:path';
 import { GAME_NAMES } from '@tcscan/contracts/games';
 import { isAnyOf } from '../../../db/paging';
 import { productGroups } from '../../../db/schema';
-import { feedStep, lastOfEach, lockGroups } from '../../catalog/write/batches';
+import { lastOfEach, lockGroups } from '../../catalog/write/batches';
 import { markDroppedProducts, type ProductList } from '../../catalog/write/delisting';
 import { queueLinks, type PictureLink } from '../../catalog/write/pictures';
 import { pricedAmong } from '../../catalog/write/prices';
@@ -16,7 +16,8 @@ import { guessSetName, isSealed, parseProductName } from '../reading/product-nam
 import type { Row } from '../reading/row';
 import { gameOfCategory, nameOfLanguage } from '../reading/vocabulary';
 import { feedPriceWriter, quoteOf, readFeedPrice, type FeedPrice } from './feed-prices';
-import { OTHER_GAME, readBatches, Skip, type Format, type OpenFile, type Placed } from './format';
+import { loadInSteps, type Filed } from './feed-steps';
+import { OTHER_GAME, Skip, type Format, type OpenFile } from './format';
 
 const SEALED = new Skip('sealed goods');
 
@@ -76,33 +77,31 @@ function listingReader(file: OpenFile, sealed: SealedNames): (row: Row) => Listi
 
 /** The listings' sets. One that no groups file has named gets a guessed name for the meantime. */
 async function groupsOf(
-  listings: Listing[],
+  listings: Filed<Listing>[],
   sealed: SealedNames,
-  { path }: OpenFile,
   { db }: ImportRun,
 ): Promise<Map<number, ProductGroup>> {
-  const games = new Map(listings.map(({ groupId, game }) => [groupId, game]));
+  const unknown = new Map(listings.map((listing) => [listing.groupId, listing]));
   const stored = await db
     .select()
     .from(productGroups)
-    .where(isAnyOf(productGroups.id, [...games.keys()]));
-  for (const { id } of stored) games.delete(id);
-  const guessed = [...games].map(([id, game]) => ({
+    .where(isAnyOf(productGroups.id, [...unknown.keys()]));
+  for (const { id } of stored) unknown.delete(id);
+  const guessed = [...unknown].map(([id, { game, file }]) => ({
     id,
     game,
-    guessedName: guessSetName(sealed.get(id) ?? [], basename(path)) ?? `Set ${id}`,
+    guessedName: guessSetName(sealed.get(id) ?? [], basename(file.path)) ?? `Set ${id}`,
   }));
-  const added = games.size > 0 ? await db.insert(productGroups).values(guessed).returning() : [];
+  const added = unknown.size > 0 ? await db.insert(productGroups).values(guessed).returning() : [];
   return new Map([...stored, ...added].map((group) => [group.id, group]));
 }
 
 /** Leaves out, and reports, listings whose catalog row cannot be that product. */
 async function compatible(
-  listings: Placed<Listing>[],
+  listings: Filed<Listing>[],
   stored: Map<number | null, Printing>,
-  { report }: OpenFile,
   { db }: ImportRun,
-): Promise<Placed<Listing>[]> {
+): Promise<Filed<Listing>[]> {
   const foreign = [...stored.values()].filter(
     ({ game, language }) => language !== usualLanguage(game),
   );
@@ -110,14 +109,17 @@ async function compatible(
     db,
     foreign.map(({ id }) => id),
   );
-  return listings.filter(({ productId, game, place }) => {
+  return listings.filter(({ productId, game, place, file }) => {
     const row = stored.get(productId);
     if (!row || (row.game === game && !pricedForeign.has(row.id))) return true;
     const conflict =
       row.game === game
         ? `which has ${nameOfLanguage(row.language)} prices`
         : `a ${GAME_NAMES[row.game]} card`;
-    report.reject(place, `the catalog gives product ${productId} to "${row.id}", ${conflict}.`);
+    file.report.reject(
+      place,
+      `the catalog gives product ${productId} to "${row.id}", ${conflict}.`,
+    );
     return false;
   });
 }
@@ -126,6 +128,24 @@ async function compatible(
 function hasChanged(before: Printing | undefined, after: Printing): boolean {
   const fields = ['productModifiedAt', 'productKey', 'numberKey'] as const;
   return !!before?.productKey && fields.some((field) => before[field] !== after[field]);
+}
+
+/** What each file has listed so far, by group. */
+type Lists = Map<OpenFile, Map<number, ProductList>>;
+
+function addToList(lists: Lists, listing: Filed<Listing>, before: Printing | undefined): void {
+  const { file, groupId, productId, modifiedAt } = listing;
+  const list = lists.get(file)?.get(groupId) ?? {
+    groupId,
+    date: file.report.date,
+    modifiedAt,
+    productIds: new Set(),
+    newIds: new Set(),
+  };
+  lists.get(file)?.set(groupId, list);
+  list.productIds.add(productId);
+  if (modifiedAt && modifiedAt > (list.modifiedAt ?? '')) list.modifiedAt = modifiedAt;
+  if (!before?.productKey) list.newIds.add(productId);
 }
 
 export const feedProductsFormat: Format = {
@@ -147,41 +167,28 @@ export const feedProductsFormat: Format = {
       return SEALED;
     return quoteOf(row.requiredId('productId'), readFeedPrice(row, file));
   },
-  async load(file, run) {
+  loadTogether(files, run) {
     const { db } = run;
     const sealed: SealedNames = new Map();
-    const lists = new Map<number, ProductList>();
-    const writeFeedPrices = feedPriceWriter(file, run);
-    const read = listingReader(file, sealed);
+    const lists: Lists = new Map(files.map((file) => [file, new Map()]));
+    const listsOf = (file: OpenFile): ProductList[] => [...(lists.get(file)?.values() ?? [])];
+    const writeFeedPrices = feedPriceWriter(run);
 
-    for await (const batch of readBatches(file, read, ({ productId }) => productId)) {
-      await feedStep(db, async () => {
-        await lockGroups(db, batch);
-        const stored = await printingsOfProducts(db, batch, file.report);
-        const listings = await compatible(batch, stored, file, run);
-        const groups = await groupsOf(listings, sealed, file, run);
+    return loadInSteps<Listing>(files, run, {
+      readerOf: (file) => listingReader(file, sealed),
+      subjectsOf: ({ productId, groupId }) => [productId, -groupId],
+      async write({ rows, ended }) {
+        await lockGroups(db, [...rows, ...ended.flatMap(listsOf)]);
+        const stored = await printingsOfProducts(db, rows);
+        const listings = await compatible(rows, stored, run);
+        const groups = await groupsOf(listings, sealed, run);
 
         const changes = lastOfEach(listings, ({ productId }) => productId).map((listing) => {
           const before = stored.get(listing.productId);
           const group = groups.get(listing.groupId) as ProductGroup;
+          addToList(lists, listing, before);
           return { listing, before, after: withProduct(before, listing, group) };
         });
-        for (const {
-          listing: { groupId, productId, modifiedAt },
-          before,
-        } of changes) {
-          const list = lists.get(groupId) ?? {
-            groupId,
-            date: file.report.date,
-            modifiedAt,
-            productIds: new Set(),
-            newIds: new Set(),
-          };
-          lists.set(groupId, list);
-          list.productIds.add(productId);
-          if (modifiedAt && modifiedAt > (list.modifiedAt ?? '')) list.modifiedAt = modifiedAt;
-          if (!before?.productKey) list.newIds.add(productId);
-        }
         const saved = await savePrintings(db, changes);
         run.countPrintings(saved);
         for (const { before, after } of saved)
@@ -195,20 +202,16 @@ export const feedProductsFormat: Format = {
 
         const idOf = new Map(changes.map(({ listing, after }) => [listing.productId, after.id]));
         await writeFeedPrices(
-          listings.flatMap(({ productId, price }) =>
-            price ? { ...price, printingId: idOf.get(productId) as string } : [],
+          listings.flatMap(({ productId, price, file }) =>
+            price ? { ...price, printingId: idOf.get(productId) as string, file } : [],
           ),
         );
+        // What a damaged file lacks may well be listed still.
+        const whole = ended.filter(({ report }) => !report.failed && report.rejected === 0);
+        for (const list of whole.flatMap(listsOf)) await markDroppedProducts(db, list);
         // Last, since a step that waits here for another must hold nothing that the other needs.
         await run.needsLinking(saved.map(({ after }) => after));
-      });
-    }
-    // What a damaged file lacks may well be listed still.
-    if (file.report.failed || file.report.rejected > 0) return;
-    for (const list of lists.values())
-      await feedStep(db, async () => {
-        await lockGroups(db, [list]);
-        await markDroppedProducts(db, list);
-      });
+      },
+    });
   },
 };

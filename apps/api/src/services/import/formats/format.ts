@@ -16,7 +16,7 @@ export interface OpenFile {
 export type Quote = Omit<PriceRow, 'printingId'> &
   ({ printingId: string } | { product: ProductDescription & { language: string } });
 
-export interface Format {
+interface FormatFacts {
   name: string;
   /** A file with all of these columns is of this format. A list means any one of its names. */
   columns: (string | string[])[];
@@ -27,10 +27,16 @@ export interface Format {
   feed?: true;
   /** It says which cards and sets exist, so it goes before the files that price them. */
   describesCards?: true;
-  /** Reads a row as `load` would, for the sync to judge a file before any of it goes in. */
+  /** Reads a row as loading it would, for the sync to judge a file before any of it goes in. */
   preview?(row: Row, file: OpenFile): Quote | Skip | null;
-  load(file: OpenFile, run: ImportRun): Promise<void>;
 }
+
+export type Format = FormatFacts &
+  (
+    | { load(file: OpenFile, run: ImportRun): Promise<void> }
+    /** For a format that comes as thousands of small files. */
+    | { loadTogether(files: OpenFile[], run: ImportRun): Promise<void> }
+  );
 
 /** What `read` returns for a row that is fine but not for us. */
 export class Skip {

@@ -40,7 +40,7 @@ export const ownPricesFormat: Format = {
         const { named = [], unnamed = [] } = Object.groupBy(known, ({ variant }) =>
           variant ? 'named' : 'unnamed',
         );
-        await run.writePrices(named, 'own', file.report);
+        await run.writePrices('own', [file.report, named]);
         if (unnamed.length === 0) return;
 
         const cards = await cardsOf(
@@ -57,7 +57,7 @@ export const ownPricesFormat: Format = {
           );
           return [];
         });
-        await run.writePrices(ofOnlyVariant, 'own', file.report);
+        await run.writePrices('own', [file.report, ofOnlyVariant]);
       });
     }
   },

@@ -91,7 +91,7 @@ export const sellerExportFormat: Format = {
         const prices = matched.filter((row) => findVariant(cards.get(row.printingId), row.variant));
         report.skipped.add('in a finish that the catalog lacks', matched.length - prices.length);
         report.awaitsCards ||= prices.length < batch.length;
-        await run.writePrices(prices, 'seller', report);
+        await run.writePrices('seller', [report, prices]);
       });
     }
   },

@@ -9,8 +9,7 @@ import {
   type Printing,
 } from '../../catalog/write/printings';
 import type { Product } from '../../catalog/write/products';
-import type { Placed } from '../formats/format';
-import type { FileReport } from '../report';
+import type { Filed } from '../formats/feed-steps';
 import { describe, mayBeProduct, plainNameKeyOf } from './same-card';
 
 function isWrongClaim(row: Printing, product: Product): boolean {
@@ -48,12 +47,11 @@ async function handToNeighbour(db: Database, wrong: Printing, product: Product):
  */
 export async function printingsOfProducts(
   db: Database,
-  products: Placed<Product>[],
-  report: FileReport,
+  products: Filed<Product>[],
 ): Promise<Map<number | null, Printing>> {
   const productIds = products.map(({ productId }) => productId);
   const stored = await printingsBy(db, 'tcgplayerId', productIds);
-  const wrong = new Map<Printing, Placed<Product>>();
+  const wrong = new Map<Printing, Filed<Product>>();
   for (const product of products) {
     const row = stored.get(product.productId);
     if (row && isWrongClaim(row, product)) wrong.set(row, product);
@@ -61,7 +59,7 @@ export async function printingsOfProducts(
   if (wrong.size === 0) return stored;
 
   for (const [row, product] of wrong) {
-    report.warn(
+    product.file.report.warn(
       product.place,
       `the catalog gives product ${product.productId} to "${row.id}" (${describe(row)}), but it is "${describe(product)}", so it does not price that row.`,
     );

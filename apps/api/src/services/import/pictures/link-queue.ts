@@ -1,9 +1,11 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { giveWay } from '../../catalog/write/batches';
+import { Tally } from '../report';
 
 const ASK_AGAIN_AFTER_DAYS = 7;
 const LINKS_PER_READ = 2000;
+const LINKS_PER_COUNT = 20_000;
 
 /** A card of a set that is just out is scanned about as often as an old one of 30 times its price. */
 const NEW_SET_WEIGHT = 30;
@@ -26,10 +28,19 @@ function worthOf({ cents, daysOut, askedBefore }: QueuedLink): number {
 const isDue = sql`(missing_on > current_date - ${ASK_AGAIN_AFTER_DAYS}::int) IS NOT TRUE`;
 
 /** How many links wait at each host. */
-export function queuedHosts(db: Database): Promise<{ host: string; links: number }[]> {
-  return db.rows(
-    sql`SELECT host, count(*)::int AS links FROM picture_links WHERE ${isDue} GROUP BY host`,
-  );
+export async function queuedHosts(db: Database): Promise<{ host: string; links: number }[]> {
+  const hosts = new Tally();
+  for (let after = 0; ; await giveWay()) {
+    const part = await db.rows<{ host: string; links: number; last: number }>(sql`
+      SELECT host, count(*) FILTER (WHERE ${isDue})::int AS links, max(id) AS last FROM (
+        SELECT id, host, missing_on FROM picture_links WHERE id > ${after} ORDER BY id LIMIT ${LINKS_PER_COUNT}
+      ) part GROUP BY host`);
+    if (part.length === 0) return [...hosts].map(([host, links]) => ({ host, links }));
+    for (const { host, links, last } of part) {
+      hosts.add(host, links);
+      after = Math.max(after, last);
+    }
+  }
 }
 
 /** The ids of a host's links that are due, the newest and dearest cards' first. */

@@ -1,0 +1,61 @@
+import { feedStep } from '../../catalog/write/batches';
+import type { ImportRun } from '../import-run';
+import type { Row } from '../reading/row';
+import { readBatches, type OpenFile, type Placed, type Skip } from './format';
+
+export type Filed<Value> = Placed<Value> & { file: OpenFile };
+
+interface Step<Value> {
+  rows: Filed<Value>[];
+  /** The files that have no rows after these. */
+  ended: OpenFile[];
+}
+
+interface FeedLoader<Value> {
+  readerOf(file: OpenFile): (row: Row) => Value | Skip;
+  /** What a row writes to. Files that have one of these in common go in one after the other. */
+  subjectsOf(value: Value): (string | number)[];
+  write(step: Step<Value>): Promise<void>;
+}
+
+/**
+ * Writes files of the feed, several in a step: its sets are small, and a step's statements take as
+ * long to plan as a set takes to write.
+ */
+export async function loadInSteps<Value extends { productId: number }>(
+  files: OpenFile[],
+  run: ImportRun,
+  { readerOf, subjectsOf, write }: FeedLoader<Value>,
+): Promise<void> {
+  let step: Step<Value> = { rows: [], ended: [] };
+  const writers = new Map<string | number, OpenFile>();
+  const flush = async (): Promise<void> => {
+    const due = step;
+    if (due.rows.length === 0) return;
+    step = { rows: [], ended: [] };
+    writers.clear();
+    await feedStep(run.db, async () => {
+      const started = performance.now();
+      await write(due);
+      run.noteStep(due.rows.length, performance.now() - started);
+    });
+  };
+
+  try {
+    for (const file of files) {
+      for await (const batch of readBatches(file, readerOf(file), ({ productId }) => productId)) {
+        const subjects = new Set(batch.flatMap(subjectsOf));
+        const fits =
+          step.rows.length + batch.length <= run.rowsPerStep &&
+          subjects.values().every((subject) => (writers.get(subject) ?? file) === file);
+        if (!fits) await flush();
+        for (const subject of subjects) writers.set(subject, file);
+        for (const value of batch) step.rows.push(Object.assign(value, { file }));
+      }
+      step.ended.push(file);
+    }
+  } finally {
+    // The whole batches that were read before an interruption go in too.
+    await flush();
+  }
+}
