@@ -9,7 +9,6 @@ import recorded from '../apps/api/test/device/release-storage.json' with { type:
 import { expect, freshEmail, mailTo, tcscan, test } from './support';
 import { button, cardIdOf, rowOf, storedOn } from './support/collection';
 import { openDetails, priceOn, setCondition, tallyOn } from './support/scan';
-import { keepClickTimes } from './support/taps';
 
 const { tenDollar, nmOnly } = FIXTURES;
 const API = '**/api/v1/**';
@@ -28,7 +27,6 @@ const loseReplies = (page, url) =>
 
 async function doubleTap(page, target) {
   await page.waitForTimeout(500);
-  await keepClickTimes(page);
   await target.click({ trial: true });
   const { x, y, width, height } = await target.boundingBox();
   await page.mouse.click(x + width / 2, y + height / 2, { clickCount: 2 });

@@ -53,6 +53,7 @@ export interface FakeCamera {
 
 export async function installCamera(page: Page): Promise<FakeCamera> {
   let current: Uint8Array | undefined;
+  let pressedAt = 0;
   await page.exposeFunction('cameraPicture', async () =>
     Buffer.from(current ?? (await photoOf(null))).toString('base64'),
   );
@@ -67,7 +68,10 @@ export async function installCamera(page: Page): Promise<FakeCamera> {
       const shutter = page.getByRole('button', { name: 'Scan card', exact: true }).last();
       await shutter.click({ trial: true });
       await camera.show(printing, effects);
+      // Two presses any closer are a double tap.
+      await page.waitForTimeout(Math.max(0, pressedAt + 500 - Date.now()));
       await shutter.click();
+      pressedAt = Date.now();
     },
     isOn: () => page.evaluate(() => Boolean(window.cameraStream?.active)),
   };

@@ -4,7 +4,6 @@ import { installCamera, type FakeCamera } from './camera';
 import { mailTo } from './mail';
 import { createAccount, type Account, type Server } from './server';
 import { enterAccount } from './session';
-import { spaceClicks } from './taps';
 
 export { photoOf } from './camera';
 export { freshEmail, tcscan } from './server';
@@ -37,7 +36,6 @@ export const test = base.extend<Fixtures>({
   page: async ({ page }, use) => {
     const crashes: string[] = [];
     page.on('pageerror', (error) => crashes.push(error.stack ?? error.message));
-    await spaceClicks(page);
     await use(page);
     expect(crashes).toEqual([]);
   },

@@ -69,7 +69,11 @@ export function TradeScreen(): ReactElement {
     <Screen
       title="Trade check"
       back="/more"
-      actions={keys.length > 0 && <Button compact label="Clear" variant="ghost" onPress={clear} />}
+      actions={
+        keys.length > 0 && (
+          <Button compact guardsSpot label="Clear" variant="ghost" onPress={clear} />
+        )
+      }
       footer={<Difference {...totals} />}
     >
       <View className="flex-row items-start gap-2">
