@@ -5,6 +5,8 @@ export interface TextPlace extends Box {
   capHeight: number;
   /** How many lines there are worth reading. */
   lines: number;
+  /** Widens condensed type, or narrows wide type. */
+  stretch?: number;
   /** Release dates of the printings that use the place. */
   from?: string;
   until?: string;
@@ -92,7 +94,7 @@ const LAYOUTS: Record<string, Layout> = {
     1,
   ),
   'one-piece': plain([BOTTOM_CORNER], [BOTTOM_NAME], 0.15),
-  lorcana: { ...plain([BOTTOM_LEFT], [MIDDLE_NAME]), subtitleHeight: 0.018 },
+  lorcana: { ...plain([BOTTOM_LEFT], [MIDDLE_NAME]), subtitleHeight: 0.016 },
   'star-wars-unlimited': { ...plain([BOTTOM_RIGHT], [CENTRED_NAME]), subtitleHeight: 0.015 },
   'flesh-and-blood': plain(
     [place([0.25, 0.62], [0.945, 0.985], 0.012), BOTTOM_LEFT],
@@ -105,19 +107,22 @@ const LAYOUTS: Record<string, Layout> = {
     [BOTTOM_NAME],
     0.15,
   ),
-  'dragon-ball-masters': plain([BOTTOM_CORNER], [CENTRED_NAME]),
+  'dragon-ball-masters': plain(
+    [BOTTOM_CORNER],
+    [{ ...CENTRED_NAME, top: 0.015, capHeight: 0.036 }],
+  ),
   digimon: plain(
-    [place([0.72, 0.96], [0.78, 0.92], 0.013, { lines: 2 }), BOTTOM_CORNER],
+    [place([0.72, 0.96], [0.745, 0.92], 0.017, { lines: 2, stretch: 1.2 }), BOTTOM_CORNER],
     [BOTTOM_NAME, CENTRED_NAME],
     0.15,
   ),
   universus: plain([BOTTOM_LEFT, BOTTOM_RIGHT], [TOP_NAME]),
-  'union-arena': plain([BOTTOM_LEFT], [CENTRED_NAME], 0.15),
+  'union-arena': plain([{ ...BOTTOM_LEFT, capHeight: 0.011 }], [CENTRED_NAME], 0.15),
   sorcery: plain([BOTTOM_LEFT], [CENTRED_NAME], 0.9),
-  hololive: plain([BOTTOM_CORNER], [CENTRED_NAME], 0.15),
+  hololive: plain([{ ...BOTTOM_CORNER, capHeight: 0.009, stretch: 0.85 }], [CENTRED_NAME], 0.15),
   gundam: plain(
-    [place([0.68, 0.96], [0.012, 0.06], 0.014)],
-    [place([0.15, 0.9], [0.56, 0.7], 0.03, { lines: 2 })],
+    [place([0.68, 0.96], [0.012, 0.06], 0.018, { stretch: 1.35 })],
+    [place([0.15, 0.9], [0.56, 0.7], 0.026, { lines: 2, stretch: 0.8 })],
   ),
   'grand-archive': plain([BOTTOM_LEFT], [CENTRED_NAME], 0.9),
 };

@@ -24,7 +24,7 @@ function linesAt(image: RgbImage, pose: Pose, upright: TextPlace): TextLine[] {
   const place = width > 1.2 * height ? onItsSide(upright) : upright;
   return findLines(image, pose, place, place.capHeight)
     .slice(0, place.lines)
-    .map((box) => readLine(image, pose, box));
+    .map((box) => readLine(image, pose, box, place.stretch));
 }
 
 /** Another look at a line, with `margin` of its height added above and below. */
