@@ -1,5 +1,4 @@
 import { blankPlane, type Plane, type Pyramid } from './layers';
-import { clamp } from './linear';
 import type { Pose } from './pose';
 import { sampleCard } from './sampling';
 
@@ -17,8 +16,11 @@ function separable(plane: Plane, radius: number, pass: Pass): Plane {
     const turned = blankPlane(height, width, 1);
     const padded = new Float32Array(width + 2 * radius);
     for (let y = 0; y < height; y++) {
-      for (let x = 0; x < padded.length; x++)
-        padded[x] = data[y * width + clamp(x - radius, 0, width - 1)];
+      for (let x = 0; x < width; x++) padded[radius + x] = data[y * width + x];
+      for (let x = 0; x < radius; x++) {
+        padded[x] = padded[radius];
+        padded[radius + width + x] = padded[radius + width - 1];
+      }
       pass(padded, radius, turned.data, y, height);
     }
     return turned;

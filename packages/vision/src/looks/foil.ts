@@ -1,13 +1,28 @@
 import { blur, dilate, erode, sampled } from '../image/filters';
 import type { Layers, Plane } from '../image/layers';
 import { dot, factorise, solveLower, solveUpper } from '../image/linear';
-import type { Pose } from '../image/pose';
-import { type Thumbnail, WHOLE_THUMBNAIL } from '../index/thumbnail';
+import { boxPose, compose, type Pose } from '../image/pose';
+import {
+  type Thumbnail,
+  THUMBNAIL_HEIGHT,
+  THUMBNAIL_WIDTH,
+  WHOLE_THUMBNAIL,
+} from '../index/thumbnail';
 import { inView } from '../match/align';
 import type { Box } from '../reading/rectify';
 
 const ARTWORK: Box = { left: 0.1, top: 0.15, right: 0.9, bottom: 0.48 };
 const BODY: Box = { left: 0.12, top: 0.55, right: 0.88, bottom: 0.85 };
+
+/** The body with room for the filters, in rows of the thumbnail. */
+const BAND = { top: 44, rows: 36 };
+const inBand = (v: number): number => (v * THUMBNAIL_HEIGHT - BAND.top) / BAND.rows;
+const BODY_IN_BAND: Box = { ...BODY, top: inBand(BODY.top), bottom: inBand(BODY.bottom) };
+
+function bandOf({ luma }: Layers, card: Pose, zoom: number): Plane {
+  const band = boxPose(0, BAND.top / THUMBNAIL_HEIGHT, 1, BAND.rows / THUMBNAIL_HEIGHT);
+  return sampled(luma, compose(card, band), zoom * THUMBNAIL_WIDTH, zoom * BAND.rows);
+}
 
 /** A ratio of these is the same in bright and dim light, and noise in the blacks stays small. */
 const logLevel = (level: number): number => Math.log(level + 16);
@@ -29,7 +44,7 @@ function unevenness(plane: Plane, lag: number): number {
   const bend = (at: number): number =>
     Math.abs(2 * logLevel(data[at]) - logLevel(data[at - lag]) - logLevel(data[at + lag]));
   return median(
-    cellsIn(plane, BODY)
+    cellsIn(plane, BODY_IN_BAND)
       .filter((at) => at % 3 === 0)
       .map(bend),
   );
@@ -48,13 +63,13 @@ export function bodyTexture(
   pose: Pose,
   thumbnail: Thumbnail,
 ): { seen: number; expected: number } {
+  const reference = bandOf(thumbnail, WHOLE_THUMBNAIL, 1);
   const [dark, light] = [withoutDarkText, withoutLightText].map((erase) => ({
     erase,
-    expected: unevenness(erase(thumbnail.luma[0], 1), 3),
+    expected: unevenness(erase(reference, 1), 3),
   }));
   const { erase, expected } = light.expected < 0.8 * dark.expected ? light : dark;
-  const card = sampled(photo.luma, pose, 2 * thumbnail.width, 2 * thumbnail.height);
-  return { seen: unevenness(blur(erase(card, 2), 1), 5), expected };
+  return { seen: unevenness(blur(erase(bandOf(photo, pose, 2), 2), 1), 5), expected };
 }
 
 /** What is left of `values` after the least-squares fit to the rows of `causes`. */
