@@ -1,7 +1,7 @@
 import germanSpecies from 'pokemon/data/de.json';
 import englishSpecies from 'pokemon/data/en.json';
 import frenchSpecies from 'pokemon/data/fr.json';
-import { clamp } from '../image/linear';
+import { clamp, ramp } from '../image/linear';
 import type { TextLine } from '../reading/line';
 import { PHRASES } from './phrases';
 import { Spelling } from './spelling';
@@ -21,6 +21,8 @@ const MISREAD = 0.3;
 /** These share many more words than our few phrases show. */
 const SIBLINGS: Record<string, string> = { es: 'pt', pt: 'es' };
 const SHARED_WORDS = 0.15;
+/** By a word's sureness. The reader's guesses at faint letters make likelier words than chance does. */
+const TRUSTED = { from: 0.3, fully: 0.85 };
 
 export function clueOfWord(word: Word): Clue {
   const chances = new Map(
@@ -31,10 +33,11 @@ export function clueOfWord(word: Word): Clue {
   const noise = RANDOM_LETTERS.chanceOf(word);
   const stray = BORROWED * anyLanguage + MISREAD * noise;
   const otherScript = Math.min(noise, Math.max(...chances.values())) + stray;
+  const trust = ramp(word.sureness, TRUSTED.from, TRUSTED.fully);
   return Object.fromEntries(
     [...chances].map(([language, chance]) => {
       const shared = SHARED_WORDS * (chances.get(SIBLINGS[language]) ?? 0);
-      return [language, Math.log((chance + shared + stray) / otherScript)];
+      return [language, trust * Math.log((chance + shared + stray) / otherScript)];
     }),
   );
 }

@@ -22,6 +22,8 @@ export interface Word {
   /** Its likeliest reading. */
   text: string;
   frames: Frame[];
+  /** The mean chance of that reading's letters. */
+  sureness: number;
 }
 
 function frameAt(chances: Float32Array, start: number): Frame {
@@ -42,8 +44,10 @@ export function wordsOf(line: TextLine): Word[] {
   // One glyph is one UTF-16 unit, so a place in the text is a place among the glyphs.
   return [...line.text.matchAll(WORD)].flatMap(({ 0: text, index }) => {
     const end = index + text.length;
-    const sureness = line.glyphs.slice(index, end).reduce((sum, { chance }) => sum + chance, 0);
-    if (sureness < LEGIBLE * text.length) return [];
+    const sureness = line.glyphs
+      .slice(index, end)
+      .reduce((sum, { chance }) => sum + chance / text.length, 0);
+    if (sureness < LEGIBLE) return [];
     const last = end < line.glyphs.length ? frameOf(end) : line.frames;
     const frames: Frame[] = [];
     for (let at = index > 0 ? frameOf(index - 1) + 1 : 0; at < last; at++) {
@@ -51,6 +55,8 @@ export function wordsOf(line: TextLine): Word[] {
       // A run of empty frames says no more than one.
       if (frame.chars.length > 0 || frames.at(-1)?.chars.length) frames.push(frame);
     }
-    return [{ text, frames: [...frames, { blank: 0, chars: [{ char: SPACE, chance: 1 }] }] }];
+    return [
+      { text, sureness, frames: [...frames, { blank: 0, chars: [{ char: SPACE, chance: 1 }] }] },
+    ];
   });
 }
