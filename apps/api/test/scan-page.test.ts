@@ -8,6 +8,7 @@ import { photographPage, photographSlab, SAMPLE_PAGE, SAMPLE_SLABS } from '@tcsc
 import { eq } from 'drizzle-orm';
 import { describePage, describeScan } from '../src/cli/commands/describe-scan';
 import { media } from '../src/db/schema';
+import { mediaFolderOf } from '../src/services/media/retention';
 import { asFile } from './support/photos';
 import { photoOf } from './support/samples';
 import { refusalOf, useTestServer } from './support/server';
@@ -72,13 +73,15 @@ test('a card that is not recognized keeps its place', async () => {
   expect(centreOf(cards[1]).x).toBeGreaterThan(0.5);
 });
 
-test('one card is a page of one, an empty table of none, and 35 cards are refused', async () => {
+test('one card is a page of one, an empty table of none, and 35 cards are refused and not kept', async () => {
   const user = await server.newUser();
   const one = await scanAll(user, photoOf(FIXTURES.tenDollar));
   expect(idsOf(one.cards)).toEqual([FIXTURES.tenDollar.id]);
   expect((await scanAll(user, photoOf(null))).cards).toEqual([]);
   const crowd = photographPage(Array(35).fill(FIXTURES.tenDollar), { columns: 7, width: 1200 });
   expect((await refusalOf(scanAll(user, crowd))).message).toContain('more than 24');
+  const files = await Array.fromAsync(server.services.platform.files.list(mediaFolderOf(user.id)));
+  expect(files.flat()).toHaveLength(2);
 });
 
 test('a single scan says when its photo is a page', async () => {

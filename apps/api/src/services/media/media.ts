@@ -41,7 +41,7 @@ export class Media {
     for (const path of paths) await this.platform.files.remove(path);
   }
 
-  clean(bytes: Uint8Array, maxSide: number): Promise<Uint8Array> {
+  private clean(bytes: Uint8Array, maxSide: number): Promise<Uint8Array> {
     return this.decoding.run(() => cleanPhoto(bytes, maxSide)).catch(refuseUnreadable);
   }
 
@@ -54,6 +54,20 @@ export class Media {
     const stored = { userId, key: `${crypto.randomUUID()}.jpg`, kind, bytes: cleanedPhoto.length };
     await this.platform.files.put(pathOf(stored), cleanedPhoto);
     return stored;
+  }
+
+  /** Stores a scan's photo while `looking` is under way, and keeps nothing if that fails. */
+  async storeDuring<Result>(
+    looking: Promise<Result>,
+    userId: string,
+    bytes: Uint8Array,
+    maxSide: number,
+  ): Promise<[Result, StoredPhoto]> {
+    const storing = this.clean(bytes, maxSide).then((cleaned) => this.store(userId, cleaned));
+    const [looked, stored] = await Promise.allSettled([looking, storing]);
+    if (looked.status === 'rejected' && stored.status === 'fulfilled')
+      await this.removeFiles([pathOf(stored.value)]);
+    return Promise.all([looking, storing]);
   }
 
   async storeUpload(userId: string, photo: Blob, ownerId = userId): Promise<StoredPhoto> {

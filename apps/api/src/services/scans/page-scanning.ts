@@ -60,11 +60,14 @@ export class PageScanning {
     const bytes = await photoBytes(photo);
     // A refusal comes before the photo is decoded for keeping.
     this.scanner.requireRoom();
-    const [answers, cleaned] = await Promise.all([
-      this.identify(bytes, hints),
-      this.media.clean(bytes, KEPT_PHOTO_MAX_SIDE),
-    ]);
-    return { answers, photo: await this.media.store(userId, cleaned) };
+    const identifying = this.identify(bytes, hints);
+    const [answers, stored] = await this.media.storeDuring(
+      identifying,
+      userId,
+      bytes,
+      KEPT_PHOTO_MAX_SIDE,
+    );
+    return { answers, photo: stored };
   }
 
   async record({ answers, photo }: IdentifiedPage, pageId = newId()): Promise<PageReply> {

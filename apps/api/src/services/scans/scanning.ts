@@ -52,11 +52,13 @@ export class Scanning {
     const bytes = await photoBytes(photo);
     const identifying = this.identify(bytes, hints);
     if (handsFree && !showsNewCard(await identifying, inView)) return { answer: await identifying };
-    const [answer, cleaned] = await Promise.all([
+    const [answer, stored] = await this.media.storeDuring(
       identifying,
-      this.media.clean(bytes, KEPT_PHOTO_MAX_SIDE),
-    ]);
-    return { answer, photo: await this.media.store(userId, cleaned) };
+      userId,
+      bytes,
+      KEPT_PHOTO_MAX_SIDE,
+    );
+    return { answer, photo: stored };
   }
 
   async record(
