@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { groupSetKey } from '../keys';
+import { given } from './batches';
 
 /** An undated file is taken to be this old when it was imported, to compare it with dated ones. */
 const UNDATED_AGE_DAYS = 7;
@@ -51,30 +52,15 @@ export interface ProductList {
  * someone's excerpt, and tells only of products whose number it gives to another. An undated
  * list tells nothing of a product that changed after all of its own: the list may be older than that.
  */
-export async function markDroppedProducts(db: Database, list: ProductList): Promise<void> {
-  const day = sql`coalesce(${list.date}::date, current_date - ${UNDATED_AGE_DAYS}::int)`;
-  const ofSet = sql`set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL`;
-  const listed = sql`tcgplayer_id = ANY(${sql.param([...list.productIds])})`;
-  const [group] = await db.rows<{ game: string; differs: boolean }>(sql`
-    UPDATE product_groups SET listed_on = ${day}
-    WHERE id = ${list.groupId} AND (listed_on > ${day}) IS NOT TRUE
-    RETURNING game, EXISTS (
-      SELECT FROM printings WHERE game = product_groups.game AND ${ofSet} AND (${listed}) = delisted
-    ) AS differs`);
-  if (!group) {
-    await db.rows(sql`
-      UPDATE printings SET delisted = true WHERE tcgplayer_id = ANY(${sql.param([...list.newIds])})`);
-    return;
-  }
-  if (!group.differs) return;
+async function judgeProducts(db: Database, list: ProductList, game: string): Promise<void> {
   await db.rows(sql`
     WITH known AS (
       SELECT id, number_key, namesake_key, delisted,
-        ${listed} AS listed,
+        tcgplayer_id = ANY(${sql.param([...list.productIds])}) AS listed,
         tcgplayer_id = ANY(${sql.param([...list.newIds])}) AS added,
         ${list.date === null} AND (product_modified_at > ${list.modifiedAt}) IS TRUE AS younger
       FROM printings
-      WHERE game = ${group.game} AND ${ofSet}
+      WHERE game = ${game} AND set_key = ${groupSetKey(list.groupId)} AND group_id IS NOT NULL
     ), judged AS (
       SELECT id, delisted AS was, NOT listed AND (delisted OR NOT younger AND (
         2 * count(*) FILTER (WHERE listed AND NOT added) OVER () >= count(*) FILTER (WHERE NOT delisted AND NOT added) OVER ()
@@ -82,4 +68,26 @@ export async function markDroppedProducts(db: Database, list: ProductList): Prom
       FROM known
     )
     UPDATE printings SET delisted = now FROM judged WHERE printings.id = judged.id AND was <> now`);
+}
+
+/** Takes each list for the word on its set, unless a newer one is in. No two may be of one set. */
+export async function markDroppedProducts(db: Database, lists: ProductList[]): Promise<void> {
+  if (lists.length === 0) return;
+  const sets = lists.map((list) => ({ ...list, setKey: groupSetKey(list.groupId) }));
+  const day = sql`coalesce(given.date, current_date - ${UNDATED_AGE_DAYS}::int)`;
+  const current = await db.rows<{ id: number; game: string; listed: number[] }>(sql`
+    UPDATE product_groups SET listed_on = ${day}
+    FROM ${given(sets, { groupId: 'int', setKey: 'text', date: 'date' })}
+    WHERE id = given.group_id AND (listed_on > ${day}) IS NOT TRUE
+    RETURNING id, game, to_json(ARRAY(
+      SELECT tcgplayer_id FROM printings WHERE game = product_groups.game
+        AND set_key = given.set_key AND group_id IS NOT NULL AND NOT delisted)) AS listed`);
+  for (const list of lists) {
+    const group = current.find(({ id }) => id === list.groupId);
+    if (!group)
+      await db.rows(sql`
+        UPDATE printings SET delisted = true WHERE tcgplayer_id = ANY(${sql.param([...list.newIds])})`);
+    else if (list.productIds.symmetricDifference(new Set(group.listed)).size > 0)
+      await judgeProducts(db, list, group.game);
+  }
 }

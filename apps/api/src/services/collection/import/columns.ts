@@ -1,4 +1,4 @@
-import { possibleHeaders, type CsvLayout } from '../../import/reading/csv';
+import { possibleHeaders, type CsvLayout } from '../../import/reading/csv-records';
 import { columnKeyOf } from '../../import/reading/row';
 
 /** What apps call the columns that mean each field, the surest name first. */

@@ -208,7 +208,7 @@ export const feedProductsFormat: Format = {
         );
         // What a damaged file lacks may well be listed still.
         const whole = ended.filter(({ report }) => !report.failed && report.rejected === 0);
-        for (const list of whole.flatMap(listsOf)) await markDroppedProducts(db, list);
+        await markDroppedProducts(db, whole.flatMap(listsOf));
         // Last, since a step that waits here for another must hold nothing that the other needs.
         await run.needsLinking(saved.map(({ after }) => after));
       },

@@ -43,16 +43,20 @@ export async function loadInSteps<Value extends { productId: number }>(
 
   try {
     for (const file of files) {
+      let firstStep: Step<Value> | undefined;
       for await (const batch of readBatches(file, readerOf(file), ({ productId }) => productId)) {
         const subjects = new Set(batch.flatMap(subjectsOf));
         const fits =
           step.rows.length + batch.length <= run.rowsPerStep &&
           subjects.values().every((subject) => (writers.get(subject) ?? file) === file);
         if (!fits) await flush();
+        firstStep ??= step;
         for (const subject of subjects) writers.set(subject, file);
         for (const value of batch) step.rows.push(Object.assign(value, { file }));
       }
       step.ended.push(file);
+      // Its earlier subjects are no longer among `writers`.
+      if (firstStep && firstStep !== step) await flush();
     }
   } finally {
     // The whole batches that were read before an interruption go in too.

@@ -1,85 +1,8 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream';
-import { parse, type CsvError, type Options } from 'csv-parse';
-import { parse as parseAtOnce } from 'csv-parse/sync';
 import { BadFile, type FileReport } from '../report';
+import { linesOf, type CsvLayout, type CsvRecord } from './csv-records';
 import { lacksOrder, orderShownBy, type DayOrder } from './dates';
 import { isSplitAmount, readsBothWays, showsDecimalComma } from './numbers';
 import { columnKeyOf, Row, type Dialect } from './row';
-
-const DELIMITERS = [',', ';', '\t', '|'];
-const TITLE_ROWS = 30;
-const MAX_ROW_BYTES = 1_000_000;
-
-const LENIENT: Options = {
-  bom: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_quotes: true,
-  relax_column_count: true,
-  skip_records_with_error: true,
-  max_record_size: MAX_ROW_BYTES,
-};
-
-export interface CsvLayout {
-  delimiter: string;
-  /** How many rows precede the header. */
-  headerAt: number;
-  columns: string[];
-  /** The header's cells and those above it, as written. */
-  headings?: string[];
-}
-
-/** Every way to read a file's first rows as a header, likeliest first. */
-export function* possibleHeaders(head: Buffer): Generator<CsvLayout> {
-  for (const delimiter of DELIMITERS) {
-    if (!head.includes(delimiter)) continue;
-    for (const to of [1, TITLE_ROWS]) {
-      const rows = parseAtOnce(head, { ...LENIENT, delimiter, to });
-      for (const [headerAt, cells] of rows.entries())
-        yield {
-          delimiter,
-          headerAt,
-          columns: cells.map(columnKeyOf),
-          headings: rows.slice(0, headerAt + 1).flat(),
-        };
-    }
-  }
-}
-
-interface CsvRecord {
-  cells: string[];
-  line: number;
-  spansLines: boolean;
-}
-
-const lineBreaksIn = (cell: string): number =>
-  cell.includes('\n') ? cell.split('\n').length - 1 : 0;
-
-/** The rows after the header. Throws `BadFile` where the rest cannot be told apart. */
-async function* linesOf(
-  path: string,
-  { delimiter, headerAt }: CsvLayout,
-  onBytes?: (read: number) => void,
-): AsyncGenerator<CsvRecord> {
-  let wholeRows = Infinity;
-  const parser = parse({ ...LENIENT, delimiter });
-  parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
-  const file = createReadStream(path);
-  file.on('data', () => onBytes?.(file.bytesRead));
-  pipeline(file, parser, () => undefined);
-
-  let [index, line] = [0, 1];
-  for await (const cells of parser as AsyncIterable<string[]>) {
-    if (index >= wholeRows) break;
-    const breaks = cells.reduce((sum, cell) => sum + lineBreaksIn(cell), 0);
-    if (index++ > headerAt) yield { cells, line, spansLines: breaks > 0 };
-    line += 1 + breaks;
-  }
-  if (wholeRows < Infinity) {
-    const cause = 'the file is cut off, or a quote is never closed';
-    throw new BadFile(`line ${line} has no end: ${cause}. Nothing from there on was read.`);
-  }
-}
 
 /** What the whole file shows about how it is written, for a value that does not show it itself. */
 async function evidenceIn<Sign>(
@@ -143,7 +66,10 @@ export async function* csvRows(
       dialect.dayOrder = await dayOrderOf(path, layout, dateAt);
       dateAt = undefined;
     }
-    if (!decimalsChecked && cells.some((cell) => cell.length < 12 && readsBothWays(cell))) {
+    if (
+      !decimalsChecked &&
+      cells.some((cell) => cell.length > 4 && cell.length < 12 && readsBothWays(cell))
+    ) {
       dialect.decimalPoint = !(await hasDecimalCommas(path, layout));
       decimalsChecked = true;
     }

@@ -1,0 +1,112 @@
+import { createReadStream } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { pipeline } from 'node:stream';
+import { parse, type CsvError, type Options } from 'csv-parse';
+import { parse as parseAtOnce } from 'csv-parse/sync';
+import Papa from 'papaparse';
+import { BadFile } from '../report';
+import { columnKeyOf } from './row';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const TITLE_ROWS = 30;
+const MAX_ROW_BYTES = 1_000_000;
+
+const LENIENT: Options = {
+  bom: true,
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_quotes: true,
+  relax_column_count: true,
+  skip_records_with_error: true,
+  max_record_size: MAX_ROW_BYTES,
+};
+
+export interface CsvLayout {
+  delimiter: string;
+  /** How many rows precede the header. */
+  headerAt: number;
+  columns: string[];
+  /** The header's cells and those above it, as written. */
+  headings?: string[];
+}
+
+/** Every way to read a file's first rows as a header, likeliest first. */
+export function* possibleHeaders(head: Buffer): Generator<CsvLayout> {
+  for (const delimiter of DELIMITERS) {
+    if (!head.includes(delimiter)) continue;
+    for (const to of [1, TITLE_ROWS]) {
+      const rows = parseAtOnce(head, { ...LENIENT, delimiter, to });
+      for (const [headerAt, cells] of rows.entries())
+        yield {
+          delimiter,
+          headerAt,
+          columns: cells.map(columnKeyOf),
+          headings: rows.slice(0, headerAt + 1).flat(),
+        };
+    }
+  }
+}
+
+export interface CsvRecord {
+  cells: string[];
+  line: number;
+  spansLines: boolean;
+}
+
+/**
+ * The rows of a small file of sound UTF-8 CSV, as are the thousands that a day of the feed has. Papa
+ * Parse reads those five times faster, but after a stray quote it would take whole rows for one cell.
+ */
+async function rowsOfSoundFile(path: string, delimiter: string): Promise<string[][] | undefined> {
+  if (Bun.file(path).size > MAX_ROW_BYTES) return undefined;
+  const text = (await readFile(path, 'utf8')).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) return undefined;
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  return errors.length === 0 ? data : undefined;
+}
+
+/** Ends with null where the rest cannot be told apart. */
+async function* rowsOfAnyFile(
+  path: string,
+  delimiter: string,
+  onBytes?: (read: number) => void,
+): AsyncGenerator<string[] | null> {
+  let wholeRows = Infinity;
+  const parser = parse({ ...LENIENT, delimiter });
+  parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
+  const file = createReadStream(path);
+  file.on('data', () => onBytes?.(file.bytesRead));
+  pipeline(file, parser, () => undefined);
+
+  let index = 0;
+  for await (const cells of parser as AsyncIterable<string[]>) {
+    if (index++ >= wholeRows) break;
+    yield cells;
+  }
+  if (wholeRows < Infinity) yield null;
+}
+
+function lineBreaksIn(cells: string[]): number {
+  let breaks = 0;
+  for (const cell of cells)
+    for (let at = cell.indexOf('\n'); at >= 0; at = cell.indexOf('\n', at + 1)) breaks++;
+  return breaks;
+}
+
+/** The rows after the header. Throws `BadFile` where the rest cannot be told apart. */
+export async function* linesOf(
+  path: string,
+  { delimiter, headerAt }: CsvLayout,
+  onBytes?: (read: number) => void,
+): AsyncGenerator<CsvRecord> {
+  const rows = (await rowsOfSoundFile(path, delimiter)) ?? rowsOfAnyFile(path, delimiter, onBytes);
+  let [index, line] = [0, 1];
+  for await (const cells of rows) {
+    if (!cells) {
+      const cause = 'the file is cut off, or a quote is never closed';
+      throw new BadFile(`line ${line} has no end: ${cause}. Nothing from there on was read.`);
+    }
+    const breaks = lineBreaksIn(cells);
+    if (index++ > headerAt) yield { cells, line, spansLines: breaks > 0 };
+    line += 1 + breaks;
+  }
+}
