@@ -57,12 +57,17 @@ export function writeTables(
 ): Promise<void> {
   return db.atomically(async () => {
     const columnsOf = new Map((await tablesOf(db)).map(({ name, columns }) => [name, columns]));
-    // Rows arrive in no order, so references are checked once, at the end.
-    const references = await db.rows<{ drop: string; add: string }>(sql`
+    // Rows arrive in no order, so references are checked once, at the end. An index too is built
+    // far faster from all its rows than kept up row by row.
+    const deferred = await db.rows<{ drop: string; add: string }>(sql`
       SELECT format('ALTER TABLE %s DROP CONSTRAINT %I', conrelid::regclass, conname) AS drop,
         format('ALTER TABLE %s ADD CONSTRAINT %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) AS add
-      FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace`);
-    for (const { drop } of references) await db.rows(sql.raw(drop));
+      FROM pg_constraint WHERE contype = 'f' AND connamespace = 'public'::regnamespace
+      UNION ALL
+      SELECT format('DROP INDEX %s', indexrelid::regclass), pg_get_indexdef(indexrelid)
+      FROM pg_index JOIN pg_class ON oid = indrelid
+      WHERE NOT indisunique AND relnamespace = 'public'::regnamespace`);
+    for (const { drop } of deferred) await db.rows(sql.raw(drop));
     for (const name of columnsOf.keys()) await db.rows(sql`TRUNCATE ${sql.identifier(name)}`);
     for await (const { table, rows } of chunks) {
       const [name, columns] = [sql.identifier(table), sql.raw(columnsOf.get(table) ?? '')];
@@ -70,7 +75,7 @@ export function writeTables(
         INSERT INTO ${name} (${columns}) OVERRIDING SYSTEM VALUE
         SELECT ${columns} FROM json_populate_recordset(NULL::${name}, ${rows}::text::json)`);
     }
-    for (const { add } of references) await db.rows(sql.raw(add));
+    for (const { add } of deferred) await db.rows(sql.raw(add));
     for (const [name, value] of Object.entries(counters))
       await db.rows(sql`SELECT setval(quote_ident(${name}), ${value})`);
     await db.rows(sql`ANALYZE`);
