@@ -333,3 +333,21 @@ test('a variant that the catalog lacked takes its own price once it is listed', 
   const [{ card, unlistedVariant }] = (await call(listCollection)).items;
   expect([card.variant, unlistedVariant]).toEqual(['Foil', null]);
 });
+
+test('a search follows an edit of the entry, and a new name in the catalog', async () => {
+  const { call } = await server.newUser();
+  const card = await addCard(server, { name: 'Misprynt' });
+  const { id } = await call(addEntry, { body: { cardId: card.id } });
+  const found = async (q) => (await call(listCollection, { query: { q } })).items.length;
+  await call(updateEntry, { params: { id }, body: { unlistedVariant: 'Staff stamp' } });
+  expect(await found('misprynt staff')).toBe(1);
+
+  const renamed = { id: card.printingId, game: card.game, name: 'Misprint' };
+  await server.services.catalogWriter.printings(
+    [{ ...renamed, setCode: '', setName: 'Renamed', number: '1', artNote: '' }],
+    { sample: false },
+  );
+  await server.services.platform.jobs.enqueue('revalue-collections', {});
+  await until(() => found('misprint staff'));
+  expect(await found('misprynt')).toBe(0);
+});

@@ -1,6 +1,7 @@
 import { expect, test } from 'bun:test';
 import { readdirSync } from 'node:fs';
 import { basename, join } from 'node:path';
+import { listCollection } from '@tcscan/contracts/collection';
 import * as tar from 'tar';
 import { sweepExpiredPhotos } from '../src/services/media/retention';
 import { tcscan } from './support/cli';
@@ -22,6 +23,10 @@ async function expectWhole(env) {
     const user = server.caller(stored.token);
     for (const [path, reply] of Object.entries(stored.replies))
       expect({ [path]: await (await user.fetch(path)).json() }).toMatchObject({ [path]: reply });
+
+    const [entry] = stored.replies['/collection'].items;
+    const { items } = await user.call(listCollection, { query: { q: entry.card.name } });
+    expect(items.map(({ id }) => id)).toContain(entry.id);
 
     // Photos were a year old, but their time counts from the upgrade.
     await sweepExpiredPhotos(server.services.platform);

@@ -56,6 +56,7 @@ export const collectionItems = pgTable(
     importId: text(),
     // Copied from the catalog. The value of one copy holds only while `valuedAt` is its revision.
     game: text().$type<Game>(),
+    words: text(),
     value: cents(),
     estimated: boolean(),
     valuedAt: text(),

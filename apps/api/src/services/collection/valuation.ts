@@ -5,7 +5,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { onlyRow } from '../../db/rows';
 import { collectionItems as items } from '../../db/schema';
-import { copyHasWords } from '../catalog/copy-search';
+import { hasEveryWord, wordsOfCopy } from '../catalog/copy-search';
 import { catalogRevision } from '../catalog/revision';
 import { copyValue, exchanged, fromDollars, totalsIn } from '../prices/copy-value';
 
@@ -13,28 +13,29 @@ export function entriesMatching(
   userId: string,
   { kind, game, binderId, q }: CollectionFilter,
 ): SQL | undefined {
-  const ownText = [items.unlistedVariant, items.gradeCompany, items.cert];
   return and(
     eq(items.userId, userId),
     kind && eq(items.kind, kind),
     game && eq(items.game, game),
     binderId ? eq(items.binderId, binderId) : undefined,
-    q ? copyHasWords(q, items.cardId, ownText) : undefined,
+    q ? hasEveryWord(items.words, q) : undefined,
   );
 }
 
 const liveValue = copyValue({ ...items, company: items.gradeCompany, grade: items.gradeValue });
 
-export const VALUE_COLUMNS = sql`value, estimated, game, valued_at`;
+const words = wordsOfCopy([items.unlistedVariant, items.gradeCompany, items.cert]);
+
+export const VALUE_COLUMNS = sql`value, estimated, game, words, valued_at`;
 
 /** A subquery with one row: `VALUE_COLUMNS` for the entry of the surrounding query. */
 export const valuesToStore = sql`(
-  SELECT live.*, printings.game, ${catalogRevision}
+  SELECT live.*, printings.game, ${words}, ${catalogRevision}
   FROM ${liveValue} live, cards JOIN printings ON printings.id = cards.printing_id
   WHERE cards.id = ${items.cardId}
 )`;
 
-/** Stores each entry's value, since adding up 50,000 stored values is far quicker than finding them. */
+/** Stores each entry's value and words, since reading 50,000 is far quicker than finding them. */
 export async function storeValues(db: Database, entries: SQL | undefined): Promise<void> {
   await db.rows(sql`UPDATE ${items} SET (${VALUE_COLUMNS}) = ${valuesToStore} WHERE ${entries}`);
 }
@@ -44,13 +45,16 @@ export async function storeValues(db: Database, entries: SQL | undefined): Promi
  * changed is never used, so a total is never out of date.
  */
 export function valuedEntries(entries: SQL | undefined): SQL {
-  const columns = sql`id, card_id, position, quantity, purchase_price`;
+  // One pass over the entries. OFFSET keeps the planner from looking a price up for each column.
   return sql`(
-    SELECT ${columns}, value AS cents, estimated FROM ${items}
-    WHERE ${entries} AND valued_at = ${catalogRevision}
-    UNION ALL
-    SELECT ${columns}, live.* FROM ${items}, LATERAL ${liveValue} live
-    WHERE ${entries} AND valued_at IS DISTINCT FROM ${catalogRevision}
+    SELECT id, card_id, position, quantity, purchase_price,
+      CASE WHEN live IS NULL THEN value ELSE live[1] END AS cents,
+      CASE WHEN live IS NULL THEN estimated ELSE live[2] = 1 END AS estimated
+    FROM (
+      SELECT *, CASE WHEN valued_at IS DISTINCT FROM ${catalogRevision}
+        THEN (SELECT ARRAY[found.cents, found.estimated::int] FROM ${liveValue} found) END AS live
+      FROM ${items} WHERE ${entries} OFFSET 0
+    ) entry
   )`;
 }
 
