@@ -1,7 +1,8 @@
 import { stringify } from 'csv-stringify/sync';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/database';
 import { binders, cards, collectionItems as items, printings } from '../../db/schema';
+import { rowsAsJson } from '../catalog/json-rows';
 import { giveWay } from '../catalog/write/batches';
 import { toSafeCell } from './spreadsheet-text';
 
@@ -9,26 +10,26 @@ const ENTRIES_PER_QUERY = 1000;
 
 /** In the file's order. `variant` and `language` are those of the copy. */
 const COLUMNS = {
-  game: printings.game,
-  name: printings.name,
-  setName: printings.setName,
-  setCode: printings.setCode,
-  number: printings.number,
-  artNote: printings.artNote,
+  game: sql`${printings.game}`,
+  name: sql`${printings.name}`,
+  setName: sql`${printings.setName}`,
+  setCode: sql`${printings.setCode}`,
+  number: sql`${printings.number}`,
+  artNote: sql`${printings.artNote}`,
   variant: sql`coalesce(${items.unlistedVariant}, ${cards.variant})`,
   language: sql`coalesce(${items.language}, ${printings.language})`,
-  condition: items.condition,
+  condition: sql`${items.condition}`,
   gradeCompany: sql`CASE WHEN ${items.kind} = 'graded' THEN coalesce(${items.gradeCompany}, 'unknown') END`,
-  grade: items.gradeValue,
-  cert: items.cert,
-  quantity: items.quantity,
+  grade: sql`${items.gradeValue}`,
+  cert: sql`${items.cert}`,
+  quantity: sql`${items.quantity}`,
   purchasePrice: sql`round((${items.purchasePrice}->'cents')::numeric / 100, 2)::text`,
   purchaseCurrency: sql`${items.purchasePrice}->>'currency'`,
   purchaseRate: sql`${items.purchasePrice}->>'perDollar'`,
-  binder: binders.name,
-  addedAt: items.addedAt,
-  tcgplayerId: printings.tcgplayerId,
-  cardId: items.cardId,
+  binder: sql`${binders.name}`,
+  addedAt: sql`to_char(${items.addedAt} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  tcgplayerId: sql`${printings.tcgplayerId}`,
+  cardId: sql`${items.cardId}`,
 };
 
 const FORMAT = {
@@ -36,7 +37,7 @@ const FORMAT = {
   record_delimiter: 'windows',
   // A spreadsheet that splits at semicolons or tabs must not find a formula after one.
   quoted_match: /[;\t\r\n]/,
-  cast: { string: toSafeCell, date: (date: Date) => date.toISOString() },
+  cast: { string: toSafeCell },
 };
 
 /** Oldest first, so that importing it gives the same order. */
@@ -56,13 +57,13 @@ function entriesAfter(
   userId: string,
   position: number,
 ): Promise<{ position: number }[]> {
-  return db
-    .select({ ...COLUMNS, position: items.position })
-    .from(items)
-    .innerJoin(cards, eq(cards.id, items.cardId))
-    .innerJoin(printings, eq(printings.id, cards.printingId))
-    .leftJoin(binders, and(eq(binders.userId, userId), eq(binders.id, items.binderId)))
-    .where(and(eq(items.userId, userId), gt(items.position, position)))
-    .orderBy(items.position)
-    .limit(ENTRIES_PER_QUERY);
+  return rowsAsJson<{ position: number }>(
+    db,
+    { ...COLUMNS, position: 'position' },
+    sql`${items} JOIN ${cards} ON ${cards.id} = ${items.cardId}
+      JOIN ${printings} ON ${printings.id} = ${cards.printingId}
+      LEFT JOIN ${binders} ON ${binders.userId} = ${userId} AND ${binders.id} = ${items.binderId}
+      WHERE ${items.userId} = ${userId} AND position > ${position}
+      ORDER BY position LIMIT ${ENTRIES_PER_QUERY}`,
+  );
 }

@@ -2,6 +2,7 @@ import type { Game } from '@tcscan/contracts/games';
 import { sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
+import { rowsAsJson, selectionOf, type Selection } from '../../catalog/json-rows';
 import { numberKeyOf } from '../../catalog/keys';
 import { visibleIn } from '../../catalog/listing';
 import { given, giveWay } from '../../catalog/write/batches';
@@ -21,6 +22,14 @@ export interface Printing {
   language: string;
   delisted: boolean;
 }
+
+const PRINTING: Selection<Printing> = {
+  ...selectionOf(['id', 'game', 'name', 'namesakeKey', 'productName', 'number', 'numberKey']),
+  ...selectionOf(['artNote', 'language', 'delisted']),
+  productId: 'tcgplayer_id',
+  sets: `concat_ws(chr(10), set_name, set_code, feed_set_name, feed_set_code, catalog_set_name,
+    catalog_set_code)`,
+};
 
 interface NameInGame {
   name: string;
@@ -63,9 +72,11 @@ export class PrintingLookup {
         .filter(([key]) => !this.namesakeKeys.has(key)),
     );
     if (unknown.size === 0) return;
-    const keyed = await this.db.rows<NameInGame & { key: string }>(sql`
-      SELECT *, namesake_key(name, game) AS key
-      FROM ${given([...unknown.values()], { name: 'text', game: 'text' })}`);
+    const keyed = await rowsAsJson<NameInGame & { key: string }>(
+      this.db,
+      { name: 'name', game: 'game', key: 'namesake_key(name, game)' },
+      given([...unknown.values()], { name: 'text', game: 'text' }),
+    );
     const namesakes = new Map(
       keyed.map(({ game, key }) => [keyOf({ game, name: key }), { game, key }]),
     );
@@ -106,12 +117,8 @@ export class PrintingLookup {
     const missing = [...new Set(keys)].filter((key) => !loaded.has(key));
     while (missing.length > 0) {
       const some = missing.splice(0, KEYS_PER_QUERY);
-      const printings = await this.db.rows<Printing>(sql`
-        SELECT id, game, name, namesake_key AS "namesakeKey", product_name AS "productName",
-          tcgplayer_id AS "productId", number, number_key AS "numberKey", art_note AS "artNote",
-          concat_ws(chr(10), set_name, set_code, feed_set_name, feed_set_code, catalog_set_name,
-            catalog_set_code) AS sets, language, delisted
-        FROM printings WHERE ${where(some)} AND ${visibleIn(this.demo)}`);
+      const source = sql`printings WHERE ${where(some)} AND ${visibleIn(this.demo)}`;
+      const printings = await rowsAsJson<Printing>(this.db, PRINTING, source);
       const found = Map.groupBy(printings, keyOfPrinting);
       for (const key of some) loaded.set(key, found.get(key) ?? []);
       await giveWay();

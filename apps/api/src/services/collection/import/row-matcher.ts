@@ -3,6 +3,7 @@ import { GAMES, type Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import type { Database } from '../../../db/database';
 import { isAnyOf } from '../../../db/paging';
+import { rowsAsJson, selectionOf } from '../../catalog/json-rows';
 import { numberKeyOf, textKeyOf } from '../../catalog/keys';
 import { plainestFirst } from '../../catalog/variant-order';
 import { languageInNumber, notesOf, PrintingChooser, type Mismatch } from './choose-printing';
@@ -75,9 +76,11 @@ export class RowMatcher {
     const printingIds = [...choices.values()].flatMap((choice) =>
       typeof choice === 'string' ? [] : choice.id,
     );
-    const cards = await this.db.rows<VariantCard & { printingId: string; delisted: boolean }>(sql`
-      SELECT id, variant, printing_id AS "printingId", delisted FROM cards
-      WHERE ${isAnyOf(sql`printing_id`, [...new Set(printingIds)])}`);
+    const cards = await rowsAsJson<VariantCard & { printingId: string; delisted: boolean }>(
+      this.db,
+      selectionOf(['id', 'variant', 'printingId', 'delisted']),
+      sql`cards WHERE ${isAnyOf(sql`printing_id`, [...new Set(printingIds)])}`,
+    );
     cards.sort((a, b) => +a.delisted - +b.delisted || plainestFirst(a.variant, b.variant));
     const cardsOf = Map.groupBy(cards, ({ printingId }) => printingId);
 
@@ -97,12 +100,19 @@ export class RowMatcher {
   private async byCardId(rows: ImportRow[]): Promise<Map<ImportRow, MatchedRow>> {
     const ids = rows.map(({ cardId }) => cardId).filter(Boolean);
     if (ids.length === 0) return new Map();
-    const cards = await this.db.rows<
+    const cards = await rowsAsJson<
       VariantCard & { asked: string; name: string; number: string; language: string }
-    >(sql`
-      SELECT asked.id AS asked, cards.id, cards.variant, name, number, language
-      FROM cards asked JOIN cards USING (printing_id) JOIN printings ON printings.id = printing_id
-      WHERE ${isAnyOf(sql`asked.id`, [...new Set(ids)])}`);
+    >(
+      this.db,
+      {
+        asked: 'asked.id',
+        id: 'cards.id',
+        variant: 'cards.variant',
+        ...selectionOf(['name', 'number', 'language']),
+      },
+      sql`cards asked JOIN cards USING (printing_id) JOIN printings ON printings.id = printing_id
+        WHERE ${isAnyOf(sql`asked.id`, [...new Set(ids)])}`,
+    );
     const variantsOf = Map.groupBy(cards, ({ asked }) => asked);
     const result = new Map<ImportRow, MatchedRow>();
     for (const row of rows) {
