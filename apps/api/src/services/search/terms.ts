@@ -3,6 +3,7 @@ import { mayBeUnfinished } from './ranking';
 import type { WordList } from './word-list';
 
 const MOST_LOOKUP_PHRASES = 10;
+const LISTED_IN_NO_TIME = 2000;
 
 /** What the index is asked for one phrase. */
 export interface Term {
@@ -25,6 +26,10 @@ export const wholeWord = (word: string, list: WordList): Term => ({
   isPrefix: false,
 });
 
+/** Far more often a word than the start of a longer one. */
+const isCommonWord = (word: string, list: WordList): boolean =>
+  list.countOf(word) > Math.max(LISTED_IN_NO_TIME, 0.8 * list.countOf(word, true));
+
 export function termsOf(
   { phrases }: Query,
   list: WordList,
@@ -40,7 +45,9 @@ export function termsOf(
     const others = [...(respellings?.keys() ?? [])];
     // A lone letter begins too many words to look up, unless it is the one being typed.
     const worthExpanding = word.length > 1 || at === phrases.length - 1;
-    const isPrefix = !!unfinished && worthExpanding && mayBeUnfinished(words);
+    // The closest matches have a common word as it was typed, unless the typing stopped in it.
+    const isFinished = nameOnly && at < phrases.length - 1 && isCommonWord(word, list);
+    const isPrefix = !!unfinished && worthExpanding && mayBeUnfinished(words) && !isFinished;
     return {
       text: `(${[quoted(word) + (isPrefix ? ':*' : ''), ...others.map(quoted)].join(' | ')})`,
       printings: others.reduce(
@@ -71,7 +78,6 @@ export const expectedHits = (terms: Term[], catalogSize: number): number =>
 
 /** Reading and ranking a printing takes as long as the index takes to list this many. */
 const LISTED_PER_HIT = 60;
-const LISTED_IN_NO_TIME = 2000;
 
 /** Without the common prefixes, where ranking all printings of a rarer term is quicker than listing theirs. */
 export function withoutCommon(terms: Term[], mostHits: number): Term[] {
