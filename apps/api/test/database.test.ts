@@ -3,6 +3,7 @@ import * as fs from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'drizzle-orm';
 import { connectEmbedded } from '../src/db/embedded';
+import { readCounters, readTables, writeTables } from '../src/db/table-copy';
 import { readSharedValue, writeSharedValue } from '../src/platform/shared-values';
 import { scratchDir } from './support/scratch';
 import { useTestServer } from './support/server';
@@ -25,6 +26,19 @@ test('a failed transaction takes back nested writes and their effects', async ()
     'written',
   ]);
   expect(effects).toEqual(['kept']);
+});
+
+test('copying the tables leaves every index and constraint in place', async () => {
+  const { db } = server;
+  const definitions = () =>
+    db.rows(sql`
+      SELECT indexdef FROM pg_indexes WHERE schemaname = 'public'
+      UNION ALL SELECT conname || pg_get_constraintdef(oid) FROM pg_constraint ORDER BY 1`);
+  await writeSharedValue(db, 'copied', 'whole');
+  const before = await definitions();
+  await writeTables(db, await Array.fromAsync(readTables(db)), await readCounters(db));
+  expect(await definitions()).toEqual(before);
+  expect(await readSharedValue(db, 'copied')).toBe('whole');
 });
 
 test('the embedded database survives a cut-short first start, and flushes every commit', async () => {
