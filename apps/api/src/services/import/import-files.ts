@@ -20,6 +20,9 @@ const FOLDERS_PER_ROUND = 24;
 /** These are settled together, so an interrupted sync reads at most this many again. */
 const FOLDERS_LOADED_TOGETHER = 12;
 
+/** A round's rows outlive the quick collections, and a day's would pile up to a gigabyte before a full one. */
+const BYTES_PER_COLLECTION = 24_000_000;
+
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
   date?: string;
@@ -164,7 +167,7 @@ export async function importFiles<File extends SourceFile>(
 ): Promise<void> {
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
-  let done = 0;
+  let [done, collectedAt] = [0, 0];
   const loadFiles = async (format: Format, some: Planned<File>[]): Promise<void> => {
     const counted = new Map<File, number>();
     const advance = (file: File, read: number): void => {
@@ -190,6 +193,9 @@ export async function importFiles<File extends SourceFile>(
       for (const round of byFolders(ofDay, FOLDERS_PER_ROUND)) {
         const admitted = (await hooks.screen?.(round)) ?? round;
         await loadSideBySide(format, admitted, run, (some) => loadFiles(format, some));
+        if (done - collectedAt < BYTES_PER_COLLECTION) continue;
+        collectedAt = done;
+        Bun.gc(true);
       }
     }
   }

@@ -44,8 +44,8 @@ async function step<T>(db: Database, opening: SQL, work: () => Promise<T>): Prom
     return done;
   });
   await giveWay();
-  // However many scans come, a change gets half of the time.
-  await afterUrgentWork(performance.now() - started);
+  // However many scans come, a change gets three quarters of the time.
+  await afterUrgentWork((performance.now() - started) / 3);
   return result;
 }
 
