@@ -9,7 +9,9 @@ import { boxPose } from '../src/image/pose';
 import { shareImprint, spellingsOf } from '../src/printing/imprint';
 import { layoutOf } from '../src/printing/layouts';
 import { NameIndex } from '../src/printing/name-index';
+import { contestOfName } from '../src/printing/priors';
 import { readPlace } from '../src/printing/read-place';
+import { weighFirstEdition } from '../src/printing/weigh-facts';
 import { ALPHABET, BLANK } from '../src/reading/alphabet';
 import { TextLine } from '../src/reading/line';
 import { readLine } from '../src/reading/read-line';
@@ -112,4 +114,14 @@ test('a misread name finds its card', () => {
     index.add({ game: 'magic', namesakeKey });
   expect(index.like('b1ack dragcn 52')[0].namesakeKey).toBe('blackdragon');
   expect(index.like('black dragon', 'pokemon')).toEqual([]);
+});
+
+test.each([
+  ['Base Set 2', '2000-02-24'],
+  ['Legendary Collection', '2002-05-24'],
+])('a 1st Edition stamp rules out %s, which had none', (setName, releaseDate) => {
+  const original = printingOf({ setName: 'Base Set', releaseDate: '1999-01-09' });
+  const contest = contestOfName([printingOf({ setName, releaseDate }), original]);
+  weighFirstEdition(contest);
+  expect(contest.leader.printing).toBe(original);
 });

@@ -163,3 +163,13 @@ export function hasWhiteBorder({ game, setCode, number }: Printing): boolean | n
 export function hasListEmblem({ game, setName }: Printing): boolean {
   return game === 'magic' && /^(the list|mystery booster)/i.test(setName);
 }
+
+const LAST_POKEMON_FIRST_EDITION = '2002-03-01';
+const EARLIER_SETS_WITHOUT_ONE = /^(base set 2|southern islands)$/i;
+
+export function mayBeFirstEdition({ game, setName, releaseDate }: Printing): boolean {
+  if (game !== 'pokemon') return true;
+  return (
+    (releaseDate ?? '') <= LAST_POKEMON_FIRST_EDITION && !EARLIER_SETS_WITHOUT_ONE.test(setName)
+  );
+}

@@ -7,7 +7,7 @@ import { rectify } from '../reading/rectify';
 import type { Box, Hints, Printing, RgbImage } from '../types';
 import { type Contest, evidenceIn } from './contest';
 import { imprintOf } from './imprint';
-import { hasListEmblem, hasWhiteBorder } from './layouts';
+import { hasListEmblem, hasWhiteBorder, mayBeFirstEdition } from './layouts';
 import { evidenceOf } from './small-print';
 
 /** In nats, what a plainly seen fact says against a printing that differs in it. */
@@ -100,14 +100,9 @@ export function weighLanguage(contest: Contest, language: string): void {
     contender.facts -= Math.max(0, gap(contender.printing) - least);
 }
 
-const LAST_POKEMON_FIRST_EDITION = '2002-03-01';
-
 export function weighFirstEdition(contest: Contest): void {
-  for (const contender of contest.listed) {
-    const { game, releaseDate } = contender.printing;
-    if (game === 'pokemon' && (releaseDate ?? '') > LAST_POKEMON_FIRST_EDITION)
-      contender.facts -= PLAIN_FACT;
-  }
+  for (const contender of contest.listed)
+    if (!mayBeFirstEdition(contender.printing)) contender.facts -= PLAIN_FACT;
 }
 
 export function weighHints(contest: Contest, { setCode, language }: Hints): void {
