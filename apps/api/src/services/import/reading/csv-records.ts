@@ -1,9 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream';
 import { parse, type CsvError, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
-import Papa from 'papaparse';
 import { BadFile } from '../report';
 import { columnKeyOf } from './row';
 
@@ -52,39 +50,6 @@ export interface CsvRecord {
   spansLines: boolean;
 }
 
-/**
- * The rows of a small file of sound UTF-8 CSV, as are the thousands that a day of the feed has. Papa
- * Parse reads those five times faster, but after a stray quote it would take whole rows for one cell.
- */
-async function rowsOfSoundFile(path: string, delimiter: string): Promise<string[][] | undefined> {
-  if (Bun.file(path).size > MAX_ROW_BYTES) return undefined;
-  const text = (await readFile(path, 'utf8')).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) return undefined;
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  return errors.length === 0 ? data : undefined;
-}
-
-/** Ends with null where the rest cannot be told apart. */
-async function* rowsOfAnyFile(
-  path: string,
-  delimiter: string,
-  onBytes?: (read: number) => void,
-): AsyncGenerator<string[] | null> {
-  let wholeRows = Infinity;
-  const parser = parse({ ...LENIENT, delimiter });
-  parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
-  const file = createReadStream(path);
-  file.on('data', () => onBytes?.(file.bytesRead));
-  pipeline(file, parser, () => undefined);
-
-  let index = 0;
-  for await (const cells of parser as AsyncIterable<string[]>) {
-    if (index++ >= wholeRows) break;
-    yield cells;
-  }
-  if (wholeRows < Infinity) yield null;
-}
-
 function lineBreaksIn(cells: string[]): number {
   let breaks = 0;
   for (const cell of cells)
@@ -98,15 +63,22 @@ export async function* linesOf(
   { delimiter, headerAt }: CsvLayout,
   onBytes?: (read: number) => void,
 ): AsyncGenerator<CsvRecord> {
-  const rows = (await rowsOfSoundFile(path, delimiter)) ?? rowsOfAnyFile(path, delimiter, onBytes);
+  let wholeRows = Infinity;
+  const parser = parse({ ...LENIENT, delimiter });
+  parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
+  const file = createReadStream(path);
+  file.on('data', () => onBytes?.(file.bytesRead));
+  pipeline(file, parser, () => undefined);
+
   let [index, line] = [0, 1];
-  for await (const cells of rows) {
-    if (!cells) {
-      const cause = 'the file is cut off, or a quote is never closed';
-      throw new BadFile(`line ${line} has no end: ${cause}. Nothing from there on was read.`);
-    }
+  for await (const cells of parser as AsyncIterable<string[]>) {
+    if (index >= wholeRows) break;
     const breaks = lineBreaksIn(cells);
     if (index++ > headerAt) yield { cells, line, spansLines: breaks > 0 };
     line += 1 + breaks;
+  }
+  if (wholeRows < Infinity) {
+    const cause = 'the file is cut off, or a quote is never closed';
+    throw new BadFile(`line ${line} has no end: ${cause}. Nothing from there on was read.`);
   }
 }
