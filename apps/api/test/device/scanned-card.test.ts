@@ -279,7 +279,9 @@ test('a scan that is deleted from history and brought back keeps a correction ma
 
   await user.call(correctScan, { params: { id: key }, body: { condition: 'HP' } });
   await act(({ refreshScanned }) => refreshScanned());
-  expect(phone.list).toMatchObject([{ chosen: { card: firstEdition.card }, copy: { condition: 'HP' } }]);
+  expect(phone.list).toMatchObject([
+    { chosen: { card: firstEdition.card }, copy: { condition: 'HP' } },
+  ]);
 });
 
 test('history and the cards of a scan can be reached offline after a restart', async () => {
