@@ -1,7 +1,7 @@
 import { useId, type KeyboardEvent, type ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 import { cn } from '@/lib/cn';
-import { isSecondTap } from './double-tap';
+import { forgetLastTap, isSecondTap } from './double-tap';
 
 // react-native-web presses only buttons on Space, but radios, switches and tabs are expected to.
 function pressOnSpace(event: KeyboardEvent<HTMLElement>): void {
@@ -30,6 +30,11 @@ export function Tappable({
 }: TappableProps): ReactElement {
   const id = useId();
   const once = !repeatable && (props.role ?? 'button') === 'button';
+  function press(event: GestureResponderEvent): void {
+    if (!once) forgetLastTap();
+    else if (isSecondTap(id, event, guardsSpot)) return;
+    onPress?.(event);
+  }
   return (
     <Pressable
       role="button"
@@ -41,9 +46,7 @@ export function Tappable({
         props.disabled && 'opacity-50',
         className,
       )}
-      onPress={
-        onPress && ((event) => (once && isSecondTap(id, event, guardsSpot)) || onPress(event))
-      }
+      onPress={onPress && press}
       {...props}
     />
   );

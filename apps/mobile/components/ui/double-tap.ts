@@ -28,7 +28,7 @@ export function guardLastSpot(): void {
   last.guardsSpot = true;
 }
 
-/** A tap after a failure has been shown, or after typing, is a new one, however soon it comes. */
+/** A tap after a failure, typing or a tap on another kind of control is a new one, however soon it comes. */
 export function forgetLastTap(): void {
   last.at = -Infinity;
 }
