@@ -9,6 +9,7 @@ await Bun.build({
     'src/cli/main.ts',
     'src/services/recognition/scan-worker.ts',
     'src/services/recognition/index-worker.ts',
+    'src/services/sync/sample-worker.ts',
   ],
   outdir: 'dist',
   target: 'bun',

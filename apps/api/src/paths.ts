@@ -4,14 +4,15 @@ import { basename, join } from 'node:path';
 const bundled = basename(import.meta.dir) === 'dist';
 
 const fromRoot = (path: string): string => join(import.meta.dir, '../../..', path);
-const workerScript = (name: string): string =>
-  join(import.meta.dir, bundled ? `${name}.js` : `services/recognition/${name}.ts`);
+const workerScript = (service: string, name: string): string =>
+  join(import.meta.dir, bundled ? `${name}.js` : `services/${service}/${name}.ts`);
 
 /** The files that ship beside the code. */
 export const PATHS = {
   migrations: fromRoot('apps/api/drizzle'),
   webApp: fromRoot('apps/mobile/dist'),
   console: fromRoot('apps/console/dist'),
-  scanWorker: workerScript('scan-worker'),
-  indexWorker: workerScript('index-worker'),
+  scanWorker: workerScript('recognition', 'scan-worker'),
+  indexWorker: workerScript('recognition', 'index-worker'),
+  sampleWorker: workerScript('sync', 'sample-worker'),
 };

@@ -4,24 +4,21 @@ import pLimit from 'p-limit';
 import { unlinkedGames } from '../../db/schema';
 import { FileDates, type SourceFile } from './find-files';
 import { FORMATS } from './formats';
-import type { Format, OpenFile } from './formats/format';
+import type { Format, OpenFile, ReadAhead } from './formats/format';
 import type { ImportRun } from './import-run';
 import { joinByNumber } from './matching/join-by-number';
 import { linkSets } from './matching/link-sets';
 import type { Row } from './reading/row';
-import { recognise, type Recognised } from './recognise';
+import { recognise, rowsOf, type Recognised } from './recognise';
 import { BadFile, describeFileError, FileReport } from './report';
 
 /** A file with one of the feed's names and other content is a failed download, not a stranger. */
 const FEED_FILE_NAME = /^(groups|products|prices|ProductsAndPrices)(\.csv|\.json)?$/i;
 
-/** `screen` may keep the rows of this many folders in memory. */
+/** `screen` may keep the rows of twice this many folders in memory. */
 const FOLDERS_PER_ROUND = 24;
 /** These are settled together, so an interrupted sync reads at most this many again. */
 const FOLDERS_LOADED_TOGETHER = 12;
-
-/** A round's rows outlive the quick collections, and a day's would pile up to a gigabyte before a full one. */
-const BYTES_PER_COLLECTION = 24_000_000;
 
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
@@ -30,8 +27,11 @@ export interface FileHooks<File> {
   onSettled?(file: File, report?: FileReport): Promise<void>;
   /** Called for each file that holds no rows. */
   onEmpty?(file: File): Promise<void>;
-  /** Given some files of one format and day just before they go in, resolves to those that may. */
-  screen?(files: Planned<File>[]): Promise<Planned<File>[]>;
+  /**
+   * Given some files of one format and day just before they go in, resolves to those that may.
+   * It will be given `next` after them.
+   */
+  screen?(files: Planned<File>[], next: Planned<File>[]): Promise<Planned<File>[]>;
   /** The caller shows progress itself. */
   quiet?: boolean;
 }
@@ -39,6 +39,7 @@ export interface FileHooks<File> {
 export interface Planned<File = SourceFile> extends Recognised {
   file: File;
   report: FileReport;
+  readAhead?: ReadAhead;
 }
 
 export function failFile(run: ImportRun, name: string, reason: string): void {
@@ -92,11 +93,11 @@ async function plan<File extends SourceFile>(
 }
 
 function open(planned: Planned, run: ImportRun, onBytes: (read: number) => void): OpenFile {
-  const { file, report } = planned;
+  const { file, layout, report, readAhead } = planned;
   // A fault ends the rows rather than the import, so that the whole rows before it still go in.
   async function* rows(): AsyncGenerator<Row> {
     try {
-      for await (const row of planned.rows(report, onBytes)) {
+      for await (const row of rowsOf(file.path, layout, report, onBytes)) {
         run.signal.throwIfAborted();
         yield row;
       }
@@ -104,7 +105,7 @@ function open(planned: Planned, run: ImportRun, onBytes: (read: number) => void)
       report.fail(reasonFor(error));
     }
   }
-  return { path: file.path, report, rows: rows() };
+  return { path: file.path, report, rows: rows(), readAhead };
 }
 
 async function load(format: Format, files: OpenFile[], run: ImportRun): Promise<void> {
@@ -167,7 +168,7 @@ export async function importFiles<File extends SourceFile>(
 ): Promise<void> {
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
-  let [done, collectedAt] = [0, 0];
+  let done = 0;
   const loadFiles = async (format: Format, some: Planned<File>[]): Promise<void> => {
     const counted = new Map<File, number>();
     const advance = (file: File, read: number): void => {
@@ -189,14 +190,11 @@ export async function importFiles<File extends SourceFile>(
   for (const { report } of planned) run.report.files.push(report);
   for (const [format, ofFormat] of Map.groupBy(planned, (each) => each.format)) {
     if (!format.describesCards) await linkChangedGames(run);
-    for (const ofDay of Map.groupBy(ofFormat, ({ report }) => report.date).values()) {
-      for (const round of byFolders(ofDay, FOLDERS_PER_ROUND)) {
-        const admitted = (await hooks.screen?.(round)) ?? round;
-        await loadSideBySide(format, admitted, run, (some) => loadFiles(format, some));
-        if (done - collectedAt < BYTES_PER_COLLECTION) continue;
-        collectedAt = done;
-        Bun.gc(true);
-      }
+    const days = [...Map.groupBy(ofFormat, ({ report }) => report.date).values()];
+    const rounds = days.flatMap((ofDay) => byFolders(ofDay, FOLDERS_PER_ROUND));
+    for (const [at, round] of rounds.entries()) {
+      const admitted = (await hooks.screen?.(round, rounds[at + 1] ?? [])) ?? round;
+      await loadSideBySide(format, admitted, run, (some) => loadFiles(format, some));
     }
   }
   await linkChangedGames(run);

@@ -15,7 +15,7 @@ const PACKED = /\.(zip|7z|gz|tgz|xlsx?|ods|numbers)$/i;
 
 export interface Recognised {
   format: Format;
-  rows(report: FileReport, onBytes: (read: number) => void): AsyncIterable<Row>;
+  layout: CsvLayout | 'json' | 'xml';
 }
 
 export interface Unrecognised {
@@ -23,7 +23,7 @@ export interface Unrecognised {
   reason: string | null;
 }
 
-function recogniseJson(path: string, head: string): Recognised | Unrecognised {
+function recogniseJson(head: string): Recognised | Unrecognised {
   const keys = jsonKeysIn(head);
   if (/^\s*\[\s*\]\s*$/.test(head)) return { reason: null };
   const format = FORMATS.find((each) => each.feed && missingColumns(each, keys).length === 0);
@@ -31,7 +31,7 @@ function recogniseJson(path: string, head: string): Recognised | Unrecognised {
   const bareEnvelope = keys.includes('success') && !keys.includes('categoryid');
   if (!format && !bareEnvelope)
     return { reason: 'it is JSON, but not TCGCSV groups, products or prices.' };
-  return { format: format ?? feedPricesFormat, rows: (report) => jsonRows(path, report) };
+  return { format: format ?? feedPricesFormat, layout: 'json' };
 }
 
 /** A column's key has no symbols, so "Market (€)" would pass for "market". */
@@ -46,14 +46,14 @@ function requireDollarHeadings({ amounts }: Format, { columns, headings = [] }: 
   if (reason) throw new BadFile(reason);
 }
 
-function recogniseCsv(path: string, head: Buffer): Recognised | Unrecognised {
+function recogniseCsv(head: Buffer): Recognised | Unrecognised {
   let nearest: { format: Format; missing: string[]; present: number } | undefined;
   for (const layout of possibleHeaders(head)) {
     for (const format of FORMATS) {
       const missing = missingColumns(format, layout.columns);
       if (missing.length === 0) {
         requireDollarHeadings(format, layout);
-        return { format, rows: (report, onBytes) => csvRows(path, layout, report, onBytes) };
+        return { format, layout };
       }
       const present = format.columns.length - missing.length;
       if (missing.length === 1 && present > (nearest?.present ?? 0))
@@ -74,9 +74,19 @@ export async function recognise(path: string): Promise<Recognised | Unrecognised
   const head = Buffer.from(await Bun.file(path).slice(0, HEAD_BYTES).arrayBuffer());
   const text = head.toString().trimStart();
   if (text === '') return { reason: null };
-  if (/^(\{\s*"|\[\s*[{\]])/.test(text)) return recogniseJson(path, text);
-  if (!text.startsWith('<')) return recogniseCsv(path, head);
+  if (/^(\{\s*"|\[\s*[{\]])/.test(text)) return recogniseJson(text);
+  if (!text.startsWith('<')) return recogniseCsv(head);
   return /<(\w+:)?Cube\b/.test(text)
-    ? { format: ratesFormat, rows: (report) => ratesXmlRows(path, report) }
+    ? { format: ratesFormat, layout: 'xml' }
     : { reason: 'it is a web page or XML other than exchange rates.' };
+}
+
+export function rowsOf(
+  path: string,
+  layout: Recognised['layout'],
+  report: FileReport,
+  onBytes: (read: number) => void = () => undefined,
+): AsyncIterable<Row> {
+  if (layout === 'json') return jsonRows(path, report);
+  return layout === 'xml' ? ratesXmlRows(path, report) : csvRows(path, layout, report, onBytes);
 }

@@ -43,6 +43,8 @@ export class FileReport {
   readonly awaitedIds = new Set<string>();
   /** Some rows, which carry no id, describe cards that the catalog lacks. */
   awaitsCards = false;
+  /** The names of the sealed goods that it lists, by group. They hint at the set's name. */
+  sealedNames: Record<number, string[] | undefined> = {};
   private problems = 0;
 
   constructor(

@@ -12,6 +12,7 @@ import { BadFile, type ImportObserver, type ImportReport } from '../import/repor
 import { summaryOf } from '../import/summary';
 import type { HeldFiles } from './held-files';
 import { Intake } from './intake';
+import { Sampler } from './sampler';
 import { PAUSED_UNTIL, syncFeed, syncRates, type SyncSettings } from './sources';
 
 const PROBLEMS_KEPT = 50;
@@ -70,8 +71,7 @@ export class FeedSync {
         'invalid',
         'Set SYNC_SOURCE to a folder or a base URL first, or run tcscan setup.',
       );
-    const bring = async (run: ImportRun): Promise<void> => {
-      const intake = new Intake(run, this.heldFiles);
+    const takeIn = async (run: ImportRun, intake: Intake): Promise<void> => {
       await syncFeed(this.platform, settings, run, intake);
       const { unchangedFiles, files } = run.report;
       // New rates must not pass for a feed that works.
@@ -81,6 +81,10 @@ export class FeedSync {
       )
         throw new BadFile('The source holds nothing to import.');
       await syncRates(this.platform, settings, run, intake);
+    };
+    const bring = (run: ImportRun): Promise<void> => {
+      const sampler = new Sampler(this.platform.settings);
+      return takeIn(run, new Intake(run, this.heldFiles, sampler)).finally(() => sampler.close());
     };
     return this.tracked(
       this.recorded(bring, { watcher, signal, pictureHosts: settings.PICTURE_HOSTS }),

@@ -4,34 +4,19 @@ import type { Database } from '../../db/database';
 import { rowsAsJson, selectionOf } from '../catalog/json-rows';
 import { given, giveWay } from '../catalog/write/batches';
 import { productIdIn, resolvePrintings } from '../catalog/write/printings';
-import { Skip, type Quote } from '../import/formats/format';
+import type { Quote } from '../import/formats/format';
 import type { Planned } from '../import/import-files';
 import type { ImportRun } from '../import/import-run';
-import { lookThrough } from '../import/look-through';
 import { ProductFinder } from '../import/matching/product-finder';
+import type { Sample } from './file-sample';
 import { doubtAbout, signsIn, type Comparison, type Signs } from './plausibility';
+import { FILES_SAMPLED_AT_ONCE, type Sampler } from './sampler';
 
-/** More than any set has. Of a larger file, the start speaks for the rest. */
-const ROWS_READ = 20_000;
-const PRICES_COMPARED = 24;
-const FILES_COMPARED_AT_ONCE = 24;
-
-export interface Inspection {
+export interface Inspection extends Omit<Sample, 'quotes'> {
   hasPrices: boolean;
   signs: Signs;
   /** The card whose price changes most, for an agent to look up. */
   example?: string;
-  again?: Planned['rows'];
-  /** Says so, if most of its rows would be rejected. */
-  mostlyRejected?: string;
-}
-
-/** At most `count` items, evenly spaced. */
-export function spreadOver<Item>(items: Item[], count: number): Item[] {
-  const step = Math.max(1, items.length / count);
-  return Array.from({ length: Math.min(count, items.length) }).flatMap(
-    (_, at) => items[Math.floor(at * step)] ?? [],
-  );
 }
 
 async function printingIdOf(quote: Quote, finder: ProductFinder): Promise<string | undefined> {
@@ -44,10 +29,10 @@ async function printingIdOf(quote: Quote, finder: ProductFinder): Promise<string
 async function compare(db: Database, samples: Sample[]): Promise<Map<number, Comparison[]>> {
   const finder = new ProductFinder(db);
   const rows = [];
-  for (const [place, { quotes, fileDate }] of samples.entries()) {
+  for (const [place, { quotes }] of samples.entries()) {
     for (const quote of quotes) {
-      const { variant, condition, market } = quote;
-      const [id, date] = [await printingIdOf(quote, finder), quote.date ?? fileDate];
+      const { variant, condition, market, date } = quote;
+      const id = await printingIdOf(quote, finder);
       if (id)
         rows.push({ id, productId: productIdIn(id), variant, condition, market, date, place });
     }
@@ -93,50 +78,29 @@ async function exampleAmong(db: Database, comparisons: Comparison[]): Promise<st
   );
 }
 
-type Sample = Pick<Inspection, 'again' | 'mostlyRejected'> & {
-  quotes: Quote[];
-  fileDate: string | null;
-};
-
-async function sampleOf(planned: Planned): Promise<Sample> {
-  const [{ preview }, fileDate] = [planned.format, planned.report.date];
-  if (!preview) return { quotes: [], fileDate };
-  const { values, rejected, firstProblem, again } = await lookThrough(
-    { ...planned, path: planned.file.path },
-    preview,
-    ROWS_READ,
-  );
-  const usable = values.filter((value): value is Quote | null => !(value instanceof Skip));
-  const quotes = usable.filter((quote) => quote !== null);
-  return {
-    again,
-    quotes: spreadOver(quotes, PRICES_COMPARED),
-    fileDate,
-    mostlyRejected:
-      rejected > usable.length
-        ? `${rejected} of ${rejected + usable.length} rows are rejected, such as ${firstProblem?.replace(/\.$/, '')}`
-        : undefined,
-  };
-}
-
-/** Reads files without importing them, and holds a sample of each one's prices against the stored ones. */
+/**
+ * Reads files without importing them, and holds a sample of each one's prices against the stored ones.
+ * It leaves the sampler at work on `next`.
+ */
 export async function* inspect<File extends Planned>(
   { db, signal }: ImportRun,
+  sampler: Sampler,
   files: File[],
+  next: File[],
 ): AsyncGenerator<Inspection & { each: File }> {
-  for (let from = 0; from < files.length; from += FILES_COMPARED_AT_ONCE) {
-    const samples: (Sample & { each: File })[] = [];
-    for (const each of files.slice(from, from + FILES_COMPARED_AT_ONCE)) {
-      signal.throwIfAborted();
-      samples.push({ each, ...(await sampleOf(each)) });
-      await giveWay();
-    }
+  for (let from = 0; from < files.length; from += FILES_SAMPLED_AT_ONCE) {
+    signal.throwIfAborted();
+    const some = files.slice(from, from + FILES_SAMPLED_AT_ONCE);
+    const samples = await sampler.take(some);
+    const rest = files.slice(from + some.length);
+    sampler.begin(rest.length > 0 ? rest : next);
     const compared = await compare(db, samples);
+    await giveWay();
     for (const [place, { quotes, ...sample }] of samples.entries()) {
       const comparisons = compared.get(place) ?? [];
       const signs = signsIn(comparisons);
       const example = doubtAbout(signs) && (await exampleAmong(db, comparisons));
-      yield { ...sample, hasPrices: quotes.length > 0, signs, example };
+      yield { ...sample, each: some[place] as File, hasPrices: quotes.length > 0, signs, example };
     }
   }
 }

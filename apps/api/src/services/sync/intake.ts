@@ -8,6 +8,7 @@ import type { FileReport } from '../import/report';
 import type { HeldFiles } from './held-files';
 import { inspect } from './inspection';
 import { addSigns, doubtAbout, looksSound, NO_SIGNS, type Signs } from './plausibility';
+import type { Sampler } from './sampler';
 import { markSynced, pendingAmong, type Version } from './synced-files';
 
 /** With this share of a day's cards in doubt, files that cannot be checked are held with the others. */
@@ -27,13 +28,15 @@ export class Intake {
   constructor(
     private readonly run: ImportRun,
     private readonly heldFiles: HeldFiles,
+    private readonly sampler: Sampler,
   ) {}
 
   async import(files: SyncFile[], options: { date?: string; quiet?: boolean } = {}): Promise<void> {
     const { db, report } = this.run;
     const hooks = {
       ...options,
-      screen: (planned: Planned<SyncFile>[]) => this.screen(planned),
+      screen: (planned: Planned<SyncFile>[], next: Planned<SyncFile>[]) =>
+        this.screen(planned, next),
       onSettled: (file: SyncFile, outcome?: FileReport) => this.settle(file, outcome),
       onEmpty: (file: SyncFile) => this.noteEmpty(file),
     };
@@ -67,7 +70,10 @@ export class Intake {
     else this.empty.push(file);
   }
 
-  private async screen(planned: Planned<SyncFile>[]): Promise<Planned<SyncFile>[]> {
+  private async screen(
+    planned: Planned<SyncFile>[],
+    next: Planned<SyncFile>[],
+  ): Promise<Planned<SyncFile>[]> {
     for (const row of await this.heldFiles.named(planned.map(({ file }) => file.name)))
       this.held.set(row.name, row);
     const date = planned[0]?.report.date ?? null;
@@ -77,19 +83,19 @@ export class Intake {
       this.stillHeld.push({ report, reason: held.reason });
       return false;
     });
-    const inspected = await Array.fromAsync(inspect(this.run, fresh));
+    const inspected = await Array.fromAsync(inspect(this.run, this.sampler, fresh, next));
     for (const { signs } of inspected)
       this.days.set(date, addSigns(this.days.get(date) ?? NO_SIGNS, signs));
 
     const aboutDay = doubtAbout(this.days.get(date) ?? NO_SIGNS, SHARE_OF_A_BAD_DAY);
     const admitted: Planned<SyncFile>[] = [];
-    for (const { each, hasPrices, signs, example, mostlyRejected, again } of inspected) {
+    for (const { each, hasPrices, signs, example, mostlyRejected, readAhead } of inspected) {
       const withItsDay =
         aboutDay && hasPrices && !looksSound(signs) ? `across its day, ${aboutDay}` : undefined;
       const doubt = doubtAbout(signs);
       const reason =
         mostlyRejected ?? (doubt && example ? `${doubt} (${example})` : doubt) ?? withItsDay;
-      if (!reason) admitted.push({ ...each, rows: again ?? each.rows });
+      if (!reason) admitted.push({ ...each, readAhead });
       else {
         await this.heldFiles.hold(each.file, date, reason);
         each.report.fail(heldBecause(reason));

@@ -9,7 +9,7 @@ import { recognise } from '../import/recognise';
 import { BadFile, Tally } from '../import/report';
 import type { FeedClient } from './feed-client';
 import { groupsIn, groupsPaths, readStamp, saveIn, setPaths } from './feed-layout';
-import { spreadOver } from './inspection';
+import { spreadOver } from './file-sample';
 
 const SETS_SAMPLED = 16;
 
@@ -63,9 +63,7 @@ async function surveyOf(samples: string[], sets: number): Promise<Survey> {
   for (const path of samples) {
     const found = await recognise(path);
     if (!('format' in found) || found.format !== feedProductsFormat) continue;
-    const { values } = await lookThrough({ ...found, path }, (row, file) =>
-      readListing(row, file, new Map()),
-    );
+    const { values } = await lookThrough({ ...found, path }, readListing);
     const products = new Map(
       values.flatMap((listing) => (listing instanceof Skip ? [] : [[listing.productId, listing]])),
     );

@@ -7,12 +7,10 @@ import { requireDollars } from '../reading/currency';
 import type { Row } from '../reading/row';
 import type { FileReport } from '../report';
 import { loadInSteps } from './feed-steps';
-import { priceDateOf, Skip, type Format, type OpenFile, type Quote } from './format';
+import { priceDateOf, Skip, type FeedPrice, type Format, type OpenFile } from './format';
 
 /** This many rows without one price are a failed export, not a market where nothing sells. */
 const SUSPICIOUS_GAPS = 10;
-
-export type FeedPrice = Omit<PriceRow, 'printingId'>;
 
 /** The feed has no conditions; its prices are those of Near Mint copies. */
 export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
@@ -22,9 +20,6 @@ export function readFeedPrice(row: Row, file: OpenFile): FeedPrice | null {
   const [market, low] = [row.dollars('marketPrice'), row.dollars('lowPrice')];
   return { variant, condition: 'NM', market, low, date: priceDateOf(row, file) };
 }
-
-export const quoteOf = (productId: number, price: FeedPrice | null): Quote | null =>
-  price && { ...price, printingId: productPrintingId(productId) };
 
 /** Returns a function that writes some files' prices, a step at a time. */
 export function feedPriceWriter(
@@ -47,20 +42,27 @@ export function feedPriceWriter(
 
 const NO_FINISH = new Skip('without a finish');
 
+interface PricedProduct {
+  productId: number;
+  price: FeedPrice;
+}
+
+function readPricedProduct(row: Row, file: OpenFile): PricedProduct | Skip {
+  const price = readFeedPrice(row, file);
+  return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
+}
+
 export const feedPricesFormat: Format = {
   name: 'TCGCSV prices',
   columns: ['productId', 'subTypeName', 'marketPrice'],
   amounts: ['marketPrice', 'lowPrice'],
   dateColumn: 'date',
   feed: true,
-  preview: (row, file) => quoteOf(row.requiredId('productId'), readFeedPrice(row, file)),
+  reader: () => readPricedProduct,
   loadTogether(files, run) {
     const writePrices = feedPriceWriter(run);
-    return loadInSteps<{ productId: number; price: FeedPrice }>(files, run, {
-      readerOf: (file) => (row) => {
-        const price = readFeedPrice(row, file);
-        return price ? { productId: row.requiredId('productId'), price } : NO_FINISH;
-      },
+    return loadInSteps<PricedProduct>(files, run, {
+      reader: () => readPricedProduct,
       subjectsOf: ({ productId }) => [productId],
       async write({ rows }) {
         const productIds = rows.map(({ productId }) => productId);

@@ -15,9 +15,16 @@ import { secondFaceUrl } from '../pictures/feed-urls';
 import { guessSetName, isSealed, parseProductName } from '../reading/product-names';
 import type { Row } from '../reading/row';
 import { gameOfCategory, nameOfLanguage } from '../reading/vocabulary';
-import { feedPriceWriter, quoteOf, readFeedPrice, type FeedPrice } from './feed-prices';
+import { feedPriceWriter, readFeedPrice } from './feed-prices';
 import { loadInSteps, type Filed } from './feed-steps';
-import { OTHER_GAME, Skip, type Format, type OpenFile } from './format';
+import {
+  OTHER_GAME,
+  Skip,
+  type FeedPrice,
+  type Format,
+  type OpenFile,
+  type RowReader,
+} from './format';
 
 const SEALED = new Skip('sealed goods');
 
@@ -25,9 +32,6 @@ interface Listing extends Product {
   imageUrls: string[];
   price: FeedPrice | null;
 }
-
-/** The names of each group's sealed goods, which hint at the set's name. */
-type SealedNames = Map<number, string[]>;
 
 function imageUrlsOf(row: Row): string[] {
   const url = row.link('imageUrl');
@@ -38,13 +42,13 @@ function imageUrlsOf(row: Row): string[] {
   return back ? [url, back] : [url];
 }
 
-export function readListing(row: Row, file: OpenFile, sealed: SealedNames): Listing | Skip {
+export function readListing(row: Row, file: OpenFile): Listing | Skip {
   const game = gameOfCategory(row.requiredId('categoryId'));
   if (!game) return OTHER_GAME;
   const [groupId, name] = [row.requiredId('groupId'), row.required('name')];
   const [number, rarity] = [row.collectorNumber('extNumber'), row.text('extRarity')];
   if (isSealed(name, number, rarity)) {
-    if (!sealed.get(groupId)?.push(name)) sealed.set(groupId, [name]);
+    (file.report.sealedNames[groupId] ??= []).push(name);
     return SEALED;
   }
   const page = row.link('url');
@@ -62,15 +66,15 @@ export function readListing(row: Row, file: OpenFile, sealed: SealedNames): List
 }
 
 /** A CSV repeats a product's whole record for each of its finishes, and once is enough to read it. */
-function listingReader(file: OpenFile, sealed: SealedNames): (row: Row) => Listing | Skip {
+function listingReader(): RowReader<Listing | Skip> {
   let last: { version: string; listing: Listing | Skip } | undefined;
-  return (row) => {
+  return (row, file) => {
     const version = ['productId', 'modifiedOn', 'name', 'extNumber']
       .map((column) => row.raw(column))
       .join();
     if (last?.version === version && !(last.listing instanceof Skip))
       return { ...last.listing, price: readFeedPrice(row, file) };
-    last = { version, listing: readListing(row, file, sealed) };
+    last = { version, listing: readListing(row, file) };
     return last.listing;
   };
 }
@@ -78,7 +82,6 @@ function listingReader(file: OpenFile, sealed: SealedNames): (row: Row) => Listi
 /** The listings' sets. One that no groups file has named gets a guessed name for the meantime. */
 async function groupsOf(
   listings: Filed<Listing>[],
-  sealed: SealedNames,
   { db }: ImportRun,
 ): Promise<Map<number, ProductGroup>> {
   const unknown = new Map(listings.map((listing) => [listing.groupId, listing]));
@@ -90,7 +93,8 @@ async function groupsOf(
   const guessed = [...unknown].map(([id, { game, file }]) => ({
     id,
     game,
-    guessedName: guessSetName(sealed.get(id) ?? [], basename(file.path)) ?? `Set ${id}`,
+    guessedName:
+      guessSetName(file.report.sealedNames[id] ?? [], basename(file.path)) ?? `Set ${id}`,
   }));
   const added = unknown.size > 0 ? await db.insert(productGroups).values(guessed).returning() : [];
   return new Map([...stored, ...added].map((group) => [group.id, group]));
@@ -161,27 +165,21 @@ export const feedProductsFormat: Format = {
   dateColumn: 'date',
   feed: true,
   describesCards: true,
-  preview(row, file) {
-    if (!gameOfCategory(row.requiredId('categoryId'))) return OTHER_GAME;
-    if (isSealed(row.required('name'), row.collectorNumber('extNumber'), row.text('extRarity')))
-      return SEALED;
-    return quoteOf(row.requiredId('productId'), readFeedPrice(row, file));
-  },
+  reader: listingReader,
   loadTogether(files, run) {
     const { db } = run;
-    const sealed: SealedNames = new Map();
     const lists: Lists = new Map(files.map((file) => [file, new Map()]));
     const listsOf = (file: OpenFile): ProductList[] => [...(lists.get(file)?.values() ?? [])];
     const writeFeedPrices = feedPriceWriter(run);
 
     return loadInSteps<Listing>(files, run, {
-      readerOf: (file) => listingReader(file, sealed),
+      reader: listingReader,
       subjectsOf: ({ productId, groupId }) => [productId, -groupId],
       async write({ rows, ended }) {
         await lockGroups(db, [...rows, ...ended.flatMap(listsOf)]);
         const stored = await printingsOfProducts(db, rows);
         const listings = await compatible(rows, stored, run);
-        const groups = await groupsOf(listings, sealed, run);
+        const groups = await groupsOf(listings, run);
 
         const changes = lastOfEach(listings, ({ productId }) => productId).map((listing) => {
           const before = stored.get(listing.productId);

@@ -1,7 +1,13 @@
-import { feedStep } from '../../catalog/write/batches';
+import { feedStep, inBatches } from '../../catalog/write/batches';
 import type { ImportRun } from '../import-run';
-import type { Row } from '../reading/row';
-import { readBatches, type OpenFile, type Placed, type Skip } from './format';
+import {
+  readBatches,
+  type FeedRow,
+  type OpenFile,
+  type Placed,
+  type RowReader,
+  type Skip,
+} from './format';
 
 export type Filed<Value> = Placed<Value> & { file: OpenFile };
 
@@ -12,20 +18,33 @@ interface Step<Value> {
 }
 
 interface FeedLoader<Value> {
-  readerOf(file: OpenFile): (row: Row) => Value | Skip;
+  reader(): RowReader<Value | Skip>;
   /** What a row writes to. Files that have one of these in common go in one after the other. */
   subjectsOf(value: Value): (string | number)[];
   write(step: Step<Value>): Promise<void>;
+}
+
+function batchesOf<Value extends FeedRow>(
+  file: OpenFile,
+  read: RowReader<Value | Skip>,
+): AsyncIterable<Placed<Value>[]> {
+  const { readAhead, report } = file;
+  const productOf = ({ productId }: FeedRow): number => productId;
+  if (!readAhead) return readBatches(file, (row) => read(row, file), productOf);
+  report.rows = readAhead.rows;
+  report.sealedNames = readAhead.sealedNames;
+  for (const [reason, count] of readAhead.skipped) report.skipped.add(reason, count);
+  return inBatches(JSON.parse(readAhead.values) as Placed<Value>[], productOf);
 }
 
 /**
  * Writes files of the feed, several in a step: its sets are small, and a step's statements take as
  * long to plan as a set takes to write.
  */
-export async function loadInSteps<Value extends { productId: number }>(
+export async function loadInSteps<Value extends FeedRow>(
   files: OpenFile[],
   run: ImportRun,
-  { readerOf, subjectsOf, write }: FeedLoader<Value>,
+  { reader, subjectsOf, write }: FeedLoader<Value>,
 ): Promise<void> {
   let step: Step<Value> = { rows: [], ended: [] };
   const writers = new Map<string | number, OpenFile>();
@@ -44,7 +63,8 @@ export async function loadInSteps<Value extends { productId: number }>(
   try {
     for (const file of files) {
       let firstStep: Step<Value> | undefined;
-      for await (const batch of readBatches(file, readerOf(file), ({ productId }) => productId)) {
+      for await (const batch of batchesOf(file, reader())) {
+        run.signal.throwIfAborted();
         const subjects = new Set(batch.flatMap(subjectsOf));
         const fits =
           step.rows.length + batch.length <= run.rowsPerStep &&
