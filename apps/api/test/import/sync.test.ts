@@ -10,10 +10,12 @@ import { writeSharedValue } from '../../src/platform/shared-values';
 import { daysAgo } from '../support/feed';
 import { useFileServer } from '../support/file-server';
 import {
+  catalogOf,
   emptyCatalog,
   envelope,
   folderOf,
   groupsCsv,
+  importInto,
   marketOf,
   productsCsv,
 } from '../support/import';
@@ -58,6 +60,64 @@ test.each([
 );
 
 describe('from a folder', () => {
+  const setCsv = (group, dollars, ...more) =>
+    productsCsv(
+      [1, 2, 3]
+        .map((at) => `${group * 10 + at},Owl ${at},${at},Rare,Normal,${dollars}`)
+        .concat(more),
+      { group },
+    );
+  /** More than are read at once, so that some are read while others go in. */
+  const manySets = (day, csvOf) =>
+    Object.fromEntries(
+      Array.from({ length: 60 }, (_, at) => [`${daysAgo(day)}/${at + 10}/p`, csvOf(at + 10)]),
+    );
+
+  test('many sets give what importing them does, faults included', async () => {
+    const unusual = {
+      12: setCsv(12, 1, '129,Deep Tides Booster Pack,,,Normal,4'),
+      40: setCsv(40, 1, '409,Bat,9,Rare,Normal,cheap'),
+      65: setCsv(65, 1, '659,"Bat'),
+    };
+    const folder = await folderOf(manySets(1, (group) => unusual[group] ?? setCsv(group, group)));
+    setSource(folder);
+    const { problems, summary } = await sync();
+    const synced = await catalogOf(server);
+    await emptyCatalog(server);
+    const imported = await importInto(server, [folder]);
+
+    expect(synced).toEqual(await catalogOf(server));
+    expect([problems, summary]).toEqual([imported.problems.join('\n'), imported.summary]);
+    expect(imported.problems).toEqual([
+      expect.stringContaining('40/p, line 5: marketPrice'),
+      expect.stringContaining('65/p: line 5 has no end'),
+    ]);
+    expect(synced.find(({ id }) => id === 'tcgplayer-121').setName).toBe('Deep Tides');
+  });
+
+  test("a held file's changed records go in with its next sound version", async () => {
+    const folder = await folderOf(manySets(3, (group) => setCsv(group, 1)));
+    const nameAndPrice = async (id) => [
+      (await catalogOf(server)).find((printing) => printing.id === id).name,
+      (await marketOf(server, id)).Normal.NM,
+    ];
+    const renamed = (group, dollars) => setCsv(group, dollars).replaceAll('Owl', 'Bat');
+    setSource(folder);
+    await sync();
+    await folderOf(
+      manySets(2, (group) => renamed(group, group === 50 ? 100 : 2)),
+      folder,
+    );
+    expect(await sync()).toMatchObject({ outcome: 'failed', prices: 177 });
+    expect(await nameAndPrice('tcgplayer-501')).toEqual(['Owl 1', 1]);
+    await folderOf(
+      manySets(1, (group) => renamed(group, 3)),
+      folder,
+    );
+    expect(await sync()).toMatchObject({ outcome: 'imported', prices: 180 });
+    expect(await nameAndPrice('tcgplayer-501')).toEqual(['Bat 1', 3]);
+  });
+
   test('skips what is unchanged, and a feed that has stopped is flagged', async () => {
     const folder = await folderOf({ [`${daysAgo(9)}/p`]: mossling(1), 'unreleased.csv': '' });
     setSource(folder);

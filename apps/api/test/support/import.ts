@@ -28,7 +28,7 @@ export const importFolder = async (server: TestServer, files: Files, options = {
   importInto(server, ['.'], { cwd: await folderOf(files), ...options });
 
 const CATALOG_TABLES =
-  'prices price_months card_aliases printings product_groups exchange_rates synced_files sync_runs held_files source_files placeholder_pictures';
+  'prices price_months card_aliases printings product_digests product_groups exchange_rates synced_files sync_runs held_files source_files placeholder_pictures';
 
 export const emptyCatalog = ({ db }: TestServer) =>
   db.atomically(async () => {

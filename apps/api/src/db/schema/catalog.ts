@@ -1,6 +1,7 @@
 import type { Game } from '@tcscan/contracts/games';
 import { sql } from 'drizzle-orm';
 import {
+  bigint,
   boolean,
   date,
   index,
@@ -89,6 +90,15 @@ export const printings = pgTable(
     index('printings_by_word').using('gin', searchTerms).with({ gin_pending_list_limit: 512 }),
   ],
 );
+
+/**
+ * The feed's record that each product's printing and picture links were last brought in line with.
+ * Only saves time: a product without a row here has its record compared in full.
+ */
+export const productDigests = pgTable('product_digests', {
+  productId: integer().primaryKey(),
+  digest: bigint({ mode: 'number' }).notNull(),
+});
 
 /** The feed's sets. */
 export const productGroups = pgTable('product_groups', {

@@ -20,6 +20,9 @@ const FOLDERS_PER_ROUND = 24;
 /** These are settled together, so an interrupted sync reads at most this many again. */
 const FOLDERS_LOADED_TOGETHER = 12;
 
+/** A step's rows outlive the quick collections, and a day's would pile up to 400 MB before a full one. */
+const ROWS_PER_COLLECTION = 40_000;
+
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
   date?: string;
@@ -168,7 +171,7 @@ export async function importFiles<File extends SourceFile>(
 ): Promise<void> {
   const planned = await plan(files, run, hooks);
   const total = planned.reduce((sum, { file }) => sum + file.size, 0);
-  let done = 0;
+  let [done, uncollected] = [0, 0];
   const loadFiles = async (format: Format, some: Planned<File>[]): Promise<void> => {
     const counted = new Map<File, number>();
     const advance = (file: File, read: number): void => {
@@ -195,6 +198,10 @@ export async function importFiles<File extends SourceFile>(
     for (const [at, round] of rounds.entries()) {
       const admitted = (await hooks.screen?.(round, rounds[at + 1] ?? [])) ?? round;
       await loadSideBySide(format, admitted, run, (some) => loadFiles(format, some));
+      for (const { report } of admitted) uncollected += report.rows;
+      if (uncollected < ROWS_PER_COLLECTION) continue;
+      uncollected = 0;
+      Bun.gc(true);
     }
   }
   await linkChangedGames(run);

@@ -7,6 +7,7 @@ import type { FileStore } from '../../../platform/file-store';
 import { announcePictureChange } from '../revision';
 import { picturePath } from '../picture-files';
 import { given, lastOfEach } from './batches';
+import { forgetDigestsOf } from './product-digests';
 
 /** Enough to read a card's number from, and for the largest picture that the app shows. */
 const MAX_SIDE = 680;
@@ -92,6 +93,11 @@ export async function writePictures(db: Database, stored: StoredPicture[]): Prom
   await db.rows(sql`
     INSERT INTO replaced_pictures SELECT key FROM ${rows}
     WHERE NOT EXISTS (SELECT FROM pictures WHERE key = given.key) ON CONFLICT DO NOTHING`);
+  // The feed may have given another address while this one was being fetched.
+  await forgetDigestsOf(
+    db,
+    stored.filter(({ origin }) => origin === 'feed'),
+  );
   await announcePictureChange(db);
 }
 

@@ -6,6 +6,7 @@ import { printings } from '../../../db/schema';
 import { rowsAsJson, selectionOf } from '../json-rows';
 import { given } from './batches';
 import { addProvisionalCards } from './cards';
+import { forgetDigests } from './product-digests';
 
 export const SAMPLE_ID_PREFIX = 'sample-';
 
@@ -153,6 +154,12 @@ export async function savePrintings(
   await db.rows(sql`
     INSERT INTO printings (${listOf((column) => column)}) SELECT * FROM ${given(rows, COLUMNS)}
     ON CONFLICT (id) DO UPDATE SET ${listOf((column) => `${column} = excluded.${column}`)}`);
+  await forgetDigests(
+    db,
+    real
+      .flatMap(({ before, after }) => [before?.tcgplayerId, after.tcgplayerId])
+      .filter((id) => typeof id === 'number'),
+  );
   await addProvisionalCards(
     db,
     real.flatMap(({ before, after }) => (before ? [] : after.id)),

@@ -10,6 +10,7 @@ import { picturePath } from '../picture-files';
 import { announcePictureChange } from '../revision';
 import { given } from './batches';
 import { dropPictures, PICTURES_AT_ONCE } from './pictures';
+import { forgetDigestsOf } from './product-digests';
 
 /** Two cards can share a picture by a slip of the host's. It takes more to show that it is of neither. */
 const CARDS_SHARING_A_PLACEHOLDER = 3;
@@ -49,6 +50,7 @@ export async function dropPlaceholders(db: Database, newKeys: string[]): Promise
     FROM ${given(links, { printingId: 'text', face: 'smallint', url: 'text', host: 'text', origin: 'text' })}
     ON CONFLICT DO NOTHING`);
   await dropPictures(db, sql`WHERE ${isPlaceholder}`);
+  await forgetDigestsOf(db, shown);
   await announcePictureChange(db);
   return shown.length;
 }

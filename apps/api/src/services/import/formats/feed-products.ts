@@ -6,78 +6,22 @@ import { lastOfEach, lockGroups } from '../../catalog/write/batches';
 import { markDroppedProducts, type ProductList } from '../../catalog/write/delisting';
 import { queueLinks, type PictureLink } from '../../catalog/write/pictures';
 import { pricedAmong } from '../../catalog/write/prices';
-import { savePrintings, usualLanguage, type Printing } from '../../catalog/write/printings';
-import { withProduct, type Product, type ProductGroup } from '../../catalog/write/products';
-import type { ImportRun } from '../import-run';
-import { isWebUrl } from '../download';
-import { printingsOfProducts } from '../matching/wrong-claims';
-import { secondFaceUrl } from '../pictures/feed-urls';
-import { guessSetName, isSealed, parseProductName } from '../reading/product-names';
-import type { Row } from '../reading/row';
-import { gameOfCategory, nameOfLanguage } from '../reading/vocabulary';
-import { feedPriceWriter, readFeedPrice } from './feed-prices';
-import { loadInSteps, type Filed } from './feed-steps';
 import {
-  OTHER_GAME,
-  Skip,
-  type FeedPrice,
-  type Format,
-  type OpenFile,
-  type RowReader,
-} from './format';
-
-const SEALED = new Skip('sealed goods');
-
-interface Listing extends Product {
-  imageUrls: string[];
-  price: FeedPrice | null;
-}
-
-function imageUrlsOf(row: Row): string[] {
-  const url = row.link('imageUrl');
-  // The feed gives a URL even where it has no picture.
-  const count = row.id('imageCount') ?? 1;
-  if (count === 0 || !isWebUrl(url)) return [];
-  const back = count > 1 && secondFaceUrl(url);
-  return back ? [url, back] : [url];
-}
-
-export function readListing(row: Row, file: OpenFile): Listing | Skip {
-  const game = gameOfCategory(row.requiredId('categoryId'));
-  if (!game) return OTHER_GAME;
-  const [groupId, name] = [row.requiredId('groupId'), row.required('name')];
-  const [number, rarity] = [row.collectorNumber('extNumber'), row.text('extRarity')];
-  if (isSealed(name, number, rarity)) {
-    (file.report.sealedNames[groupId] ??= []).push(name);
-    return SEALED;
-  }
-  const page = row.link('url');
-  return {
-    productId: row.requiredId('productId'),
-    game,
-    groupId,
-    number,
-    ...parseProductName(game, name, number, rarity),
-    url: isWebUrl(page) ? page : null,
-    modifiedAt: row.timestamp('modifiedOn'),
-    imageUrls: imageUrlsOf(row),
-    price: readFeedPrice(row, file),
-  };
-}
-
-/** A CSV repeats a product's whole record for each of its finishes, and once is enough to read it. */
-function listingReader(): RowReader<Listing | Skip> {
-  let last: { version: string; listing: Listing | Skip } | undefined;
-  return (row, file) => {
-    const version = ['productId', 'modifiedOn', 'name', 'extNumber']
-      .map((column) => row.raw(column))
-      .join();
-    if (last?.version === version && !(last.listing instanceof Skip))
-      return { ...last.listing, price: readFeedPrice(row, file) };
-    last = { version, listing: readListing(row, file) };
-    return last.listing;
-  };
-}
+  savePrintings,
+  usualLanguage,
+  type Printing,
+  type PrintingChange,
+} from '../../catalog/write/printings';
+import { markUpToDate, upToDateAmong } from '../../catalog/write/product-digests';
+import { withProduct, type ProductGroup } from '../../catalog/write/products';
+import type { ImportRun } from '../import-run';
+import { printingsOfProducts } from '../matching/wrong-claims';
+import { guessSetName } from '../reading/product-names';
+import { nameOfLanguage } from '../reading/vocabulary';
+import { listingReader, type Listing } from './feed-listings';
+import { feedPriceWriter } from './feed-prices';
+import { loadInSteps, type Filed } from './feed-steps';
+import type { Format, OpenFile } from './format';
 
 /** The listings' sets. One that no groups file has named gets a guessed name for the meantime. */
 async function groupsOf(
@@ -134,10 +78,45 @@ function hasChanged(before: Printing | undefined, after: Printing): boolean {
   return !!before?.productKey && fields.some((field) => before[field] !== after[field]);
 }
 
+interface Written {
+  /** The rows that were not rejected. */
+  accepted: Filed<Listing>[];
+  /** One for each of their products. */
+  changes: (PrintingChange & { listing: Listing })[];
+  saved: PrintingChange[];
+}
+
+/** Brings the products' printings and picture links in line with these rows. */
+async function writeProducts(rows: Filed<Listing>[], run: ImportRun): Promise<Written> {
+  if (rows.length === 0) return { accepted: [], changes: [], saved: [] };
+  const { db } = run;
+  const stored = await printingsOfProducts(db, rows);
+  const accepted = await compatible(rows, stored, run);
+  const listings = lastOfEach(accepted, ({ productId }) => productId);
+  const groups = await groupsOf(listings, run);
+  const changes = listings.map((listing) => {
+    const before = stored.get(listing.productId);
+    const group = groups.get(listing.groupId) as ProductGroup;
+    return { listing, before, after: withProduct(before, listing, group) };
+  });
+  const saved = await savePrintings(db, changes);
+  run.countPrintings(saved);
+  for (const { before, after } of saved)
+    if (before && before.language !== after.language) run.report.relabelled++;
+
+  const links = changes.flatMap(({ listing, before, after }): PictureLink[] => {
+    const again = hasChanged(before, after);
+    return listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url, again }));
+  });
+  await queueLinks(db, links, 'feed');
+  await markUpToDate(db, listings);
+  return { accepted, changes, saved };
+}
+
 /** What each file has listed so far, by group. */
 type Lists = Map<OpenFile, Map<number, ProductList>>;
 
-function addToList(lists: Lists, listing: Filed<Listing>, before: Printing | undefined): void {
+function addToList(lists: Lists, listing: Filed<Listing>, isNew: boolean): void {
   const { file, groupId, productId, modifiedAt } = listing;
   const list = lists.get(file)?.get(groupId) ?? {
     groupId,
@@ -149,7 +128,7 @@ function addToList(lists: Lists, listing: Filed<Listing>, before: Printing | und
   lists.get(file)?.set(groupId, list);
   list.productIds.add(productId);
   if (modifiedAt && modifiedAt > (list.modifiedAt ?? '')) list.modifiedAt = modifiedAt;
-  if (!before?.productKey) list.newIds.add(productId);
+  if (isNew) list.newIds.add(productId);
 }
 
 export const feedProductsFormat: Format = {
@@ -177,28 +156,19 @@ export const feedProductsFormat: Format = {
       subjectsOf: ({ productId, groupId }) => [productId, -groupId],
       async write({ rows, ended }) {
         await lockGroups(db, [...rows, ...ended.flatMap(listsOf)]);
-        const stored = await printingsOfProducts(db, rows);
-        const listings = await compatible(rows, stored, run);
-        const groups = await groupsOf(listings, run);
+        const idOf = await upToDateAmong(db, rows);
+        const { same = [], other = [] } = Object.groupBy(rows, ({ productId }) =>
+          idOf.has(productId) ? 'same' : 'other',
+        );
+        const { accepted, changes, saved } = await writeProducts(other, run);
+        const newIds = new Set<number>();
+        for (const { listing, before, after } of changes) {
+          idOf.set(listing.productId, after.id);
+          if (!before?.productKey) newIds.add(listing.productId);
+        }
+        const listings = [...same, ...accepted];
+        for (const listing of listings) addToList(lists, listing, newIds.has(listing.productId));
 
-        const changes = lastOfEach(listings, ({ productId }) => productId).map((listing) => {
-          const before = stored.get(listing.productId);
-          const group = groups.get(listing.groupId) as ProductGroup;
-          addToList(lists, listing, before);
-          return { listing, before, after: withProduct(before, listing, group) };
-        });
-        const saved = await savePrintings(db, changes);
-        run.countPrintings(saved);
-        for (const { before, after } of saved)
-          if (before && before.language !== after.language) run.report.relabelled++;
-
-        const links = changes.flatMap(({ listing, before, after }): PictureLink[] => {
-          const again = hasChanged(before, after);
-          return listing.imageUrls.map((url, face) => ({ printingId: after.id, face, url, again }));
-        });
-        await queueLinks(db, links, 'feed');
-
-        const idOf = new Map(changes.map(({ listing, after }) => [listing.productId, after.id]));
         await writeFeedPrices(
           listings.flatMap(({ productId, price, file }) =>
             price ? { ...price, printingId: idOf.get(productId) as string, file } : [],
