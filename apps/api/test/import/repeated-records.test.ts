@@ -59,6 +59,15 @@ test("it gives its picture once the catalog's turns out to be a placeholder", as
   expect(await links()).toEqual(['owl 1']);
 });
 
+test('it restores what a catalog row hid, once the row names another product', async () => {
+  const p = productsCsv([product(1, 'Owl'), product(2, 'Bat')]);
+  const image = `${cdn.url}/own`;
+  await load({ p, c: catalogCsv(row('card', 'Owl', 1, { productId: 1, image })) });
+  await load({ c: catalogCsv(row('card', 'Bat', 2, { productId: 2 })) });
+  await load({ p });
+  expect(await links()).toEqual(['card own', 'tcgplayer-1 1']);
+});
+
 test('its new address is queued again when a fetch of the old one ends after it came', async () => {
   const p = productsCsv([product(1, 'Owl', { image: 'new' })]);
   await load({ p });
