@@ -103,7 +103,7 @@ export class Recognizer {
       );
     const identified = await identify(scene, finding, guesses);
     if (!identified || identified.chance < PICKER) {
-      const failure = diagnose(photo, outlines.thorough[0]);
+      const failure = diagnose(photo, poses ? { pose: poses[0], score: 1 } : outlines.thorough[0]);
       seen.number = frame && numberOfUnknownCard(image, frame);
       return { matches: [], twinCount: 0, corners: null, ...view, difference: null, seen, failure };
     }

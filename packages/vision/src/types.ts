@@ -68,7 +68,7 @@ export interface Match {
   printingId: string;
   /** The estimated chance that this is the right printing. */
   confidence: number;
-  /** A rare twin of the first match, whose stamp would lie where the photo shows nothing. */
+  /** A rare twin of the first match, whose stamp or emblem the photo could not have shown. */
   stampHidden?: true;
 }
 

@@ -22,7 +22,9 @@ const FOREIGN = -2;
 const SETTLED = 7;
 const ENOUGH = 3.5;
 const TITLE_ENDS = 0.2;
-/** Capitals of fewer pixels than this are read last. */
+/** A line of the title that is read this surely is the name, and the other holds little. */
+const CLEAR_TITLE = 0.75;
+/** Capitals of fewer pixels than this are read last, the largest first. */
 const LEGIBLE_PIXELS = 7;
 
 /** The cheapest first. A line is read only when the clues before it have been used up. */
@@ -47,9 +49,9 @@ function* cluesOn({
   const pokemonName = game.startsWith('pokemon') ? name.toLowerCase().split(/\W+/) : [];
   const counted = new Set(['pokemon', ...pokemonName]);
   const [width, height] = sizeOf(pose);
-  const isTiny = ({ capHeight }: TextPlace): number =>
-    Number(capHeight * Math.max(width, height) < LEGIBLE_PIXELS);
-  const places = textPlacesOf(game).toSorted((a, b) => isTiny(a) - isTiny(b));
+  const legibility = ({ capHeight }: TextPlace): number =>
+    Math.min(LEGIBLE_PIXELS, capHeight * Math.max(width, height));
+  const places = textPlacesOf(game).toSorted((a, b) => legibility(b) - legibility(a));
   for (const { region, capHeight, lines, stretch } of places) {
     for (const box of findLines(image, pose, region, capHeight * Math.max(1, width / height)).slice(
       0,
@@ -62,6 +64,7 @@ function* cluesOn({
         if (!counted.has(word.text)) yield clueOfWord(word);
         counted.add(word.text);
       }
+      if (box.bottom < TITLE_ENDS && line.confidence > CLEAR_TITLE) break;
     }
   }
 }

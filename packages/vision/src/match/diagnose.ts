@@ -17,7 +17,7 @@ const SHARP_ENOUGH = 0.3;
 const view = blankPlane(128, 176, 1);
 
 /** The likeliest reason why no card was recognised, judged inside the best outline. */
-export function diagnose(photo: Layers, outline: Outline | undefined): FailureReason {
+export function diagnose(photo: Layers, outline?: Pick<Outline, 'pose' | 'score'>): FailureReason {
   if (Math.min(photo.width, photo.height) < SMALLEST_PHOTO) return 'no-card';
   const card = outline && outline.score >= CARD_LIKE_SCORE ? outline.pose : null;
   const middle: Pose = scaled(boxPose(0, 0, photo.width, photo.height), 0.7);

@@ -96,6 +96,8 @@ export async function identifyByPrint(
     const identified = await bestOf(scene, names, guess.pose);
     if (isSure(identified)) return identified;
     if (names.length === 0 || names[0].logOdds < NAME.sure) continue;
+    // A number in its place shows that the guess was the whole card.
+    if (identified?.print.showsTotal()) return identified;
     for (const pose of outsidesOf(guess.pose)) {
       const whole = await bestOf(scene, names, pose);
       if (isSure(whole)) return whole;

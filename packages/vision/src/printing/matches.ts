@@ -42,10 +42,10 @@ export function matchesOf(
   const matches = standings.flatMap((standing, place): Match[] => {
     const { printing, facts, clues } = standing.contender;
     const stampHidden =
-      !stampsInView &&
       place > 0 &&
       rarityOf(printing).specialty === 'stamp' &&
-      !hasListEmblem(printing) &&
+      // The emblem is looked for by itself, and counts among the facts once it is seen to be absent.
+      (hasListEmblem(printing) || !stampsInView) &&
       shareImprint(printing, first.contender.printing) &&
       facts >= first.contender.facts &&
       !clues.disproven;

@@ -16,7 +16,8 @@ const SAME_NUMBER = 0.9;
 const OTHER_FRAME = 0.04;
 /** In a game where fewer namesakes share an artwork, those that do come out close together. */
 const RARELY_REPRINTED = 0.3;
-const OTHER_ARTWORK_NOTE = 0.02;
+/** A printing listed as an alternate may keep the artwork and change only the frame. */
+const ALTERNATE = { frameSeen: 0.02, frameUnclear: 0.5 };
 /** Without a matching picture, a printing that has one is the less likely. */
 const PICTURE_MISSED = 0.1;
 
@@ -39,7 +40,8 @@ function yearsApart({ releaseDate: a }: Printing, { releaseDate: b }: Printing):
 
 /** From 0 to 1: how far an unpictured printing could look like a pictured one. */
 function resemblance(printing: Printing, pictured: Printing, framed?: Printing): number {
-  if (rarityOf(printing).alternate !== rarityOf(pictured).alternate) return OTHER_ARTWORK_NOTE;
+  if (rarityOf(printing).alternate !== rarityOf(pictured).alternate)
+    return framed ? ALTERNATE.frameSeen : ALTERNATE.frameUnclear;
   if (hasSameNumber(printing, pictured) && shareImprint(printing, pictured)) return 1;
   const years = yearsApart(printing, pictured);
   if (layoutOf(printing.game).sameArtwork < RARELY_REPRINTED) {

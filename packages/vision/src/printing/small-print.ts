@@ -9,6 +9,8 @@ import { readPlace } from './read-place';
 const FAINT_PRINT = 3;
 /** `53/62`, `OP01-001`, `MP22-DE024`, `C 0048`. The reader often gives an o for a zero. */
 const NUMBER_SHAPES = /[\do]{1,3}\/[\do]{2,3}|[a-z]\w{1,3}-[a-z]{0,3}[\do]{2,3}|(?<!\d)0\d{3}/g;
+/** `3/70`, or the `/078` that is left of a misread one. */
+const TOTAL = /\d ?\/ ?[\do]{2}|\/[\do]{3}/;
 /** In nats. A number that fits its line worse than this was guessed rather than read. */
 const CLEARLY_READ = 1.2;
 const MOST_CLASH = 20;
@@ -44,6 +46,11 @@ export class SmallPrint {
       )
       .sort((a, b) => b.support - a.support);
     this.totals = this.numbers.flatMap(({ text }) => text.split('/').slice(1));
+  }
+
+  /** Whether the card's number was among the lines, however poorly it was read. */
+  showsTotal(): boolean {
+    return this.lines.some(({ text }) => TOTAL.test(text));
   }
 
   /** The log odds that the lines add to the printing, for its number and for its set code. */

@@ -19,7 +19,7 @@ const RETRIES: Retry[] = [
   { margin: -0.1, stretch: 1.15 },
   { margin: 0.08, stretch: 1.25 },
 ];
-const UNREAD = { mostDoubt: 0.2, ceiling: 0.55 };
+const RIVALLED = { mostDoubt: 0.2, ceiling: 0.55 };
 
 export function isNumberFound({ leader, unlisted }: Contest): boolean {
   const { number = 0, setCode = 0 } = leader.clues;
@@ -36,16 +36,15 @@ function doubtOfNumber(contest: Contest): number {
   );
 }
 
-/** Without the number, only a wide lead rules out a twin: faint clues all err together on a soft photo. */
+/** Only a wide lead rules out another number: faint clues all err together on a soft photo. */
 export function printCeiling(contest: Contest): number {
-  if (isNumberFound(contest)) return 1;
   const { printing } = contest.leader;
   const rivals = contest
     .standings()
     .filter(({ contender }) => !shareImprint(contender.printing, printing));
-  return rivals.reduce((sum, { chance }) => sum + chance, 0) <= UNREAD.mostDoubt
+  return rivals.reduce((sum, { chance }) => sum + chance, 0) <= RIVALLED.mostDoubt
     ? 1
-    : UNREAD.ceiling;
+    : RIVALLED.ceiling;
 }
 
 function score(contest: Contest, print: SmallPrint, capPixels: number): void {
@@ -76,7 +75,7 @@ function score(contest: Contest, print: SmallPrint, capPixels: number): void {
   contest.unlisted.clues = clash > 0 ? { ...clues, otherNumber: clash } : {};
 }
 
-/** Reads where the contenders have their numbers, likeliest place first, until one of them is found. */
+/** Reads where the contenders have their numbers, likeliest place first, until a number is found. */
 export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): SmallPrint {
   const print = new SmallPrint();
   const numbered = contest.standings().filter(({ contender }) => showsNumber(contender.printing));
@@ -100,7 +99,7 @@ export function weighPrint(contest: Contest, image: RgbImage, pose: Pose): Small
     if (chance < SETTLED && pixels < CAP_HEIGHT.worthRetrying) break;
     print.add(readPlace(image, pose, place));
     score(contest, print, places[0].pixels);
-    if (isFound()) break;
+    if (isFound() || print.showsTotal()) break;
   }
 
   // Type differs in size and width within a game, and the line finder is a little off on foil.

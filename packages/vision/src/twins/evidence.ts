@@ -22,6 +22,8 @@ const CHANCE_FIT = 0.55;
 const CLEAR_FIT = 0.8;
 /** Two pictures of the same mark differ by this much through print and scan quality. */
 const QUALITY_GAP = 0.12;
+/** A rival that fits a mark this well has it too. Digits that differ can fit as well. */
+const SHARED_FIT = 0.8;
 /** Two digits. Slices are noisier than whole marks, so they must differ by more. */
 const SLICE_WIDTH = 10;
 const SLICE_GAP = 0.2;
@@ -64,9 +66,10 @@ function leadOf(mark: Mark, counterpart: PatchMatch, photo: CardView): number {
 export function cluesAt(place: Place, { photo, twin, rival }: Comparison): Clue[] {
   const clues: Clue[] = [];
   for (const mark of twin.marks(place)) {
+    if (!NUMBER_PLACES.includes(place) && rival.glance(mark) >= SHARED_FIT) continue;
     const seen = photo.sight(mark);
     if (seen.fit <= CHANCE_FIT) continue;
-    // The rival gets two chances to explain the patchMatch: at that very spot, and anywhere near.
+    // The rival gets two chances to explain the match: at that very spot, and anywhere near.
     const onTheSpot = leadOf(mark, settle(mark.patch, rival.ink(place), seen.x, seen.y), photo);
     const lead = onTheSpot && Math.min(onTheSpot, leadOf(mark, rival.sight(mark), photo));
     if (lead <= 0) continue;

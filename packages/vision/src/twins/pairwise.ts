@@ -1,11 +1,8 @@
 import { ramp } from '../image/linear';
 import { absence, cluesAt, type Comparison, weigh, worstFit } from './evidence';
 import type { AlignedTwin } from './aligned-twins';
-import { NUMBER_PLACES, OTHER_PRINT_PLACES, SYMBOL_PLACE, WHOLE_CARD } from './places';
+import { NUMBER_PLACES, SYMBOL_PLACE, WHOLE_CARD } from './places';
 import type { CardView } from './view';
-
-/** A lead in symbol and number that nothing elsewhere on the card can overturn. */
-const CLEAR_LEAD = 0.3;
 
 /** What the symbol and the number say for one side. A symbol counts only when all of it shows. */
 export function imprintSupport(side: Comparison): number {
@@ -15,16 +12,12 @@ export function imprintSupport(side: Comparison): number {
   return symbol + number - 0.4 * absence(SYMBOL_PLACE, side);
 }
 
-/** What the rest says. It counts little, as edition, foil and language change it within a printing. */
-function otherSupport(side: Comparison, { likeness, borderGap }: AlignedTwin): number {
-  const print = OTHER_PRINT_PLACES.reduce((sum, place) => sum + weigh(cluesAt(place, side)), 0);
-  return (
-    0.07 * weigh(cluesAt(WHOLE_CARD, side)) +
-    0.07 * print +
-    0.05 * likeness -
-    0.3 * ramp(borderGap, 0.3, 0.8)
-  );
+/** What the whole picture says. It counts little, as edition, foil and language change it too. */
+function generalSupport({ likeness, borderGap }: AlignedTwin): number {
+  return 0.05 * likeness - 0.3 * ramp(borderGap, 0.3, 0.8);
 }
+
+const stampSupport = (side: Comparison): number => 0.07 * weigh(cluesAt(WHOLE_CARD, side));
 
 export function sidesOf(
   photo: CardView,
@@ -50,8 +43,7 @@ export function shareImprint(a: AlignedTwin, b: AlignedTwin): boolean {
 export function leadOver(photo: CardView, twin: AlignedTwin, rival: AlignedTwin): number {
   const [forTwin, forRival] = sidesOf(photo, twin, rival);
   const imprintLead = imprintSupport(forTwin) - imprintSupport(forRival);
-  const sameImprint = shareImprint(twin, rival);
-  if (!sameImprint && Math.abs(imprintLead) >= CLEAR_LEAD) return imprintLead;
-  const otherLead = otherSupport(forTwin, twin) - otherSupport(forRival, rival);
-  return sameImprint ? imprintLead / 2 + otherLead * 4 : imprintLead + otherLead;
+  const generalLead = generalSupport(twin) - generalSupport(rival);
+  if (!shareImprint(twin, rival)) return imprintLead + generalLead;
+  return imprintLead / 2 + 4 * (generalLead + stampSupport(forTwin) - stampSupport(forRival));
 }

@@ -52,7 +52,7 @@ function correlate(a: Patch, b: Patch): number {
 }
 
 /** The plane is band-passed, so its local mean is taken as zero. Widths are multiples of 4. */
-function fitAt(
+export function fitAt(
   patch: Patch,
   plane: Plane,
   x: number,

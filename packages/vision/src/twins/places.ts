@@ -58,10 +58,3 @@ export const NUMBER_PLACES: Place[] = [
 
 /** Where a stamp, a frame or the wording may differ. */
 export const WHOLE_CARD = place([0.02, 0.98], [0.02, 0.98], { ...EMBLEM, spacing: 12 }, 140);
-
-/** Rarer homes of a number or set code: under the artwork, top right, in the copyright line. */
-export const OTHER_PRINT_PLACES = [
-  place([0.68, 0.94], [0.705, 0.755], SMALL_PRINT, 5),
-  place([0.7, 0.97], [0.01, 0.06], SMALL_PRINT, 5),
-  place([0.3, 0.76], [0.935, 0.988], SMALL_PRINT, 10),
-];

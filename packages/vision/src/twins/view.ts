@@ -3,7 +3,7 @@ import { boxPose, CARD_ASPECT, compose, type Pose, quarterTurned, sizeOf } from 
 import { sampleCard } from '../image/sampling';
 import { type Ink, inkOf } from './ink';
 import { findMarks, type Mark } from './marks';
-import { locate, settle, type PatchMatch } from './patch';
+import { fitAt, locate, settle, type PatchMatch } from './patch';
 import type { Place } from './places';
 
 /** A fit that chance does not give, so that looking further is a waste. */
@@ -52,6 +52,12 @@ export class CardView {
     return this.marksByPlace.getOrInsertComputed(place, () =>
       findMarks(this.ink(place), place, marginOf(place)),
     );
+  }
+
+  /** How well another view's mark fits where it is expected, without a search. */
+  glance({ patch, place, x, y, source }: Mark): number {
+    const [across, down] = this.shifts.get(source) ?? [0, 0];
+    return fitAt(patch, this.ink(place), Math.round(x + across), Math.round(y + down), 1);
   }
 
   /** Where this view looks most like another view's mark. */

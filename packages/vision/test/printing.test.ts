@@ -1,0 +1,56 @@
+import { expect, test } from 'bun:test';
+import { matchesOf } from '../src/printing/matches';
+import { contestOfArtwork, contestOfName } from '../src/printing/priors';
+import { SmallPrint } from '../src/printing/small-print';
+
+const SHOWN_AT_ONCE = 0.6;
+
+const printing = (id, more = {}) => ({
+  id,
+  game: 'magic',
+  name: 'Lantern Keeper',
+  namesakeKey: 'lanternkeeper',
+  setCode: 'ABC',
+  setName: 'First Light',
+  number: '52',
+  artNote: '',
+  language: 'en',
+  releaseDate: '2020-01-01',
+  feedSetCode: '',
+  productName: null,
+  productNumber: null,
+  setSize: null,
+  delisted: false,
+  variants: ['Normal'],
+  pictureIds: [],
+  ...more,
+});
+const pictured = printing('pictured', { pictureIds: [1] });
+const matchesIn = (contest) =>
+  matchesOf({ contest, print: new SmallPrint(), chance: 1, twins: [] }, 1, true).matches;
+
+test('a number that was read opens the picker while another fits nearly as well', () => {
+  const contest = contestOfName(['A03', 'C09'].map((id) => printing(id, { number: `DK-EN${id}` })));
+  const [first, second] = contest.listed;
+  first.clues.number = 8;
+  second.clues.number = 7;
+  expect(matchesIn(contest)[0].confidence).toBeLessThan(SHOWN_AT_ONCE);
+  second.clues.number = 2;
+  expect(matchesIn(contest)[0].confidence).toBeGreaterThan(SHOWN_AT_ONCE);
+});
+
+test('an alternate frame without a picture is a rival until the plain frame is clearly seen', () => {
+  const relatives = [pictured, printing('borderless', { number: '352', artNote: 'Borderless' })];
+  const confidence = (framed) =>
+    matchesIn(contestOfArtwork(relatives, [pictured], framed))[0].confidence;
+  expect(confidence(undefined)).toBeLessThan(SHOWN_AT_ONCE);
+  expect(confidence(pictured)).toBeGreaterThan(SHOWN_AT_ONCE);
+});
+
+test("The List's copy is a hidden twin until its emblem is seen to be absent", () => {
+  const copy = printing('copy', { setCode: 'PLST', setName: 'The List', number: 'ABC-52' });
+  const contest = contestOfArtwork([pictured, copy], [pictured], pictured);
+  expect(matchesIn(contest)[1]).toMatchObject({ printingId: 'copy', stampHidden: true });
+  contest.listed[1].facts = -5;
+  expect(matchesIn(contest)).toHaveLength(1);
+});
