@@ -4,7 +4,7 @@ import { PICKER } from './match/confidence';
 import { likelyPoses, unlikelyPoses } from './match/guesses';
 import { type Finding, type Frame, Search } from './match/search';
 import type { Outlines } from './outline/outlines';
-import { readFrame } from './printing/by-print';
+import { type FrameName, readFrame } from './printing/by-print';
 import type { Scene } from './printing/scene';
 import { findSlab, readSlab, type SlabReading } from './slab/read-slab';
 
@@ -24,13 +24,18 @@ export interface Whereabouts {
 const offered = ({ best }: Search): Finding | null =>
   best && best.evidence.chance >= PICKER ? best : null;
 
-/** The name in the best frame says which pictures to try. True when its number is there too. */
-async function followPrint(search: Search, scene: Scene, leastFit: number): Promise<boolean> {
+/** The name in the best frame says which pictures to try. */
+async function followName(
+  search: Search,
+  scene: Scene,
+  leastFit: number,
+): Promise<FrameName | null> {
   const frame = search.bestFrame;
-  if (!frame || frame.fit < leastFit || offered(search)) return false;
-  const { printings, sure } = await readFrame(scene, frame);
-  search.tryNames(printings.flatMap(({ name, pictureIds }) => (pictureIds.length > 0 ? name : [])));
-  return sure;
+  if (!frame || frame.fit < leastFit || offered(search)) return null;
+  const named = await readFrame(scene, frame);
+  const pictured = named?.printings.filter(({ pictureIds }) => pictureIds.length > 0) ?? [];
+  search.tryNames(pictured.map(({ name }) => name));
+  return named;
 }
 
 async function searchArtwork(
@@ -45,10 +50,11 @@ async function searchArtwork(
   )
     return;
   // Reading costs a tenth of the search that is left, which cannot find a picture that we lack.
-  if ((await followPrint(search, scene, LEGIBLE_FRAME)) || search.isSettled()) return;
+  const named = await followName(search, scene, LEGIBLE_FRAME);
+  if (search.isSettled() || (named && (given ?? (await named.isConfirmed())))) return;
   if (!given && search.tryPoses(unlikelyPoses(photo, outlines))) return;
   search.tryHarder(given ?? outlines.thorough.map(({ pose }) => pose));
-  await followPrint(search, scene, 0);
+  await followName(search, scene, 0);
 }
 
 /** The artwork and the slab. Either shows where to look for the other. `given` are the only poses to try. */

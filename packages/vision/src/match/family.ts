@@ -26,6 +26,8 @@ const RENAMED_ARTWORK = 0.7;
 const RENAMED_COLOUR_GAP = 9;
 /** Under the same name, a new background or a foil may leave only the subject's outline. */
 const NAMESAKE_ARTWORK = 0.2;
+/** Under this, no finer alignment brings a namesake that far. */
+const WORTH_REFINING = 0.08;
 const REFRAMED_ARTWORK = 0.45;
 
 /** Where a reprint in another frame may have the artwork: larger, smaller, higher or lower. */
@@ -53,9 +55,13 @@ function overlay(likeness: Likeness, other: Thumbnail): Pose {
 }
 
 function sharesFrameAndArtwork(likeness: Likeness, other: Thumbnail, own: Float32Array): boolean {
-  const { pose } = align(likeness.template(FINE), other, overlay(likeness, other), 2);
-  const { shades, edges } = likeness.compare(other, pose);
-  const [shade, edge] = [weightedMean(shades, own), weightedMean(edges, own)];
+  const agreementAt = (pose: Pose): [shade: number, edge: number] => {
+    const { shades, edges } = likeness.compare(other, pose);
+    return [weightedMean(shades, own), weightedMean(edges, own)];
+  };
+  const rough = overlay(likeness, other);
+  if (Math.max(...agreementAt(rough)) < WORTH_REFINING) return false;
+  const [shade, edge] = agreementAt(align(likeness.template(FINE), other, rough, 2).pose);
   return Math.max(edge, (shade + edge) / 2) >= NAMESAKE_ARTWORK;
 }
 

@@ -1,4 +1,4 @@
-import type { Pose } from '../image/pose';
+import { type Pose, sizeOf } from '../image/pose';
 import { DOUBTFUL } from '../match/confidence';
 import type { CardName, Printing } from '../types';
 import { type CardGuess, outsidesOf } from './card-guesses';
@@ -12,6 +12,8 @@ const NAMES_TRIED = 3;
 const NAME = { sure: 3, behind: 6 };
 /** In nats: what any name's numbers get from faint print. */
 const FAINT_NUMBER = 3;
+/** In pixels. On a shorter card no number is clear enough to be worth a search. */
+const SMALLEST_FOR_NUMBER = 350;
 
 interface Trial extends Omit<Identified, 'chance'> {
   odds: number;
@@ -74,15 +76,22 @@ async function bestOf(
 
 const isSure = (identified: Identified | null): boolean => (identified?.chance ?? 0) > DOUBTFUL;
 
-/** The printings of the card whose name stands in the frame, and whether one's number does too. */
-export async function readFrame(
-  scene: Scene,
-  frame: CardGuess,
-): Promise<{ printings: Printing[]; sure: boolean }> {
+/** A name that surely stands in a frame. */
+export interface FrameName {
+  /** Its printings, and those of names that read alike. */
+  printings: Printing[];
+  /** Whether one of their numbers is there too. */
+  isConfirmed(): Promise<boolean>;
+}
+
+export async function readFrame(scene: Scene, frame: CardGuess): Promise<FrameName | null> {
   const names = await readName(scene.image, frame, scene.catalog, scene.scope);
-  if (!(names[0]?.logOdds >= NAME.sure)) return { printings: [], sure: false };
+  if (!(names[0]?.logOdds >= NAME.sure)) return null;
   const printings = await Promise.all(closest(names).map(({ name }) => printingsOf(scene, name)));
-  return { printings: printings.flat(), sure: isSure(await bestOf(scene, names, frame.pose)) };
+  return {
+    printings: printings.flat(),
+    isConfirmed: async () => isSure(await bestOf(scene, names, frame.pose)),
+  };
 }
 
 /** Names a card whose artwork the index lacks by its printed name and number, or its slab's label. */
@@ -98,6 +107,7 @@ export async function identifyByPrint(
     if (names.length === 0 || names[0].logOdds < NAME.sure) continue;
     // A number in its place shows that the guess was the whole card.
     if (identified?.print.showsTotal()) return identified;
+    if (Math.max(...sizeOf(guess.pose)) < SMALLEST_FOR_NUMBER) return identified;
     for (const pose of outsidesOf(guess.pose)) {
       const whole = await bestOf(scene, names, pose);
       if (isSure(whole)) return whole;

@@ -61,7 +61,7 @@ export function alignTwins(
   const candidates = twins.map(({ reference, picture }): AlignedTwin => {
     const whole = uprightPose(picture);
     const rough = align(medium, picture, whole, 5);
-    const exact = align(fine, picture, rough.pose, 4);
+    const exact = align(fine, picture, rough.pose, 2);
     return {
       reference,
       view: new CardView(picture.luma, exact.pose, landscape),
