@@ -1,4 +1,6 @@
 import type { RgbImage } from '../types';
+import { clamp } from './linear';
+import type { Point } from './pose';
 
 export interface Plane {
   data: Float32Array;
@@ -61,6 +63,22 @@ export interface Window {
   top: number;
   width: number;
   height: number;
+}
+
+/** The picture's pixels around some points, `margin` further each way, and at least two by two. */
+export function windowAround(
+  { width, height }: RgbImage,
+  points: Point[],
+  margin: number = 0,
+): Window {
+  const span = (axis: 0 | 1, size: number): [start: number, length: number] => {
+    const places = points.map((point) => point[axis]);
+    const start = clamp(Math.floor(Math.min(...places)) - margin || 0, 0, Math.max(0, size - 2));
+    const end = Math.max(Math.ceil(Math.max(...places)) + margin || 0, start + 2);
+    return [start, Math.min(end, size) - start];
+  };
+  const [[left, across], [top, down]] = [span(0, width), span(1, height)];
+  return { left, top, width: across, height: down };
 }
 
 export function lumaOf(

@@ -1,5 +1,5 @@
 import { decodePhoto } from '../decode';
-import { clamp } from '../image/linear';
+import { windowAround } from '../image/layers';
 import {
   boxPose,
   compose,
@@ -8,6 +8,7 @@ import {
   type Point,
   type Pose,
   scaled,
+  sizeOf,
   upsideDown,
 } from '../image/pose';
 import type { RgbImage } from '../types';
@@ -33,7 +34,10 @@ export interface Region {
 
 /** Twenty-four cards that fill the photo are still 750 pixels high. */
 const LONGEST_SIDE = 3200;
-const LAYOUT_SIDE = 576;
+/** The longer side of the picture in which cards are found. The quick one serves a page of nine. */
+const LAYOUT_SIDE = { quick: 384, fine: 576 };
+/** In the quick picture's pixels. The edges of a shorter card run into its neighbours'. */
+const SHORTEST_CARD = 75;
 /** Somewhat under the share that counts, since recognising a card may move its outline. */
 const WORTH_A_LOOK = 0.74;
 const AROUND_CARD = boxPose(-0.1, -0.08, 1.2, 1.16);
@@ -50,13 +54,9 @@ function cut(
   photo: RgbImage,
   areas: Pose[],
 ): Pick<Region, 'image' | 'toPhoto'> & { fromPhoto: Pose } {
-  const corners = areas.flatMap(cornersOf);
-  const span = (axis: 0 | 1, size: number): [start: number, length: number] => {
-    const places = corners.map((corner) => corner[axis] * size);
-    const start = clamp(Math.floor(Math.min(...places)), 0, size - 1);
-    return [start, clamp(Math.ceil(Math.max(...places)), start + 1, size) - start];
-  };
-  const [[left, width], [top, height]] = [span(0, photo.width), span(1, photo.height)];
+  const toPixels = boxPose(0, 0, photo.width, photo.height);
+  const corners = areas.flatMap((area) => cornersOf(compose(toPixels, area)));
+  const { left, top, width, height } = windowAround(photo, corners);
   const data = new Uint8Array(3 * width * height);
   for (let row = 0; row < height; row++) {
     const start = 3 * ((top + row) * photo.width + left);
@@ -69,6 +69,16 @@ function cut(
   };
 }
 
+async function layOut(bytes: Uint8Array, findFamiliar: FindFamiliar): Promise<[Layout, Place[]]> {
+  const at = async (side: number): Promise<[Layout, Place[]]> => {
+    const layout = new Layout(brightened(await decodePhoto(bytes, side)), findFamiliar);
+    return [layout, layout.places()];
+  };
+  const [layout, places] = await at(LAYOUT_SIDE.quick);
+  const large = places.filter(({ pose }) => sizeOf(pose)[1] >= SHORTEST_CARD);
+  return large.length > places.length / 2 ? [layout, places] : at(LAYOUT_SIDE.fine);
+}
+
 /** A photo of several cards, decoded small to find them and large to read them. */
 export class Page {
   private constructor(
@@ -78,11 +88,10 @@ export class Page {
   ) {}
 
   static async open(bytes: Uint8Array, findFamiliar: FindFamiliar): Promise<Page> {
-    const laidOut = decodePhoto(bytes, LAYOUT_SIDE).then((small) => {
-      const layout = new Layout(brightened(small), findFamiliar);
-      return [layout, layout.places()] as const;
-    });
-    const [found, photo] = await Promise.all([laidOut, decodePhoto(bytes, LONGEST_SIDE)]);
+    const [found, photo] = await Promise.all([
+      layOut(bytes, findFamiliar),
+      decodePhoto(bytes, LONGEST_SIDE),
+    ]);
     return new Page(photo, ...found);
   }
 

@@ -1,5 +1,4 @@
-import { blankPlane, lumaOf, type Plane, workingLayersOf } from '../image/layers';
-import { clamp } from '../image/linear';
+import { blankPlane, lumaOf, type Plane, windowAround, workingLayersOf } from '../image/layers';
 import { boxPose, compose, cornersOf, type Pose, sizeOf } from '../image/pose';
 import { samplePlane } from '../image/sampling';
 import type { Box, RgbImage } from '../types';
@@ -33,20 +32,9 @@ export function rectify(
       out,
     );
   } else {
-    const { plane, origin } = fullSizeGrey(image, part);
-    samplePlane(plane, compose(origin, part), out);
+    const window = windowAround(image, cornersOf(part), 1);
+    const origin = boxPose(-window.left, -window.top, 1, 1);
+    samplePlane(lumaOf(image, window), compose(origin, part), out);
   }
   return out;
-}
-
-/** The photo's own pixels around `part`, and the move from the photo's pixels to these. */
-function fullSizeGrey(image: RgbImage, part: Pose): { plane: Plane; origin: Pose } {
-  const corners = cornersOf(part);
-  const span = (axis: 0 | 1, size: number): [start: number, length: number] => {
-    const places = corners.map((corner) => corner[axis]);
-    const start = clamp(Math.floor(Math.min(...places)) - 1 || 0, 0, size - 2);
-    return [start, clamp(Math.ceil(Math.max(...places)) + 1 || 0, start + 2, size) - start];
-  };
-  const [[left, width], [top, height]] = [span(0, image.width), span(1, image.height)];
-  return { plane: lumaOf(image, { left, top, width, height }), origin: boxPose(-left, -top, 1, 1) };
 }
