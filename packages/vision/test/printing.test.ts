@@ -2,6 +2,9 @@ import { expect, test } from 'bun:test';
 import { matchesOf } from '../src/printing/matches';
 import { contestOfArtwork, contestOfName } from '../src/printing/priors';
 import { SmallPrint } from '../src/printing/small-print';
+import { isNumberFound, isNumberUndisputed } from '../src/printing/weigh-print';
+import { ALPHABET, BLANK } from '../src/reading/alphabet';
+import { TextLine } from '../src/reading/line';
 
 const SHOWN_AT_ONCE = 0.6;
 
@@ -53,4 +56,21 @@ test("The List's copy is a hidden twin until its emblem is seen to be absent", (
   expect(matchesIn(contest)[1]).toMatchObject({ printingId: 'copy', stampHidden: true });
   contest.listed[1].facts = -5;
   expect(matchesIn(contest)).toHaveLength(1);
+});
+
+test('by print alone, a number that is only the second reading of a digit confirms nothing', () => {
+  const glyphs = [{ 1: 1 }, { 1: 0.85, 0: 0.15 }, ...[...'6/086'].map((char) => ({ [char]: 1 }))];
+  const frames = glyphs.flatMap((glyph) => [glyph, { [ALPHABET[BLANK]]: 1 }]);
+  const chances = Float32Array.from(
+    frames.flatMap((frame) => ALPHABET.map((char) => frame[char] ?? 0)),
+  );
+  const print = new SmallPrint();
+  print.add([new TextLine(chances, { left: 0, top: 0, right: 1, bottom: 1 })]);
+  const verdictsFor = (number) => {
+    const contest = contestOfName([printing('new', { number })]);
+    contest.leader.clues = print.evidenceFor(contest.leader.printing);
+    return [isNumberFound(contest), isNumberUndisputed(contest, print)];
+  };
+  expect(verdictsFor('116')).toEqual([true, true]);
+  expect(verdictsFor('106')).toEqual([true, false]);
 });

@@ -5,7 +5,7 @@ import { type CardGuess, outsidesOf } from './card-guesses';
 import { contestOfName } from './priors';
 import { type NameRead, namesOnLabel, readName } from './read-name';
 import { type Identified, type Scene, weighCard, withoutExcluded } from './scene';
-import { isNumberFound, NUMBER_FOUND } from './weigh-print';
+import { isNumberUndisputed, NUMBER_FOUND } from './weigh-print';
 
 const NAMES_TRIED = 3;
 /** Log odds from which a name needs no number, and by which a later name may trail the first. */
@@ -42,7 +42,7 @@ async function tryName(
   const print = weighCard(contest, scene, pose);
   const { clues, facts } = contest.leader;
   const labelled = scene.label.length > 0 ? Math.max(0, facts) : 0;
-  const confirmed = isNumberFound(contest) || labelled >= NUMBER_FOUND;
+  const confirmed = isNumberUndisputed(contest, print) || labelled >= NUMBER_FOUND;
   const forNumber = (clues.number ?? 0) + labelled - Math.log(printings.length) - FAINT_NUMBER;
   const odds = Math.exp(logOdds + (confirmed ? Math.max(0, forNumber) : 0));
   return [{ contest, print, pose, twins: [], picture: null, odds, confirmed }];

@@ -15,6 +15,8 @@ export const NUMBER_FOUND = 6;
 const CAP_HEIGHT = { least: 2.5, worthRetrying: 4.5, trusted: 5 };
 /** Set aside before any reading: misreading a digit is likelier than a printing that we lack. */
 const MISREAD_DIGIT = 3;
+/** In nats: by how much a clear reading may fit better than a number that has no picture behind it. */
+const MOST_DISPUTE = 1.2;
 const RETRIES: Retry[] = [
   { margin: -0.1, stretch: 1.15 },
   { margin: 0.08, stretch: 1.25 },
@@ -24,6 +26,11 @@ const RIVALLED = { mostDoubt: 0.2, ceiling: 0.55 };
 export function isNumberFound({ leader, unlisted }: Contest): boolean {
   const { number = 0, setCode = 0 } = leader.clues;
   return number + setCode >= NUMBER_FOUND && !unlisted.clues.otherNumber;
+}
+
+/** Without its artwork, a card may be a new one with a like name, and a number one digit away. */
+export function isNumberUndisputed(contest: Contest, print: SmallPrint): boolean {
+  return isNumberFound(contest) && print.clashWith(contest.leader.printing) < MOST_DISPUTE;
 }
 
 /** The chance that the card has another number than the leader's. */
