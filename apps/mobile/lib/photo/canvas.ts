@@ -1,5 +1,6 @@
 import { WHOLE, type Crop } from '@tcscan/vision/live/crop';
 import type { RgbImage } from '@tcscan/vision/types';
+import { toByteArray } from 'base64-js';
 import { UserError } from '@/lib/errors';
 import { fitWithin, inPixels, type Bitmap } from './photo';
 
@@ -46,9 +47,8 @@ export function bitmapOf(image: ImageBitmap): Bitmap {
     async jpeg({ maxSide, quality }, crop = WHOLE) {
       const drawn = draw(image, inPixels(crop, image), maxSide).canvas;
       // Chromium encodes for `toBlob` only while the page is idle, which can take seconds.
-      const text = atob(drawn.toDataURL('image/jpeg', quality).split(',')[1] ?? '');
-      const bytes = new Uint8Array(text.length);
-      for (let at = 0; at < text.length; at++) bytes[at] = text.charCodeAt(at);
+      const [, base64 = ''] = drawn.toDataURL('image/jpeg', quality).split(',');
+      const bytes = toByteArray(base64) as Uint8Array<ArrayBuffer>;
       const file = new Blob([bytes], { type: 'image/jpeg' });
       return { uri: URL.createObjectURL(file), file, width: drawn.width, height: drawn.height };
     },
