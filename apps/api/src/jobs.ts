@@ -1,4 +1,4 @@
-import { vacuumTables } from './db/vacuum';
+import { vacuumTables } from './platform/vacuum';
 import type { JobTable } from './platform/jobs';
 import { forgetEndedRateWindows } from './platform/rate-limits';
 import type { Services } from './services';

@@ -10,7 +10,7 @@ import { subDays } from 'date-fns';
 import { eq, sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { media, users } from '../src/db/schema';
-import { vacuumTables } from '../src/db/vacuum';
+import { vacuumTables } from '../src/platform/vacuum';
 import {
   mediaFolderOf,
   sweepExpiredPhotos,

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import pLimit from 'p-limit';
-import { vacuumTables } from '../../../db/vacuum';
+import { vacuumTables } from '../../../platform/vacuum';
 import type { Platform } from '../../../platform';
 import { inBatches, writeStep } from './batches';
 import { withCardIds, type VariantRef } from './cards';

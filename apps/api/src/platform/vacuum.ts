@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import type { Database } from './database';
+import type { Database } from '../db/database';
+import { afterUrgentWork } from './precedence';
 
 /**
  * A vacuum cannot be cut short, and of these would hold every request for seconds once they are
@@ -22,7 +23,10 @@ export async function vacuumTables(db: Database): Promise<void> {
   for (const { name, bytes, resized } of tables) {
     const vacuumed = bytes < LARGE_BYTES || !CATALOG_TABLES.includes(name);
     if (!vacuumed && !resized) continue;
+    const started = performance.now();
     await db.rows(sql.raw(`${vacuumed ? 'VACUUM' : ''} ${resized ? 'ANALYZE' : ''} ${name}`));
     await pause(5);
+    // After a load, several long statements follow one another, and one scan would wait for them all.
+    await afterUrgentWork((performance.now() - started) * 2);
   }
 }
