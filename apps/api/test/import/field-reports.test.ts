@@ -153,6 +153,25 @@ test("Magic's catalogs may add to a number, and number the oldest sets as they l
   expect((await importFolder(server, { c, p })).problems).toEqual([]);
 });
 
+describe.each(['cp', 'pc'])("Magic's promos and lone second faces, in the order %s", (order) => {
+  test.each([
+    ['a,magic,PAGL,,12,Owl', { Normal: { NM: 2 } }],
+    ['a,magic,PMEI,,1999-1,Owl', { Normal: { NM: 2 } }],
+    ['a-back,magic,EMN,,8,Dire Bat', { Normal: { NM: 2 } }],
+    ['a,magic,PAGL,,12,Bat', { Normal: {} }],
+    ['a,magic,PEMN,,12s,Owl', { Normal: {} }],
+    ['a,magic,EMN,,12,Owl', { Normal: {} }],
+    ['a-back,magic,EMN,,12,Dire Bat', { Normal: {} }],
+  ])('%s, as the product Owl 8, has the prices %j', async (row, prices) => {
+    const files = {
+      c: catalogCsv(`${row},,,2020-01-01,,7`),
+      p: productsCsv(['7,Owl,8,R,Normal,2'], { category: 1 }),
+    };
+    for (const name of order) await importFolder(server, { [name]: files[name] });
+    expect(await marketOf(server, row.split(',')[0])).toEqual(prices);
+  });
+});
+
 describe('an alternate art without a product id', () => {
   const row = (id, note, productId = '') =>
     `${id},one-piece,OP01,Dawn,OP01-001,Vey,${note},,,,${productId}`;

@@ -2,6 +2,9 @@ import type { Game } from '@tcscan/contracts/games';
 import { catalogSetKey, groupSetKey, numberKeyOf } from '../keys';
 import { blankPrinting, type Printing } from './printings';
 
+/** Ends the id of a row that is a card's second face. */
+export const BACK = '-back';
+
 /** A printing as a catalog describes it. What is missing or empty is unknown, and erases nothing. */
 export interface CatalogRow {
   id: string;

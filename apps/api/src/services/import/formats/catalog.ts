@@ -1,6 +1,6 @@
 import { GAMES } from '@tcscan/contracts/games';
 import { inBatches, writeStep } from '../../catalog/write/batches';
-import { withCatalogRow, type CatalogRow } from '../../catalog/write/catalog-rows';
+import { BACK, withCatalogRow, type CatalogRow } from '../../catalog/write/catalog-rows';
 import { pricedAmong } from '../../catalog/write/prices';
 import {
   printingsBy,
@@ -15,8 +15,6 @@ import type { Row } from '../reading/row';
 import { gameNamed, nameOfLanguage, parseLanguage } from '../reading/vocabulary';
 import { BadRow, type FileReport } from '../report';
 import { readBatches, type Format, type Placed } from './format';
-
-const BACK = '-back';
 
 type Entry = CatalogRow & { image: string };
 

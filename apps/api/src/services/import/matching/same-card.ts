@@ -1,6 +1,7 @@
 import type { Game } from '@tcscan/contracts/games';
 import { distance } from 'fastest-levenshtein';
 import { frontNameOf, numberKeyOf, textKeyOf } from '../../catalog/keys';
+import { BACK } from '../../catalog/write/catalog-rows';
 
 /** The share of a name's letters that two sources may spell differently. */
 const SPELLING_SLACK = 0.15;
@@ -16,7 +17,10 @@ interface Described {
 }
 
 interface Claimant extends Described {
+  id: string;
   game: Game;
+  /** As the catalog has it. */
+  setCode?: string;
   releaseDate?: string | null;
 }
 
@@ -27,6 +31,13 @@ function comparableNumberOf({ game, number, releaseDate }: Claimant): string {
 }
 
 const withoutSuffix = (number: string): string => number.replace(/(?<=\d)[\p{L}★†*]+$/u, '');
+
+/**
+ * Magic's catalogs code a set of promos as P and three more, and count its cards from 1, or by year.
+ * The marketplace has the number that each one carries, which is that of its first set.
+ */
+const isCountedPromo = ({ game, setCode = '', number }: Claimant): boolean =>
+  game === 'magic' && /^P\w{3}$/i.test(setCode) && /^(\d{4}-)?\d+$/.test(number);
 
 /** The marketplace spells out some symbols, and leaves out others. */
 const spelledOut = (name: string): string =>
@@ -90,7 +101,10 @@ export function mayBeProduct(row: Claimant, product: Described, translated: bool
     comparableNumberOf({ ...row, number: product.number }),
   ];
   const numbered = /\d/.test(ours) && /\d/.test(theirs);
-  if (numbered && !numbersAgree(ours, theirs)) return false;
+  if (numbered && !numbersAgree(ours, theirs))
+    return isCountedPromo(row) && namesAgree(row.name, product.name, false);
+  // The marketplace may name only a card's front.
+  if (numbered && row.id.endsWith(BACK)) return true;
   return (
     translated ||
     NOT_LATIN.test(row.name + product.name) ||

@@ -17,7 +17,8 @@ function isWrongClaim(row: Printing, product: Product): boolean {
     row.catalogSet !== null && row.productName === null && productIdIn(row.id) === null;
   // A row that is linked already has the product's language, so its name may be a translation.
   const translated = row.language !== 'en' || row.groupId !== null;
-  return unchecked && row.game === product.game && !mayBeProduct(row, product, translated);
+  if (!unchecked || row.game !== product.game) return false;
+  return !mayBeProduct({ ...row, setCode: row.catalogSetCode }, product, translated);
 }
 
 /** A wrong id is often a neighbour's, whose own claim to it was refused as a second one. */
