@@ -74,6 +74,18 @@ describe('a file saved by a spreadsheet gives the same result', () => {
   });
 });
 
+test.each([
+  ['UTF-8', (text) => Buffer.from(text)],
+  ['UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['big-endian UTF-16', (text) => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+])('stray quotes stay in their cells, in %s', async (_, encode) => {
+  // In UTF-16, the last two names hold the bytes of a quote and of a comma.
+  const names = ['"Buddha" Owl', 'Owl 5" tall', '"一" Owl', '∀一', 'Ⰰ一'];
+  const saved = encode(catalogCsv(...names.map((name, at) => `q${at},pokemon,,,,${name}`)));
+  expect((await load({ saved })).problems).toEqual([]);
+  expect((await catalogOf(server)).slice(2).map(({ name }) => name)).toEqual(names);
+});
+
 test('bad rows are reported by file and line, and the rest go in', async () => {
   const { problems, summary, report } = await load({
     'p.csv': pricesCsv(

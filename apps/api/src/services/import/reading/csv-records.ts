@@ -2,6 +2,7 @@ import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream';
 import { parse, type CsvError, type Options } from 'csv-parse';
 import { parse as parseAtOnce } from 'csv-parse/sync';
+import { decodeBuffer, DecodeStream } from 'encoding-sniffer';
 import { BadFile } from '../report';
 import { columnKeyOf } from './row';
 
@@ -9,8 +10,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const TITLE_ROWS = 30;
 const MAX_ROW_BYTES = 1_000_000;
 
+/** UTF-8, unless a byte order mark says otherwise. The parser's own UTF-16 garbles a cell with a stray quote. */
+const ENCODING = { transportLayerEncodingLabel: 'utf-8' };
+
 const LENIENT: Options = {
-  bom: true,
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_quotes: true,
   relax_column_count: true,
@@ -29,10 +32,11 @@ export interface CsvLayout {
 
 /** Every way to read a file's first rows as a header, likeliest first. */
 export function* possibleHeaders(head: Buffer): Generator<CsvLayout> {
+  const text = decodeBuffer(head, ENCODING);
   for (const delimiter of DELIMITERS) {
-    if (!head.includes(delimiter)) continue;
+    if (!text.includes(delimiter)) continue;
     for (const to of [1, TITLE_ROWS]) {
-      const rows = parseAtOnce(head, { ...LENIENT, delimiter, to });
+      const rows = parseAtOnce(text, { ...LENIENT, delimiter, to });
       for (const [headerAt, cells] of rows.entries())
         yield {
           delimiter,
@@ -68,7 +72,7 @@ export async function* linesOf(
   parser.once('skip', (error: CsvError) => (wholeRows = error.records as number));
   const file = createReadStream(path);
   file.on('data', () => onBytes?.(file.bytesRead));
-  pipeline(file, parser, () => undefined);
+  pipeline(file, new DecodeStream(ENCODING), parser, () => undefined);
 
   let [index, line] = [0, 1];
   for await (const cells of parser as AsyncIterable<string[]>) {
