@@ -2,6 +2,8 @@ import { basename, dirname } from 'node:path';
 import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
 import { unlinkedGames } from '../../db/schema';
+import { afterUrgentWork } from '../../platform/precedence';
+import { giveWay } from '../catalog/write/batches';
 import { FileDates, type SourceFile } from './find-files';
 import { FORMATS } from './formats';
 import type { Format, OpenFile, ReadAhead } from './formats/format';
@@ -22,6 +24,7 @@ const FOLDERS_LOADED_TOGETHER = 12;
 
 /** A step's rows outlive the quick collections, and a day's would pile up to 400 MB before a full one. */
 const ROWS_PER_COLLECTION = 40_000;
+const SCAN_MS = 200;
 
 export interface FileHooks<File> {
   /** The day of prices that nothing else dates. */
@@ -163,6 +166,14 @@ async function loadSideBySide<File extends SourceFile>(
   });
 }
 
+/** It holds the thread, so no scan should meet it and a step in a row. */
+async function collectGarbage(): Promise<void> {
+  await afterUrgentWork(SCAN_MS);
+  Bun.gc(true);
+  await giveWay();
+  await afterUrgentWork(SCAN_MS);
+}
+
 /** Imports files in the order that their formats need, oldest day first. */
 export async function importFiles<File extends SourceFile>(
   files: File[],
@@ -201,7 +212,7 @@ export async function importFiles<File extends SourceFile>(
       for (const { report } of admitted) uncollected += report.rows;
       if (uncollected < ROWS_PER_COLLECTION) continue;
       uncollected = 0;
-      Bun.gc(true);
+      await collectGarbage();
     }
   }
   await linkChangedGames(run);
