@@ -1,6 +1,6 @@
 import { expect, test } from 'bun:test';
 import { join } from 'node:path';
-import { WorkerPool } from '../src/services/recognition/worker-pool';
+import { WorkerPool } from '../src/platform/worker-pool';
 
 test.each([
   ['exit', 100_000],

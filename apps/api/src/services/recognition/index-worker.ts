@@ -4,7 +4,8 @@ import { IndexWriter } from '@tcscan/vision/index-writer';
 import type { Reference } from '@tcscan/vision/types';
 import { createFileStore } from '../../platform/file-store';
 import { picturePath } from '../catalog/picture-files';
-import { serveTasks, type WorkerSetup } from './worker-pool';
+import { serveTasks } from '../../platform/worker-pool';
+import type { WorkerSetup } from './picture-index';
 
 const { settings, indexDir } = workerData as WorkerSetup;
 const files = createFileStore(settings);

@@ -9,16 +9,22 @@ import { pictures, printings } from '../../db/schema';
 import { PATHS } from '../../paths';
 import type { Platform } from '../../platform';
 import { readSharedValue } from '../../platform/shared-values';
+import { WorkerPool } from '../../platform/worker-pool';
+import type { Settings } from '../../settings';
 import { PICTURES_REVISION } from '../catalog/revision';
 import { IndexLineage } from './index-lineage';
 import type { DescribedReference, IndexTasks } from './index-worker';
-import { WorkerPool, type WorkerSetup } from './worker-pool';
 
 const BATCH = 250;
 const BATCHES_PER_COMMIT = 40;
 const WATCH_EVERY_MS = 3000;
 const DESCRIBE_TIMEOUT_MS = 60_000;
 const WRITE_TIMEOUT_MS = 3_600_000;
+
+export interface WorkerSetup {
+  settings: Settings;
+  indexDir: string;
+}
 
 export type IndexProgress = (done: number, total: number) => void;
 

@@ -7,7 +7,8 @@ import { Recognizer } from '@tcscan/vision/recognizer';
 import type { Catalog, Hints, Recognition, SearchScope } from '@tcscan/vision/types';
 import { createFileStore } from '../../platform/file-store';
 import { readPicture } from '../catalog/picture-files';
-import { hostMethod, serveTasks, type WorkerSetup } from './worker-pool';
+import { hostMethod, serveTasks } from '../../platform/worker-pool';
+import type { WorkerSetup } from './picture-index';
 
 const { settings, indexDir } = workerData as WorkerSetup;
 const files = createFileStore(settings);

@@ -9,7 +9,7 @@ import { refuseUnreadable } from '../media/photo-faults';
 import type { IndexProgress, PictureIndex } from './picture-index';
 import { PrintingCatalog } from './printing-catalog';
 import type { ScanTasks } from './scan-worker';
-import { WorkerPool } from './worker-pool';
+import { WorkerPool } from '../../platform/worker-pool';
 
 const TASK_TIMEOUT_MS = 30_000;
 

@@ -83,7 +83,7 @@ export class FeedSync {
       await syncRates(this.platform, settings, run, intake);
     };
     const bring = (run: ImportRun): Promise<void> => {
-      const sampler = new Sampler(this.platform.settings);
+      const sampler = new Sampler();
       return takeIn(run, new Intake(run, this.heldFiles, sampler)).finally(() => sampler.close());
     };
     return this.tracked(

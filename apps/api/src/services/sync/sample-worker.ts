@@ -1,4 +1,4 @@
-import { serveTasks } from '../recognition/worker-pool';
+import { serveTasks } from '../../platform/worker-pool';
 import { sampleOf, type FileToSample, type Sample } from './file-sample';
 
 const tasks = {

@@ -1,7 +1,6 @@
 import { PATHS } from '../../paths';
-import type { Settings } from '../../settings';
 import type { Planned } from '../import/import-files';
-import { WorkerPool } from '../recognition/worker-pool';
+import { WorkerPool } from '../../platform/worker-pool';
 import type { Sample } from './file-sample';
 import type { SampleTasks } from './sample-worker';
 
@@ -9,14 +8,10 @@ export const FILES_SAMPLED_AT_ONCE = 24;
 /** Far more than that many files of the largest size take. */
 const TIMEOUT_MS = 600_000;
 
-/** Reads a sync's files in a worker, which takes as long as a third of writing them and can go on meanwhile. */
+/** Reads a sync's files in a worker, while the ones before them are written. */
 export class Sampler {
-  private readonly worker: WorkerPool<SampleTasks>;
+  private readonly worker = new WorkerPool<SampleTasks>(PATHS.sampleWorker, null, 1, TIMEOUT_MS);
   private readonly begun = new Map<Planned, Promise<Sample>>();
-
-  constructor(settings: Settings) {
-    this.worker = new WorkerPool(PATHS.sampleWorker, { settings, indexDir: '' }, 1, TIMEOUT_MS);
-  }
 
   /** Starts on the first of these files, which `take` will be asked for. */
   begin(files: Planned[]): void {

@@ -1,12 +1,6 @@
 import { parentPort, Worker } from 'node:worker_threads';
 import pTimeout from 'p-timeout';
-import { FairQueue } from '../../platform/fair-queue';
-import type { Settings } from '../../settings';
-
-export interface WorkerSetup {
-  settings: Settings;
-  indexDir: string;
-}
+import { FairQueue } from './fair-queue';
 
 type Tasks = Record<string, (...input: never[]) => Promise<unknown>>;
 type Request = { name: string; input: never[] };
@@ -79,7 +73,7 @@ export class WorkerPool<T extends Tasks> {
 
   constructor(
     private readonly script: string,
-    private readonly setup: WorkerSetup,
+    private readonly workerData: unknown,
     readonly size: number,
     private readonly timeoutMs: number,
     private readonly host: object = {},
@@ -116,7 +110,7 @@ export class WorkerPool<T extends Tasks> {
   }
 
   private spawn(): Worker {
-    const worker = new Worker(this.script, { workerData: this.setup });
+    const worker = new Worker(this.script, { workerData: this.workerData });
     const retire = (): void => {
       this.idle = this.idle.filter((other) => other !== worker);
     };
