@@ -53,7 +53,7 @@ async function searchArtwork(
   const named = await followName(search, scene, LEGIBLE_FRAME);
   if (search.isSettled() || (named && (given ?? (await named.isConfirmed())))) return;
   if (!given && search.tryPoses(unlikelyPoses(photo, outlines))) return;
-  search.tryHarder(given ?? outlines.thorough.map(({ pose }) => pose));
+  search.tryHarder(given?.slice(0, 1) ?? outlines.thorough.map(({ pose }) => pose));
   await followName(search, scene, 0);
 }
 

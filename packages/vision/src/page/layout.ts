@@ -22,7 +22,7 @@ import {
 import { cardsAlong, gridOf, isGapIn } from './predictions';
 import { rimOf, snapped } from './rim';
 
-const SEGMENTS = { forSize: 90, all: 320 };
+const SEGMENTS = { forSize: 90, perCard: 12, all: 320 };
 const SHAPES = { forSize: 200, all: 400, weighed: 100 };
 /** Of the photo's longer side. Twenty-four cards that fill a third of it are still wider. */
 const NARROWEST_CARD = 0.06;
@@ -77,11 +77,12 @@ export class Layout {
     if (!model) return [];
     const [width] = sizeOf(model.pose);
     const reach = SIZE_SPREAD.aligned * SIZE_SPREAD.turned;
-    const shapes = this.shapes(SEGMENTS.all, [width / reach, width * reach], SHAPES.all).map(
-      (shape) =>
-        turnBetween(shape.pose, model.pose) < -Math.SQRT1_2
-          ? { ...shape, pose: upsideDown(shape.pose) }
-          : shape,
+    const cardsThatFit = (this.image.width * this.image.height) / extentOf(model.pose) ** 2;
+    const segments = Math.max(SEGMENTS.forSize, Math.round(SEGMENTS.perCard * cardsThatFit));
+    const shapes = this.shapes(segments, [width / reach, width * reach], SHAPES.all).map((shape) =>
+      turnBetween(shape.pose, model.pose) < -Math.SQRT1_2
+        ? { ...shape, pose: upsideDown(shape.pose) }
+        : shape,
     );
     const places = model.familiar ? [model] : [];
     this.addFamiliar(places, shapes, model);
@@ -105,10 +106,10 @@ export class Layout {
   }
 
   private lookedUp(place: Place, eitherWayUp: boolean): Place {
-    const pose =
+    const found =
       this.findFamiliar(this.photo, place.pose) ??
       (eitherWayUp ? this.findFamiliar(this.photo, upsideDown(place.pose)) : null);
-    return pose ? { ...place, pose, familiar: true } : place;
+    return found ? { ...place, ...found, familiar: true } : place;
   }
 
   /** A shape that is one whole card: a familiar one, or else one of the size that explains most. */

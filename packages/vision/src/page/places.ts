@@ -11,6 +11,7 @@ export interface Place {
   quality: number;
   /** It is very like a catalog picture, so the pose is exact and the right way up. */
   familiar?: boolean;
+  namesakes?: number;
 }
 
 /** Perspective makes near cards this much larger than middle ones. Half a card is 1.41 smaller. */

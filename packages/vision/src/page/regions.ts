@@ -47,6 +47,9 @@ const AROUND_TAP = boxPose(-0.4, -0.4, 1.8, 1.8);
 /** An outline may be the card's edge, the inside of its border, or a sleeve. */
 const SIZES = [1, 1.09, 0.92];
 
+/** An unfamiliar card takes about as long as one with this many namesakes. */
+const effortOf = ({ namesakes = 6 }: Place): number => namesakes;
+
 const inFractions = ({ width, height }: RgbImage): Pose => boxPose(0, 0, 1 / width, 1 / height);
 
 /** The upright box of the photo around `areas`, which are in fractions of it. */
@@ -95,13 +98,16 @@ export class Page {
     return new Page(photo, ...found);
   }
 
-  /** Without any card-like shape, the whole photo: one card may fill it. */
+  /**
+   * The slowest to recognise come first, so that workers end together. Without any card-like shape,
+   * the whole photo: one card may fill it.
+   */
   regions(): Region[] {
     const visible = this.places.filter(
       ({ pose }) => shareInView(this.layout.image, pose) >= WORTH_A_LOOK,
     );
     if (visible.length === 0) return [this.searchedRegion(scaled(boxPose(0, 0, 1, 1), 0.8))];
-    return visible.map((place) => this.regionOf(place));
+    return visible.sort((a, b) => effortOf(b) - effortOf(a)).map((place) => this.regionOf(place));
   }
 
   /** The card under a point, given in fractions of the photo. */

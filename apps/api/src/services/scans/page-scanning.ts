@@ -51,9 +51,8 @@ export class PageScanning {
       throw invalidField('photo', message);
     }
     this.scanner.requireRoom(regions.length);
-    // Familiar cards are found first and read fastest, so the workers end together with them.
-    const read = await Promise.all(regions.toReversed().map((region) => this.read(region, hints)));
-    return cardsOfPage(read.reverse()).map(({ answer }) => answer);
+    const read = await Promise.all(regions.map((region) => this.read(region, hints)));
+    return cardsOfPage(read).map(({ answer }) => answer);
   }
 
   /** The slow half, which runs outside any transaction. */
