@@ -38,11 +38,17 @@ export function hostMethod<Method>(name: string): Method {
   }) as Method;
 }
 
-/** A worker script's last line. */
-export function serveTasks(tasks: Tasks): void {
+/** A worker script's last line. Its garbage is collected after every `tasksPerCollection` tasks. */
+export function serveTasks(tasks: Tasks, tasksPerCollection = Infinity): void {
+  let served = 0;
+  async function serve(request: Request): Promise<void> {
+    parentPort?.postMessage(await perform(tasks, request));
+    // Left to itself, the collector lets a thread's garbage pile up to 100 MB and more.
+    if (++served % tasksPerCollection === 0) Bun.gc(true);
+  }
   parentPort?.on('message', (message: Request | Answer) => {
     if ('question' in message) awaited.get(message.question)?.(message);
-    else void perform(tasks, message).then((outcome) => parentPort?.postMessage(outcome));
+    else void serve(message);
   });
 }
 

@@ -9,12 +9,19 @@ const LARGE_CARD = 540;
 /** Sizes go in these steps, so that a decoded picture serves the next photo too. */
 const SIDE_STEP = 32;
 
-const recent = new LRUCache<string, Greys>({
-  maxSize: 48 * 2 ** 20,
-  sizeCalculation: ({ luma }) => luma.reduce((bytes, { data }) => bytes + data.byteLength, 0),
+/** A byte to a pixel: planes take five times the room. */
+interface Levels {
+  levels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+const recent = new LRUCache<string, Levels>({
+  maxSize: 10 * 2 ** 20,
+  sizeCalculation: ({ levels }) => levels.length,
 });
 
-async function decodePicture(bytes: Uint8Array, side: number): Promise<Greys> {
+async function decodePicture(bytes: Uint8Array, side: number): Promise<Levels> {
   const { data, info } = await sharp(bytes, { autoOrient: true })
     .resize(side, side, { fit: 'inside', withoutEnlargement: true, kernel: 'linear' })
     .flatten({ background: '#808080' })
@@ -22,7 +29,7 @@ async function decodePicture(bytes: Uint8Array, side: number): Promise<Greys> {
     .raw()
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
-  return { width, height, luma: pyramidOf(lumaOf({ data, width, height })) };
+  return { width, height, levels: new Uint8Array(lumaOf({ data, width, height }).data) };
 }
 
 /**
@@ -42,6 +49,9 @@ export async function openPicture(
     (await load(twin.pictureKey)
       .then((bytes) => decodePicture(bytes, side))
       .catch(() => null));
-  if (picture) recent.set(key, picture);
-  return picture;
+  if (!picture) return null;
+  recent.set(key, picture);
+  const { levels, width, height } = picture;
+  const data = new Float32Array(levels);
+  return { width, height, luma: pyramidOf({ data, width, height, scale: 1 }) };
 }

@@ -10,6 +10,8 @@ import { readPicture } from '../catalog/picture-files';
 import { hostMethod, serveTasks } from '../../platform/worker-pool';
 import type { WorkerSetup } from './picture-index';
 
+const TASKS_PER_COLLECTION = 60;
+
 const { settings, indexDir } = workerData as WorkerSetup;
 const files = createFileStore(settings);
 const catalog: Catalog = {
@@ -62,4 +64,4 @@ const tasks = {
 };
 
 export type ScanTasks = typeof tasks;
-serveTasks(tasks);
+serveTasks(tasks, TASKS_PER_COLLECTION);

@@ -6,11 +6,9 @@ const tasks = {
   async sample(files: FileToSample[]): Promise<Sample[]> {
     const samples: Sample[] = [];
     for (const file of files) samples.push(await sampleOf(file));
-    // Left to itself, the collector would let this thread's garbage pile up to 100 MB and more.
-    Bun.gc(true);
     return samples;
   },
 };
 
 export type SampleTasks = typeof tasks;
-serveTasks(tasks);
+serveTasks(tasks, 1);
