@@ -6,6 +6,7 @@ import { addPageCard, scanPage } from '@tcscan/contracts/scan-page';
 import { FIXTURES, regularOf } from '@tcscan/samples/catalog';
 import { photographPage, photographSlab, SAMPLE_PAGE, SAMPLE_SLABS } from '@tcscan/samples/scenes';
 import { eq } from 'drizzle-orm';
+import sharp from 'sharp';
 import { describePage, describeScan } from '../src/cli/commands/describe-scan';
 import { media } from '../src/db/schema';
 import { mediaFolderOf } from '../src/services/media/retention';
@@ -71,6 +72,17 @@ test('a card that is not recognized keeps its place', async () => {
   const cards = await server.services.pageScanning.identify(photo, { game: 'magic' });
   expect(cards.map(({ candidates }) => verdictOf(candidates))).toEqual(['direct', 'unrecognized']);
   expect(centreOf(cards[1]).x).toBeGreaterThan(0.5);
+});
+
+test('a page with the shape of a card, on a table, is not taken for one', async () => {
+  const pockets = [0, 1, 2, 3].map((seed) => regularOf('pokemon', seed));
+  const page = await photographPage(pockets, { columns: 2, width: 720, blur: 1.5 });
+  const photo = await sharp(page)
+    .resize(630, 880, { fit: 'fill' })
+    .extend({ left: 130, right: 90, top: 110, bottom: 150, background: '#d8c8a8' })
+    .toBuffer();
+  // In another game's scope no card is familiar, as when the catalog lacks their pictures.
+  expect(await server.services.pageScanning.identify(photo, { game: 'magic' })).toHaveLength(4);
 });
 
 test('one card is a page of one, an empty table of none, and 35 cards are refused and not kept', async () => {

@@ -7,7 +7,7 @@ import { pointOn } from '../outline/quads';
 import type { RgbImage } from '../types';
 import { isRuledAcross, printedShare } from './face';
 import type { FindFamiliar } from './familiar';
-import { extentOf, isSideways, overlapOf, shareInView, turnBetween } from './geometry';
+import { centreOf, extentOf, isSideways, overlapOf, shareInView, turnBetween } from './geometry';
 import {
   isAligned,
   isFree,
@@ -40,6 +40,9 @@ const SIDE_LENGTH = { least: 0.55, most: 1.15 };
 /** Most people hold the camera so that cards stand upright. */
 const SIDEWAYS_WORTH = 0.7;
 const MOST_PLACES = 80;
+/** Cards in a page: their number, and their size against the page's. */
+const FEWEST_IN_PAGE = 3;
+const LARGEST_IN_PAGE = 0.55;
 
 /** How much of the photo cards like `seed` would explain. Larger ones win a tie with their halves. */
 function worthOf(seed: Place, shapes: Place[]): number {
@@ -51,6 +54,17 @@ function worthOf(seed: Place, shapes: Place[]): number {
     0,
   );
   return isSideways(seed.pose) ? SIDEWAYS_WORTH * worth : worth;
+}
+
+/** A page has a card's proportions too. The boxes on a card lie on their sides, or are few. */
+function holdsCards({ pose: outer }: Place, shapes: Place[]): boolean {
+  const inside = shapes.filter(
+    ({ pose }) =>
+      isAligned(pose, outer) &&
+      extentOf(pose) < LARGEST_IN_PAGE * extentOf(outer) &&
+      contains(outer, centreOf(pose)),
+  );
+  return pack([], inside).length >= FEWEST_IN_PAGE;
 }
 
 const isSameGuess = (a: Pose, b: Pose): boolean =>
@@ -129,6 +143,7 @@ export class Layout {
       isGood(shape) && isRuledAcross(this.photo, shape.pose);
     const whole = shapes.filter(isGood).slice(0, SHAPES.weighed).filter(isWhole);
     return [...seeds.filter(isGood), ...whole.slice(0, LOOKUPS.forSize)]
+      .filter((seed) => !holdsCards(seed, whole))
       .map((seed) => ({ seed, worth: worthOf(seed, whole) }))
       .sort((a, b) => b.worth - a.worth)[0]?.seed;
   }
