@@ -58,14 +58,27 @@ test("The List's copy is a hidden twin until its emblem is seen to be absent", (
   expect(matchesIn(contest)).toHaveLength(1);
 });
 
-test('by print alone, a number that is only the second reading of a digit confirms nothing', () => {
-  const glyphs = [{ 1: 1 }, { 1: 0.85, 0: 0.15 }, ...[...'6/086'].map((char) => ({ [char]: 1 }))];
+const clearly = (text) => [...text].map((char) => ({ [char]: 1 }));
+
+/** Each glyph gives the chances of its readings. */
+function printOf(glyphs) {
   const frames = glyphs.flatMap((glyph) => [glyph, { [ALPHABET[BLANK]]: 1 }]);
   const chances = Float32Array.from(
     frames.flatMap((frame) => ALPHABET.map((char) => frame[char] ?? 0)),
   );
   const print = new SmallPrint();
   print.add([new TextLine(chances, { left: 0, top: 0, right: 1, bottom: 1 })]);
+  return print;
+}
+
+test('a set total that lost its last digit is not reported', () => {
+  expect(printOf(clearly('014/16')).numberSeen(undefined)).toBe('014');
+  expect(printOf(clearly('014/160')).numberSeen(undefined)).toBe('014/160');
+  expect(printOf(clearly('14/16')).numberSeen(undefined)).toBe('14/16');
+});
+
+test('by print alone, a number that is only the second reading of a digit confirms nothing', () => {
+  const print = printOf([{ 1: 1 }, { 1: 0.85, 0: 0.15 }, ...clearly('6/086')]);
   const verdictsFor = (number) => {
     const contest = contestOfName([printing('new', { number })]);
     contest.leader.clues = print.evidenceFor(contest.leader.printing);

@@ -11,6 +11,8 @@ const FAINT_PRINT = 3;
 const NUMBER_SHAPES = /[\do]{1,3}\/[\do]{2,3}|[a-z]\w{1,3}-[a-z]{0,3}[\do]{2,3}|(?<!\d)0\d{3}/g;
 /** `3/70`, or the `/078` that is left of a misread one. */
 const TOTAL = /\d ?\/ ?[\do]{2}|\/[\do]{3}/;
+/** A number padded to three digits has a total of three, so this one lost its last. */
+const CUT_TOTAL = /(?<=^0\d\d)\/\d\d$/;
 /** In nats. A number that fits its line worse than this was guessed rather than read. */
 const CLEARLY_READ = 1.2;
 const MOST_CLASH = 20;
@@ -81,7 +83,7 @@ export class SmallPrint {
   numberSeen(printing: Printing | undefined): string | null {
     const fit = printing && this.bestFit(printing);
     if (!fit || fit.support < SEEN_SUPPORT || fit.cost > 2 * CLEARLY_READ)
-      return this.clearNumber()?.text ?? null;
+      return this.clearNumber()?.text.replace(CUT_TOTAL, '') ?? null;
     const number = fit.text.toUpperCase().replace(new RegExp(`/.*${ANY_DIGIT}`), '');
     const read = this.clearNumber()?.text;
     // A total with fewer digits than the number has lost one at the line's end.
