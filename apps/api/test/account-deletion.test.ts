@@ -13,6 +13,7 @@ import { until } from './support/until';
 const IMPERSONAL = [
   ...[
     'printings',
+    'product_digests',
     'product_groups',
     'pictures',
     'picture_links',
