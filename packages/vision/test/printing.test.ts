@@ -71,7 +71,10 @@ function printOf(glyphs) {
   return print;
 }
 
-test('a set total that lost its last digit is not reported', () => {
+test('a set total that lost its last digit is not reported, and is no clash', () => {
+  const clashOf = (number) => printOf(clearly('014/16')).clashWith(printing('any', { number }));
+  expect(clashOf('014/160')).toBe(0);
+  expect(clashOf('015/160')).toBeGreaterThan(5);
   expect(printOf(clearly('014/16')).numberSeen(undefined)).toBe('014');
   expect(printOf(clearly('014/160')).numberSeen(undefined)).toBe('014/160');
   expect(printOf(clearly('14/16')).numberSeen(undefined)).toBe('14/16');

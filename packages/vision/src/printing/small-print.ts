@@ -70,7 +70,9 @@ export class SmallPrint {
   /** In nats, how much better a clearly read number fits than the printing's own. */
   clashWith(printing: Printing): number {
     const read = this.clearNumber();
-    if (!read || !imprintOf(printing).number) return 0;
+    const { number } = imprintOf(printing);
+    if (!read || !number) return 0;
+    if (CUT_TOTAL.test(read.text) && parseInt(read.text) === Number(number)) return 0;
     const fits = this.fitsOf(printing);
     const withTotal = fits.filter(({ text }) => text.includes('/'));
     const own = (read.text.includes('/') && withTotal.length > 0 ? withTotal : fits).map(
